@@ -1,0 +1,6 @@
+export const VIN_TABLES = `
+  CREATE TABLE vinDecodes (
+    vin TEXT PRIMARY KEY CHECK (length(vin) = 17),
+    decodedAt TEXT NOT NULL
+  ) STRICT;
+`;

@@ -1,0 +1,38 @@
+import type { CalendarDate } from '../domain/calendarDate';
+import { compareUrgency, getDueStatus, type DueStatus } from '../domain/reminders/dueStatus';
+import type { Reminder } from '../domain/reminders/reminder';
+import type { Vehicle } from '../domain/vehicle';
+import type { SqlReader, SqlWriter } from './database';
+import { findDistanceForecast } from './odometerRepository';
+import { selectRow, upsertRow, type StoredRow } from './rows';
+
+function toReminder(row: StoredRow<Reminder>): Reminder {
+  return { ...row, repeatsFromDueDate: Boolean(row.repeatsFromDueDate), isDone: Boolean(row.isDone) };
+}
+
+export async function findReminder(sql: SqlReader, reminderId: string): Promise<Reminder | null> {
+  const row = await selectRow<StoredRow<Reminder>>(sql, 'SELECT * FROM reminders WHERE id = ?', [reminderId]);
+  return row && toReminder(row);
+}
+
+/** Returns the vehicle's reminders with their due states, the most urgent first and the done ones last. */
+export async function listDueStatuses(
+  sql: SqlReader,
+  vehicle: Vehicle,
+  today: CalendarDate,
+): Promise<DueStatus[]> {
+  const rows = await sql.selectRows<StoredRow<Reminder>>(
+    'SELECT * FROM reminders WHERE vehicleId = ? ORDER BY title, id',
+    [vehicle.id],
+  );
+  const forecast = await findDistanceForecast(sql, vehicle, today);
+  return rows.map((row) => getDueStatus(toReminder(row), { vehicle, today, forecast })).sort(compareUrgency);
+}
+
+export function upsertReminder(sql: SqlWriter, reminder: Reminder): Promise<void> {
+  return upsertRow(sql, 'reminders', reminder);
+}
+
+export function deleteReminderRow(sql: SqlWriter, reminderId: string): Promise<void> {
+  return sql.runStatement('DELETE FROM reminders WHERE id = ?', [reminderId]);
+}

@@ -1,0 +1,50 @@
+import dayjs from 'dayjs';
+
+/** A date as `YYYY-MM-DD`. It has no time zone, and string order is chronological order. */
+export type CalendarDate = string;
+
+/** A month as `YYYY-MM`. */
+export type CalendarMonth = string;
+
+/** An instant in ISO 8601 UTC, as `Date.prototype.toISOString` returns it. */
+export type Timestamp = string;
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+/** Returns the date of `instant` in the device's time zone. */
+export function toCalendarDate(instant: Date): CalendarDate {
+  return dayjs(instant).format(DATE_FORMAT);
+}
+
+/** Returns the instant of `hour` on `date` in the device's time zone. */
+export function toLocalInstant(date: CalendarDate, hour: number): Date {
+  return dayjs(date).hour(hour).toDate();
+}
+
+export function toCalendarMonth(date: CalendarDate): CalendarMonth {
+  return date.slice(0, 7);
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return `${toCalendarMonth(date)}-01`;
+}
+
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+/** Clamps the result to the last day of a shorter month. */
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return dayjs(date).add(monthCount, 'month').format(DATE_FORMAT);
+}
+
+/** Returns a negative count when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  // Both dates parse as UTC midnight, so daylight saving time cannot affect the difference.
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+}

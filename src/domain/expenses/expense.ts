@@ -1,0 +1,58 @@
+import type { CalendarDate, Timestamp } from '../calendarDate';
+import type { Money } from '../money';
+
+export const EXPENSE_CATEGORIES = [
+  'fuel',
+  'service',
+  'insurance',
+  'parking',
+  'toll',
+  'tax',
+  'other',
+] as const;
+export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
+
+export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
+  fuel: 'Fuel',
+  service: 'Service',
+  insurance: 'Insurance',
+  parking: 'Parking',
+  toll: 'Toll',
+  tax: 'Tax',
+  other: 'Other',
+};
+
+export const MAX_LITERS = 500;
+export const MAX_KILOWATT_HOURS = 500;
+
+export interface Expense extends Money {
+  id: string;
+  vehicleId: string;
+  date: CalendarDate;
+  category: ExpenseCategory;
+  odometer: number | null;
+  /** Only a `fuel` expense has `liters` or `kilowattHours`, and never both. */
+  liters: number | null;
+  kilowattHours: number | null;
+  isFullTank: boolean;
+  /** Whether a fill between the previous logged one and this one was not logged. */
+  hasMissedFill: boolean;
+  /** Whether this is a second fuel or an additive, which fuel economy ignores. */
+  isSecondaryFuel: boolean;
+  note: string | null;
+  /** Set when this expense is the cost of a maintenance record. */
+  maintenanceRecordId: string | null;
+  createdAt: Timestamp;
+}
+
+/** The values of an expense's optional fields when none is entered. */
+export const EMPTY_EXPENSE_DETAILS = {
+  odometer: null,
+  liters: null,
+  kilowattHours: null,
+  isFullTank: false,
+  hasMissedFill: false,
+  isSecondaryFuel: false,
+  note: null,
+  maintenanceRecordId: null,
+} satisfies Partial<Expense>;

@@ -1,0 +1,14 @@
+/** Returns `1 day` or `3 days`. */
+export function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string {
+  return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
+}
+
+/** Joins the non-empty `parts` of a caption: `Today · 36.2 L`. */
+export function joinDetails(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns `a, b and c`. */
+export function formatList(items: string[]): string {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}

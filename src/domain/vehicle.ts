@@ -1,0 +1,40 @@
+import type { Timestamp } from './calendarDate';
+import type { CurrencyCode } from './money';
+import type { DistanceUnit } from './units';
+
+export const FUEL_TYPES = ['petrol', 'diesel', 'hybrid', 'electric', 'other'] as const;
+export type FuelType = (typeof FUEL_TYPES)[number];
+
+export const FUEL_TYPE_LABELS: Record<FuelType, string> = {
+  petrol: 'Petrol',
+  diesel: 'Diesel',
+  hybrid: 'Hybrid',
+  electric: 'Electric',
+  other: 'Other',
+};
+
+export const VEHICLE_COLORS = ['amber', 'blue', 'red', 'green', 'silver', 'white', 'black'] as const;
+export type VehicleColor = (typeof VEHICLE_COLORS)[number];
+
+export interface Vehicle {
+  id: string;
+  nickname: string;
+  vin: string | null;
+  make: string | null;
+  model: string | null;
+  year: number | null;
+  plate: string | null;
+  color: VehicleColor;
+  fuelType: FuelType;
+  /** The current reading. Every distance stored for this vehicle is in `odometerUnit`. */
+  odometer: number;
+  odometerUnit: DistanceUnit;
+  currency: CurrencyCode;
+  createdAt: Timestamp;
+  archivedAt: Timestamp | null;
+}
+
+/** Returns `2019 Honda Civic`, or an empty string when no part is known. */
+export function formatVehicleModel({ year, make, model }: Pick<Vehicle, 'year' | 'make' | 'model'>): string {
+  return [year, make, model].filter(Boolean).join(' ');
+}
