@@ -11,11 +11,6 @@ export function toExpense(row: StoredRow<Expense>): Expense {
   };
 }
 
-export async function findExpense(sql: SqlReader, expenseId: string): Promise<Expense | null> {
-  const row = await selectRow<StoredRow<Expense>>(sql, 'SELECT * FROM expenses WHERE id = ?', [expenseId]);
-  return row && toExpense(row);
-}
-
 export function upsertExpense(sql: SqlWriter, expense: Expense): Promise<void> {
   return upsertRow(sql, 'expenses', expense);
 }
@@ -26,4 +21,13 @@ export function insertExpenses(sql: SqlWriter, expenses: Expense[]): Promise<voi
 
 export function deleteExpense(sql: SqlWriter, expenseId: string): Promise<void> {
   return sql.runStatement('DELETE FROM expenses WHERE id = ?', [expenseId]);
+}
+
+export async function findRecordExpense(sql: SqlReader, recordId: string): Promise<Expense | null> {
+  const row = await selectRow<StoredRow<Expense>>(
+    sql,
+    'SELECT * FROM expenses WHERE maintenanceRecordId = ?',
+    [recordId],
+  );
+  return row && toExpense(row);
 }

@@ -1,10 +1,12 @@
 import type { CalendarDate } from '../domain/calendarDate';
 import { compareUrgency, getDueStatus, type DueStatus } from '../domain/reminders/dueStatus';
+import type { VehicleDueStatuses } from '../domain/reminders/notificationPlan';
 import type { Reminder } from '../domain/reminders/reminder';
-import type { Vehicle } from '../domain/vehicle';
+import { isUnarchived, type Vehicle } from '../domain/vehicle';
 import type { SqlReader, SqlWriter } from './database';
 import { findDistanceForecast } from './odometerRepository';
-import { selectRow, upsertRow, type StoredRow } from './rows';
+import { selectRow, selectValue, upsertRow, type StoredRow } from './rows';
+import { listVehicles } from './vehicleRepository';
 
 function toReminder(row: StoredRow<Reminder>): Reminder {
   return { ...row, repeatsFromDueDate: Boolean(row.repeatsFromDueDate), isDone: Boolean(row.isDone) };
@@ -27,6 +29,21 @@ export async function listDueStatuses(
   );
   const forecast = await findDistanceForecast(sql, vehicle, today);
   return rows.map((row) => getDueStatus(toReminder(row), { vehicle, today, forecast })).sort(compareUrgency);
+}
+
+/** Omits archived vehicles, whose reminders are stopped. */
+export async function listDueStatusesByVehicle(
+  sql: SqlReader,
+  today: CalendarDate,
+): Promise<VehicleDueStatuses[]> {
+  const vehicles = (await listVehicles(sql)).filter(isUnarchived);
+  return Promise.all(
+    vehicles.map(async (vehicle) => ({ vehicle, dueStatuses: await listDueStatuses(sql, vehicle, today) })),
+  );
+}
+
+export async function hasOpenReminder(sql: SqlReader): Promise<boolean> {
+  return Boolean(await selectValue(sql, 'SELECT EXISTS (SELECT 1 FROM reminders WHERE NOT isDone)'));
 }
 
 export function upsertReminder(sql: SqlWriter, reminder: Reminder): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Vehicle } from '../domain/vehicle';
 import type { SqlReader, SqlWriter } from './database';
-import { selectRow, selectValue, updateRow, upsertRow } from './rows';
+import { insertRows, selectRow, selectValue, updateRow } from './rows';
 
 export interface VehicleRowCounts {
   reminderCount: number;
@@ -20,8 +20,8 @@ export async function getVehicle(sql: SqlReader, vehicleId: string): Promise<Veh
   return vehicle;
 }
 
-export function upsertVehicle(sql: SqlWriter, vehicle: Vehicle): Promise<void> {
-  return upsertRow(sql, 'vehicles', vehicle);
+export function insertVehicle(sql: SqlWriter, vehicle: Vehicle): Promise<void> {
+  return insertRows(sql, 'vehicles', [vehicle]);
 }
 
 export function updateVehicle(sql: SqlWriter, vehicleId: string, changes: Partial<Vehicle>): Promise<void> {

@@ -9,6 +9,12 @@ export type CalendarMonth = string;
 /** An instant in ISO 8601 UTC, as `Date.prototype.toISOString` returns it. */
 export type Timestamp = string;
 
+/** The dates from `startDate` to `endDate`, both included. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MILLISECONDS_PER_DAY = 86_400_000;
 
@@ -28,6 +34,19 @@ export function toCalendarMonth(date: CalendarDate): CalendarMonth {
 
 export function getMonthStart(date: CalendarDate): CalendarDate {
   return `${toCalendarMonth(date)}-01`;
+}
+
+export function getMonthEnd(date: CalendarDate): CalendarDate {
+  return dayjs(date).endOf('month').format(DATE_FORMAT);
+}
+
+/** Returns every month that overlaps `range`, in chronological order. */
+export function listMonths({ startDate, endDate }: DateRange): CalendarMonth[] {
+  const months: CalendarMonth[] = [];
+  for (let date = getMonthStart(startDate); date <= endDate; date = addMonths(date, 1)) {
+    months.push(toCalendarMonth(date));
+  }
+  return months;
 }
 
 export function getYear(date: CalendarDate): number {

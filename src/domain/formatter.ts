@@ -12,8 +12,10 @@ const MONTH_FORMATS = { short: 'MMM', long: 'MMMM', shortWithYear: 'MMM YYYY', l
 export interface Formatter {
   /** `1,234.50`, with exactly `fractionDigits` decimals. */
   formatNumber: (value: number, fractionDigits?: number) => string;
-  /** `1234.5`, the initial text of a number field. Null gives an empty string. */
-  formatNumberInput: (value: number | null, maxFractionDigits?: number) => string;
+  /** `1.5k`, for a chart's axis. */
+  formatCompactNumber: (value: number) => string;
+  /** `1234.5`, the initial text of a number field. No value gives an empty string. */
+  formatNumberInput: (value: number | null | undefined, maxFractionDigits?: number) => string;
   /** `1,234.50` */
   formatAmount: (money: Money) => string;
   /** `1234.50`, the initial text of an amount field. */
@@ -40,9 +42,14 @@ export function createFormatter(region: Region, today: CalendarDate): Formatter 
     return fraction ? `${groupedPart}${region.decimalSeparator}${fraction}` : groupedPart;
   }
 
-  function formatNumberInput(value: number | null, maxFractionDigits = 1): string {
-    if (value === null) return '';
+  function formatNumberInput(value: number | null | undefined, maxFractionDigits = 1): string {
+    if (value === null || value === undefined) return '';
     return String(Number(value.toFixed(maxFractionDigits))).replace('.', region.decimalSeparator);
+  }
+
+  function formatCompactNumber(value: number): string {
+    if (value >= 1_000_000) return `${formatNumberInput(value / 1_000_000)}M`;
+    return value >= 1000 ? `${formatNumberInput(value / 1000)}k` : formatNumberInput(value);
   }
 
   function formatAmount({ amountHundredths, currency }: Money): string {
@@ -56,6 +63,7 @@ export function createFormatter(region: Region, today: CalendarDate): Formatter 
 
   return {
     formatNumber,
+    formatCompactNumber,
     formatNumberInput,
     formatAmount,
     formatAmountInput: (money) => formatAmount(money).replaceAll(region.groupSeparator, ''),

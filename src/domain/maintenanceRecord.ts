@@ -1,4 +1,15 @@
+import { z } from 'zod';
 import type { CalendarDate } from './calendarDate';
+import {
+  allowBlank,
+  createAmountSchema,
+  createNameSchema,
+  findMinorUnitError,
+  noteSchema,
+  odometerSchema,
+} from './fieldSchemas';
+import type { Money } from './money';
+import type { Region } from './region';
 
 /** Completed service work. Its cost is the expense whose `maintenanceRecordId` is this record's `id`. */
 export interface MaintenanceRecord {
@@ -9,4 +20,36 @@ export interface MaintenanceRecord {
   date: CalendarDate;
   odometer: number | null;
   notes: string | null;
+}
+
+export interface RecordWithCost extends MaintenanceRecord {
+  cost: Money | null;
+}
+
+export type RecordDetails = Omit<RecordWithCost, 'id' | 'vehicleId' | 'reminderId'>;
+
+export type RecordFields = Record<keyof RecordDetails | 'currency', string>;
+
+const ZERO_AMOUNT_PATTERN = /^\s*0+([.,]0*)?\s*$/;
+
+export function createRecordSchema(region: Region): z.ZodType<RecordDetails, RecordFields> {
+  return z
+    .object({
+      title: createNameSchema('Enter what was done.'),
+      date: z.iso.date(),
+      odometer: allowBlank(odometerSchema),
+      // A cost of 0, as for a recall repair, means that there is no expense.
+      cost: z
+        .string()
+        .transform((text) => text.replace(ZERO_AMOUNT_PATTERN, ''))
+        .pipe(allowBlank(createAmountSchema(region))),
+      currency: z.string(),
+      notes: noteSchema,
+    })
+    .transform(({ cost, currency, ...details }, context) => {
+      if (cost === null) return { ...details, cost };
+      const message = findMinorUnitError(cost, currency);
+      if (message) context.addIssue({ code: 'custom', path: ['cost'], message });
+      return { ...details, cost: { amountHundredths: cost, currency } };
+    });
 }

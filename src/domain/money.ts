@@ -20,3 +20,20 @@ export function getCurrencyFractionDigits(currency: CurrencyCode): number {
 export function toHundredths(amount: number): number {
   return Math.round(amount * 100);
 }
+
+/** Sums the `amounts` that are in `currency` and ignores the others. */
+export function sumCurrency(amounts: Money[], currency: CurrencyCode): Money {
+  const matchingAmounts = amounts.filter((money) => money.currency === currency);
+  return {
+    amountHundredths: matchingAmounts.reduce((sum, money) => sum + money.amountHundredths, 0),
+    currency,
+  };
+}
+
+/** Returns one total for each currency in `amounts`: `primaryCurrency` first, then alphabetically. */
+export function sumByCurrency(amounts: Money[], primaryCurrency: CurrencyCode): Money[] {
+  const currencies = new Set([primaryCurrency, ...amounts.map(({ currency }) => currency).sort()]);
+  return [...currencies]
+    .map((currency) => sumCurrency(amounts, currency))
+    .filter((total) => total.amountHundredths > 0);
+}

@@ -38,3 +38,13 @@ export interface Vehicle {
 export function formatVehicleModel({ year, make, model }: Pick<Vehicle, 'year' | 'make' | 'model'>): string {
   return [year, make, model].filter(Boolean).join(' ');
 }
+
+export function isUnarchived(vehicle: Vehicle): boolean {
+  return vehicle.archivedAt === null;
+}
+
+/** Returns the selected vehicle, or the first one when the selection was archived or deleted. */
+export function findActiveVehicle(vehicles: Vehicle[], activeVehicleId: string | null): Vehicle | null {
+  const candidates = vehicles.filter(isUnarchived);
+  return candidates.find(({ id }) => id === activeVehicleId) ?? candidates[0] ?? null;
+}

@@ -22,8 +22,8 @@ export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
   other: 'Other',
 };
 
-export const MAX_LITERS = 500;
-export const MAX_KILOWATT_HOURS = 500;
+/** The limit of one fill, in liters or in kWh. */
+export const MAX_FILL_QUANTITY = 500;
 
 export interface Expense extends Money {
   id: string;

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../calendarDate';
+import type { Vehicle } from '../vehicle';
 
-export const REMINDER_KINDS = ['date', 'odometer', 'both'] as const;
-export type ReminderKind = (typeof REMINDER_KINDS)[number];
+export type ReminderKind = 'date' | 'odometer' | 'both';
 
 export interface Reminder {
   id: string;
@@ -21,4 +21,37 @@ export interface Reminder {
   startOdometer: number;
   notes: string | null;
   isDone: boolean;
+}
+
+/** The properties that the owner enters. */
+export type ReminderDetails = Omit<Reminder, 'id' | 'vehicleId' | 'startDate' | 'startOdometer' | 'isDone'>;
+
+export function getReminderKind({
+  dueDate,
+  dueOdometer,
+}: Pick<Reminder, 'dueDate' | 'dueOdometer'>): ReminderKind {
+  if (dueDate === null) return 'odometer';
+  return dueOdometer === null ? 'date' : 'both';
+}
+
+export function createReminder(
+  id: string,
+  details: ReminderDetails,
+  vehicle: Vehicle,
+  today: CalendarDate,
+): Reminder {
+  return {
+    ...details,
+    id,
+    vehicleId: vehicle.id,
+    startDate: today,
+    startOdometer: vehicle.odometer,
+    isDone: false,
+  };
+}
+
+/** Applies `details`. A new due date or due odometer reopens a done reminder. */
+export function editReminder(reminder: Reminder, details: ReminderDetails): Reminder {
+  const hasSameLimits = details.dueDate === reminder.dueDate && details.dueOdometer === reminder.dueOdometer;
+  return { ...reminder, ...details, isDone: reminder.isDone && hasSameLimits };
 }

@@ -20,4 +20,6 @@ export const EXPENSE_TABLES = `
     CHECK (category = 'fuel' OR coalesce(liters, kilowattHours) IS NULL)
   ) STRICT;
   CREATE INDEX expensesByVehicle ON expenses (vehicleId, date, odometer);
+  CREATE INDEX expensesByCategory ON expenses (vehicleId, category, date);
+  CREATE INDEX expensesByDate ON expenses (date);
 `;

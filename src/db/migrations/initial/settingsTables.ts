@@ -14,7 +14,8 @@ export const SETTINGS_TABLES = `
 
   CREATE TABLE dashboardWidgets (
     id TEXT PRIMARY KEY,
-    type TEXT NOT NULL UNIQUE,
+    type TEXT NOT NULL UNIQUE CHECK (type IN ('nextReminder', 'monthExpenses', 'odometer', 'drivingMode',
+      'checklist', 'documents', 'expenseChart', 'fuelEconomy')),
     position INTEGER NOT NULL UNIQUE,
     isVisible INTEGER NOT NULL CHECK (isVisible IN (0, 1))
   ) STRICT;

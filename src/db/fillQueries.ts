@@ -1,0 +1,34 @@
+import type { DateRange } from '../domain/calendarDate';
+import { createFuelReport, type FuelReport, type PaidFill } from '../domain/expenses/fuelReport';
+import { getQuantityField } from '../domain/expenses/fuelUnit';
+import type { Vehicle } from '../domain/vehicle';
+import type { SqlReader } from './database';
+import type { StoredRow } from './rows';
+
+/** Returns the fills of the vehicle's main fuel in `range`, preceded by those since the last full tank before it. */
+export async function listFills(sql: SqlReader, vehicle: Vehicle, range: DateRange): Promise<PaidFill[]> {
+  const otherQuantityColumn = getQuantityField(vehicle) === 'liters' ? 'kilowattHours' : 'liters';
+  const isMainFuel = `vehicleId = ?1 AND category = 'fuel' AND NOT isSecondaryFuel AND ${otherQuantityColumn} IS NULL`;
+  const rows = await sql.selectRows<StoredRow<PaidFill>>(
+    `SELECT id, date, odometer, isFullTank, hasMissedFill, amountHundredths, currency,
+       coalesce(liters, kilowattHours) AS quantity
+     FROM expenses
+     WHERE ${isMainFuel} AND date <= ?3 AND date >= coalesce(
+       (SELECT max(date) FROM expenses WHERE ${isMainFuel} AND date < ?2 AND isFullTank AND odometer IS NOT NULL), ?2)
+     ORDER BY date, rowid`,
+    [vehicle.id, range.startDate, range.endDate],
+  );
+  return rows.map((row) => ({
+    ...row,
+    isFullTank: Boolean(row.isFullTank),
+    hasMissedFill: Boolean(row.hasMissedFill),
+  }));
+}
+
+export async function findFuelReport(
+  sql: SqlReader,
+  vehicle: Vehicle,
+  range: DateRange,
+): Promise<FuelReport | null> {
+  return createFuelReport(await listFills(sql, vehicle, range), range, vehicle.currency);
+}

@@ -1,0 +1,97 @@
+import type { CalendarDate } from '../calendarDate';
+import { convertDistance, convertVolume, ECONOMY_UNIT_LABELS, type EconomyUnit } from '../units';
+import type { Vehicle } from '../vehicle';
+import type { Expense } from './expense';
+
+export interface Fill extends Pick<Expense, 'id' | 'date' | 'odometer' | 'isFullTank' | 'hasMissedFill'> {
+  /** In liters, or in kWh for an electric vehicle. */
+  quantity: number | null;
+}
+
+/** A distance in the vehicle's unit, and the liters or kWh used for it. */
+export interface Consumption {
+  distance: number;
+  quantity: number;
+}
+
+/** The consumption between two full tanks, identified by the second one. */
+export interface TankInterval extends Consumption {
+  fillId: string;
+  date: CalendarDate;
+}
+
+export interface Economy {
+  value: number;
+  unitLabel: string;
+}
+
+const ELECTRIC_UNIT_LABELS: Record<EconomyUnit, string> = {
+  litersPer100Km: 'kWh/100 km',
+  kmPerLiter: 'km/kWh',
+  usMpg: 'mi/kWh',
+  ukMpg: 'mi/kWh',
+};
+
+function compareDates(first: Fill, second: Fill): number {
+  return Number(first.date > second.date) - Number(first.date < second.date);
+}
+
+/** Sorts by date, then by odometer. A fill with no odometer keeps its entry position within its day. */
+function sortFills(fills: Fill[]): Fill[] {
+  const fillsWithOdometer = fills
+    .filter(({ odometer }) => odometer !== null)
+    .sort((first, second) => compareDates(first, second) || Number(first.odometer) - Number(second.odometer))
+    .values();
+  return [...fills]
+    .sort(compareDates)
+    .map((fill) => (fill.odometer === null ? fill : (fillsWithOdometer.next().value ?? fill)));
+}
+
+/** `fills` are in entry order. An interval with a missed fill or an unknown quantity is omitted. */
+export function listTankIntervals(fills: Fill[]): TankInterval[] {
+  const intervals: TankInterval[] = [];
+  // Null while the current interval cannot be measured.
+  let startOdometer: number | null = null;
+  let quantity = 0;
+
+  for (const fill of sortFills(fills)) {
+    if (fill.hasMissedFill || fill.quantity === null) startOdometer = null;
+    quantity += fill.quantity ?? 0;
+    // A second full fill at the same odometer is a top-up, whose quantity counts towards the next interval.
+    if (!fill.isFullTank || fill.odometer === null || fill.odometer === startOdometer) continue;
+
+    if (startOdometer !== null && fill.odometer > startOdometer) {
+      intervals.push({ fillId: fill.id, date: fill.date, distance: fill.odometer - startOdometer, quantity });
+    }
+    startOdometer = fill.odometer;
+    quantity = 0;
+  }
+  return intervals;
+}
+
+export function sumConsumption(consumptions: Consumption[]): Consumption {
+  return {
+    distance: consumptions.reduce((sum, { distance }) => sum + distance, 0),
+    quantity: consumptions.reduce((sum, { quantity }) => sum + quantity, 0),
+  };
+}
+
+export function calculateEconomy(
+  { distance, quantity }: Consumption,
+  vehicle: Pick<Vehicle, 'fuelType' | 'odometerUnit'>,
+  economyUnit: EconomyUnit,
+): Economy {
+  const isElectric = vehicle.fuelType === 'electric';
+  const kilometers = convertDistance(distance, vehicle.odometerUnit, 'km');
+  const miles = convertDistance(distance, vehicle.odometerUnit, 'mi');
+  const values: Record<EconomyUnit, number> = {
+    litersPer100Km: (quantity / kilometers) * 100,
+    kmPerLiter: kilometers / quantity,
+    usMpg: miles / (isElectric ? quantity : convertVolume(quantity, 'liter', 'usGallon')),
+    ukMpg: miles / (isElectric ? quantity : convertVolume(quantity, 'liter', 'ukGallon')),
+  };
+  return {
+    value: values[economyUnit],
+    unitLabel: (isElectric ? ELECTRIC_UNIT_LABELS : ECONOMY_UNIT_LABELS)[economyUnit],
+  };
+}

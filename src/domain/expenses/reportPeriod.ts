@@ -1,0 +1,45 @@
+import {
+  addMonths,
+  getMonthEnd,
+  getMonthStart,
+  getYear,
+  type CalendarDate,
+  type DateRange,
+} from '../calendarDate';
+
+export const REPORT_PERIODS = ['sixMonths', 'twelveMonths', 'thisYear', 'lastYear', 'allTime'] as const;
+export type ReportPeriod = (typeof REPORT_PERIODS)[number];
+
+/** Returns the last `monthCount` whole months, ending with the current one. */
+export function getRecentMonthsRange(monthCount: number, today: CalendarDate): DateRange {
+  return { startDate: addMonths(getMonthStart(today), 1 - monthCount), endDate: getMonthEnd(today) };
+}
+
+function getYearRange(year: number): DateRange {
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+export function getPeriodRange(period: ReportPeriod, today: CalendarDate): DateRange {
+  switch (period) {
+    case 'sixMonths':
+      return getRecentMonthsRange(6, today);
+    case 'twelveMonths':
+      return getRecentMonthsRange(12, today);
+    case 'thisYear':
+      return getYearRange(getYear(today));
+    case 'lastYear':
+      return getYearRange(getYear(today) - 1);
+    case 'allTime':
+      return { startDate: '0001-01-01', endDate: '9999-12-31' };
+  }
+}
+
+export function getPeriodLabels(today: CalendarDate): Record<ReportPeriod, string> {
+  return {
+    sixMonths: '6 months',
+    twelveMonths: '12 months',
+    thisYear: String(getYear(today)),
+    lastYear: String(getYear(today) - 1),
+    allTime: 'All time',
+  };
+}

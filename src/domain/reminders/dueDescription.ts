@@ -1,0 +1,95 @@
+import { countDaysBetween } from '../calendarDate';
+import type { Formatter } from '../formatter';
+import { formatCount, joinDetails } from '../text';
+import type { DistanceUnit } from '../units';
+import type { DueStatus } from './dueStatus';
+import type { ReminderDetails } from './reminder';
+
+const AVERAGE_DAYS_PER_MONTH = 30.4375;
+const MAX_DAYS_SHOWN_AS_DAYS = 60;
+
+/** The time or distance until a limit, split for a gauge: `400` and `km left`. */
+export interface Remainder {
+  value: string;
+  unit: string;
+}
+
+function describeRemainingDays(remainingDays: number): Remainder {
+  if (remainingDays === 0) return { value: 'Due', unit: 'today' };
+  const dayCount = Math.abs(remainingDays);
+  const direction = remainingDays < 0 ? 'overdue' : 'left';
+  if (dayCount > MAX_DAYS_SHOWN_AS_DAYS) {
+    return { value: String(Math.round(dayCount / AVERAGE_DAYS_PER_MONTH)), unit: `months ${direction}` };
+  }
+  return { value: String(dayCount), unit: `${dayCount === 1 ? 'day' : 'days'} ${direction}` };
+}
+
+/** Describes what remains until the limit that is reached first. */
+export function describeRemainder(status: DueStatus, unit: DistanceUnit, formatter: Formatter): Remainder {
+  if (status.firstLimit === 'date') return describeRemainingDays(status.remainingDays ?? 0);
+  const remainingDistance = status.remainingDistance ?? 0;
+  if (remainingDistance === 0) return { value: 'Due', unit: 'now' };
+  return {
+    value: formatter.formatNumber(Math.abs(remainingDistance)),
+    unit: `${unit} ${remainingDistance < 0 ? 'over' : 'left'}`,
+  };
+}
+
+/** Returns `19 Jan or 45,000 km`. */
+export function describeLimits(
+  { dueDate, dueOdometer }: ReminderDetails,
+  unit: DistanceUnit,
+  formatter: Formatter,
+): string {
+  const limits = [
+    dueDate !== null && formatter.formatDate(dueDate),
+    dueOdometer !== null && formatter.formatDistance(dueOdometer, unit),
+  ];
+  return limits.filter(Boolean).join(' or ');
+}
+
+/** Returns `Every 12 months or 10,000 km`. The reminder must repeat. */
+export function describeRepeat(
+  { repeatMonths, repeatDistance }: ReminderDetails,
+  unit: DistanceUnit,
+  formatter: Formatter,
+): string {
+  const intervals = [
+    repeatMonths && formatCount(repeatMonths, 'month'),
+    repeatDistance && formatter.formatDistance(repeatDistance, unit),
+  ];
+  return `Every ${intervals.filter(Boolean).join(' or ')}`;
+}
+
+/** Returns `20 Jan`, or `at 45,000 km · about 19 Jan` when the distance is reached first and has a forecast. */
+export function describeDuePoint(status: DueStatus, unit: DistanceUnit, formatter: Formatter): string {
+  const { reminder, firstLimit, estimatedDate, expectedDays } = status;
+  if (firstLimit === 'date' || reminder.dueOdometer === null)
+    return describeLimits(reminder, unit, formatter);
+
+  const odometerText = `at ${formatter.formatDistance(reminder.dueOdometer, unit)}`;
+  if (estimatedDate)
+    return joinDetails([
+      odometerText,
+      `about ${expectedDays > 0 ? formatter.formatDate(estimatedDate) : 'now'}`,
+    ]);
+  return reminder.dueDate ? `${odometerText} or ${formatter.formatDate(reminder.dueDate)}` : odometerText;
+}
+
+/** Returns the elapsed share, from 0 to 1, of the interval whose limit is reached first. */
+export function getElapsedFraction({
+  reminder,
+  firstLimit,
+  remainingDays,
+  remainingDistance,
+}: DueStatus): number {
+  const { dueDate, dueOdometer, repeatMonths, repeatDistance, startDate, startOdometer } = reminder;
+  const intervalDays = repeatMonths
+    ? repeatMonths * AVERAGE_DAYS_PER_MONTH
+    : countDaysBetween(startDate, dueDate ?? startDate);
+  const intervalDistance = repeatDistance ?? (dueOdometer ?? startOdometer) - startOdometer;
+  const [remaining, interval] =
+    firstLimit === 'date' ? [remainingDays, intervalDays] : [remainingDistance, intervalDistance];
+  if (remaining === null || remaining <= 0) return 1;
+  return remaining >= interval ? 0 : 1 - remaining / interval;
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import {
+  allowBlank,
+  createNameSchema,
+  createTextSchema,
+  MAX_NAME_LENGTH,
+  odometerSchema,
+} from './fieldSchemas';
+import { DISTANCE_UNITS } from './units';
+import { FUEL_TYPES, VEHICLE_COLORS, type Vehicle } from './vehicle';
+import { vinSchema } from './vin/vinSchema';
+
+const MIN_MODEL_YEAR = 1886;
+const MAX_PLATE_LENGTH = 16;
+
+export type VehicleDetails = Omit<Vehicle, 'id' | 'createdAt' | 'archivedAt'>;
+
+export type VehicleFields = Pick<Vehicle, 'color' | 'fuelType' | 'odometerUnit' | 'currency'> &
+  Record<'nickname' | 'vin' | 'make' | 'model' | 'year' | 'plate' | 'odometer', string>;
+
+function createYearSchema(maxYear: number): z.ZodType<number, string> {
+  const message = `Enter a year from ${MIN_MODEL_YEAR} to ${maxYear}.`;
+  return z
+    .string()
+    .trim()
+    .regex(/^\d{4}$/, message)
+    .transform(Number)
+    .pipe(z.number().min(MIN_MODEL_YEAR, message).max(maxYear, message));
+}
+
+export function createVehicleSchema(currentYear: number): z.ZodType<VehicleDetails, VehicleFields> {
+  return z.object({
+    nickname: createNameSchema('Enter a nickname.'),
+    vin: allowBlank(vinSchema),
+    make: allowBlank(createTextSchema(MAX_NAME_LENGTH)),
+    model: allowBlank(createTextSchema(MAX_NAME_LENGTH)),
+    year: allowBlank(createYearSchema(currentYear + 1)),
+    plate: allowBlank(createTextSchema(MAX_PLATE_LENGTH)),
+    color: z.enum(VEHICLE_COLORS),
+    fuelType: z.enum(FUEL_TYPES),
+    odometer: allowBlank(odometerSchema).transform((odometer) => odometer ?? 0),
+    odometerUnit: z.enum(DISTANCE_UNITS),
+    currency: z.string(),
+  });
+}

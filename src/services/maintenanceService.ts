@@ -1,0 +1,86 @@
+import type { SqlWriter } from '../db/database';
+import { deleteExpense, findRecordExpense, upsertExpense } from '../db/expenseRepository';
+import { deleteMaintenanceRecord, upsertMaintenanceRecord } from '../db/maintenanceRecordRepository';
+import { raiseOdometer } from '../db/odometerRepository';
+import { upsertReminder } from '../db/reminderRepository';
+import { getVehicle, updateVehicle } from '../db/vehicleRepository';
+import { EMPTY_EXPENSE_DETAILS } from '../domain/expenses/expense';
+import type { RecordDetails, RecordWithCost } from '../domain/maintenanceRecord';
+import type { Reminder } from '../domain/reminders/reminder';
+import { rollReminderForward } from '../domain/reminders/rollReminderForward';
+import type { Services } from './services';
+
+/** What `undoCompletion` needs to reverse a `completeReminder` call. */
+export interface Completion {
+  record: RecordWithCost;
+  previousReminder: Reminder;
+  previousOdometer: number;
+}
+
+async function writeRecord(
+  sql: SqlWriter,
+  { clock, generateId }: Services,
+  { cost, ...record }: RecordWithCost,
+): Promise<void> {
+  await upsertMaintenanceRecord(sql, record);
+  await raiseOdometer(sql, record.vehicleId, record.odometer);
+
+  const storedExpense = await findRecordExpense(sql, record.id);
+  if (!cost) {
+    if (storedExpense) await deleteExpense(sql, storedExpense.id);
+    return;
+  }
+  await upsertExpense(sql, {
+    ...EMPTY_EXPENSE_DETAILS,
+    ...cost,
+    id: storedExpense?.id ?? generateId(),
+    createdAt: storedExpense?.createdAt ?? clock.getNow().toISOString(),
+    vehicleId: record.vehicleId,
+    date: record.date,
+    category: 'service',
+    odometer: record.odometer,
+    note: record.title,
+    maintenanceRecordId: record.id,
+  });
+}
+
+/** Inserts or replaces the record, and creates, updates or deletes the expense that holds its cost. */
+export function saveMaintenanceRecord(services: Services, record: RecordWithCost): Promise<void> {
+  return services.database.write((sql) => writeRecord(sql, services, record));
+}
+
+/** Creates the record of the work, and rolls the reminder forward or marks it done. */
+export function completeReminder(
+  services: Services,
+  reminder: Reminder,
+  details: RecordDetails,
+): Promise<Completion> {
+  const record = {
+    ...details,
+    id: services.generateId(),
+    vehicleId: reminder.vehicleId,
+    reminderId: reminder.id,
+  };
+  return services.database.write(async (sql) => {
+    const vehicle = await getVehicle(sql, reminder.vehicleId);
+    await writeRecord(sql, services, record);
+    await upsertReminder(
+      sql,
+      rollReminderForward(reminder, { date: record.date, odometer: record.odometer ?? vehicle.odometer }),
+    );
+    return { record, previousReminder: reminder, previousOdometer: vehicle.odometer };
+  });
+}
+
+export function undoCompletion(
+  { database }: Services,
+  { record, previousReminder, previousOdometer }: Completion,
+): Promise<void> {
+  return database.write(async (sql) => {
+    await deleteMaintenanceRecord(sql, record.id);
+    await upsertReminder(sql, previousReminder);
+    const vehicle = await getVehicle(sql, record.vehicleId);
+    if (vehicle.odometer === record.odometer)
+      await updateVehicle(sql, vehicle.id, { odometer: previousOdometer });
+  });
+}
