@@ -1,0 +1,16 @@
+import type { ReminderNotification } from '../domain/reminders/notificationPlan';
+
+/** `requestable` means not granted, while the system can still show its prompt. */
+export type NotificationPermission = 'granted' | 'requestable' | 'denied';
+
+export interface NotificationScheduler {
+  getPermission: () => Promise<NotificationPermission>;
+  requestPermission: () => Promise<NotificationPermission>;
+  listScheduledNotifications: () => Promise<ReminderNotification[]>;
+  scheduleNotification: (notification: ReminderNotification) => Promise<void>;
+  cancelNotification: (notificationId: string) => Promise<void>;
+  /** Hides or shows the banners of notifications that arrive in the foreground. */
+  setBannersSuppressed: (areSuppressed: boolean) => void;
+  /** Also reports the tap that launched the app. Returns the function that unsubscribes. */
+  subscribeToTaps: (listener: (reminderId: string) => void) => () => void;
+}

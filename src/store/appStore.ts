@@ -1,0 +1,48 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { getSettings } from '../db/settingsRepository';
+import { listVehicles } from '../db/vehicleRepository';
+import { toCalendarDate, type CalendarDate } from '../domain/calendarDate';
+import type { Settings } from '../domain/settings';
+import type { Vehicle } from '../domain/vehicle';
+import type { Services } from '../services/services';
+
+/** The data that nearly every screen shows. */
+export interface AppState {
+  settings: Settings;
+  /** Includes archived vehicles. */
+  vehicles: Vehicle[];
+  today: CalendarDate;
+}
+
+export type AppStore = StoreApi<AppState>;
+
+function loadAppState({ clock, database }: Services): Promise<AppState> {
+  return database.read(async (sql) => ({
+    settings: await getSettings(sql),
+    vehicles: await listVehicles(sql),
+    today: toCalendarDate(clock.getNow()),
+  }));
+}
+
+function reuseIfEqual<Value>(previous: Value | undefined, next: Value): Value {
+  return previous !== undefined && shallow(previous, next) ? previous : next;
+}
+
+export async function createAppStore(services: Services): Promise<AppStore> {
+  const initialState = await loadAppState(services);
+  return createStore(() => initialState);
+}
+
+/** Reloads the state. Unchanged objects keep their identity, so their subscribers do not render again. */
+export async function reloadAppStore(store: AppStore, services: Services): Promise<void> {
+  const { settings, vehicles, today } = await loadAppState(services);
+  store.setState((previous) => ({
+    settings: reuseIfEqual(previous.settings, settings),
+    vehicles: reuseIfEqual(
+      previous.vehicles,
+      vehicles.map((vehicle, index) => reuseIfEqual(previous.vehicles[index], vehicle)),
+    ),
+    today,
+  }));
+}
