@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/metrics';
+import { ListGroupCell } from './ListGroup';
+import { ScreenList } from './ScreenList';
+import { SectionHeader } from './SectionHeader';
+
+interface SectionedListProps<Item> {
+  items: Item[];
+  getItemKey: (item: Item) => string;
+  /** Consecutive items with the same key form one section. */
+  getSectionKey: (item: Item) => string;
+  getSectionHeader: (sectionKey: string) => { title: string; value?: string };
+  renderRow: (item: Item) => ReactNode;
+  onEndReached: () => void;
+}
+
+/** A virtualized list in which each section is a header and a card of rows. */
+export function SectionedList<Item>({
+  items,
+  getItemKey,
+  getSectionKey,
+  getSectionHeader,
+  renderRow,
+  onEndReached,
+}: SectionedListProps<Item>): ReactNode {
+  const sectionKeys = items.map(getSectionKey);
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={getItemKey}
+      onEndReached={onEndReached}
+      renderItem={({ item, index }) => {
+        const sectionKey = getSectionKey(item);
+        const isFirst = sectionKey !== sectionKeys[index - 1];
+        const isLast = sectionKey !== sectionKeys[index + 1];
+        return (
+          <View style={[styles.item, isLast && styles.lastItem]}>
+            {isFirst && <SectionHeader {...getSectionHeader(sectionKey)} />}
+            <ListGroupCell isFirst={isFirst} isLast={isLast}>
+              {renderRow(item)}
+            </ListGroupCell>
+          </View>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { gap: SPACING.small },
+  lastItem: { paddingBottom: SPACING.large },
+});

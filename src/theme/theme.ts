@@ -1,0 +1,28 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { PALETTES, type Palette, type ThemeName } from './palettes';
+
+export const ThemeContext = createContext<ThemeName>('dark');
+
+export function useThemeName(): ThemeName {
+  return useContext(ThemeContext);
+}
+
+export function usePalette(): Palette {
+  return PALETTES[useThemeName()];
+}
+
+/** Returns a hook that provides the style sheet for the current theme, created once per theme. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (palette: Palette) => Styles,
+): () => Styles {
+  const styleSheets: Partial<Record<ThemeName, Styles>> = {};
+
+  function getStyleSheet(themeName: ThemeName): Styles {
+    return (styleSheets[themeName] ??= StyleSheet.create(createStyles(PALETTES[themeName])));
+  }
+
+  return function useStyles() {
+    return getStyleSheet(useThemeName());
+  };
+}
