@@ -1,0 +1,42 @@
+import type { Region } from '../../src/domain/region';
+import type { Adapters } from '../../src/platform/adapters';
+import { FakeClock } from './FakeClock';
+import { FakeFileSharer } from './FakeFileSharer';
+import { FakeFileStore } from './FakeFileStore';
+import { FakeNotificationScheduler } from './FakeNotificationScheduler';
+import { FakeDatePicker, FakeDocumentPicker, FakeImagePicker } from './fakePickers';
+import { FakeSystem } from './FakeSystem';
+import { openInMemoryConnection } from './openInMemoryConnection';
+import { SqlFaultInjector } from './SqlFaultInjector';
+
+/** A fresh install for tests and benchmarks: real SQLite in memory, and a fake for each other adapter. */
+export class FakeDevice implements Adapters {
+  readonly clock = new FakeClock();
+  readonly fileStore = new FakeFileStore();
+  readonly datePicker = new FakeDatePicker();
+  readonly documentPicker = new FakeDocumentPicker(this.fileStore);
+  readonly fileSharer = new FakeFileSharer(this.fileStore);
+  readonly imagePicker = new FakeImagePicker(this.fileStore);
+  readonly notificationScheduler = new FakeNotificationScheduler();
+  readonly sqlFaults = new SqlFaultInjector(openInMemoryConnection);
+  readonly openSqlConnection = this.sqlFaults.openSqlConnection;
+  readonly system = new FakeSystem();
+  region: Region = {
+    countryCode: 'US',
+    currency: 'USD',
+    decimalSeparator: '.',
+    groupSeparator: ',',
+    uses24HourClock: false,
+  };
+  private idCount = 0;
+
+  constructor(localDateTime = '2027-01-08T12:00') {
+    this.clock.setNow(localDateTime);
+  }
+
+  /** Returns sequential UUIDs, so that seeded tests are reproducible. */
+  readonly generateId = (): string => {
+    this.idCount += 1;
+    return `00000000-0000-4000-8000-${String(this.idCount).padStart(12, '0')}`;
+  };
+}

@@ -1,0 +1,52 @@
+import type { ReminderNotification } from '../../src/domain/reminders/notificationPlan';
+import type { NotificationPermission, NotificationScheduler } from '../../src/platform/notificationScheduler';
+
+export class FakeNotificationScheduler implements NotificationScheduler {
+  /** The permission that the next prompt results in. */
+  promptResult: NotificationPermission = 'granted';
+  promptCount = 0;
+  areBannersSuppressed = false;
+  private permission: NotificationPermission = 'requestable';
+  private readonly notifications = new Map<string, ReminderNotification>();
+  private readonly tapListeners = new Set<(reminderId: string) => void>();
+
+  setPermission(permission: NotificationPermission): void {
+    this.permission = permission;
+  }
+
+  emitTap(reminderId: string): void {
+    this.tapListeners.forEach((listener) => listener(reminderId));
+  }
+
+  async getPermission(): Promise<NotificationPermission> {
+    return this.permission;
+  }
+
+  async requestPermission(): Promise<NotificationPermission> {
+    this.promptCount += 1;
+    this.permission = this.promptResult;
+    return this.permission;
+  }
+
+  /** Returns them in chronological order. */
+  async listScheduledNotifications(): Promise<ReminderNotification[]> {
+    return [...this.notifications.values()].sort((first, second) => first.triggerTime - second.triggerTime);
+  }
+
+  async scheduleNotification(notification: ReminderNotification): Promise<void> {
+    this.notifications.set(notification.id, notification);
+  }
+
+  async cancelNotification(notificationId: string): Promise<void> {
+    this.notifications.delete(notificationId);
+  }
+
+  setBannersSuppressed(areSuppressed: boolean): void {
+    this.areBannersSuppressed = areSuppressed;
+  }
+
+  subscribeToTaps(listener: (reminderId: string) => void): () => void {
+    this.tapListeners.add(listener);
+    return () => this.tapListeners.delete(listener);
+  }
+}

@@ -1,0 +1,50 @@
+import type { SqlConnection } from '../../src/platform/sqlConnection';
+
+/**
+ * Wraps a real connection so that chosen statements fail. The connection is opened once and never closed,
+ * so an in-memory database survives an app restart.
+ */
+export class SqlFaultInjector {
+  private connection: SqlConnection | null = null;
+  private shouldFail: (statement: string) => boolean = () => false;
+
+  constructor(private readonly openRealConnection: () => Promise<SqlConnection>) {}
+
+  /** Fails each statement for which `predicate` returns true. ROLLBACK always succeeds. */
+  failWhen(predicate: (statement: string) => boolean): void {
+    this.shouldFail = predicate;
+  }
+
+  failWrites(): void {
+    this.failWhen((statement) => statement === 'COMMIT');
+  }
+
+  failReads(): void {
+    this.failWhen((statement) => /^\s*SELECT/.test(statement));
+  }
+
+  failOpening(): void {
+    this.failWhen((statement) => statement === 'PRAGMA user_version');
+  }
+
+  clearFault(): void {
+    this.failWhen(() => false);
+  }
+
+  readonly openSqlConnection = async (): Promise<SqlConnection> => {
+    const connection = (this.connection ??= await this.openRealConnection());
+    return {
+      executeScript: async (script) => connection.executeScript(this.checkStatement(script)),
+      runStatement: async (statement, parameters) =>
+        connection.runStatement(this.checkStatement(statement), parameters),
+      selectRows: async (query, parameters) => connection.selectRows(this.checkStatement(query), parameters),
+      close: async () => undefined,
+    };
+  };
+
+  private checkStatement(statement: string): string {
+    if (statement !== 'ROLLBACK' && this.shouldFail(statement))
+      throw new Error(`Injected failure of: ${statement}`);
+    return statement;
+  }
+}

@@ -1,0 +1,30 @@
+import initSqlJs from 'sql.js';
+import type { SqlConnection, SqlValue } from '../../src/platform/sqlConnection';
+
+/** Opens an empty database on real SQLite, compiled to WebAssembly. For Node only. */
+export async function openInMemoryConnection(): Promise<SqlConnection> {
+  const { Database } = await initSqlJs();
+  const database = new Database();
+
+  async function selectRows<Row>(query: string, parameters: SqlValue[] = []): Promise<Row[]> {
+    const statement = database.prepare(query, parameters);
+    try {
+      const rows: Row[] = [];
+      while (statement.step()) rows.push(statement.getAsObject() as Row);
+      return rows;
+    } finally {
+      statement.free();
+    }
+  }
+
+  return {
+    executeScript: async (script) => {
+      database.exec(script);
+    },
+    runStatement: async (statement, parameters = []) => {
+      database.run(statement, parameters);
+    },
+    selectRows,
+    close: async () => database.close(),
+  };
+}

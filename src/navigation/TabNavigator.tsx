@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
+import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
+import { MaintenanceScreen } from '../screens/maintenance/MaintenanceScreen';
+import { useNotificationTaps } from '../screens/maintenance/useNotificationTaps';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactNode {
+  useNotificationTaps();
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="Maintenance" component={MaintenanceScreen} />
+      <Tab.Screen name="Expenses" component={ExpensesScreen} />
+      <Tab.Screen name="Documents" component={DocumentsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,89 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useServices } from '../../hooks/useRuntime';
+import { StackHeader } from './StackHeader';
+import { useDiscardGuard } from './useDiscardGuard';
+
+/** `done` closes the form; `cancelled` keeps it open, as after a declined confirmation. */
+export type FormOutcome = 'done' | 'cancelled';
+
+interface FormScreenProps<Input extends FieldValues, Output> {
+  title: string;
+  subtitle?: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  submitLabel: string;
+  onSubmit: (values: Output) => Promise<FormOutcome>;
+  /** Adds a delete button to the header. */
+  onDelete?: () => Promise<FormOutcome>;
+  /** Returns the message for a failure whose cause is known, otherwise null. */
+  describeFailure?: (error: unknown) => string | null;
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+const DEFAULT_FAILURE_MESSAGE = 'Nothing was changed. Check your phone’s free storage and try again.';
+
+/** A modal form. It validates, saves once for a double tap, keeps the input on failure and guards unsaved changes. */
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  subtitle,
+  form,
+  submitLabel,
+  onSubmit,
+  onDelete,
+  describeFailure,
+  isScrollable,
+  children,
+}: FormScreenProps<Input, Output>): ReactNode {
+  const { system } = useServices();
+  const { isDirty } = useFormState({ control: form.control });
+  const leaveScreen = useDiscardGuard(isDirty);
+  const isRunningRef = useRef(false);
+  const [isBusy, setIsBusy] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+
+  async function runExclusively(action: () => Promise<FormOutcome>): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsBusy(true);
+    setFailureMessage(null);
+    try {
+      // The form stays locked during its closing transition.
+      if ((await action()) === 'done') return leaveScreen();
+    } catch (error) {
+      system.logError(error);
+      setFailureMessage(describeFailure?.(error) ?? DEFAULT_FAILURE_MESSAGE);
+    }
+    isRunningRef.current = false;
+    setIsBusy(false);
+  }
+
+  function submitForm(): Promise<void> {
+    return form.handleSubmit((values) => runExclusively(() => onSubmit(values)))();
+  }
+
+  const deleteButton = onDelete && (
+    <IconButton icon="trash" accessibilityLabel="Delete" onPress={() => runExclusively(onDelete)} />
+  );
+
+  return (
+    <Screen
+      header={<StackHeader title={title} subtitle={subtitle} isModal action={deleteButton} />}
+      footer={
+        <>
+          {failureMessage !== null && (
+            <Banner icon="exclamation-circle" color="danger" title="Couldn’t save" message={failureMessage} />
+          )}
+          <Button label={submitLabel} isBusy={isBusy} onPress={submitForm} />
+        </>
+      }
+      isScrollable={isScrollable}
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import type { QueryState } from '../../hooks/useQuery';
+import { SPACING } from '../../theme/metrics';
+import { usePalette } from '../../theme/theme';
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  /** True for one section of a screen, whose failure is shown as a banner. */
+  isInline?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+// Most queries finish sooner, and an indicator would only flicker.
+const INDICATOR_DELAY_MS = 400;
+
+function DelayedIndicator(): ReactNode {
+  const palette = usePalette();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), INDICATOR_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    isVisible && (
+      <ActivityIndicator aria-label="Loading" color={palette.accentText} style={styles.indicator} />
+    )
+  );
+}
+
+/** Renders the loading and error states of `query`, and `children` once it has data. */
+export function QueryView<Data>({ query, isInline = false, children }: QueryViewProps<Data>): ReactNode {
+  if (query.status === 'loaded') return children(query.data);
+  if (query.status === 'loading') return <DelayedIndicator />;
+
+  const ErrorView = isInline ? Banner : EmptyState;
+  return (
+    <ErrorView
+      icon="exclamation-triangle"
+      color="danger"
+      title="Couldn’t load this"
+      message="Nothing was changed."
+      action={{ label: 'Retry', onPress: query.retryQuery }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { flexGrow: 1, padding: SPACING.extraLarge },
+});

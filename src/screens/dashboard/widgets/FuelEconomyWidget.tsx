@@ -1,0 +1,49 @@
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card, CARD_PADDING } from '../../../components/Card';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { findFuelReport } from '../../../db/fillQueries';
+import { getPeriodRange } from '../../../domain/expenses/reportPeriod';
+import { useToday } from '../../../hooks/useAppState';
+import { useQuery } from '../../../hooks/useQuery';
+import { useAppNavigation } from '../../../navigation/routes';
+import { EconomyTrend } from '../../expenses/EconomyTrend';
+import { getFuelTerms } from '../../expenses/fuelTerms';
+import { WidgetAction, WidgetQueryView, type WidgetProps } from './WidgetCard';
+
+export function FuelEconomyWidget({ vehicle }: WidgetProps): ReactNode {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const query = useQuery(
+    useCallback((sql) => findFuelReport(sql, vehicle, getPeriodRange('sixMonths', today)), [vehicle, today]),
+  );
+
+  return (
+    <WidgetQueryView query={query} placeholderHeight={240}>
+      {(report) => (
+        <Card isPadded={false}>
+          <View style={styles.body}>
+            {report ? (
+              <EconomyTrend report={report} vehicle={vehicle} chartHeight={112} />
+            ) : (
+              <>
+                <SectionHeader title="Fuel economy" />
+                <AppText color="textMuted">{getFuelTerms(vehicle).missingDataAdvice}</AppText>
+              </>
+            )}
+          </View>
+          <WidgetAction
+            label="See running costs"
+            icon="leaf"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Expenses', params: { segment: 'fuel' } })}
+          />
+        </Card>
+      )}
+    </WidgetQueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { ...CARD_PADDING, paddingBottom: 0 },
+});

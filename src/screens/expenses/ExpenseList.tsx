@@ -1,0 +1,110 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenScrollView } from '../../components/Screen';
+import { SectionedList } from '../../components/SectionedList';
+import { getExpensePage, type ExpensePage } from '../../db/expenseQueries';
+import { toCalendarMonth } from '../../domain/calendarDate';
+import type { ExpenseCategory } from '../../domain/expenses/expense';
+import { sumByCurrency } from '../../domain/money';
+import { joinDetails } from '../../domain/text';
+import type { Vehicle } from '../../domain/vehicle';
+import { useActiveVehicle, useSettings } from '../../hooks/useAppState';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePageLimit } from '../../hooks/usePageLimit';
+import { useQuery } from '../../hooks/useQuery';
+import { useAppNavigation } from '../../navigation/routes';
+import { QueryView } from '../common/QueryView';
+import { ExpenseFilterBar } from './ExpenseFilterBar';
+import { ExpenseRow } from './ExpenseRow';
+
+function NoExpensesState(): ReactNode {
+  const navigation = useAppNavigation();
+  const vehicle = useActiveVehicle();
+  return (
+    <EmptyState
+      icon="wallet"
+      title="No expenses yet"
+      message="Log fuel, parking or a repair to see what driving costs you."
+      action={
+        vehicle
+          ? {
+              label: 'Add expense',
+              icon: 'plus',
+              onPress: () => navigation.navigate('ExpenseForm', { vehicle }),
+            }
+          : undefined
+      }
+    />
+  );
+}
+
+/** Lists the expenses of `vehicle`, or of all vehicles when it is null. */
+export function ExpenseList({ vehicle }: { vehicle: Vehicle | null }): ReactNode {
+  const { formatMoney, formatMonth } = useFormatter();
+  const defaultCurrency = useSettings().currency;
+  const [category, setCategory] = useState<ExpenseCategory>();
+  const [searchText, setSearchText] = useState<string>();
+  const { rowLimit, loadNextPage } = usePageLimit();
+  const vehicleId = vehicle?.id;
+  const query = useQuery(
+    useCallback(
+      (sql) => getExpensePage(sql, { vehicleId, category, searchText }, rowLimit),
+      [vehicleId, category, searchText, rowLimit],
+    ),
+  );
+
+  function clearFilters(): void {
+    setCategory(undefined);
+    setSearchText(undefined);
+  }
+
+  function renderPage({ entries, monthTotals }: ExpensePage): ReactNode {
+    if (entries.length === 0) {
+      return (
+        <ScreenScrollView>
+          {category || searchText ? (
+            <EmptyState
+              icon="search"
+              title="No matching expenses"
+              message="Try another category or search word."
+              action={{ label: 'Clear filters', variant: 'secondary', onPress: clearFilters }}
+            />
+          ) : (
+            <NoExpensesState />
+          )}
+        </ScreenScrollView>
+      );
+    }
+    return (
+      <SectionedList
+        items={entries}
+        getItemKey={({ expense }) => expense.id}
+        getSectionKey={({ expense }) => toCalendarMonth(expense.date)}
+        getSectionHeader={(month) => {
+          const totals = sumByCurrency(
+            monthTotals.filter((total) => total.month === month),
+            vehicle?.currency ?? defaultCurrency,
+          );
+          return { title: formatMonth(month, 'longWithYear'), value: joinDetails(totals.map(formatMoney)) };
+        }}
+        renderRow={(entry) => <ExpenseRow entry={entry} showsVehicle={vehicle === null} />}
+        onEndReached={() => loadNextPage(entries.length)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ExpenseFilterBar
+        vehicle={vehicle}
+        category={category}
+        onCategoryChange={setCategory}
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
+      />
+      <QueryView key={category} query={query}>
+        {renderPage}
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { Fragment, useState, type ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { ChipGroup } from '../../components/ChipGroup';
+import { createOptions } from '../../components/option';
+import { ScreenScrollView } from '../../components/Screen';
+import { getPeriodLabels, REPORT_PERIODS, type ReportPeriod } from '../../domain/expenses/reportPeriod';
+import type { Vehicle } from '../../domain/vehicle';
+import { useToday, useUnarchivedVehicles } from '../../hooks/useAppState';
+import { FuelStatistics } from './FuelStatistics';
+import { SpendingReport } from './SpendingReport';
+
+interface ExpenseReportsProps {
+  /** Null reports on all vehicles. */
+  vehicle: Vehicle | null;
+  report: 'summary' | 'fuel';
+}
+
+function AllVehiclesFuelStatistics({ period }: { period: ReportPeriod }): ReactNode {
+  return useUnarchivedVehicles().map((vehicle) => (
+    <Fragment key={vehicle.id}>
+      <AppText role="heading" variant="subheading">
+        {vehicle.nickname}
+      </AppText>
+      <FuelStatistics vehicle={vehicle} period={period} />
+    </Fragment>
+  ));
+}
+
+/** The Summary and Fuel segments, which share the selected period. */
+export function ExpenseReports({ vehicle, report }: ExpenseReportsProps): ReactNode {
+  const [period, setPeriod] = useState<ReportPeriod>('sixMonths');
+  const periodOptions = createOptions(REPORT_PERIODS, getPeriodLabels(useToday()));
+  return (
+    <ScreenScrollView>
+      <ChipGroup label="Period" options={periodOptions} value={period} onChange={setPeriod} />
+      {report === 'summary' && <SpendingReport vehicle={vehicle} period={period} />}
+      {report === 'fuel' &&
+        (vehicle ? (
+          <FuelStatistics vehicle={vehicle} period={period} />
+        ) : (
+          <AllVehiclesFuelStatistics period={period} />
+        ))}
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { ListRow } from '../../components/ListRow';
+import type { ExpenseEntry } from '../../db/expenseQueries';
+import { findRecordWithCost } from '../../db/maintenanceRecordRepository';
+import { findDisplayQuantity, getFuelUnit, getQuantityField } from '../../domain/expenses/fuelUnit';
+import { joinDetails } from '../../domain/text';
+import { useSettings } from '../../hooks/useAppState';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useRuntime';
+import { useAppNavigation } from '../../navigation/routes';
+import { getCategoryAppearance } from './categoryAppearance';
+import { getFuelTerms } from './fuelTerms';
+import { useEconomyFormatter } from './useEconomyFormatter';
+
+export function ExpenseRow({
+  entry,
+  showsVehicle,
+}: {
+  entry: ExpenseEntry;
+  showsVehicle: boolean;
+}): ReactNode {
+  const { expense, vehicle, tankInterval } = entry;
+  const navigation = useAppNavigation();
+  const { database } = useServices();
+  const { runAction } = useFeedback();
+  const { formatAmount, formatDistance, formatMoney, formatNumber, formatRelativeDate } = useFormatter();
+  const formatEconomy = useEconomyFormatter(vehicle);
+
+  const fuelUnit = getFuelUnit(getQuantityField(vehicle, expense), useSettings().volumeUnit);
+  const quantity = findDisplayQuantity(expense, fuelUnit);
+  const { label, icon, color } = getCategoryAppearance(expense.category, fuelUnit.quantityField);
+  const isIncompleteFill = expense.category === 'fuel' && quantity === null && expense.odometer === null;
+  const odometerText = expense.odometer !== null && formatDistance(expense.odometer, vehicle.odometerUnit);
+
+  /** The cost of a maintenance record is edited in that record's form. */
+  async function openForm(): Promise<void> {
+    const recordId = expense.maintenanceRecordId;
+    const record = recordId && (await database.read((sql) => findRecordWithCost(sql, recordId)));
+    if (record) navigation.navigate('RecordForm', { vehicle, record });
+    else navigation.navigate('ExpenseForm', { vehicle, expense });
+  }
+
+  return (
+    <ListRow
+      title={expense.note ?? label}
+      caption={joinDetails([
+        formatRelativeDate(expense.date),
+        showsVehicle && vehicle.nickname,
+        quantity !== null && `${formatNumber(quantity, 1)} ${fuelUnit.symbol}`,
+        tankInterval ? formatEconomy(tankInterval).text : odometerText,
+      ])}
+      tag={
+        isIncompleteFill
+          ? { label: getFuelTerms(vehicle).incompleteFillPrompt, color: 'accentText' }
+          : undefined
+      }
+      amount={
+        showsVehicle || expense.currency !== vehicle.currency ? formatMoney(expense) : formatAmount(expense)
+      }
+      icon={icon}
+      color={color}
+      trailing={null}
+      onPress={() => runAction(openForm)}
+    />
+  );
+}

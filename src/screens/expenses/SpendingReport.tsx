@@ -1,0 +1,98 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ChipGroup } from '../../components/ChipGroup';
+import { EmptyState } from '../../components/EmptyState';
+import { Figure } from '../../components/Figure';
+import { SectionHeader } from '../../components/SectionHeader';
+import { findDistanceSpending, listMonthTotals, type DistanceSpending } from '../../db/expenseQueries';
+import { getPeriodRange, type ReportPeriod } from '../../domain/expenses/reportPeriod';
+import { summarizeSpending, type MonthTotal } from '../../domain/expenses/spendingSummary';
+import { sumByCurrency, sumCurrency, type CurrencyCode } from '../../domain/money';
+import { joinDetails } from '../../domain/text';
+import type { Vehicle } from '../../domain/vehicle';
+import { useSettings, useToday } from '../../hooks/useAppState';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useQuery } from '../../hooks/useQuery';
+import { QueryView } from '../common/QueryView';
+import { CategoryBreakdown } from './CategoryBreakdown';
+import { SpendingChart } from './SpendingChart';
+
+interface SpendingReportProps {
+  /** Null reports on all vehicles. */
+  vehicle: Vehicle | null;
+  period: ReportPeriod;
+}
+
+interface SpendingCardsProps extends SpendingReportProps {
+  monthTotals: MonthTotal[];
+  distanceSpending: DistanceSpending | null;
+}
+
+function SpendingCards({ vehicle, period, monthTotals, distanceSpending }: SpendingCardsProps): ReactNode {
+  const { formatAmount, formatMoney, formatNumber } = useFormatter();
+  const today = useToday();
+  const defaultCurrency = useSettings().currency;
+  const [selectedCurrency, setSelectedCurrency] = useState<CurrencyCode>();
+  const totals = sumByCurrency(monthTotals, vehicle?.currency ?? defaultCurrency);
+  const total = totals.find(({ currency }) => currency === selectedCurrency) ?? totals[0];
+  if (!total)
+    return (
+      <EmptyState
+        icon="chart-bar"
+        title="Nothing in this period"
+        message="Choose another period, or log an expense with the + button."
+      />
+    );
+
+  const summary = summarizeSpending(monthTotals, total.currency, period, today);
+  const costPerDistance = distanceSpending
+    ? sumCurrency(distanceSpending.totals, total.currency).amountHundredths / 100 / distanceSpending.distance
+    : 0;
+  const hasCostPerDistance = total.currency === vehicle?.currency && costPerDistance > 0;
+
+  return (
+    <>
+      {totals.length > 1 && (
+        <ChipGroup
+          label="Currency"
+          options={totals.map((money) => ({ value: money.currency, label: formatMoney(money) }))}
+          value={total.currency}
+          onChange={setSelectedCurrency}
+        />
+      )}
+      <Card>
+        <SectionHeader title="Total" />
+        <Figure value={formatAmount(total)} unit={total.currency} maxFontSize={38} />
+        <AppText variant="caption">
+          {joinDetails([
+            `${formatAmount(summary.monthlyAverage)} a month`,
+            hasCostPerDistance && `${formatNumber(costPerDistance, 2)} per ${vehicle.odometerUnit}`,
+          ])}
+        </AppText>
+        <SpendingChart key={period} summary={summary} height={176} />
+      </Card>
+      <CategoryBreakdown summary={summary} vehicle={vehicle} />
+    </>
+  );
+}
+
+export function SpendingReport({ vehicle, period }: SpendingReportProps): ReactNode {
+  const today = useToday();
+  const query = useQuery(
+    useCallback(
+      async (sql) => {
+        const range = getPeriodRange(period, today);
+        const monthTotals = await listMonthTotals(sql, { vehicleId: vehicle?.id }, range);
+        return {
+          vehicle,
+          period,
+          monthTotals,
+          distanceSpending: vehicle && (await findDistanceSpending(sql, vehicle, range)),
+        };
+      },
+      [vehicle, period, today],
+    ),
+  );
+  return <QueryView query={query}>{(data) => <SpendingCards {...data} />}</QueryView>;
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { Columns } from '../../../components/Columns';
+import { LargeNumberField } from '../../../components/form/LargeNumberField';
+import { Select } from '../../../components/form/SelectField';
+import { TextField } from '../../../components/form/TextField';
+import { EXPENSE_CATEGORIES } from '../../../domain/expenses/expense';
+import { isUnarchived } from '../../../domain/vehicle';
+import { useAppState, useToday } from '../../../hooks/useAppState';
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { ScreenProps } from '../../../navigation/routes';
+import { DateField } from '../../common/DateField';
+import { FormScreen } from '../../common/FormScreen';
+import { getCategoryAppearance } from '../categoryAppearance';
+import { CurrencyButton } from './CurrencyButton';
+import { FillSwitches } from './FillSwitches';
+import { QuantityField } from './QuantityField';
+import { useExpenseForm } from './useExpenseForm';
+
+export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactNode {
+  const { expense } = route.params;
+  const { formatNumber } = useFormatter();
+  const today = useToday();
+  const { form, vehicle, fuelUnit, selectVehicle, submitExpense, confirmAndDeleteExpense } = useExpenseForm(
+    route.params,
+  );
+  const { control } = form;
+  const { field: categoryField } = useController({ control, name: 'category' });
+  const selectableVehicles = useAppState(({ vehicles }) =>
+    vehicles.filter((candidate) => isUnarchived(candidate) || candidate.id === expense?.vehicleId),
+  );
+  const isFuel = categoryField.value === 'fuel';
+
+  return (
+    <FormScreen
+      title={expense ? 'Edit expense' : 'Add expense'}
+      form={form}
+      submitLabel="Save expense"
+      onSubmit={submitExpense}
+      onDelete={expense && (() => confirmAndDeleteExpense(expense))}
+    >
+      <ChipGroup
+        label="Category"
+        options={EXPENSE_CATEGORIES.map((value) => ({
+          value,
+          ...getCategoryAppearance(value, fuelUnit.quantityField),
+        }))}
+        value={categoryField.value}
+        onChange={categoryField.onChange}
+      />
+      <LargeNumberField
+        control={control}
+        name="amount"
+        label="Amount"
+        inputMode="decimal"
+        autoFocus={!expense}
+        unit={<CurrencyButton control={control} />}
+      />
+      <Columns>
+        {isFuel && <QuantityField control={control} fuelUnit={fuelUnit} />}
+        <TextField
+          control={control}
+          name="odometer"
+          label="Odometer"
+          placeholder="Optional"
+          suffix={vehicle.odometerUnit}
+          hint={vehicle.odometer > 0 ? `Last reading ${formatNumber(vehicle.odometer)}` : undefined}
+          inputMode="numeric"
+        />
+      </Columns>
+      {isFuel && !expense?.isSecondaryFuel && (
+        <FillSwitches control={control} vehicle={vehicle} fuelUnit={fuelUnit} expenseId={expense?.id} />
+      )}
+      <Columns>
+        <DateField control={control} name="date" label="Date" maxDate={today} />
+        <Select
+          label="Vehicle"
+          options={selectableVehicles.map(({ id, nickname }) => ({ value: id, label: nickname }))}
+          value={vehicle.id}
+          onChange={selectVehicle}
+        />
+      </Columns>
+      <TextField control={control} name="note" label="Note" placeholder="Optional" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useCallback, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { SwitchField } from '../../../components/form/SwitchField';
+import { ListGroup } from '../../../components/ListGroup';
+import { listFills } from '../../../db/fillQueries';
+import { quantitySchema } from '../../../domain/expenses/expenseForm';
+import { listTankIntervals, type Fill, type TankInterval } from '../../../domain/expenses/fuelEconomy';
+import { getQuantityField, type FuelUnit } from '../../../domain/expenses/fuelUnit';
+import { odometerSchema } from '../../../domain/fieldSchemas';
+import type { Vehicle } from '../../../domain/vehicle';
+import { useQuery } from '../../../hooks/useQuery';
+import { getFuelTerms } from '../fuelTerms';
+import { useEconomyFormatter } from '../useEconomyFormatter';
+import type { ExpenseControl } from './useExpenseForm';
+
+interface FillSwitchesProps {
+  control: ExpenseControl;
+  vehicle: Vehicle;
+  fuelUnit: FuelUnit;
+  /** The id of the fill being edited. */
+  expenseId?: string;
+}
+
+/** Returns the interval that the fill would complete if it were saved as currently entered. */
+function useDraftInterval({
+  control,
+  vehicle,
+  fuelUnit,
+  expenseId = 'draft',
+}: FillSwitchesProps): TankInterval | undefined {
+  const [date, quantityText, odometerText, isFullTank, hasMissedFill] = useWatch({
+    control,
+    name: ['date', 'quantity', 'odometer', 'isFullTank', 'hasMissedFill'],
+  });
+  const query = useQuery(
+    useCallback((sql) => listFills(sql, vehicle, { startDate: date, endDate: date }), [vehicle, date]),
+  );
+  const quantity = quantitySchema.safeParse(quantityText).data;
+  const odometer = odometerSchema.safeParse(odometerText).data;
+  const isMainFuel = fuelUnit.quantityField === getQuantityField(vehicle);
+  if (query.status !== 'loaded' || !quantity || !odometer || !isMainFuel) return undefined;
+
+  const draft: Fill = {
+    id: expenseId,
+    date,
+    odometer,
+    quantity: quantity * fuelUnit.storedQuantityPerUnit,
+    isFullTank,
+    hasMissedFill,
+  };
+  const otherFills = query.data.filter(({ id }) => id !== draft.id);
+  return listTankIntervals([...otherFills, draft]).find(({ fillId }) => fillId === draft.id);
+}
+
+export function FillSwitches(props: FillSwitchesProps): ReactNode {
+  const { control, vehicle } = props;
+  const interval = useDraftInterval(props);
+  const formatEconomy = useEconomyFormatter(vehicle);
+  const terms = getFuelTerms(vehicle);
+  return (
+    <ListGroup>
+      <SwitchField
+        control={control}
+        name="isFullTank"
+        title={terms.fullFillTitle}
+        caption={interval && `This ${terms.intervalNoun}: ${formatEconomy(interval).text}`}
+      />
+      <SwitchField control={control} name="hasMissedFill" title={terms.missedFillTitle} />
+    </ListGroup>
+  );
+}

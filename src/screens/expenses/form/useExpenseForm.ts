@@ -1,0 +1,121 @@
+import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
+import { useDialogs } from '../../../components/overlay/DialogProvider';
+import { deleteExpense } from '../../../db/expenseRepository';
+import type { Expense } from '../../../domain/expenses/expense';
+import {
+  createExpenseSchema,
+  QUANTITY_FRACTION_DIGITS,
+  type ExpenseDetails,
+  type ExpenseFields,
+} from '../../../domain/expenses/expenseForm';
+import {
+  findDisplayQuantity,
+  getFuelUnit,
+  getQuantityField,
+  type FuelUnit,
+} from '../../../domain/expenses/fuelUnit';
+import type { Vehicle } from '../../../domain/vehicle';
+import { useAppState, useSettings, useToday } from '../../../hooks/useAppState';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useOdometerChecks } from '../../../hooks/useOdometerChecks';
+import { useServices } from '../../../hooks/useRuntime';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import type { StackParams } from '../../../navigation/routes';
+import { saveExpense } from '../../../services/saveExpense';
+import type { FormOutcome } from '../../common/FormScreen';
+
+export type ExpenseControl = Control<ExpenseFields, unknown, ExpenseDetails>;
+
+interface ExpenseForm {
+  form: UseFormReturn<ExpenseFields, unknown, ExpenseDetails>;
+  /** The vehicle that is selected in the form. */
+  vehicle: Vehicle;
+  fuelUnit: FuelUnit;
+  selectVehicle: (vehicleId: string) => void;
+  submitExpense: (details: ExpenseDetails) => Promise<FormOutcome>;
+  confirmAndDeleteExpense: (storedExpense: Expense) => Promise<FormOutcome>;
+}
+
+export function useExpenseForm({
+  vehicle: initialVehicle,
+  category = 'fuel',
+  expense,
+}: StackParams['ExpenseForm']): ExpenseForm {
+  const services = useServices();
+  const vehicles = useAppState((state) => state.vehicles);
+  const { volumeUnit } = useSettings();
+  const today = useToday();
+  const { formatAmountInput, formatDate, formatMoney, formatNumberInput } = useFormatter();
+  const { requestConfirmation } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const { confirmEntryReading, offerRollback } = useOdometerChecks();
+
+  function getVehicle(vehicleId: string): Vehicle {
+    return vehicles.find(({ id }) => id === vehicleId) ?? initialVehicle;
+  }
+
+  function getVehicleFuelUnit(vehicleId: string): FuelUnit {
+    return getFuelUnit(
+      getQuantityField(getVehicle(vehicleId), vehicleId === expense?.vehicleId ? expense : undefined),
+      volumeUnit,
+    );
+  }
+
+  const form = useSchemaForm(
+    createExpenseSchema({ region: services.region, getVehicleFuelUnit, storedExpense: expense }),
+    {
+      vehicleId: initialVehicle.id,
+      date: expense?.date ?? today,
+      category: expense?.category ?? category,
+      amount: expense ? formatAmountInput(expense) : '',
+      currency: expense?.currency ?? initialVehicle.currency,
+      quantity: formatNumberInput(
+        expense && findDisplayQuantity(expense, getVehicleFuelUnit(expense.vehicleId)),
+        QUANTITY_FRACTION_DIGITS,
+      ),
+      odometer: formatNumberInput(expense?.odometer),
+      isFullTank: expense?.isFullTank ?? true,
+      hasMissedFill: expense?.hasMissedFill ?? false,
+      note: expense?.note ?? '',
+    },
+  );
+  const vehicle = getVehicle(useWatch({ control: form.control, name: 'vehicleId' }));
+
+  function selectVehicle(vehicleId: string): void {
+    const usesDefaultCurrency = !expense && form.getValues('currency') === vehicle.currency;
+    if (usesDefaultCurrency) form.setValue('currency', getVehicle(vehicleId).currency);
+    form.setValue('vehicleId', vehicleId, { shouldDirty: true });
+  }
+
+  async function submitExpense(details: ExpenseDetails): Promise<FormOutcome> {
+    if (!(await confirmEntryReading(vehicle, details))) return 'cancelled';
+    await saveExpense(services, { ...expense, ...details });
+    showSuccess('Expense saved');
+    if (expense) await offerRollback(expense);
+    return 'done';
+  }
+
+  async function confirmAndDeleteExpense(storedExpense: Expense): Promise<FormOutcome> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this expense?',
+      message: `This removes ${formatMoney(storedExpense)} on ${formatDate(storedExpense.date)} from your list and totals.`,
+      confirmLabel: 'Delete expense',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return 'cancelled';
+    await services.database.write((sql) => deleteExpense(sql, storedExpense.id));
+    showSuccess('Expense deleted');
+    await offerRollback(storedExpense);
+    return 'done';
+  }
+
+  return {
+    form,
+    vehicle,
+    fuelUnit: getVehicleFuelUnit(vehicle.id),
+    selectVehicle,
+    submitExpense,
+    confirmAndDeleteExpense,
+  };
+}

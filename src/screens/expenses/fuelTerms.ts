@@ -1,0 +1,25 @@
+import type { Vehicle } from '../../domain/vehicle';
+
+const LIQUID_FUEL_TERMS = {
+  intervalNoun: 'tank',
+  fullFillTitle: 'Full tank',
+  missedFillTitle: 'I missed logging a fill-up',
+  costTitle: 'Fuel cost',
+  incompleteFillPrompt: 'Add volume and odometer',
+  missingDataAdvice: 'Log two full tanks, each with its volume and odometer, to see your economy.',
+};
+
+const ELECTRIC_TERMS: typeof LIQUID_FUEL_TERMS = {
+  intervalNoun: 'charge',
+  fullFillTitle: 'Charged to my usual limit',
+  missedFillTitle: 'I missed logging a charge',
+  costTitle: 'Energy cost',
+  incompleteFillPrompt: 'Add energy and odometer',
+  missingDataAdvice:
+    'Log two charges to your usual limit, each with its kWh and odometer, to see your economy.',
+};
+
+/** Returns the wording for filling a tank, or for charging an electric vehicle. */
+export function getFuelTerms({ fuelType }: Vehicle): typeof LIQUID_FUEL_TERMS {
+  return fuelType === 'electric' ? ELECTRIC_TERMS : LIQUID_FUEL_TERMS;
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ListGroup } from '../../components/ListGroup';
+import { RowContent } from '../../components/ListRow';
+import { odometerSchema } from '../../domain/fieldSchemas';
+import type { RecordDetails } from '../../domain/maintenanceRecord';
+import { describeLimits } from '../../domain/reminders/dueDescription';
+import type { Reminder } from '../../domain/reminders/reminder';
+import { rollReminderForward } from '../../domain/reminders/rollReminderForward';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useOdometerChecks } from '../../hooks/useOdometerChecks';
+import { useServices } from '../../hooks/useRuntime';
+import type { ScreenProps } from '../../navigation/routes';
+import { completeReminder, undoCompletion } from '../../services/maintenanceService';
+import { FormScreen, type FormOutcome } from '../common/FormScreen';
+import { RecordDetailFields, useRecordForm, type RecordFieldsProps } from './RecordDetailFields';
+import { getMaintenanceIcon } from './reminderAppearance';
+
+function NextDuePreview({
+  control,
+  vehicle,
+  reminder,
+}: RecordFieldsProps & { reminder: Reminder }): ReactNode {
+  const formatter = useFormatter();
+  const [date, odometerText] = useWatch({ control, name: ['date', 'odometer'] });
+  const odometer = odometerSchema.safeParse(odometerText).data ?? vehicle.odometer;
+  const nextReminder = rollReminderForward(reminder, { date, odometer });
+  return (
+    <ListGroup>
+      <RowContent
+        title={reminder.title}
+        caption={
+          nextReminder.isDone
+            ? 'Doesn’t repeat'
+            : `Next due: ${describeLimits(nextReminder, vehicle.odometerUnit, formatter)}`
+        }
+        icon={getMaintenanceIcon(reminder.title)}
+        color="success"
+      />
+    </ListGroup>
+  );
+}
+
+export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>): ReactNode {
+  const { vehicle, reminder } = route.params;
+  const services = useServices();
+  const { runAction, showSuccess } = useFeedback();
+  const { confirmEntryReading } = useOdometerChecks();
+  // A date reminder needs no reading, and a stale one stored under today's date would skew the forecast.
+  const form = useRecordForm(vehicle, {
+    title: reminder.title,
+    odometer: reminder.kind === 'date' ? null : vehicle.odometer,
+  });
+
+  async function submitCompletion(details: RecordDetails): Promise<FormOutcome> {
+    if (!(await confirmEntryReading(vehicle, details))) return 'cancelled';
+    const completion = await completeReminder(services, reminder, details);
+    showSuccess('Marked done', {
+      label: 'Undo',
+      onPress: () => runAction(() => undoCompletion(services, completion)),
+    });
+    return 'done';
+  }
+
+  return (
+    <FormScreen
+      title="Mark done"
+      subtitle={vehicle.nickname}
+      form={form}
+      submitLabel="Mark done"
+      onSubmit={submitCompletion}
+    >
+      <NextDuePreview control={form.control} vehicle={vehicle} reminder={reminder} />
+      <RecordDetailFields control={form.control} vehicle={vehicle} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { CheckRow } from '../../components/CheckRow';
+import { EmptyState } from '../../components/EmptyState';
+import { Footnote } from '../../components/Footnote';
+import { ListGroup } from '../../components/ListGroup';
+import { screenContentStyles, ScreenScrollView } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { upsertReminder } from '../../db/reminderRepository';
+import { describeRepeat } from '../../domain/reminders/dueDescription';
+import { listPresetReminders, PRESET_DISCLAIMER } from '../../domain/reminders/presets';
+import { createReminder } from '../../domain/reminders/reminder';
+import { formatCount } from '../../domain/text';
+import type { Vehicle } from '../../domain/vehicle';
+import { useToday } from '../../hooks/useAppState';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useRuntime';
+import { useAppNavigation } from '../../navigation/routes';
+import { SPACING } from '../../theme/metrics';
+import { getMaintenanceIcon } from './reminderAppearance';
+
+/** The empty reminder list, with typical reminders to select. */
+export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const navigation = useAppNavigation();
+  const { database, generateId } = useServices();
+  const formatter = useFormatter();
+  const today = useToday();
+  const { runAction, showSuccess } = useFeedback();
+  const [selectedTitles, setSelectedTitles] = useState<string[]>([]);
+  const [isSaving, setIsSaving] = useState(false);
+  const presets = listPresetReminders(vehicle, today);
+  const countText = formatCount(selectedTitles.length, 'reminder');
+
+  function togglePreset(title: string): void {
+    setSelectedTitles(
+      selectedTitles.includes(title)
+        ? selectedTitles.filter((selected) => selected !== title)
+        : [...selectedTitles, title],
+    );
+  }
+
+  async function addSelectedPresets(): Promise<void> {
+    const selectedPresets = presets.filter(({ title }) => selectedTitles.includes(title));
+    setIsSaving(true);
+    await runAction(async () => {
+      await database.write(async (sql) => {
+        for (const preset of selectedPresets)
+          await upsertReminder(sql, createReminder(generateId(), preset, vehicle, today));
+      });
+      setSelectedTitles([]);
+      showSuccess(`${countText} added`);
+    });
+    setIsSaving(false);
+  }
+
+  return (
+    <>
+      <ScreenScrollView>
+        <EmptyState
+          icon="bell"
+          title="No reminders yet"
+          message="Add your own, or pick from the usual ones below."
+          action={{
+            label: 'Add reminder',
+            icon: 'plus',
+            onPress: () => navigation.navigate('ReminderForm', { vehicle }),
+          }}
+        />
+        <SectionHeader title="Suggested for this vehicle" />
+        <Footnote text={PRESET_DISCLAIMER} />
+        <ListGroup>
+          {presets.map((preset) => (
+            <CheckRow
+              key={preset.title}
+              role="checkbox"
+              title={preset.title}
+              caption={describeRepeat(preset, vehicle.odometerUnit, formatter)}
+              icon={getMaintenanceIcon(preset.title)}
+              color="info"
+              isChecked={selectedTitles.includes(preset.title)}
+              onPress={() => togglePreset(preset.title)}
+            />
+          ))}
+        </ListGroup>
+      </ScreenScrollView>
+      {selectedTitles.length > 0 && (
+        <View style={[screenContentStyles.padding, styles.footer]}>
+          <Button label={`Add ${countText}`} isBusy={isSaving} onPress={addSelectedPresets} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.medium },
+});

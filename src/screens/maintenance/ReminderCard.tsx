@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconBadge } from '../../components/IconBadge';
+import { IconButton } from '../../components/IconButton';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Touchable } from '../../components/Touchable';
+import { upsertReminder } from '../../db/reminderRepository';
+import {
+  describeDuePoint,
+  describeLimits,
+  describeRemainder,
+  getElapsedFraction,
+} from '../../domain/reminders/dueDescription';
+import { DUE_STATE_LABELS, type DueStatus } from '../../domain/reminders/dueStatus';
+import { joinLabels } from '../../domain/text';
+import type { Vehicle } from '../../domain/vehicle';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useRuntime';
+import { useAppNavigation } from '../../navigation/routes';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { useIsNarrowLayout } from '../../theme/useScaledWidth';
+import { DUE_STATE_COLORS, getMaintenanceIcon } from './reminderAppearance';
+import { useOpenReminder } from './useOpenReminder';
+
+export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: DueStatus }): ReactNode {
+  const { reminder, state } = status;
+  const navigation = useAppNavigation();
+  const { database } = useServices();
+  const formatter = useFormatter();
+  const { runAction } = useFeedback();
+  const openReminder = useOpenReminder();
+  const isNarrow = useIsNarrowLayout();
+
+  const color = DUE_STATE_COLORS[state];
+  const remainder = describeRemainder(status, vehicle.odometerUnit, formatter);
+  const remainderText = reminder.isDone ? 'Completed' : `${remainder.value} ${remainder.unit}`;
+  const duePoint = reminder.isDone
+    ? `was due ${describeLimits(reminder, vehicle.odometerUnit, formatter)}`
+    : describeDuePoint(status, vehicle.odometerUnit, formatter);
+
+  function reopenReminder(): Promise<void> {
+    return runAction(() => database.write((sql) => upsertReminder(sql, { ...reminder, isDone: false })));
+  }
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityLabel={joinLabels([reminder.title, DUE_STATE_LABELS[state], remainderText, duePoint])}
+          onPress={() => openReminder(vehicle, reminder)}
+          style={[styles.row, styles.body]}
+        >
+          {!isNarrow && <IconBadge icon={getMaintenanceIcon(reminder.title)} color={color} />}
+          <View style={styles.body}>
+            <AppText variant="emphasis" numberOfLines={2}>
+              {reminder.title}
+            </AppText>
+            <AppText variant="caption">
+              <AppText variant="captionStrong" color={color}>
+                {remainderText}
+              </AppText>
+              {` · ${duePoint}`}
+            </AppText>
+          </View>
+        </Touchable>
+        {reminder.isDone ? (
+          <IconButton
+            icon="undo"
+            variant="raised"
+            accessibilityLabel={`Reopen ${reminder.title}`}
+            onPress={reopenReminder}
+          />
+        ) : (
+          <IconButton
+            icon="check"
+            variant="raised"
+            accessibilityLabel={`Mark done: ${reminder.title}`}
+            onPress={() => navigation.navigate('MarkDone', { vehicle, reminder })}
+          />
+        )}
+      </View>
+      {!reminder.isDone && (
+        <View style={styles.progress}>
+          <ProgressBar fraction={getElapsedFraction(status)} color={color} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
+  body: { flex: 1 },
+  progress: { marginTop: SPACING.medium },
+});

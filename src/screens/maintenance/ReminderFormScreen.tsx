@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { TextField } from '../../components/form/TextField';
+import { useDialogs } from '../../components/overlay/DialogProvider';
+import { deleteReminderRow, upsertReminder } from '../../db/reminderRepository';
+import {
+  createReminder,
+  editReminder,
+  type Reminder,
+  type ReminderDetails,
+} from '../../domain/reminders/reminder';
+import { reminderSchema, toReminderFields } from '../../domain/reminders/reminderForm';
+import { useToday } from '../../hooks/useAppState';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useRuntime';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { FormScreen, type FormOutcome } from '../common/FormScreen';
+import { PresetChips } from './PresetChips';
+import { ReminderLimitFields } from './ReminderLimitFields';
+
+export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): ReactNode {
+  const { vehicle, reminder } = route.params;
+  const { database, generateId } = useServices();
+  const today = useToday();
+  const { requestConfirmation } = useDialogs();
+  const { showSuccess } = useFeedback();
+  const form = useSchemaForm(reminderSchema, toReminderFields(reminder ?? {}, useFormatter()));
+
+  async function submitReminder(details: ReminderDetails): Promise<FormOutcome> {
+    const savedReminder = reminder
+      ? editReminder(reminder, details)
+      : createReminder(generateId(), details, vehicle, today);
+    await database.write((sql) => upsertReminder(sql, savedReminder));
+    showSuccess('Reminder saved');
+    return 'done';
+  }
+
+  async function deleteReminder({ id, title }: Reminder): Promise<FormOutcome> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${title}?`,
+      message: 'This removes the reminder and its notifications. Your service history stays.',
+      confirmLabel: 'Delete reminder',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return 'cancelled';
+    await database.write((sql) => deleteReminderRow(sql, id));
+    showSuccess('Reminder deleted');
+    return 'done';
+  }
+
+  return (
+    <FormScreen
+      title={reminder ? 'Edit reminder' : 'Add reminder'}
+      subtitle={vehicle.nickname}
+      form={form}
+      submitLabel="Save reminder"
+      onSubmit={submitReminder}
+      onDelete={reminder && (() => deleteReminder(reminder))}
+    >
+      <TextField
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="What needs doing?"
+        autoFocus={!reminder}
+      />
+      {!reminder && <PresetChips form={form} vehicle={vehicle} />}
+      <ReminderLimitFields control={form.control} vehicle={vehicle} />
+      <TextField control={form.control} name="notes" label="Notes" placeholder="Optional" multiline />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { Columns } from '../../components/Columns';
+import { FieldFrame } from '../../components/form/FieldFrame';
+import { SwitchField } from '../../components/form/SwitchField';
+import { TextField } from '../../components/form/TextField';
+import { ListGroup } from '../../components/ListGroup';
+import type { Option } from '../../components/option';
+import { OptionList } from '../../components/OptionList';
+import type { ReminderDetails, ReminderKind } from '../../domain/reminders/reminder';
+import type { ReminderFields } from '../../domain/reminders/reminderForm';
+import type { Vehicle } from '../../domain/vehicle';
+import { useFormatter } from '../../hooks/useFormatter';
+import { DateField } from '../common/DateField';
+
+interface ReminderLimitFieldsProps {
+  control: Control<ReminderFields, unknown, ReminderDetails>;
+  vehicle: Vehicle;
+}
+
+const KIND_OPTIONS: Option<ReminderKind>[] = [
+  { value: 'date', label: 'Date', caption: 'Insurance, tax, inspection', icon: 'calendar-alt' },
+  { value: 'odometer', label: 'Odometer', caption: 'Tires, spark plugs, belts', icon: 'road' },
+  { value: 'both', label: 'Both', caption: 'Whichever comes first', icon: 'random' },
+];
+
+/** The reminder's type, and the due and repeat fields that belong to it. */
+export function ReminderLimitFields({ control, vehicle }: ReminderLimitFieldsProps): ReactNode {
+  const { formatDistance } = useFormatter();
+  const { field: kindField } = useController({ control, name: 'kind' });
+  const repeatsByDate = useWatch({ control, name: 'repeatMonths', compute: (text) => text.trim() !== '' });
+  const hasDate = kindField.value !== 'odometer';
+  const unit = vehicle.odometerUnit;
+
+  return (
+    <>
+      <FieldFrame label="Type">
+        <OptionList options={KIND_OPTIONS} value={kindField.value} onChange={kindField.onChange} />
+      </FieldFrame>
+      {hasDate && (
+        <Columns>
+          <DateField control={control} name="dueDate" label="Due date" />
+          <TextField
+            control={control}
+            name="repeatMonths"
+            label="Repeat (months)"
+            placeholder="Never"
+            inputMode="numeric"
+          />
+        </Columns>
+      )}
+      {kindField.value !== 'date' && (
+        <Columns>
+          <TextField
+            control={control}
+            name="dueOdometer"
+            label="Due odometer"
+            suffix={unit}
+            hint={`Now ${formatDistance(vehicle.odometer, unit)}`}
+            inputMode="numeric"
+          />
+          <TextField
+            control={control}
+            name="repeatDistance"
+            label={`Repeat (${unit})`}
+            placeholder="Never"
+            inputMode="numeric"
+          />
+        </Columns>
+      )}
+      {hasDate && repeatsByDate && (
+        <ListGroup>
+          <SwitchField
+            control={control}
+            name="repeatsFromDueDate"
+            title="Keep the same date"
+            caption="For renewals: counts from the due date, even if you renew early."
+          />
+        </ListGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchField } from '../../components/form/SearchField';
+import { ListRow } from '../../components/ListRow';
+import { ScreenScrollView } from '../../components/Screen';
+import { SectionedList } from '../../components/SectionedList';
+import { listRecordsWithCost } from '../../db/maintenanceRecordRepository';
+import { getYear } from '../../domain/calendarDate';
+import type { RecordWithCost } from '../../domain/maintenanceRecord';
+import { joinDetails } from '../../domain/text';
+import type { Vehicle } from '../../domain/vehicle';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePageLimit } from '../../hooks/usePageLimit';
+import { useQuery } from '../../hooks/useQuery';
+import { useAppNavigation } from '../../navigation/routes';
+import { SPACING } from '../../theme/metrics';
+import { QueryView } from '../common/QueryView';
+import { getMaintenanceIcon } from './reminderAppearance';
+
+function RecordRow({ vehicle, record }: { vehicle: Vehicle; record: RecordWithCost }): ReactNode {
+  const navigation = useAppNavigation();
+  const { formatDistance, formatMoney, formatRelativeDate } = useFormatter();
+  return (
+    <ListRow
+      title={record.title}
+      caption={joinDetails([
+        formatRelativeDate(record.date),
+        record.odometer !== null && formatDistance(record.odometer, vehicle.odometerUnit),
+      ])}
+      amount={record.cost ? formatMoney(record.cost) : undefined}
+      icon={getMaintenanceIcon(record.title)}
+      color="service"
+      trailing={null}
+      onPress={() => navigation.navigate('RecordForm', { vehicle, record })}
+    />
+  );
+}
+
+export function ServiceHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const navigation = useAppNavigation();
+  const [searchText, setSearchText] = useState('');
+  const { rowLimit, loadNextPage } = usePageLimit();
+  const vehicleId = vehicle.id;
+  const query = useQuery(
+    useCallback(
+      (sql) => listRecordsWithCost(sql, { vehicleId, searchText }, rowLimit),
+      [vehicleId, searchText, rowLimit],
+    ),
+  );
+
+  const emptyState = searchText ? (
+    <EmptyState
+      icon="search"
+      title="No matching service"
+      message="Try another word from the title or the notes."
+    />
+  ) : (
+    <EmptyState
+      icon="history"
+      title="No service history yet"
+      message="Work that you mark done is kept here. You can add earlier work too."
+      action={{
+        label: 'Add service record',
+        icon: 'plus',
+        onPress: () => navigation.navigate('RecordForm', { vehicle }),
+      }}
+    />
+  );
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label="Search service history" onSearch={setSearchText} />
+      </View>
+      <QueryView query={query}>
+        {(records) =>
+          records.length === 0 ? (
+            <ScreenScrollView>{emptyState}</ScreenScrollView>
+          ) : (
+            <SectionedList
+              items={records}
+              getItemKey={({ id }) => id}
+              getSectionKey={({ date }) => String(getYear(date))}
+              getSectionHeader={(year) => ({ title: year })}
+              renderRow={(record) => <RecordRow vehicle={vehicle} record={record} />}
+              onEndReached={() => loadNextPage(records.length)}
+            />
+          )
+        }
+      </QueryView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.large, paddingBottom: SPACING.medium },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useUnarchivedVehicles } from '../../hooks/useAppState';
+import type { ScreenProps } from '../../navigation/routes';
+import { StackHeader } from '../common/StackHeader';
+import { AppPreferences } from './AppPreferences';
+import { UnitPreferences } from './UnitPreferences';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const vehicleCount = useUnarchivedVehicles().length;
+  return (
+    <Screen header={<StackHeader title="Settings" />}>
+      <ListGroup>
+        <ListRow
+          title="Vehicles"
+          icon="car-side"
+          value={String(vehicleCount)}
+          onPress={() => navigation.navigate('Vehicles')}
+        />
+      </ListGroup>
+      <SectionHeader title="Units" />
+      <UnitPreferences />
+      <SectionHeader title="App" />
+      <AppPreferences />
+      <ListGroup>
+        <ListRow
+          title="About Dashkeep"
+          icon="info"
+          color="textMuted"
+          onPress={() => navigation.navigate('About')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

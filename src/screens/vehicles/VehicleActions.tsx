@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useDialogs } from '../../components/overlay/DialogProvider';
+import { updateVehicle } from '../../db/vehicleRepository';
+import { isUnarchived, type Vehicle } from '../../domain/vehicle';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useServices } from '../../hooks/useRuntime';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useAppNavigation } from '../../navigation/routes';
+import { useDeleteVehicle } from './useDeleteVehicle';
+
+export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const navigation = useAppNavigation();
+  const { clock, database } = useServices();
+  const { requestConfirmation } = useDialogs();
+  const { runAction, showSuccess } = useFeedback();
+  const saveSettings = useSaveSettings();
+  const confirmAndDeleteVehicle = useDeleteVehicle(() => navigation.goBack());
+
+  async function showDashboard(): Promise<void> {
+    await saveSettings({ activeVehicleId: vehicle.id });
+    navigation.popTo('Tabs', { screen: 'Dashboard' });
+  }
+
+  async function archiveVehicle(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Archive ${vehicle.nickname}?`,
+      message:
+        'Its history stays, its reminders stop, and it leaves the vehicle switcher until you restore it.',
+      confirmLabel: 'Archive',
+    });
+    if (!isConfirmed) return;
+    await database.write((sql) =>
+      updateVehicle(sql, vehicle.id, { archivedAt: clock.getNow().toISOString() }),
+    );
+    showSuccess('Vehicle archived');
+  }
+
+  async function restoreVehicle(): Promise<void> {
+    await database.write((sql) => updateVehicle(sql, vehicle.id, { archivedAt: null }));
+    showSuccess('Vehicle restored');
+  }
+
+  return (
+    <ListGroup>
+      {isUnarchived(vehicle) && (
+        <ListRow title="Show on Dashboard" icon="tachometer-alt" onPress={showDashboard} />
+      )}
+      {isUnarchived(vehicle) ? (
+        <ListRow
+          title="Archive vehicle"
+          caption="Sold it? Keep its history."
+          icon="archive"
+          color="textMuted"
+          trailing={null}
+          onPress={() => runAction(archiveVehicle)}
+        />
+      ) : (
+        <ListRow
+          title="Restore vehicle"
+          caption="Its reminders start again."
+          icon="undo"
+          color="success"
+          trailing={null}
+          onPress={() => runAction(restoreVehicle)}
+        />
+      )}
+      <ListRow
+        title="Delete vehicle"
+        icon="trash"
+        color="danger"
+        trailing={null}
+        onPress={() => confirmAndDeleteVehicle(vehicle)}
+      />
+    </ListGroup>
+  );
+}

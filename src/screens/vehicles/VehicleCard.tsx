@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { CarIllustration } from '../../components/CarIllustration';
+import { Figure } from '../../components/Figure';
+import { RadialFill } from '../../components/GradientFill';
+import { Tag, TagRow, type TagProps } from '../../components/Tag';
+import { formatVehicleModel, FUEL_TYPE_LABELS, type Vehicle } from '../../domain/vehicle';
+import { useFormatter } from '../../hooks/useFormatter';
+import { SPACING } from '../../theme/metrics';
+import { VEHICLE_PAINT_COLORS } from '../../theme/palettes';
+import { useIsNarrowLayout } from '../../theme/useScaledWidth';
+
+interface VehicleCardProps {
+  vehicle: Vehicle;
+  isActive: boolean;
+  reminderTag?: TagProps;
+}
+
+export function VehicleCard({ vehicle, isActive, reminderTag }: VehicleCardProps): ReactNode {
+  const { formatNumber } = useFormatter();
+  return (
+    <Card isHighlighted={isActive}>
+      <View style={styles.backdrop}>
+        <RadialFill color={VEHICLE_PAINT_COLORS[vehicle.color]} />
+      </View>
+      <View style={styles.row}>
+        <AppText variant="heading" numberOfLines={2} style={styles.details}>
+          {vehicle.nickname}
+        </AppText>
+        {isActive && <Tag label="Active" color="accentText" />}
+        {vehicle.archivedAt !== null && <Tag label="Archived" color="textMuted" />}
+      </View>
+      <View style={[styles.row, styles.body]}>
+        <View style={styles.details}>
+          <AppText variant="caption" numberOfLines={2}>
+            {formatVehicleModel(vehicle)}
+          </AppText>
+          <Figure value={formatNumber(vehicle.odometer)} unit={vehicle.odometerUnit} />
+        </View>
+        <CarIllustration color={vehicle.color} width={useIsNarrowLayout() ? 116 : 160} />
+      </View>
+      <TagRow>
+        <Tag label={FUEL_TYPE_LABELS[vehicle.fuelType]} color="textMuted" />
+        {vehicle.plate !== null && <Tag label={vehicle.plate} color="textMuted" />}
+        {reminderTag && <Tag {...reminderTag} />}
+      </TagRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', top: '-45%', bottom: '-55%', left: '30%', right: '-25%' },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.small },
+  body: { marginBottom: SPACING.medium },
+  details: { flex: 1, gap: SPACING.medium },
+});

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { Columns } from '../../components/Columns';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { createOptions } from '../../components/option';
+import { DISTANCE_UNIT_LABELS, DISTANCE_UNITS } from '../../domain/units';
+import { FUEL_TYPE_LABELS, FUEL_TYPES } from '../../domain/vehicle';
+import type { ScreenProps } from '../../navigation/routes';
+import { FormScreen } from '../common/FormScreen';
+import { useCurrencyOptions } from '../common/useCurrencyOptions';
+import { useVehicleForm } from './useVehicleForm';
+import { VehicleColorField } from './VehicleColorField';
+
+const FUEL_TYPE_OPTIONS = createOptions(FUEL_TYPES, FUEL_TYPE_LABELS);
+const DISTANCE_UNIT_OPTIONS = createOptions(DISTANCE_UNITS, DISTANCE_UNIT_LABELS);
+
+export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>): ReactNode {
+  const vehicle = route.params?.vehicle;
+  const { form, submitVehicle } = useVehicleForm(vehicle);
+  const { control } = form;
+  const currencyOptions = useCurrencyOptions();
+
+  return (
+    <FormScreen
+      title={vehicle ? 'Edit vehicle' : 'Add vehicle'}
+      form={form}
+      submitLabel="Save vehicle"
+      onSubmit={submitVehicle}
+    >
+      <TextField
+        control={control}
+        name="nickname"
+        label="Nickname"
+        placeholder="Daily, Work van…"
+        autoCapitalize="words"
+        autoFocus={!vehicle}
+      />
+      <Columns>
+        <TextField control={control} name="odometer" label="Odometer" placeholder="0" inputMode="numeric" />
+        <SelectField
+          control={control}
+          name="odometerUnit"
+          label="Odometer unit"
+          options={DISTANCE_UNIT_OPTIONS}
+        />
+      </Columns>
+      <TextField
+        control={control}
+        name="vin"
+        label="VIN"
+        placeholder="Optional"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Columns>
+        <TextField
+          control={control}
+          name="make"
+          label="Make"
+          placeholder="Optional"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="model"
+          label="Model"
+          placeholder="Optional"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+      </Columns>
+      <Columns>
+        <TextField control={control} name="year" label="Year" placeholder="Optional" inputMode="numeric" />
+        <SelectField control={control} name="fuelType" label="Fuel type" options={FUEL_TYPE_OPTIONS} />
+      </Columns>
+      <Columns>
+        <TextField
+          control={control}
+          name="plate"
+          label="Plate"
+          placeholder="Optional"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <SelectField control={control} name="currency" label="Currency" options={currencyOptions} />
+      </Columns>
+      <VehicleColorField control={control} />
+    </FormScreen>
+  );
+}

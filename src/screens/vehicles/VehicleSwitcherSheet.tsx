@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { CarIllustration } from '../../components/CarIllustration';
+import { CheckRow } from '../../components/CheckRow';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlay/Sheet';
+import { formatVehicleModel } from '../../domain/vehicle';
+import { useActiveVehicle, useUnarchivedVehicles } from '../../hooks/useAppState';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useAppNavigation } from '../../navigation/routes';
+import { useReminderTags } from './useReminderTags';
+
+export interface AllVehiclesOption {
+  isSelected: boolean;
+  onChange: (isSelected: boolean) => void;
+}
+
+interface VehicleSwitcherSheetProps {
+  allVehiclesOption?: AllVehiclesOption;
+  onClose: () => void;
+}
+
+export function VehicleSwitcherSheet({ allVehiclesOption, onClose }: VehicleSwitcherSheetProps): ReactNode {
+  const navigation = useAppNavigation();
+  const vehicles = useUnarchivedVehicles();
+  const activeVehicle = useActiveVehicle();
+  const reminderTags = useReminderTags();
+  const saveSettings = useSaveSettings();
+
+  async function selectVehicle(activeVehicleId: string): Promise<void> {
+    onClose();
+    allVehiclesOption?.onChange(false);
+    await saveSettings({ activeVehicleId });
+  }
+
+  function selectAllVehicles(): void {
+    onClose();
+    allVehiclesOption?.onChange(true);
+  }
+
+  function openScreen(name: 'Vehicles' | 'VehicleForm'): void {
+    onClose();
+    navigation.navigate(name);
+  }
+
+  return (
+    <Sheet title="Your vehicles" onClose={onClose}>
+      <ListGroup>
+        {vehicles.map((vehicle) => (
+          <CheckRow
+            key={vehicle.id}
+            role="radio"
+            title={vehicle.nickname}
+            caption={formatVehicleModel(vehicle)}
+            tag={reminderTags.get(vehicle.id)}
+            leading={<CarIllustration color={vehicle.color} width={64} />}
+            isChecked={vehicle.id === activeVehicle?.id && !allVehiclesOption?.isSelected}
+            onPress={() => selectVehicle(vehicle.id)}
+          />
+        ))}
+        {allVehiclesOption && (
+          <CheckRow
+            role="radio"
+            title="All vehicles"
+            isChecked={allVehiclesOption.isSelected}
+            onPress={selectAllVehicles}
+          />
+        )}
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          title="Manage vehicles"
+          icon="warehouse"
+          color="info"
+          onPress={() => openScreen('Vehicles')}
+        />
+        <ListRow title="Add vehicle" icon="plus" onPress={() => openScreen('VehicleForm')} />
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { Footnote } from '../../components/Footnote';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { Touchable } from '../../components/Touchable';
+import { joinLabels } from '../../domain/text';
+import { formatVehicleModel, isUnarchived, type Vehicle } from '../../domain/vehicle';
+import { useActiveVehicle, useAppState } from '../../hooks/useAppState';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { ScreenProps } from '../../navigation/routes';
+import { NoVehicleState } from '../common/NoVehicleState';
+import { StackHeader } from '../common/StackHeader';
+import { useDeleteVehicle } from './useDeleteVehicle';
+import { useReminderTags } from './useReminderTags';
+import { VehicleCard } from './VehicleCard';
+
+export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactNode {
+  const vehicles = useAppState((state) => state.vehicles);
+  const activeVehicle = useActiveVehicle();
+  const reminderTags = useReminderTags();
+  const { formatDistance } = useFormatter();
+  const confirmAndDeleteVehicle = useDeleteVehicle();
+  const archivedVehicles = vehicles.filter((vehicle) => !isUnarchived(vehicle));
+
+  function renderVehicle(vehicle: Vehicle): ReactNode {
+    const isActive = vehicle.id === activeVehicle?.id;
+    const reminderTag = reminderTags.get(vehicle.id);
+    const odometerText = formatDistance(vehicle.odometer, vehicle.odometerUnit);
+    return (
+      <SwipeToDelete
+        key={vehicle.id}
+        itemName={vehicle.nickname}
+        onDelete={() => confirmAndDeleteVehicle(vehicle)}
+      >
+        <Touchable
+          accessibilityLabel={joinLabels([
+            vehicle.nickname,
+            formatVehicleModel(vehicle),
+            odometerText,
+            isActive && 'Active',
+            reminderTag?.label,
+          ])}
+          onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
+        >
+          <VehicleCard vehicle={vehicle} isActive={isActive} reminderTag={reminderTag} />
+        </Touchable>
+      </SwipeToDelete>
+    );
+  }
+
+  const addButton = (
+    <IconButton
+      icon="plus"
+      accessibilityLabel="Add vehicle"
+      onPress={() => navigation.navigate('VehicleForm')}
+    />
+  );
+
+  return (
+    <Screen header={<StackHeader title="Vehicles" action={vehicles.length > 0 && addButton} />}>
+      {vehicles.length === 0 && (
+        <NoVehicleState message="Add each car, van or motorcycle that you look after." />
+      )}
+      {vehicles.filter(isUnarchived).map(renderVehicle)}
+      {archivedVehicles.length > 0 && <SectionHeader title="Archived" />}
+      {archivedVehicles.map(renderVehicle)}
+      {vehicles.length > 0 && <Footnote text="Tap a vehicle for its details. Swipe left to delete it." />}
+    </Screen>
+  );
+}

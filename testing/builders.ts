@@ -1,0 +1,79 @@
+import { EMPTY_EXPENSE_DETAILS, type Expense } from '../src/domain/expenses/expense';
+import type { RecordWithCost } from '../src/domain/maintenanceRecord';
+import { getReminderKind, type Reminder } from '../src/domain/reminders/reminder';
+import type { Vehicle } from '../src/domain/vehicle';
+
+/** The date of a `FakeDevice` that is created without an argument. */
+export const TODAY = '2027-01-08';
+
+const CREATED_AT = '2027-01-08T12:00:00.000Z';
+
+export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
+  return {
+    id: 'vehicle-1',
+    nickname: 'Daily',
+    vin: null,
+    make: 'Honda',
+    model: 'Civic',
+    year: 2019,
+    plate: null,
+    color: 'amber',
+    fuelType: 'petrol',
+    odometer: 44_000,
+    odometerUnit: 'km',
+    currency: 'EUR',
+    createdAt: CREATED_AT,
+    archivedAt: null,
+    ...overrides,
+  };
+}
+
+/** `kind` follows from the limits. Without any limit, the reminder is due on 2027-06-01. */
+export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
+  const dueOdometer = overrides.dueOdometer ?? null;
+  const dueDate = overrides.dueDate ?? (dueOdometer === null ? '2027-06-01' : null);
+  return {
+    id: 'reminder-1',
+    vehicleId: 'vehicle-1',
+    title: 'Oil and filter',
+    repeatMonths: null,
+    repeatDistance: null,
+    repeatsFromDueDate: false,
+    startDate: TODAY,
+    startOdometer: 44_000,
+    notes: null,
+    isDone: false,
+    ...overrides,
+    kind: getReminderKind({ dueDate, dueOdometer }),
+    dueDate,
+    dueOdometer,
+  };
+}
+
+export function buildExpense(overrides: Partial<Expense> = {}): Expense {
+  return {
+    ...EMPTY_EXPENSE_DETAILS,
+    id: 'expense-1',
+    vehicleId: 'vehicle-1',
+    date: TODAY,
+    category: 'fuel',
+    amountHundredths: 4000,
+    currency: 'EUR',
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildRecord(overrides: Partial<RecordWithCost> = {}): RecordWithCost {
+  return {
+    id: 'record-1',
+    vehicleId: 'vehicle-1',
+    reminderId: null,
+    title: 'Brake pads',
+    date: TODAY,
+    odometer: null,
+    notes: null,
+    cost: null,
+    ...overrides,
+  };
+}

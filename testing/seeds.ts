@@ -1,0 +1,69 @@
+import { FakeDevice } from '../dev/fakes/FakeDevice';
+import { upsertReminder } from '../src/db/reminderRepository';
+import { updateSettings } from '../src/db/settingsRepository';
+import type { Expense } from '../src/domain/expenses/expense';
+import type { RecordWithCost } from '../src/domain/maintenanceRecord';
+import type { Reminder } from '../src/domain/reminders/reminder';
+import type { Settings } from '../src/domain/settings';
+import type { Vehicle } from '../src/domain/vehicle';
+import { saveMaintenanceRecord } from '../src/services/maintenanceService';
+import { saveExpense } from '../src/services/saveExpense';
+import type { Services } from '../src/services/services';
+import { startServices } from '../src/services/startServices';
+import { addVehicle } from '../src/services/vehicleService';
+import { buildExpense, buildRecord, buildReminder, buildVehicle } from './builders';
+
+/** Services whose adapters are the fakes of one `FakeDevice`. */
+export type TestServices = Services & FakeDevice;
+
+/** Returns an install that is past onboarding, with metric units and EUR. */
+export async function createTestServices(localDateTime?: string): Promise<TestServices> {
+  const services = (await startServices(new FakeDevice(localDateTime))) as TestServices;
+  await seedSettings(services, {
+    hasCompletedOnboarding: true,
+    distanceUnit: 'km',
+    volumeUnit: 'liter',
+    economyUnit: 'litersPer100Km',
+    currency: 'EUR',
+  });
+  return services;
+}
+
+export function seedSettings({ database }: Services, changes: Partial<Settings>) {
+  return database.write((sql) => updateSettings(sql, changes));
+}
+
+/** The vehicle becomes the active one. */
+export function seedVehicle(services: Services, overrides: Partial<Vehicle> = {}) {
+  return addVehicle(services, buildVehicle(overrides));
+}
+
+export function seedExpense(services: Services, vehicle: Vehicle, overrides: Partial<Expense> = {}) {
+  return saveExpense(
+    services,
+    buildExpense({ id: services.generateId(), vehicleId: vehicle.id, ...overrides }),
+  );
+}
+
+export async function seedReminder(services: Services, vehicle: Vehicle, overrides: Partial<Reminder> = {}) {
+  const reminder = buildReminder({ id: services.generateId(), vehicleId: vehicle.id, ...overrides });
+  await services.database.write((sql) => upsertReminder(sql, reminder));
+  return reminder;
+}
+
+export async function seedRecord(
+  services: Services,
+  vehicle: Vehicle,
+  overrides: Partial<RecordWithCost> = {},
+) {
+  const record = buildRecord({ id: services.generateId(), vehicleId: vehicle.id, ...overrides });
+  await saveMaintenanceRecord(services, record);
+  return record;
+}
+
+/** Returns the stored rows of `table`, in insertion order. */
+export function readTable({ database }: Services, table: string) {
+  return database.read((sql) =>
+    sql.selectRows<Record<string, unknown>>(`SELECT * FROM ${table} ORDER BY rowid`),
+  );
+}
