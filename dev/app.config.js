@@ -1,0 +1,10 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  scheme: expo.scheme,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../assets/images/icon.png' },
+};

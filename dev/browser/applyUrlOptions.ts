@@ -1,0 +1,24 @@
+import { updateSettings } from '../../src/db/settingsRepository';
+import { listVehicles } from '../../src/db/vehicleRepository';
+import { THEME_PREFERENCES } from '../../src/domain/settings';
+import type { Adapters } from '../../src/platform/adapters';
+import { startServices } from '../../src/services/startServices';
+import { loadDataset } from '../demo/loadDataset';
+import type { FakeClock } from '../fakes/FakeClock';
+
+/** Applies `?now=2027-01-08T09:41`, `?theme=light`, and `?demo` or `?demo=extreme` while there is no vehicle. */
+export async function applyUrlOptions(adapters: Adapters, clock: FakeClock): Promise<void> {
+  const options = new URLSearchParams(window.location.search);
+  if (options.size === 0) return;
+
+  const now = options.get('now');
+  if (now) clock.setNow(now);
+
+  const { database } = await startServices(adapters);
+  const theme = THEME_PREFERENCES.find((preference) => preference === options.get('theme'));
+  if (theme) await database.write((sql) => updateSettings(sql, { theme }));
+
+  const isEmpty = (await database.read(listVehicles)).length === 0;
+  if (options.has('demo') && isEmpty)
+    await loadDataset(adapters, options.get('demo') === 'extreme' ? 'extreme' : 'typical');
+}

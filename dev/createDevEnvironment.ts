@@ -1,0 +1,42 @@
+import { Platform } from 'react-native';
+import type { Adapters } from '../src/platform/adapters';
+import { createDeviceAdapters } from '../src/platform/device/createDeviceAdapters';
+import { applyUrlOptions } from './browser/applyUrlOptions';
+import { createBrowserEnvironment } from './browser/createBrowserEnvironment';
+import { FakeClock } from './fakes/FakeClock';
+import { SqlFaultInjector } from './fakes/SqlFaultInjector';
+import {
+  createClockSection,
+  createDataSection,
+  createDatabaseSection,
+  type PanelSection,
+} from './panel/panelSections';
+
+export interface DevEnvironment {
+  adapters: Adapters;
+  panelSections: PanelSection[];
+}
+
+/** Returns the device adapters with controllable time and faults, and in a browser with its stand-ins. */
+export async function createDevEnvironment(): Promise<DevEnvironment> {
+  const deviceAdapters = createDeviceAdapters();
+  const isBrowser = Platform.OS === 'web';
+  const base = isBrowser
+    ? await createBrowserEnvironment(deviceAdapters)
+    : { adapters: deviceAdapters, panelSections: [] };
+
+  const clock = new FakeClock();
+  const sqlFaults = new SqlFaultInjector(deviceAdapters.openSqlConnection);
+  const adapters: Adapters = { ...base.adapters, clock, openSqlConnection: sqlFaults.openSqlConnection };
+  if (isBrowser) await applyUrlOptions(adapters, clock);
+
+  return {
+    adapters,
+    panelSections: [
+      createDataSection(adapters),
+      createClockSection(clock),
+      createDatabaseSection(sqlFaults),
+      ...base.panelSections,
+    ],
+  };
+}

@@ -1,0 +1,130 @@
+import { insertExpenses } from '../../src/db/expenseRepository';
+import { upsertReminder } from '../../src/db/reminderRepository';
+import { addDays, toCalendarDate } from '../../src/domain/calendarDate';
+import { EMPTY_EXPENSE_DETAILS, type Expense, type ExpenseCategory } from '../../src/domain/expenses/expense';
+import { getQuantityField } from '../../src/domain/expenses/fuelUnit';
+import { toHundredths } from '../../src/domain/money';
+import { createReminder, getReminderKind, type ReminderDetails } from '../../src/domain/reminders/reminder';
+import type { Vehicle } from '../../src/domain/vehicle';
+import type { VehicleDetails } from '../../src/domain/vehicleForm';
+import { saveMaintenanceRecord } from '../../src/services/maintenanceService';
+import type { Services } from '../../src/services/services';
+import { addVehicle } from '../../src/services/vehicleService';
+
+/** A vehicle's usage, relative to the current date and odometer. */
+export interface VehicleProfile {
+  details: VehicleDetails;
+  dailyDistance: number;
+  fills: { intervalDays: number; quantityPer100: number; unitPrice: number };
+  /** An expense with `intervalDays` also recurs before `ageDays`. */
+  expenses: {
+    category: ExpenseCategory;
+    amount: number;
+    currency?: string;
+    note?: string;
+    ageDays: number;
+    intervalDays?: number;
+  }[];
+  records: { title: string; cost: number; ageDays: number }[];
+  reminders: (Partial<ReminderDetails> & {
+    title: string;
+    remainingDays?: number;
+    remainingDistance?: number;
+  })[];
+}
+
+type RelativeExpense = Partial<Expense> &
+  Pick<Expense, 'category' | 'amountHundredths'> & { ageDays: number };
+
+const HISTORY_DAYS = 730;
+
+function listAges(firstAgeDays: number, intervalDays = HISTORY_DAYS): number[] {
+  const count = Math.ceil((HISTORY_DAYS - firstAgeDays) / intervalDays);
+  return Array.from({ length: count }, (_, index) => firstAgeDays + index * intervalDays);
+}
+
+/** Returns a deterministic factor within `amplitude` of 1. */
+function getVariation(seed: number, amplitude: number): number {
+  return 1 + (amplitude * (Math.sin(seed * 1.7 + 4) + Math.sin(seed / 58 - 1))) / 2;
+}
+
+function getOdometerAt({ details, dailyDistance }: VehicleProfile, ageDays: number): number {
+  return Math.round(details.odometer - dailyDistance * (ageDays + Math.sin(ageDays)));
+}
+
+function listFills(profile: VehicleProfile): RelativeExpense[] {
+  const { intervalDays, quantityPer100, unitPrice } = profile.fills;
+  return listAges(0, intervalDays).map((ageDays) => {
+    const odometer = getOdometerAt(profile, ageDays);
+    const distance = odometer - getOdometerAt(profile, ageDays + intervalDays);
+    const quantity = Math.round(distance * quantityPer100 * getVariation(ageDays, 0.09)) / 100;
+    const amountHundredths = toHundredths(quantity * unitPrice * getVariation(ageDays + 90, 0.05));
+    return {
+      category: 'fuel',
+      ageDays,
+      odometer,
+      amountHundredths,
+      isFullTank: true,
+      [getQuantityField(profile.details)]: quantity,
+    };
+  });
+}
+
+function listOtherExpenses({ expenses }: VehicleProfile): RelativeExpense[] {
+  return expenses.flatMap(({ amount, intervalDays, ...expense }) =>
+    listAges(expense.ageDays, intervalDays).map((ageDays) => ({
+      ...expense,
+      ageDays,
+      amountHundredths: toHundredths(amount),
+    })),
+  );
+}
+
+export async function addVehicleHistory(services: Services, profile: VehicleProfile): Promise<Vehicle> {
+  const { clock, database, generateId } = services;
+  const today = toCalendarDate(clock.getNow());
+  const vehicle = await addVehicle(services, profile.details);
+  const { id: vehicleId, currency, createdAt } = vehicle;
+
+  const expenses = [...listOtherExpenses(profile), ...listFills(profile)].map(({ ageDays, ...expense }) => ({
+    ...EMPTY_EXPENSE_DETAILS,
+    id: generateId(),
+    vehicleId,
+    currency,
+    createdAt,
+    date: addDays(today, -ageDays),
+    ...expense,
+  }));
+  const reminders = profile.reminders.map(({ remainingDays, remainingDistance, ...details }) => {
+    const limits = {
+      dueDate: remainingDays === undefined ? null : addDays(today, remainingDays),
+      dueOdometer: remainingDistance === undefined ? null : vehicle.odometer + remainingDistance,
+    };
+    const defaults = {
+      kind: getReminderKind(limits),
+      repeatMonths: null,
+      repeatDistance: null,
+      repeatsFromDueDate: false,
+      notes: null,
+    };
+    return createReminder(generateId(), { ...defaults, ...limits, ...details }, vehicle, today);
+  });
+
+  await database.write(async (sql) => {
+    await insertExpenses(sql, expenses);
+    for (const reminder of reminders) await upsertReminder(sql, reminder);
+  });
+  for (const { title, cost, ageDays } of profile.records) {
+    await saveMaintenanceRecord(services, {
+      id: generateId(),
+      vehicleId,
+      reminderId: null,
+      title,
+      date: addDays(today, -ageDays),
+      odometer: getOdometerAt(profile, ageDays),
+      notes: null,
+      cost: cost > 0 ? { amountHundredths: toHundredths(cost), currency } : null,
+    });
+  }
+  return vehicle;
+}

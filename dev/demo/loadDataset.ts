@@ -1,0 +1,29 @@
+import { updateSettings } from '../../src/db/settingsRepository';
+import type { Adapters } from '../../src/platform/adapters';
+import { startServices } from '../../src/services/startServices';
+import { addVehicleHistory } from './addVehicleHistory';
+import { EXTREME_PROFILES } from './extremeProfiles';
+import { TYPICAL_PROFILES } from './typicalProfiles';
+
+export type DatasetName = 'typical' | 'extreme';
+
+/** Adds the dataset's vehicles with two years of history that ends today. Existing records are kept. */
+export async function loadDataset(adapters: Adapters, datasetName: DatasetName): Promise<void> {
+  const services = await startServices(adapters);
+  const vehicles = [];
+  for (const profile of datasetName === 'typical' ? TYPICAL_PROFILES : EXTREME_PROFILES) {
+    vehicles.push(await addVehicleHistory(services, profile));
+  }
+
+  const activeVehicleId = vehicles[0]?.id ?? null;
+  await services.database.write((sql) =>
+    updateSettings(sql, {
+      activeVehicleId,
+      hasCompletedOnboarding: true,
+      distanceUnit: 'km',
+      volumeUnit: 'liter',
+      economyUnit: 'litersPer100Km',
+      currency: 'EUR',
+    }),
+  );
+}

@@ -1,0 +1,81 @@
+import type { Adapters } from '../../src/platform/adapters';
+import { loadDataset } from '../demo/loadDataset';
+import type { FakeClock } from '../fakes/FakeClock';
+import type { FakeNotificationScheduler } from '../fakes/FakeNotificationScheduler';
+import type { SqlFaultInjector } from '../fakes/SqlFaultInjector';
+
+export interface PanelAction {
+  /** Unique in the panel. */
+  label: string;
+  /** A returned string is shown as the panel's output. */
+  runAction?: () => string | void | Promise<string | void>;
+  restartsApp?: boolean;
+}
+
+export interface PanelSection {
+  title: string;
+  actions: PanelAction[];
+}
+
+export function createDataSection(adapters: Adapters): PanelSection {
+  return {
+    title: 'Data',
+    actions: [
+      { label: 'Load demo history', runAction: () => loadDataset(adapters, 'typical'), restartsApp: true },
+      { label: 'Load extreme values', runAction: () => loadDataset(adapters, 'extreme'), restartsApp: true },
+      { label: 'Restart app', restartsApp: true },
+    ],
+  };
+}
+
+export function createClockSection(clock: FakeClock): PanelSection {
+  return {
+    title: 'Clock',
+    actions: [1, 7, 30, 365].map((dayCount) => ({
+      label: `+${dayCount} d`,
+      runAction: () => clock.advanceDays(dayCount),
+      restartsApp: true,
+    })),
+  };
+}
+
+export function createDatabaseSection(sqlFaults: SqlFaultInjector): PanelSection {
+  return {
+    title: 'Database',
+    actions: [
+      { label: 'Fail writes', runAction: () => sqlFaults.failWrites() },
+      { label: 'Fail reads', runAction: () => sqlFaults.failReads() },
+      { label: 'Fail to open', runAction: () => sqlFaults.failOpening(), restartsApp: true },
+      { label: 'Stop failing', runAction: () => sqlFaults.clearFault() },
+    ],
+  };
+}
+
+export function createNotificationSection(scheduler: FakeNotificationScheduler): PanelSection {
+  async function describeSchedule(): Promise<string> {
+    const notifications = await scheduler.listScheduledNotifications();
+    const lines = notifications.map(
+      ({ triggerTime, title, body }) => `${new Date(triggerTime).toLocaleString()}: ${title}. ${body}`,
+    );
+    return lines.join('\n') || 'None scheduled';
+  }
+
+  async function tapEarliestNotification(): Promise<void> {
+    const [notification] = await scheduler.listScheduledNotifications();
+    if (notification) scheduler.emitTap(notification.reminderId);
+  }
+
+  return {
+    title: 'Notifications',
+    actions: [
+      {
+        label: 'Allow notifications',
+        runAction: () => scheduler.setPermission('granted'),
+        restartsApp: true,
+      },
+      { label: 'Deny notifications', runAction: () => scheduler.setPermission('denied'), restartsApp: true },
+      { label: 'List scheduled', runAction: describeSchedule },
+      { label: 'Tap the earliest', runAction: tapEarliestNotification },
+    ],
+  };
+}

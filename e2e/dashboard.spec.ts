@@ -1,0 +1,50 @@
+import { expect, test } from '@playwright/test';
+import { getControl, openApp, tapButton } from './support/app';
+import { dragElement } from './support/gestures';
+
+const WIDGET_LABEL = /^(This month|Next reminder|Odometer),/;
+
+test('keeps a dragged and a hidden widget after a restart', async ({ page }) => {
+  await openApp(page, 'typical');
+  await tapButton(page, 'Edit widgets');
+
+  await getControl(page, 'switch', 'Odometer').tap();
+  await dragElement(getControl(page, 'button', 'Reorder Month expenses'), { x: 0, y: -80 });
+  await tapButton(page, 'Save');
+  await expect(page.getByText('Dashboard saved')).toBeVisible();
+  await page.reload();
+
+  await expect(getControl(page, 'button', WIDGET_LABEL)).toHaveText([/^This month/, /^Next reminder/]);
+});
+
+test('reorders widgets without dragging, through the menu of the handle', async ({ page }) => {
+  await openApp(page, 'typical');
+  await tapButton(page, 'Edit widgets');
+
+  await tapButton(page, 'Reorder Odometer');
+  await tapButton(page, 'Move to top');
+  await tapButton(page, 'Save');
+
+  await expect(getControl(page, 'button', WIDGET_LABEL)).toHaveText([
+    /^Odometer/,
+    /^Next reminder/,
+    /^This month/,
+  ]);
+});
+
+test('closes a sheet that is dragged down', async ({ page }) => {
+  await openApp(page, 'typical');
+  await tapButton(page, 'Quick add');
+
+  await dragElement(getControl(page, 'heading', 'Quick add'), { x: 0, y: 320 });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('shows the total of a tapped bar', async ({ page }) => {
+  await openApp(page, 'typical');
+
+  await getControl(page, 'img', /^Spending by month/).tap();
+
+  await expect(page.getByText(/^October: [\d.]+ EUR$/)).toBeVisible();
+});
