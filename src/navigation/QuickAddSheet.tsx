@@ -62,6 +62,13 @@ function useQuickActions(): QuickAction[] {
       tab: 'Maintenance',
       openScreen: () => navigation.navigate('RecordForm', { vehicle }),
     },
+    {
+      label: 'Document',
+      icon: 'camera',
+      color: 'insurance',
+      tab: 'Documents',
+      openScreen: () => navigation.navigate('DocumentForm', { vehicle }),
+    },
   ];
 }
 

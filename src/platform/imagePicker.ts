@@ -13,3 +13,6 @@ export interface ImagePicker {
   /** Returns, once, the image of a pick during which Android destroyed the activity. */
   takePendingImage: () => Promise<PickedImage | null>;
 }
+
+/** The picker's subdirectory of the cache directory. After a pending pick it also holds the camera's original. */
+export const PICKED_IMAGE_DIRECTORY = 'ImagePicker';

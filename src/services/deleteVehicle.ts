@@ -1,7 +1,14 @@
+import { listDocuments } from '../db/documentRepository';
 import { deleteVehicleRow } from '../db/vehicleRepository';
+import { deletePhoto } from './documents/photoFiles';
 import type { Services } from './services';
 
-/** Deletes the vehicle with its reminders, records, expenses and documents. */
-export function deleteVehicle({ database }: Services, vehicleId: string): Promise<void> {
-  return database.write((sql) => deleteVehicleRow(sql, vehicleId));
+/** Deletes the vehicle with its reminders, records, expenses, documents and their photos. */
+export async function deleteVehicle(services: Services, vehicleId: string): Promise<void> {
+  const deletedDocuments = await services.database.write(async (sql) => {
+    const documents = await listDocuments(sql, vehicleId);
+    await deleteVehicleRow(sql, vehicleId);
+    return documents;
+  });
+  for (const { filePath } of deletedDocuments) await deletePhoto(services, filePath);
 }

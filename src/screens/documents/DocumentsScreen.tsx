@@ -1,20 +1,16 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import { NoVehicleState } from '../common/NoVehicleState';
 import { TabHeader } from '../common/TabHeader';
+import { DocumentGrid } from './DocumentGrid';
 
 export function DocumentsScreen(): ReactNode {
   const vehicle = useActiveVehicle();
   return (
-    <Screen header={<TabHeader title="Documents" />} hasTabBar>
+    <Screen header={<TabHeader title="Documents" />} isScrollable={!vehicle} hasTabBar>
       {vehicle ? (
-        <EmptyState
-          icon="folder-open"
-          title="No documents yet"
-          message="Photos of your papers stay on this phone."
-        />
+        <DocumentGrid key={vehicle.id} vehicle={vehicle} />
       ) : (
         <NoVehicleState message="Add a vehicle to keep photos of its papers here." />
       )}

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ListGroup } from '../../components/ListGroup';
 import { RowContent } from '../../components/ListRow';
+import { findDocumentByReminder } from '../../db/documentRepository';
+import type { VehicleDocument } from '../../domain/documents/document';
 import { odometerSchema } from '../../domain/fieldSchemas';
 import type { RecordDetails } from '../../domain/maintenanceRecord';
 import { describeLimits } from '../../domain/reminders/dueDescription';
@@ -12,8 +14,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useOdometerChecks } from '../../hooks/useOdometerChecks';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
-import { completeReminder, undoCompletion } from '../../services/maintenanceService';
+import { completeReminder, undoCompletion, type Completion } from '../../services/maintenanceService';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
+import { useRenewalOffer } from '../documents/useRenewalOffer';
 import { RecordDetailFields, useRecordForm, type RecordFieldsProps } from './RecordDetailFields';
 import { getMaintenanceIcon } from './reminderAppearance';
 
@@ -47,19 +50,28 @@ export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>): ReactNode {
   const services = useServices();
   const { runAction, showSuccess } = useFeedback();
   const { confirmEntryReading } = useOdometerChecks();
+  const offerRenewal = useRenewalOffer();
   // A date reminder needs no reading, and a stale one stored under today's date would skew the forecast.
   const form = useRecordForm(vehicle, {
     title: reminder.title,
     odometer: reminder.kind === 'date' ? null : vehicle.odometer,
   });
 
-  async function submitCompletion(details: RecordDetails): Promise<FormOutcome> {
-    if (!(await confirmEntryReading(vehicle, details))) return 'cancelled';
-    const completion = await completeReminder(services, reminder, details);
+  async function announceCompletion(completion: Completion, document: VehicleDocument | null): Promise<void> {
+    // The toast comes second, or its Undo would expire behind the dialog.
+    if (document) await offerRenewal(vehicle, document);
     showSuccess('Marked done', {
       label: 'Undo',
       onPress: () => runAction(() => undoCompletion(services, completion)),
     });
+  }
+
+  async function submitCompletion(details: RecordDetails): Promise<FormOutcome> {
+    if (!(await confirmEntryReading(vehicle, details))) return 'cancelled';
+    const document = await services.database.read((sql) => findDocumentByReminder(sql, reminder.id));
+    const completion = await completeReminder(services, reminder, details);
+    // Not awaited, so that this form closes before the document's form opens.
+    void announceCompletion(completion, document);
     return 'done';
   }
 

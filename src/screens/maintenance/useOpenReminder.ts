@@ -1,12 +1,24 @@
 import { useCallback } from 'react';
+import { findDocumentByReminder } from '../../db/documentRepository';
 import type { Reminder } from '../../domain/reminders/reminder';
 import type { Vehicle } from '../../domain/vehicle';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
 
+/** Returns a function that opens a reminder's form, or the document that the reminder follows. */
 export function useOpenReminder(): (vehicle: Vehicle, reminder: Reminder) => Promise<void> {
   const navigation = useAppNavigation();
+  const { database } = useServices();
+  const { runAction } = useFeedback();
+
   return useCallback(
-    async (vehicle, reminder) => navigation.push('ReminderForm', { vehicle, reminder }),
-    [navigation],
+    (vehicle, reminder) =>
+      runAction(async () => {
+        const document = await database.read((sql) => findDocumentByReminder(sql, reminder.id));
+        if (document) navigation.push('DocumentViewer', { documentId: document.id });
+        else navigation.push('ReminderForm', { vehicle, reminder });
+      }, 'That reminder couldn’t be opened.'),
+    [database, navigation, runAction],
   );
 }

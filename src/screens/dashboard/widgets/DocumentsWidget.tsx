@@ -1,16 +1,34 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
+import { listDocuments } from '../../../db/documentRepository';
+import { summarizeExpiries } from '../../../domain/documents/documentExpiry';
+import { formatCount } from '../../../domain/text';
+import { useToday } from '../../../hooks/useAppState';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';
-import { ShortcutCard } from './WidgetCard';
+import { ShortcutCard, WidgetQueryView, type WidgetProps } from './WidgetCard';
 
-export function DocumentsWidget(): ReactNode {
+export function DocumentsWidget({ vehicle }: WidgetProps): ReactNode {
   const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  const today = useToday();
+  const query = useQuery(useCallback((sql) => listDocuments(sql, vehicle.id), [vehicle.id]));
+
   return (
-    <ShortcutCard
-      icon="folder"
-      color="info"
-      title="Documents"
-      caption="On this phone"
-      onPress={() => navigation.navigate('Tabs', { screen: 'Documents' })}
-    />
+    <WidgetQueryView query={query} placeholderHeight={64}>
+      {(documents) => {
+        const isEmpty = documents.length === 0;
+        const expiryDates = documents.map(({ expiryDate }) => expiryDate);
+        return (
+          <ShortcutCard
+            icon="folder"
+            color="info"
+            title={isEmpty ? 'Documents' : formatCount(documents.length, 'document')}
+            caption={isEmpty ? 'None yet' : summarizeExpiries(expiryDates, today, formatter)}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Documents' })}
+          />
+        );
+      }}
+    </WidgetQueryView>
   );
 }

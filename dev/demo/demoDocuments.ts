@@ -1,0 +1,77 @@
+import { addDays, toCalendarDate } from '../../src/domain/calendarDate';
+import type { DocumentType } from '../../src/domain/documents/document';
+import { addDocument } from '../../src/services/documents/documentService';
+import type { Services } from '../../src/services/services';
+import { drawDocumentPhoto, type Paper } from './drawDocumentPhoto';
+import { LONGEST_TITLE } from './extremeProfiles';
+import type { DatasetName } from './loadDataset';
+
+interface DocumentProfile {
+  title: string;
+  type: Exclude<DocumentType, 'other'>;
+  remainingDays?: number;
+}
+
+const PAPERS: Record<DocumentProfile['type'], Paper> = {
+  insurance: {
+    heading: 'Certificate of motor insurance',
+    fields: { 'Policy no': 'MP-4471-2093', Holder: 'Alex Morgan', Cover: 'Comprehensive' },
+    paperColor: 0xdbeafe,
+    inkColor: 0x1e4f9c,
+  },
+  registration: {
+    heading: 'Vehicle registration certificate',
+    fields: { Plate: 'DK-482-LM', Vehicle: '2019 Honda Civic', Owner: 'Alex Morgan' },
+    paperColor: 0xdcfce7,
+    inkColor: 0x1d6b45,
+  },
+  inspection: {
+    heading: 'Roadworthiness test report',
+    fields: { 'Test no': '5820 1176 3394', Vehicle: '2019 Honda Civic', Result: 'Pass - no defects' },
+    paperColor: 0xf5f5f4,
+    inkColor: 0x57534e,
+  },
+  license: {
+    heading: 'Driving license',
+    fields: { Name: 'Alex Morgan', Number: 'M072-5518-90', Categories: 'AM B BE' },
+    paperColor: 0xfce7f3,
+    inkColor: 0x9d3a6b,
+  },
+};
+
+/** The oldest first, so the grid shows them in reverse order. */
+const DOCUMENT_PROFILES: Record<DatasetName, DocumentProfile[]> = {
+  typical: [
+    { title: 'My license', type: 'license', remainingDays: 2620 },
+    { title: 'Test report', type: 'inspection', remainingDays: 619 },
+    { title: 'Registration', type: 'registration' },
+    { title: 'Motor policy', type: 'insurance', remainingDays: 12 },
+  ],
+  extreme: [
+    { title: 'A', type: 'license', remainingDays: 36_500 },
+    { title: 'W'.repeat(80), type: 'inspection', remainingDays: 0 },
+    { title: 'Zulassungsbescheinigung', type: 'registration', remainingDays: -1 },
+    { title: LONGEST_TITLE, type: 'insurance', remainingDays: -300 },
+  ],
+};
+
+/** Adds the dataset's documents to the vehicle. Their photos pass through the app's encoder. */
+export async function addDemoDocuments(
+  services: Services,
+  vehicleId: string,
+  datasetName: DatasetName,
+): Promise<void> {
+  const { clock, fileStore, photoEncoder } = services;
+  const today = toCalendarDate(clock.getNow());
+  const drawingUri = fileStore.getCacheUri('demoDocument.bmp');
+
+  for (const { title, type, remainingDays } of DOCUMENT_PROFILES[datasetName]) {
+    const expiryDate = remainingDays === undefined ? null : addDays(today, remainingDays);
+    const fields = { ...PAPERS[type].fields, 'Valid until': expiryDate ?? 'Change of owner' };
+    await fileStore.writeBytes(drawingUri, drawDocumentPhoto({ ...PAPERS[type], fields }));
+    const photoUri = await photoEncoder.encodeJpeg(drawingUri);
+    await addDocument(services, vehicleId, { title, type, expiryDate, photoUri });
+    await fileStore.deleteFile(photoUri);
+  }
+  await fileStore.deleteFile(drawingUri);
+}

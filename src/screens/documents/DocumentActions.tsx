@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
+import { useDialogs } from '../../components/overlay/DialogProvider';
+import type { VehicleDocument } from '../../domain/documents/document';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useServices } from '../../hooks/useRuntime';
+import { useAppNavigation } from '../../navigation/routes';
+import { deleteDocument } from '../../services/documents/documentService';
+import { sharePhoto } from '../../services/documents/photoFiles';
+
+interface DocumentActionsProps {
+  document: VehicleDocument;
+  hasPhoto: boolean;
+}
+
+export function DocumentActions({ document, hasPhoto }: DocumentActionsProps): ReactNode {
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const { requestConfirmation } = useDialogs();
+  const { runAction, showSuccess } = useFeedback();
+  const [isSharing, setIsSharing] = useState(false);
+
+  async function openShareSheet(): Promise<void> {
+    setIsSharing(true);
+    await runAction(() => sharePhoto(services, document), 'The photo couldn’t be shared.');
+    setIsSharing(false);
+  }
+
+  async function confirmAndDelete(): Promise<void> {
+    const contents = document.reminderId === null ? 'its photo' : 'its photo and its expiry reminder';
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${document.title}?`,
+      message: `This also deletes ${contents}. It can’t be undone.`,
+      confirmLabel: 'Delete document',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteDocument(services, document.id);
+    showSuccess('Document deleted');
+    navigation.goBack();
+  }
+
+  return (
+    <Columns>
+      {hasPhoto && (
+        <View style={styles.action}>
+          <Button
+            label="Share"
+            icon="share-alt"
+            variant="secondary"
+            isBusy={isSharing}
+            onPress={openShareSheet}
+          />
+        </View>
+      )}
+      <View style={styles.action}>
+        <Button
+          label="Delete"
+          icon="trash"
+          variant="destructive"
+          onPress={() => runAction(confirmAndDelete)}
+        />
+      </View>
+    </Columns>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { width: '100%' },
+});

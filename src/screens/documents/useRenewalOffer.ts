@@ -1,0 +1,25 @@
+import { useDialogs } from '../../components/overlay/DialogProvider';
+import type { VehicleDocument } from '../../domain/documents/document';
+import { suggestRenewalDate } from '../../domain/documents/documentExpiry';
+import type { Vehicle } from '../../domain/vehicle';
+import { useToday } from '../../hooks/useAppState';
+import { useAppNavigation } from '../../navigation/routes';
+
+/** Returns a function that offers to enter the new expiry date of a document whose reminder was marked done. */
+export function useRenewalOffer(): (vehicle: Vehicle, document: VehicleDocument) => Promise<void> {
+  const navigation = useAppNavigation();
+  const { requestConfirmation } = useDialogs();
+  const today = useToday();
+
+  return async function offerRenewal(vehicle, document) {
+    const isAccepted = await requestConfirmation({
+      title: `Renewed ${document.title}?`,
+      message: 'Enter its new expiry date to be reminded next time. You can replace the photo too.',
+      confirmLabel: 'Enter new expiry date',
+      cancelLabel: 'Not now',
+    });
+    if (!isAccepted) return;
+    const renewalDate = suggestRenewalDate(document.expiryDate ?? today, today);
+    navigation.push('DocumentForm', { vehicle, document, renewalDate });
+  };
+}

@@ -1,0 +1,118 @@
+import { strFromU8, strToU8 } from 'fflate';
+import { getDocument } from '../../db/documentRepository';
+import { getVehicle } from '../../db/vehicleRepository';
+import type { VehicleDocument } from '../../domain/documents/document';
+import {
+  documentDraftSchema,
+  type DocumentDraft,
+  type DocumentFields,
+} from '../../domain/documents/documentForm';
+import type { Vehicle } from '../../domain/vehicle';
+import { PICKED_IMAGE_DIRECTORY, type ImageSource } from '../../platform/imagePicker';
+import type { Services } from '../services';
+import { isStorageFull } from './photoFiles';
+
+/** The subdirectory of the cache directory for the photo and the fields of an unsaved form. */
+const DRAFT_DIRECTORY = 'documentDraft';
+const DRAFT_FILE_PATH = `${DRAFT_DIRECTORY}/draft.json`;
+
+export type PhotoFailure = 'permissionDenied' | 'storageFull' | 'pickerFailed' | 'unreadable';
+
+/** Has neither property when the picker was cancelled. */
+interface PhotoResult {
+  photoUri?: string;
+  failure?: PhotoFailure;
+}
+
+export interface RecoveredForm {
+  vehicle: Vehicle;
+  document?: VehicleDocument;
+  recoveredFields: DocumentFields;
+  photoFailure?: PhotoFailure;
+}
+
+function reportFailure(services: Services, error: unknown, defaultFailure: PhotoFailure): PhotoFailure {
+  services.system.logError(error);
+  return isStorageFull(services) ? 'storageFull' : defaultFailure;
+}
+
+/** Encodes the image into the draft directory, and deletes the original, which may contain a GPS position. */
+async function encodePickedImage(services: Services, pickedUri: string): Promise<PhotoResult> {
+  const { fileStore, generateId, photoEncoder, system } = services;
+  try {
+    const photoUri = fileStore.getCacheUri(`${DRAFT_DIRECTORY}/${generateId()}.jpg`);
+    await fileStore.moveFile(await photoEncoder.encodeJpeg(pickedUri), photoUri);
+    return { photoUri };
+  } catch (error) {
+    return { failure: reportFailure(services, error, 'unreadable') };
+  } finally {
+    await fileStore.deleteFile(pickedUri).catch(system.logError);
+  }
+}
+
+/** Picks and encodes a photo. `draft` is on disk meanwhile, because Android may end the app behind the picker. */
+export async function pickDocumentPhoto(
+  services: Services,
+  source: ImageSource,
+  draft: DocumentDraft,
+): Promise<PhotoResult> {
+  const { fileStore, imagePicker, system } = services;
+  const draftUri = fileStore.getCacheUri(DRAFT_FILE_PATH);
+  try {
+    await fileStore.writeBytes(draftUri, strToU8(JSON.stringify(draft)));
+    const result = await imagePicker.pickImage(source);
+    if (result.status === 'picked') return await encodePickedImage(services, result.uri);
+    return result.status === 'cancelled' ? {} : { failure: result.status };
+  } catch (error) {
+    return { failure: reportFailure(services, error, 'pickerFailed') };
+  } finally {
+    await fileStore.deleteFile(draftUri).catch(system.logError);
+  }
+}
+
+/** Returns the stored draft once. */
+async function takeDraft({ fileStore }: Services): Promise<DocumentDraft | null> {
+  const draftUri = fileStore.getCacheUri(DRAFT_FILE_PATH);
+  if ((await fileStore.findFileSize(draftUri)) === null) return null;
+  const bytes = await fileStore.readBytes(draftUri);
+  await fileStore.deleteFile(draftUri);
+  return documentDraftSchema.parse(JSON.parse(strFromU8(bytes)));
+}
+
+async function restoreForm(
+  { database, fileStore }: Services,
+  { vehicleId, documentId, fields }: DocumentDraft,
+  photoResult: PhotoResult,
+): Promise<RecoveredForm> {
+  const photoUri = photoResult.photoUri ?? fields.photoUri;
+  const hasPhoto = photoUri !== null && (await fileStore.findFileSize(photoUri)) !== null;
+  return database.read(async (sql) => ({
+    vehicle: await getVehicle(sql, vehicleId),
+    document: documentId === null ? undefined : await getDocument(sql, documentId),
+    recoveredFields: { ...fields, photoUri: hasPhoto ? photoUri : null },
+    photoFailure: photoResult.failure,
+  }));
+}
+
+/**
+ * Returns the form that was waiting for the picker when the app ended, with the photo taken meanwhile.
+ * Without such a form, it deletes the pending image and the photos of abandoned forms.
+ */
+export async function recoverDocumentForm(services: Services): Promise<RecoveredForm | null> {
+  const { fileStore, imagePicker } = services;
+  const pendingImage = await imagePicker.takePendingImage();
+  try {
+    const draft = await takeDraft(services);
+    if (!draft) {
+      await fileStore.deleteDirectory(fileStore.getCacheUri(DRAFT_DIRECTORY));
+      return null;
+    }
+    const photoResult = pendingImage ? await encodePickedImage(services, pendingImage.uri) : {};
+    return await restoreForm(services, draft, photoResult);
+  } finally {
+    if (pendingImage) {
+      await fileStore.deleteFile(pendingImage.uri);
+      await fileStore.deleteDirectory(fileStore.getCacheUri(PICKED_IMAGE_DIRECTORY));
+    }
+  }
+}
