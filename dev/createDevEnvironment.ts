@@ -3,8 +3,10 @@ import type { Adapters } from '../src/platform/adapters';
 import { createDeviceAdapters } from '../src/platform/device/createDeviceAdapters';
 import { applyUrlOptions } from './browser/applyUrlOptions';
 import { createBrowserEnvironment } from './browser/createBrowserEnvironment';
+import { createDevChat } from './chat/createDevChat';
 import { FakeClock } from './fakes/FakeClock';
 import { SqlFaultInjector } from './fakes/SqlFaultInjector';
+import { createDocumentSection } from './panel/documentSection';
 import {
   createClockSection,
   createDataSection,
@@ -25,9 +27,15 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
     ? await createBrowserEnvironment(deviceAdapters)
     : { adapters: deviceAdapters, panelSections: [] };
 
+  const chat = createDevChat(isBrowser ? window.location.search : '');
   const clock = new FakeClock();
   const sqlFaults = new SqlFaultInjector(deviceAdapters.openSqlConnection);
-  const adapters: Adapters = { ...base.adapters, clock, openSqlConnection: sqlFaults.openSqlConnection };
+  const adapters: Adapters = {
+    ...base.adapters,
+    chatClient: chat.chatClient,
+    clock,
+    openSqlConnection: sqlFaults.openSqlConnection,
+  };
   if (isBrowser) await applyUrlOptions(adapters, clock);
 
   return {
@@ -36,6 +44,8 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
       createDataSection(adapters),
       createClockSection(clock),
       createDatabaseSection(sqlFaults),
+      createDocumentSection(adapters),
+      ...chat.panelSections,
       ...base.panelSections,
     ],
   };

@@ -2,19 +2,33 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { FakeDevice } from '../dev/fakes/FakeDevice';
 import { App } from '../src/App';
 import type { Adapters } from '../src/platform/adapters';
+import { assertControlsAreLabelled } from './assertControlsAreLabelled';
 
 type Name = string | RegExp;
 
-/** Runs `action`, then the queries and renders that follow from it. */
+// FlashList and the navigator defer work by a few frames.
+const DEFERRED_WORK_DURATION_MS = 50;
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs `action`, then the queries and renders that follow from it. Each resulting screen is checked for labels. */
 export async function runInApp(action: () => unknown = () => undefined) {
   await act(async () => {
     await action();
   });
-  // The fakes resolve in microtasks; FlashList and the navigator also defer work by one timer.
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  await advanceTime(DEFERRED_WORK_DURATION_MS);
+  assertControlsAreLabelled();
 }
 
+/** Timers are fake from here to the end of the test, so that none fires outside `act`. */
 export async function launchApp(adapters: Adapters) {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   render(<App adapters={adapters} />);
   await runInApp();
 }

@@ -1,10 +1,26 @@
 import { EMPTY_EXPENSE_DETAILS, type Expense } from '../src/domain/expenses/expense';
 import type { RecordWithCost } from '../src/domain/maintenanceRecord';
+import type { Region } from '../src/domain/region';
 import { getReminderKind, type Reminder } from '../src/domain/reminders/reminder';
 import type { Vehicle } from '../src/domain/vehicle';
 
 /** The date of a `FakeDevice` that is created without an argument. */
 export const TODAY = '2027-01-08';
+
+export const US_REGION: Region = {
+  countryCode: 'US',
+  currency: 'USD',
+  decimalSeparator: '.',
+  groupSeparator: ',',
+  uses24HourClock: false,
+};
+export const GERMAN_REGION: Region = {
+  countryCode: 'DE',
+  currency: 'EUR',
+  decimalSeparator: ',',
+  groupSeparator: '.',
+  uses24HourClock: true,
+};
 
 const CREATED_AT = '2027-01-08T12:00:00.000Z';
 

@@ -5,6 +5,13 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
+// The preset reports version 1000.0, for which React Navigation selects a deprecated API.
+Platform.constants.reactNativeVersion = { major: 0, minor: 86, patch: 3 };
+
+// The test renderer assigns no native view tags; the bottom sheet and the sortable list require one.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -1,34 +1,47 @@
 import type { Adapters } from '../../src/platform/adapters';
 import type { DevEnvironment } from '../createDevEnvironment';
+import { FakeAudioRoute } from '../fakes/FakeAudioRoute';
 import { FakeNotificationScheduler } from '../fakes/FakeNotificationScheduler';
+import { createAudioRouteSection } from '../panel/audioRouteSection';
 import { createFileSection } from '../panel/fileSection';
 import { createNotificationSection } from '../panel/panelSections';
 import { BrowserCalendar } from './BrowserCalendar';
 import { BrowserFileStore } from './BrowserFileStore';
 import { BrowserImagePicker, createBrowserDocumentPicker, createDownloadSharer } from './browserFileTransfer';
+import { createBrowserSoundPlayer } from './browserSoundPlayer';
+import { createBrowserPhotoEncoder } from './createBrowserPhotoEncoder';
 
 /** Replaces the adapters that a browser cannot run. */
 export async function createBrowserEnvironment(deviceAdapters: Adapters): Promise<DevEnvironment> {
+  const audioRoute = new FakeAudioRoute();
   const fileStore = await BrowserFileStore.loadPersistedStore();
   const imagePicker = new BrowserImagePicker(deviceAdapters.imagePicker, fileStore);
   const notificationScheduler = new FakeNotificationScheduler();
   notificationScheduler.setPermission('granted');
+  // Makes a multiline input grow with its text, as it does on a phone.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
 
   return {
     adapters: {
       ...deviceAdapters,
+      audioRoute,
       datePicker: { kind: 'inline', Calendar: BrowserCalendar },
+      // A browser locks the orientation only in full screen.
+      display: { ...deviceAdapters.display, setRotationAllowed: async () => undefined },
       documentPicker: createBrowserDocumentPicker(deviceAdapters.documentPicker, fileStore),
       fileSharer: createDownloadSharer(fileStore),
       fileStore,
       imagePicker,
       notificationScheduler,
+      photoEncoder: createBrowserPhotoEncoder(deviceAdapters.photoEncoder, fileStore),
+      soundPlayer: createBrowserSoundPlayer(deviceAdapters.soundPlayer, fileStore),
       system: {
         ...deviceAdapters.system,
         openSettings: async () => window.alert('A phone opens its system settings here. Use the dev panel.'),
       },
     },
     panelSections: [
+      createAudioRouteSection(audioRoute),
       createNotificationSection(notificationScheduler),
       createFileSection(fileStore, imagePicker),
     ],

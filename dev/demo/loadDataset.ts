@@ -1,7 +1,9 @@
 import { updateSettings } from '../../src/db/settingsRepository';
 import type { Adapters } from '../../src/platform/adapters';
 import { startServices } from '../../src/services/startServices';
+import { addDrivingHistory } from './addDrivingHistory';
 import { addVehicleHistory } from './addVehicleHistory';
+import { addDemoDocuments } from './demoDocuments';
 import { EXTREME_PROFILES } from './extremeProfiles';
 import { TYPICAL_PROFILES } from './typicalProfiles';
 
@@ -16,6 +18,8 @@ export async function loadDataset(adapters: Adapters, datasetName: DatasetName):
   }
 
   const activeVehicleId = vehicles[0]?.id ?? null;
+  if (activeVehicleId) await addDemoDocuments(services, activeVehicleId, datasetName);
+  await addDrivingHistory(services, activeVehicleId, datasetName);
   await services.database.write((sql) =>
     updateSettings(sql, {
       activeVehicleId,

@@ -1,25 +1,38 @@
 import type { Region } from '../../src/domain/region';
 import type { Adapters } from '../../src/platform/adapters';
+import { FakeAudioRoute } from './FakeAudioRoute';
+import { FakeBackupExclusion } from './FakeBackupExclusion';
+import { FakeChatClient } from './FakeChatClient';
 import { FakeClock } from './FakeClock';
+import { FakeDisplay } from './FakeDisplay';
 import { FakeFileSharer } from './FakeFileSharer';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeNotificationScheduler } from './FakeNotificationScheduler';
+import { FakePhotoEncoder } from './FakePhotoEncoder';
 import { FakeDatePicker, FakeDocumentPicker, FakeImagePicker } from './fakePickers';
+import { FakeSoundPlayer } from './FakeSoundPlayer';
 import { FakeSystem } from './FakeSystem';
 import { openInMemoryConnection } from './openInMemoryConnection';
 import { SqlFaultInjector } from './SqlFaultInjector';
 
 /** A fresh install for tests and benchmarks: real SQLite in memory, and a fake for each other adapter. */
 export class FakeDevice implements Adapters {
+  readonly audioRoute = new FakeAudioRoute();
+  readonly chatClient = new FakeChatClient();
   readonly clock = new FakeClock();
   readonly fileStore = new FakeFileStore();
+  readonly backupExclusion = new FakeBackupExclusion();
   readonly datePicker = new FakeDatePicker();
+  readonly display = new FakeDisplay();
   readonly documentPicker = new FakeDocumentPicker(this.fileStore);
   readonly fileSharer = new FakeFileSharer(this.fileStore);
   readonly imagePicker = new FakeImagePicker(this.fileStore);
   readonly notificationScheduler = new FakeNotificationScheduler();
+  readonly photoEncoder = new FakePhotoEncoder(this.fileStore);
   readonly sqlFaults = new SqlFaultInjector(openInMemoryConnection);
+  readonly openInMemoryConnection = openInMemoryConnection;
   readonly openSqlConnection = this.sqlFaults.openSqlConnection;
+  readonly soundPlayer = new FakeSoundPlayer(this.fileStore);
   readonly system = new FakeSystem();
   region: Region = {
     countryCode: 'US',

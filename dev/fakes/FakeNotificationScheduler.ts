@@ -5,6 +5,7 @@ export class FakeNotificationScheduler implements NotificationScheduler {
   /** The permission that the next prompt results in. */
   promptResult: NotificationPermission = 'granted';
   promptCount = 0;
+  deliveredCount = 0;
   areBannersSuppressed = false;
   private permission: NotificationPermission = 'requestable';
   private readonly notifications = new Map<string, ReminderNotification>();
@@ -39,6 +40,10 @@ export class FakeNotificationScheduler implements NotificationScheduler {
 
   async cancelNotification(notificationId: string): Promise<void> {
     this.notifications.delete(notificationId);
+  }
+
+  async dismissDeliveredNotifications(): Promise<void> {
+    this.deliveredCount = 0;
   }
 
   setBannersSuppressed(areSuppressed: boolean): void {

@@ -3,11 +3,11 @@ import { expect, type Page } from '@playwright/test';
 type Role = Parameters<Page['getByRole']>[0];
 
 /** Opens the app on 8 January 2027, as a fresh install or with a demo dataset. */
-export async function openApp(page: Page, dataset?: 'typical' | 'extreme') {
+export async function openApp(page: Page, dataset?: 'typical' | 'extreme', extraQuery = '') {
   // Against a dev server, an edit to a source file would otherwise reload the page during the test.
   await page.routeWebSocket(/\/(hot|message)/, () => undefined);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.goto(`/?now=2027-01-08T09:41&theme=system${dataset ? `&demo=${dataset}` : ''}`);
+  await page.goto(`/?now=2027-01-08T09:41&theme=system${dataset ? `&demo=${dataset}` : ''}${extraQuery}`);
   await expect(getControl(page, 'button', dataset ? 'Settings' : 'Skip')).toBeVisible({ timeout: 60_000 });
 }
 

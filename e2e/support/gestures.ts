@@ -7,6 +7,8 @@ export interface Point {
 
 const STEP_COUNT = 12;
 const STEP_DELAY_MS = 30;
+// A release in motion starts a fling, and Chromium consumes the next tap to stop it.
+const RELEASE_DELAY_MS = 200;
 
 /** Waits until `locator` is stable and receives touches, and returns its center. */
 export async function getCenter(locator: Locator): Promise<Point> {
@@ -32,6 +34,7 @@ export async function moveFingers(page: Page, paths: { start: Point; offset: Poi
     });
     await page.waitForTimeout(STEP_DELAY_MS);
   }
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

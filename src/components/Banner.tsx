@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { getTint } from '../theme/palettes';
-import { usePalette } from '../theme/theme';
+import { useFillPalette } from '../theme/theme';
 import { useIsNarrowLayout } from '../theme/useScaledWidth';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,7 +17,7 @@ interface BannerProps extends IconAppearance {
 
 /** An inline notice. With the `danger` color it has the alert role. */
 export function Banner({ icon, color, title, message, action }: BannerProps): ReactNode {
-  const palette = usePalette();
+  const palette = useFillPalette();
   const isNarrow = useIsNarrowLayout();
   const actionButton = action && (
     <Touchable accessibilityLabel={action.label} onPress={action.onPress} style={styles.action}>

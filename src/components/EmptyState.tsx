@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import type { ColorName } from '../theme/palettes';
-import { usePalette } from '../theme/theme';
+import { useFillPalette } from '../theme/theme';
 import { useIsNarrowLayout } from '../theme/useScaledWidth';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -16,17 +16,29 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** The filled part of the illustration's gauge, from 0 to 1. */
+  fraction?: number;
+  /** Shown below the message. */
+  children?: ReactNode;
 }
 
 /** An illustration, one sentence and one action. It is centered in the remaining space of a scroll view. */
-export function EmptyState({ icon, color = 'accent', title, message, action }: EmptyStateProps): ReactNode {
-  const palette = usePalette();
+export function EmptyState({
+  icon,
+  color = 'accent',
+  title,
+  message,
+  action,
+  fraction = 0.3,
+  children,
+}: EmptyStateProps): ReactNode {
+  const palette = useFillPalette();
   const gaugeWidth = useIsNarrowLayout() ? 112 : 156;
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
         <RadialFill color={palette[color]} />
-        <ArcGauge fraction={0.3} color={color} width={gaugeWidth}>
+        <ArcGauge fraction={fraction} color={color} width={gaugeWidth}>
           <View style={{ marginBottom: gaugeWidth * 0.12 }}>
             <Icon name={icon} size={gaugeWidth * 0.28} />
           </View>
@@ -38,6 +50,7 @@ export function EmptyState({ icon, color = 'accent', title, message, action }: E
       <AppText color="textMuted" style={styles.text}>
         {message}
       </AppText>
+      {children && <View style={styles.details}>{children}</View>}
       {action && (
         <View style={styles.action}>
           <Button {...action} />
@@ -57,5 +70,6 @@ const styles = StyleSheet.create({
   },
   illustration: { padding: SPACING.medium },
   text: { maxWidth: 288, textAlign: 'center' },
+  details: { maxWidth: '100%', marginTop: SPACING.small },
   action: { minWidth: 200, maxWidth: '100%', marginTop: SPACING.medium },
 });

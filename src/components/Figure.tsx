@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '../theme/palettes';
 import { MAX_DISPLAY_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
@@ -15,7 +15,9 @@ interface FigureProps {
 // Upper bounds of Barlow's average glyph widths, in em.
 const DIGIT_WIDTH = 0.55;
 const UNIT_CHARACTER_WIDTH = 0.56;
+
 const UNIT_FONT_SIZE = 14;
+const LINE_HEIGHT = 1.2;
 
 /** A large number with its unit on one line. The number shrinks to fit the available width. */
 export function Figure({ value, unit, maxFontSize = 28, color }: FigureProps): ReactNode {
@@ -27,12 +29,12 @@ export function Figure({ value, unit, maxFontSize = 28, color }: FigureProps): R
   const fontSize = Math.min(maxFontSize * fontScale, fittingFontSize);
 
   return (
-    <View onLayout={onLayout}>
+    <View onLayout={onLayout} style={[styles.figure, { minHeight: maxFontSize * fontScale * LINE_HEIGHT }]}>
       <AppText
         variant="title"
         color={color}
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: maxFontSize * fontScale * 1.2 }}
+        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT }}
       >
         {value}
         <AppText
@@ -47,3 +49,7 @@ export function Figure({ value, unit, maxFontSize = 28, color }: FigureProps): R
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { justifyContent: 'center' },
+});

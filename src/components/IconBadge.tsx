@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../theme/metrics';
 import { getTint, type ColorName } from '../theme/palettes';
-import { usePalette } from '../theme/theme';
+import { useFillPalette } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 
 export interface IconAppearance {
@@ -12,7 +12,7 @@ export interface IconAppearance {
 
 /** An icon in a tinted circle. */
 export function IconBadge({ icon, color, size = 40 }: IconAppearance & { size?: number }): ReactNode {
-  const palette = usePalette();
+  const palette = useFillPalette();
   return (
     <View style={[styles.badge, { width: size, height: size, backgroundColor: getTint(palette[color]) }]}>
       <Icon name={icon} color={color} size={size * 0.4} />

@@ -43,32 +43,33 @@ export function RowContent({
   trailing,
 }: RowContentProps): ReactNode {
   const isStacked = useIsSingleColumnLayout();
+  const valueText = amount ?? value;
+  const valueStyle = amount ? ({ variant: 'amount' } as const) : ({ color: 'textMuted' } as const);
   return (
     <View style={styles.row}>
       {leading}
-      {icon && <IconBadge icon={icon} color={color} />}
-      <View style={[styles.body, !isStacked && styles.inlineBody]}>
-        <View style={!isStacked && styles.body}>
-          <AppText variant="strong" numberOfLines={isStacked ? 4 : 2}>
+      {icon && !isStacked && <IconBadge icon={icon} color={color} />}
+      <View style={styles.body}>
+        <View style={!isStacked && styles.titleLine}>
+          <AppText
+            variant="strong"
+            numberOfLines={isStacked ? undefined : 3}
+            style={!isStacked && styles.body}
+          >
             {title}
           </AppText>
-          {caption ? <AppText variant="caption">{caption}</AppText> : null}
-          {tag && (
-            <View style={styles.tag}>
-              <Tag {...tag} />
-            </View>
-          )}
+          {valueText ? (
+            <AppText {...valueStyle} style={!isStacked && styles.inlineValue}>
+              {valueText}
+            </AppText>
+          ) : null}
         </View>
-        {value ? (
-          <AppText color="textMuted" style={!isStacked && styles.inlineValue}>
-            {value}
-          </AppText>
-        ) : null}
-        {amount ? (
-          <AppText variant="amount" style={!isStacked && styles.inlineValue}>
-            {amount}
-          </AppText>
-        ) : null}
+        {caption ? <AppText variant="caption">{caption}</AppText> : null}
+        {tag && (
+          <View style={styles.tag}>
+            <Tag {...tag} />
+          </View>
+        )}
       </View>
       {trailing}
     </View>
@@ -107,8 +108,8 @@ const styles = StyleSheet.create({
   },
   tag: { marginTop: SPACING.tiny },
   body: { flex: 1 },
-  inlineBody: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
-  inlineValue: { maxWidth: '55%', textAlign: 'right' },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
+  inlineValue: { maxWidth: '58%', textAlign: 'right' },
   detailRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
   detailValue: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '../theme/metrics';
 import type { ColorName } from '../theme/palettes';
-import { createStylesHook, usePalette } from '../theme/theme';
+import { createStylesHook, useFillPalette } from '../theme/theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -13,7 +13,7 @@ interface ProgressBarProps {
 /** Hidden from screen readers: adjacent text must state the value. */
 export function ProgressBar({ fraction, color = 'accent' }: ProgressBarProps): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
+  const palette = useFillPalette();
   return (
     <View aria-hidden style={styles.track}>
       <View style={[styles.fill, { width: `${fraction * 100}%`, backgroundColor: palette[color] }]} />

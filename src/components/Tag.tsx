@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { getTint, type ColorName } from '../theme/palettes';
-import { usePalette } from '../theme/theme';
+import { useFillPalette } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -13,7 +13,7 @@ export interface TagProps {
 }
 
 export function Tag({ label, color, icon }: TagProps): ReactNode {
-  const palette = usePalette();
+  const palette = useFillPalette();
   return (
     <View style={[styles.tag, { backgroundColor: getTint(palette[color]) }]}>
       {icon && <Icon name={icon} color={color} size={11} />}

@@ -1,4 +1,4 @@
-import { getMonthEnd, getMonthStart, type DateRange } from '../domain/calendarDate';
+import { toCalendarMonth, type DateRange } from '../domain/calendarDate';
 import type { Expense, ExpenseCategory } from '../domain/expenses/expense';
 import { listTankIntervals, type TankInterval } from '../domain/expenses/fuelEconomy';
 import type { MonthTotal } from '../domain/expenses/spendingSummary';
@@ -58,7 +58,7 @@ function createFilterCondition({ vehicleId, category, searchText }: ExpenseFilte
   };
 }
 
-/** Returns one total for each month, category and currency, in chronological order. */
+/** Returns the totals by category and currency of each whole month that overlaps `range`, the earliest first. */
 export function listMonthTotals(
   sql: SqlReader,
   filter: ExpenseFilter,
@@ -67,9 +67,9 @@ export function listMonthTotals(
   const { condition, parameters } = createFilterCondition(filter);
   return sql.selectRows(
     `SELECT substr(date, 1, 7) AS month, category, currency, sum(amountHundredths) AS amountHundredths
-     FROM expenses WHERE ${condition} AND date BETWEEN ? AND ?
+     FROM expenses WHERE ${condition} AND month BETWEEN ? AND ?
      GROUP BY month, category, currency ORDER BY month, category, currency`,
-    [...parameters, range.startDate, range.endDate],
+    [...parameters, toCalendarMonth(range.startDate), toCalendarMonth(range.endDate)],
   );
 }
 
@@ -108,10 +108,7 @@ export async function getExpensePage(
         ? { expense: toExpense(row), vehicle, tankInterval: intervalsByFillId.get(row.id) ?? null }
         : [];
     }),
-    monthTotals: await listMonthTotals(sql, filter, {
-      startDate: getMonthStart(startDate),
-      endDate: getMonthEnd(endDate),
-    }),
+    monthTotals: await listMonthTotals(sql, filter, { startDate, endDate }),
   };
 }
 

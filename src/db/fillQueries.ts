@@ -1,5 +1,10 @@
 import type { DateRange } from '../domain/calendarDate';
-import { createFuelReport, type FuelReport, type PaidFill } from '../domain/expenses/fuelReport';
+import {
+  createFuelReport,
+  type FuelReport,
+  type MissingFuelData,
+  type PaidFill,
+} from '../domain/expenses/fuelReport';
 import { getQuantityField } from '../domain/expenses/fuelUnit';
 import type { Vehicle } from '../domain/vehicle';
 import type { SqlReader } from './database';
@@ -29,6 +34,6 @@ export async function findFuelReport(
   sql: SqlReader,
   vehicle: Vehicle,
   range: DateRange,
-): Promise<FuelReport | null> {
+): Promise<FuelReport | MissingFuelData> {
   return createFuelReport(await listFills(sql, vehicle, range), range, vehicle.currency);
 }

@@ -25,7 +25,7 @@ export function toCalendarDate(instant: Date): CalendarDate {
 
 /** Returns the instant of `hour` on `date` in the device's time zone. */
 export function toLocalInstant(date: CalendarDate, hour: number): Date {
-  return dayjs(date).hour(hour).toDate();
+  return new Date(getYear(date), Number(date.slice(5, 7)) - 1, Number(date.slice(8)), hour);
 }
 
 export function toCalendarMonth(date: CalendarDate): CalendarMonth {
@@ -54,12 +54,24 @@ export function getYear(date: CalendarDate): number {
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
+  // Parsing and printing both use UTC, so the device's time zone cannot affect the result.
+  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
 /** Clamps the result to the last day of a shorter month. */
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
   return dayjs(date).add(monthCount, 'month').format(DATE_FORMAT);
+}
+
+/** Returns the first date later than `afterDate` that is one or more intervals after `date`. */
+export function getNextRecurrence(
+  date: CalendarDate,
+  intervalMonths: number,
+  afterDate: CalendarDate,
+): CalendarDate {
+  let monthCount = intervalMonths;
+  while (addMonths(date, monthCount) <= afterDate) monthCount += intervalMonths;
+  return addMonths(date, monthCount);
 }
 
 /** Returns a negative count when `endDate` precedes `startDate`. */

@@ -28,6 +28,8 @@ export interface Formatter {
   formatDate: (date: CalendarDate) => string;
   /** `Today`, `Yesterday` or `Tomorrow`, otherwise as `formatDate`. */
   formatRelativeDate: (date: CalendarDate) => string;
+  /** As `formatRelativeDate`, but never with a year: for rows below a heading that names it. */
+  formatDay: (date: CalendarDate) => string;
   formatMonth: (month: CalendarMonth, style: keyof typeof MONTH_FORMATS) => string;
   /** `21:05` or `9:05 PM` */
   formatTime: (instant: Date) => string;
@@ -56,8 +58,12 @@ export function createFormatter(region: Region, today: CalendarDate): Formatter 
     return formatNumber(amountHundredths / 100, getCurrencyFractionDigits(currency));
   }
 
+  function formatDayAndMonth(date: CalendarDate): string {
+    return dayjs(date).format(isMonthFirst ? 'MMM D' : 'D MMM');
+  }
+
   function formatDate(date: CalendarDate): string {
-    if (getYear(date) === getYear(today)) return dayjs(date).format(isMonthFirst ? 'MMM D' : 'D MMM');
+    if (getYear(date) === getYear(today)) return formatDayAndMonth(date);
     return dayjs(date).format(isMonthFirst ? 'MMM D, YYYY' : 'D MMM YYYY');
   }
 
@@ -71,6 +77,7 @@ export function createFormatter(region: Region, today: CalendarDate): Formatter 
     formatDistance: (distance, unit) => `${formatNumber(distance)} ${unit}`,
     formatDate,
     formatRelativeDate: (date) => RELATIVE_DAY_LABELS[countDaysBetween(today, date)] ?? formatDate(date),
+    formatDay: (date) => RELATIVE_DAY_LABELS[countDaysBetween(today, date)] ?? formatDayAndMonth(date),
     formatMonth: (month, style) => dayjs(month).format(MONTH_FORMATS[style]),
     formatTime: (instant) => dayjs(instant).format(region.uses24HourClock ? 'H:mm' : 'h:mm A'),
   };

@@ -4,7 +4,7 @@ export type NumberInputResult =
   | { status: 'invalid' };
 
 /** One separator before exactly three digits, as in `1,234`: a group separator or a decimal separator. */
-const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const AMBIGUOUS_PATTERN = /^(?!0[.,])\d{1,3}([.,])\d{3}$/;
 
 /** Each pattern captures the integer part, then the fraction. Groups of two digits are Indian notation. */
 const NUMBER_PATTERNS = [
@@ -33,7 +33,7 @@ export function parseNumberInput(input: string): NumberInputResult {
     return {
       status: 'parsed',
       value: Number(`${integerPart.replace(/\D/g, '')}.${fraction}`),
-      fractionDigitCount: fraction.replace(/0+$/, '').length,
+      fractionDigitCount: fraction.length,
     };
   }
   return { status: 'invalid' };

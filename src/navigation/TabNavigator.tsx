@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
+import { useDocumentRecovery } from '../screens/documents/useDocumentRecovery';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { MaintenanceScreen } from '../screens/maintenance/MaintenanceScreen';
 import { useNotificationTaps } from '../screens/maintenance/useNotificationTaps';
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
   useNotificationTaps();
+  useDocumentRecovery();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Dashboard" component={DashboardScreen} />

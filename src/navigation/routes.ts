@@ -1,10 +1,15 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { CalendarDate } from '../domain/calendarDate';
+import type { ChecklistItem } from '../domain/checklist';
+import type { VehicleDocument } from '../domain/documents/document';
+import type { DocumentFields } from '../domain/documents/documentForm';
 import type { Expense, ExpenseCategory } from '../domain/expenses/expense';
 import type { RecordWithCost } from '../domain/maintenanceRecord';
 import type { Reminder } from '../domain/reminders/reminder';
 import type { Vehicle } from '../domain/vehicle';
 import type { Widget } from '../domain/widgets';
+import type { PhotoFailure } from '../services/documents/documentDraft';
 
 export type ExpensesSegment = 'list' | 'summary' | 'fuel';
 export type MaintenanceSegment = 'reminders' | 'history';
@@ -22,16 +27,32 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   About: undefined;
+  ConnectionSound: undefined;
+  Checklist: undefined;
+  ChecklistEditor: undefined;
+  Chat: undefined;
   Vehicles: undefined;
   VehicleDetail: { vehicleId: string };
+  DocumentViewer: { documentId: string };
 
   VehicleForm: { vehicle?: Vehicle } | undefined;
+  DrivingMode: undefined;
+  ChecklistItemForm: { item: ChecklistItem } | undefined;
   OdometerForm: { vehicle: Vehicle };
   WidgetEditor: { widgets: Widget[] };
   ExpenseForm: { vehicle: Vehicle; category?: ExpenseCategory; expense?: Expense };
   ReminderForm: { vehicle: Vehicle; reminder?: Reminder };
   MarkDone: { vehicle: Vehicle; reminder: Reminder };
   RecordForm: { vehicle: Vehicle; record?: RecordWithCost };
+  DocumentForm: {
+    vehicle: Vehicle;
+    document?: VehicleDocument;
+    /** The suggested expiry date of a renewal. */
+    renewalDate?: CalendarDate;
+    /** The state from before Android restarted the app behind the picker. */
+    recoveredFields?: DocumentFields;
+    photoFailure?: PhotoFailure;
+  };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

@@ -1,10 +1,16 @@
 import type { Region } from '../domain/region';
+import type { AudioRoute } from './audioRoute';
+import type { BackupExclusion } from './backupExclusion';
+import type { ChatClient } from './chatClient';
 import type { DatePicker } from './datePicker';
+import type { Display } from './display';
 import type { DocumentPicker } from './documentPicker';
 import type { FileSharer } from './fileSharer';
 import type { FileStore } from './fileStore';
 import type { ImagePicker } from './imagePicker';
 import type { NotificationScheduler } from './notificationScheduler';
+import type { PhotoEncoder } from './photoEncoder';
+import type { SoundPlayer } from './soundPlayer';
 import type { SqlConnection } from './sqlConnection';
 import type { System } from './system';
 
@@ -14,15 +20,24 @@ export interface Clock {
 
 /** Everything that accesses the device or the network. The entry point passes it to `App`. */
 export interface Adapters {
+  audioRoute: AudioRoute;
+  backupExclusion: BackupExclusion;
+  /** Null in a build that names no chat server. */
+  chatClient: ChatClient | null;
   clock: Clock;
   datePicker: DatePicker;
+  display: Display;
   documentPicker: DocumentPicker;
   fileSharer: FileSharer;
   fileStore: FileStore;
   generateId: () => string;
   imagePicker: ImagePicker;
   notificationScheduler: NotificationScheduler;
+  /** Opens a new, empty database that is discarded when its connection closes. */
+  openInMemoryConnection: () => Promise<SqlConnection>;
   openSqlConnection: () => Promise<SqlConnection>;
+  photoEncoder: PhotoEncoder;
   region: Region;
+  soundPlayer: SoundPlayer;
   system: System;
 }

@@ -9,6 +9,8 @@ export interface NotificationScheduler {
   listScheduledNotifications: () => Promise<ReminderNotification[]>;
   scheduleNotification: (notification: ReminderNotification) => Promise<void>;
   cancelNotification: (notificationId: string) => Promise<void>;
+  /** Removes this app's notifications from the notification center. */
+  dismissDeliveredNotifications: () => Promise<void>;
   /** Hides or shows the banners of notifications that arrive in the foreground. */
   setBannersSuppressed: (areSuppressed: boolean) => void;
   /** Also reports the tap that launched the app. Returns the function that unsubscribes. */

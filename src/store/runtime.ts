@@ -4,12 +4,15 @@ import type { Services } from '../services/services';
 import { startServices } from '../services/startServices';
 import { createAppStore, reloadAppStore, type AppStore } from './appStore';
 import { createNotificationStore, type NotificationStore } from './notificationStore';
+import { createSoundStore, type SoundStore } from './soundStore';
+import { watchAudioRoute } from './watchAudioRoute';
 
 /** The services and stores of one launch. */
 export interface Runtime {
   services: Services;
   appStore: AppStore;
   notificationStore: NotificationStore;
+  soundStore: SoundStore;
   stopRuntime: () => Promise<void>;
 }
 
@@ -17,12 +20,12 @@ function getMillisecondsUntilMidnight(now: Date): number {
   return toLocalInstant(addDays(toCalendarDate(now), 1), 0).getTime() - now.getTime();
 }
 
-/** Starts the services, and refreshes the stores after each write, on foreground and at midnight. */
-export async function startRuntime(adapters: Adapters): Promise<Runtime> {
-  const services = await startServices(adapters);
+/** Creates the stores, and refreshes them after each write, on foreground and at midnight. */
+async function createRuntime(services: Services): Promise<Runtime> {
   const { clock, database, system } = services;
   const appStore = await createAppStore(services);
   const notificationStore = await createNotificationStore(services);
+  const soundStore = createSoundStore(services);
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
 
   function refreshStores(): void {
@@ -35,6 +38,7 @@ export async function startRuntime(adapters: Adapters): Promise<Runtime> {
   const unsubscribeFunctions = [
     database.subscribeToWrites(refreshStores),
     system.subscribeToForeground(refreshStores),
+    watchAudioRoute(soundStore, services),
   ];
   refreshStores();
 
@@ -44,5 +48,16 @@ export async function startRuntime(adapters: Adapters): Promise<Runtime> {
     return database.close();
   }
 
-  return { services, appStore, notificationStore, stopRuntime };
+  return { services, appStore, notificationStore, soundStore, stopRuntime };
+}
+
+/** On failure it leaves no connection open, so that the database's files can be replaced. */
+export async function startRuntime(adapters: Adapters): Promise<Runtime> {
+  const services = await startServices(adapters);
+  try {
+    return await createRuntime(services);
+  } catch (error) {
+    await services.database.close();
+    throw error;
+  }
 }

@@ -66,6 +66,26 @@ const DRIVING_PALETTE: Palette = {
 export const PALETTES = { dark: DARK_PALETTE, light: LIGHT_PALETTE, driving: DRIVING_PALETTE };
 export type ThemeName = keyof typeof PALETTES;
 
+/** The colors of bars, gauges and tints. The light theme's text colors are too dark for an area. */
+export const FILL_PALETTES: Record<ThemeName, Palette> = {
+  ...PALETTES,
+  light: {
+    ...LIGHT_PALETTE,
+    accentText: '#F59E0B',
+    success: '#059669',
+    warning: '#F59E0B',
+    danger: '#EF4444',
+    info: '#3B82F6',
+    fuel: '#D97706',
+    service: '#3B82F6',
+    insurance: '#8B5CF6',
+    parking: '#0D9488',
+    toll: '#EC4899',
+    tax: '#65A30D',
+    other: '#7C8BA1',
+  },
+};
+
 export const GRADIENTS = {
   amber: ['#FCD34D', '#D97706'],
   slate: ['#475569', '#1E293B'],
@@ -84,6 +104,8 @@ export const VEHICLE_PAINT_COLORS: Record<VehicleColor, string> = {
 };
 
 export const BACKDROP_COLOR = '#000000AA';
+/** Surrounds a document's photo in every theme. */
+export const PHOTO_BACKDROP_COLOR = '#05070B';
 
 /** Returns `color` (`#RRGGBB`) at 13% opacity, as a background for text or an icon of that color. */
 export function getTint(color: string): string {

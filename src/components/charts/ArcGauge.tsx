@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ColorName } from '../../theme/palettes';
-import { usePalette } from '../../theme/theme';
+import { useFillPalette } from '../../theme/theme';
 
 interface ArcGaugeProps {
   /** From 0 to 1. */
@@ -20,7 +20,7 @@ const TICK_INTERVAL_COUNT = 12;
 
 /** A decorative dial, hidden from screen readers. */
 export function ArcGauge({ fraction, color, width, sweepDegrees = 240, children }: ArcGaugeProps): ReactNode {
-  const palette = usePalette();
+  const palette = useFillPalette();
   const center = width / 2;
   const radius = center - STROKE_WIDTH / 2;
   const sweepRadians = (sweepDegrees * Math.PI) / 180;

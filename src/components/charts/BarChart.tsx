@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { G, Rect } from 'react-native-svg';
 import { createChartScale } from '../../domain/chartScale';
 import type { ColorName } from '../../theme/palettes';
-import { usePalette } from '../../theme/theme';
+import { useFillPalette } from '../../theme/theme';
 import { ChartFrame, type ChartColumn, type ChartGeometry, type ChartProps } from './ChartFrame';
 
 interface BarSegment {
@@ -24,7 +24,7 @@ function sumSegments(segments: BarSegment[]): number {
 }
 
 export function BarChart({ bars, ...chartProps }: ChartProps & { bars: Bar[] }): ReactNode {
-  const palette = usePalette();
+  const palette = useFillPalette();
   const scale = createChartScale(0, Math.max(...bars.map(({ segments }) => sumSegments(segments))));
 
   function renderBars({ columnWidth, getX, getY }: ChartGeometry, selectedIndex: number | null): ReactNode {

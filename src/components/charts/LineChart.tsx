@@ -1,7 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { createChartScale } from '../../domain/chartScale';
-import { usePalette } from '../../theme/theme';
+import { useFillPalette } from '../../theme/theme';
 import { ChartFrame, type ChartColumn, type ChartGeometry, type ChartProps } from './ChartFrame';
 
 interface LineChartProps extends ChartProps {
@@ -10,7 +10,7 @@ interface LineChartProps extends ChartProps {
 }
 
 export function LineChart({ points, ...chartProps }: LineChartProps): ReactNode {
-  const palette = usePalette();
+  const palette = useFillPalette();
   const gradientId = useId();
   const values = points.map(({ value }) => value);
   const scale = createChartScale(Math.min(...values), Math.max(...values));

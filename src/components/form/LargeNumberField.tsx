@@ -1,10 +1,11 @@
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Pressable, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
-import { createStylesHook, usePalette } from '../../theme/theme';
+import { createStylesHook, useColorSchemeName, usePalette } from '../../theme/theme';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { AppText } from '../AppText';
+import { useLayoutWidth } from '../useLayoutWidth';
 import type { FieldBinding } from './fieldBinding';
 import { FieldMessage } from './FieldFrame';
 
@@ -14,8 +15,8 @@ type LargeNumberFieldProps<Input extends FieldValues, Output> = FieldBinding<Inp
 const MAX_FONT_SIZE = 54;
 // The width of a tabular digit, in em.
 const DIGIT_WIDTH = 0.58;
-// The paddings of the screen and the card, and the unit.
-const RESERVED_WIDTH = 150;
+// The card's padding and the unit.
+const RESERVED_WIDTH = 118;
 
 /** The main number of a form, in large digits with its unit beside it. */
 export function LargeNumberField<Input extends FieldValues, Output>({
@@ -28,6 +29,8 @@ export function LargeNumberField<Input extends FieldValues, Output>({
 }: LargeNumberFieldProps<Input, Output>): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const keyboardAppearance = useColorSchemeName();
+  const { width, onLayout } = useLayoutWidth();
   const inputRef = useRef<TextInput>(null);
   const {
     field: { ref: fieldRef, value, onChange, onBlur },
@@ -37,10 +40,10 @@ export function LargeNumberField<Input extends FieldValues, Output>({
 
   const text: string = value;
   const widthInEm = Math.max(text.length, 1) * DIGIT_WIDTH;
-  const fontSize = Math.min(MAX_FONT_SIZE, (useWindowDimensions().width - RESERVED_WIDTH) / widthInEm);
+  const fontSize = Math.min(MAX_FONT_SIZE, ((width ?? Infinity) - RESERVED_WIDTH) / widthInEm);
 
   return (
-    <View style={[styles.card, fieldState.invalid && styles.invalidCard]}>
+    <View onLayout={onLayout} style={[styles.card, fieldState.invalid && styles.invalidCard]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -59,6 +62,7 @@ export function LargeNumberField<Input extends FieldValues, Output>({
           placeholder="0"
           placeholderTextColor={palette.textMuted}
           cursorColor={palette.accentText}
+          keyboardAppearance={keyboardAppearance}
           returnKeyType="done"
           value={text}
           onChangeText={onChange}

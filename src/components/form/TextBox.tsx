@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { SPACING } from '../../theme/metrics';
-import { createStylesHook, usePalette } from '../../theme/theme';
+import { createStylesHook, useColorSchemeName, usePalette } from '../../theme/theme';
 import { FONT_FAMILIES, MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -28,6 +28,7 @@ export function TextBox({
 }: TextBoxProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const keyboardAppearance = useColorSchemeName();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldBox isFocused={isFocused} isInvalid={isInvalid}>
@@ -37,6 +38,7 @@ export function TextBox({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.textMuted}
         cursorColor={palette.accentText}
+        keyboardAppearance={keyboardAppearance}
         // An iOS number pad has a dismiss button only with a `returnKeyType`.
         returnKeyType={inputProps.multiline ? undefined : 'done'}
         {...inputProps}

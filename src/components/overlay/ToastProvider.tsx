@@ -2,7 +2,8 @@ import { createContext, useContext, useEffect, useState, type ReactNode } from '
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/theme';
+import { getTint } from '../../theme/palettes';
+import { createStylesHook, ThemeContext } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -80,7 +81,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      <ThemeContext value="dark">
+        {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      </ThemeContext>
     </ToastContext>
   );
 }
@@ -96,8 +99,8 @@ const useStyles = createStylesHook((palette) => ({
     paddingHorizontal: SPACING.large,
     borderRadius: RADIUS.button,
     borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.surfaceRaised,
+    borderColor: getTint(palette.text),
+    backgroundColor: palette.border,
     boxShadow: '0 6px 20px #00000055',
   },
   passive: { pointerEvents: 'none' },

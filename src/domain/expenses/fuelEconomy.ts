@@ -54,11 +54,14 @@ export function listTankIntervals(fills: Fill[]): TankInterval[] {
   let startOdometer: number | null = null;
   let quantity = 0;
 
-  for (const fill of sortFills(fills)) {
+  const sortedFills = sortFills(fills);
+  for (const [index, fill] of sortedFills.entries()) {
     if (fill.hasMissedFill || fill.quantity === null) startOdometer = null;
     quantity += fill.quantity ?? 0;
-    // A second full fill at the same odometer is a top-up, whose quantity counts towards the next interval.
-    if (!fill.isFullTank || fill.odometer === null || fill.odometer === startOdometer) continue;
+    // Of consecutive full fills at one odometer, as when a pump stops at a payment limit, the last fills the tank.
+    const nextFill = sortedFills[index + 1];
+    const isToppedUp = nextFill?.isFullTank && nextFill.odometer === fill.odometer;
+    if (!fill.isFullTank || fill.odometer === null || isToppedUp) continue;
 
     if (startOdometer !== null && fill.odometer > startOdometer) {
       intervals.push({ fillId: fill.id, date: fill.date, distance: fill.odometer - startOdometer, quantity });

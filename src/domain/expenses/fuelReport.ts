@@ -24,6 +24,9 @@ export interface FuelReport {
   unitPrice: number | null;
 }
 
+/** Why there is no report. */
+export type MissingFuelData = 'needsFirstFullTank' | 'needsSecondFullTank';
+
 function getConsumptionRate({ quantity, distance }: Consumption): number {
   return quantity / distance;
 }
@@ -34,12 +37,12 @@ function calculateUnitPrice(fills: PaidFill[], currency: CurrencyCode): number |
   return quantity > 0 ? sumCurrency(pricedFills, currency).amountHundredths / 100 / quantity : null;
 }
 
-/** Reports on the intervals that end within `range`. Returns null when there is too little data. */
+/** Reports on the intervals that end within `range`. */
 export function createFuelReport(
   fills: PaidFill[],
   range: DateRange,
   currency: CurrencyCode,
-): FuelReport | null {
+): FuelReport | MissingFuelData {
   function isInRange({ date }: Pick<Fill, 'date'>): boolean {
     return date >= range.startDate && date <= range.endDate;
   }
@@ -56,7 +59,10 @@ export function createFuelReport(
   const fillToFillIntervals = listTankIntervals(fills.map((fill) => ({ ...fill, isFullTank: true }))).filter(
     isInRange,
   );
-  if (fillToFillIntervals.length < MIN_ESTIMATE_INTERVAL_COUNT) return null;
+  if (fillToFillIntervals.length < MIN_ESTIMATE_INTERVAL_COUNT) {
+    const lastFill = fills.at(-1);
+    return lastFill?.isFullTank && lastFill.odometer !== null ? 'needsSecondFullTank' : 'needsFirstFullTank';
+  }
   return {
     intervals,
     total: sumConsumption(fillToFillIntervals),

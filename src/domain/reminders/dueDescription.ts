@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../calendarDate';
 import type { Formatter } from '../formatter';
-import { formatCount, joinDetails } from '../text';
+import { formatCount } from '../text';
 import type { DistanceUnit } from '../units';
 import type { DueStatus } from './dueStatus';
 import type { ReminderDetails } from './reminder';
@@ -61,19 +61,26 @@ export function describeRepeat(
   return `Every ${intervals.filter(Boolean).join(' or ')}`;
 }
 
-/** Returns `20 Jan`, or `at 45,000 km · about 19 Jan` when the distance is reached first and has a forecast. */
+/** Returns `about 19 Jan` when the distance is reached first and has a forecast; a distant one names only the month. */
+export function describeEstimate(
+  { firstLimit, estimatedDate, expectedDays }: DueStatus,
+  formatter: Formatter,
+): string | null {
+  if (firstLimit === 'date' || estimatedDate === null) return null;
+  if (expectedDays <= 0) return 'about now';
+  const isDistant = expectedDays > MAX_DAYS_SHOWN_AS_DAYS;
+  return `about ${isDistant ? formatter.formatMonth(estimatedDate, 'shortWithYear') : formatter.formatDate(estimatedDate)}`;
+}
+
+/** Returns `20 Jan` or `at 45,000 km`, followed by the other limit unless a forecast shows which is first. */
 export function describeDuePoint(status: DueStatus, unit: DistanceUnit, formatter: Formatter): string {
-  const { reminder, firstLimit, estimatedDate, expectedDays } = status;
+  const { reminder, firstLimit, estimatedDate } = status;
   if (firstLimit === 'date' || reminder.dueOdometer === null)
     return describeLimits(reminder, unit, formatter);
-
   const odometerText = `at ${formatter.formatDistance(reminder.dueOdometer, unit)}`;
-  if (estimatedDate)
-    return joinDetails([
-      odometerText,
-      `about ${expectedDays > 0 ? formatter.formatDate(estimatedDate) : 'now'}`,
-    ]);
-  return reminder.dueDate ? `${odometerText} or ${formatter.formatDate(reminder.dueDate)}` : odometerText;
+  return reminder.dueDate && !estimatedDate
+    ? `${odometerText} or ${formatter.formatDate(reminder.dueDate)}`
+    : odometerText;
 }
 
 /** Returns the elapsed share, from 0 to 1, of the interval whose limit is reached first. */

@@ -1,4 +1,4 @@
-import { addMonths, type CalendarDate } from '../calendarDate';
+import { addMonths, getNextRecurrence, type CalendarDate } from '../calendarDate';
 import type { OdometerReading } from '../odometer';
 import { getReminderKind, type Reminder } from './reminder';
 
@@ -10,9 +10,7 @@ function getNextDueDate(
   if (!repeatsFromDueDate || dueDate === null) return addMonths(completionDate, repeatMonths);
 
   // A completion that is several intervals late skips the anniversaries that have passed.
-  let monthCount = repeatMonths;
-  while (addMonths(dueDate, monthCount) <= completionDate) monthCount += repeatMonths;
-  return addMonths(dueDate, monthCount);
+  return getNextRecurrence(dueDate, repeatMonths, completionDate);
 }
 
 /** Returns the reminder after `completion`. A limit with no repeat is dropped; with no repeat at all, it is done. */

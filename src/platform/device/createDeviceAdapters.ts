@@ -1,27 +1,40 @@
 import { randomUUID } from 'expo-crypto';
 import type { Adapters } from '../adapters';
+import { createDeviceAudioRoute } from './deviceAudioRoute';
+import { deviceBackupExclusion } from './deviceBackupExclusion';
+import { createDeviceChatClient } from './deviceChatClient';
 import { deviceDatePicker } from './deviceDatePicker';
+import { deviceDisplay } from './deviceDisplay';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
 import { deviceFileSharer } from './deviceFileSharer';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceImagePicker } from './deviceImagePicker';
 import { createDeviceNotificationScheduler } from './deviceNotificationScheduler';
+import { devicePhotoEncoder } from './devicePhotoEncoder';
 import { getDeviceRegion } from './deviceRegion';
+import { createDeviceSoundPlayer } from './deviceSoundPlayer';
 import { deviceSystem } from './deviceSystem';
-import { openSqlConnection } from './openSqlConnection';
+import { openInMemoryConnection, openSqlConnection } from './openSqlConnection';
 
 export function createDeviceAdapters(): Adapters {
   return {
+    audioRoute: createDeviceAudioRoute(),
+    backupExclusion: deviceBackupExclusion,
+    chatClient: createDeviceChatClient(deviceSystem),
     clock: { getNow: () => new Date() },
     datePicker: deviceDatePicker,
+    display: deviceDisplay,
     documentPicker: deviceDocumentPicker,
     fileSharer: deviceFileSharer,
     fileStore: deviceFileStore,
     generateId: randomUUID,
     imagePicker: deviceImagePicker,
     notificationScheduler: createDeviceNotificationScheduler(),
+    openInMemoryConnection,
     openSqlConnection,
+    photoEncoder: devicePhotoEncoder,
     region: getDeviceRegion(),
+    soundPlayer: createDeviceSoundPlayer(),
     system: deviceSystem,
   };
 }

@@ -91,6 +91,7 @@ export function createDeviceNotificationScheduler(): NotificationScheduler {
       });
     },
     cancelNotification: (notificationId) => Notifications.cancelScheduledNotificationAsync(notificationId),
+    dismissDeliveredNotifications: () => Notifications.dismissAllNotificationsAsync(),
     setBannersSuppressed: (areSuppressed) => {
       areBannersSuppressed = areSuppressed;
     },

@@ -12,7 +12,7 @@ import { useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import type { CalendarProps, DatePickerOptions } from '../../platform/datePicker';
-import { usePalette, useThemeName } from '../../theme/theme';
+import { useColorSchemeName, usePalette } from '../../theme/theme';
 
 interface CalendarSheetProps extends DatePickerOptions {
   title: string;
@@ -24,7 +24,7 @@ interface CalendarSheetProps extends DatePickerOptions {
 // The iOS calendar also reports a change when its month wheel turns, so the choice needs a confirmation.
 function CalendarSheet({ title, Calendar, date, maxDate, onChange, onClose }: CalendarSheetProps): ReactNode {
   const palette = usePalette();
-  const colorScheme = useThemeName() === 'light' ? 'light' : 'dark';
+  const colorScheme = useColorSchemeName();
   const [draftDate, setDraftDate] = useState(date);
 
   function confirmDate(): void {

@@ -24,7 +24,7 @@ export function ExpenseRow({
   const navigation = useAppNavigation();
   const { database } = useServices();
   const { runAction } = useFeedback();
-  const { formatAmount, formatDistance, formatMoney, formatNumber, formatRelativeDate } = useFormatter();
+  const { formatAmount, formatDistance, formatMoney, formatNumber, formatDay } = useFormatter();
   const formatEconomy = useEconomyFormatter(vehicle);
 
   const fuelUnit = getFuelUnit(getQuantityField(vehicle, expense), useSettings().volumeUnit);
@@ -45,7 +45,7 @@ export function ExpenseRow({
     <ListRow
       title={expense.note ?? label}
       caption={joinDetails([
-        formatRelativeDate(expense.date),
+        formatDay(expense.date),
         showsVehicle && vehicle.nickname,
         quantity !== null && `${formatNumber(quantity, 1)} ${fuelUnit.symbol}`,
         tankInterval ? formatEconomy(tankInterval).text : odometerText,

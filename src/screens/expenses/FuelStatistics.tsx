@@ -81,13 +81,13 @@ export function FuelStatistics({ vehicle, period }: { vehicle: Vehicle; period: 
   return (
     <QueryView query={query}>
       {(report) =>
-        report ? (
+        typeof report === 'object' ? (
           <FuelCards vehicle={vehicle} report={report} />
         ) : (
           <EmptyState
             icon={icon}
             title="No figure for this period"
-            message={getFuelTerms(vehicle).missingDataAdvice}
+            message={getFuelTerms(vehicle).advice[report]}
             action={{
               label: `Log ${label.toLowerCase()}`,
               icon: 'plus',

@@ -6,7 +6,10 @@ const LIQUID_FUEL_TERMS = {
   missedFillTitle: 'I missed logging a fill-up',
   costTitle: 'Fuel cost',
   incompleteFillPrompt: 'Add volume and odometer',
-  missingDataAdvice: 'Log two full tanks, each with its volume and odometer, to see your economy.',
+  advice: {
+    needsFirstFullTank: 'Log two full tanks, each with its volume and odometer, to see your economy.',
+    needsSecondFullTank: 'One more full tank, with its volume and odometer, gives you your economy.',
+  },
 };
 
 const ELECTRIC_TERMS: typeof LIQUID_FUEL_TERMS = {
@@ -15,8 +18,12 @@ const ELECTRIC_TERMS: typeof LIQUID_FUEL_TERMS = {
   missedFillTitle: 'I missed logging a charge',
   costTitle: 'Energy cost',
   incompleteFillPrompt: 'Add energy and odometer',
-  missingDataAdvice:
-    'Log two charges to your usual limit, each with its kWh and odometer, to see your economy.',
+  advice: {
+    needsFirstFullTank:
+      'Log two charges to your usual limit, each with its kWh and odometer, to see your economy.',
+    needsSecondFullTank:
+      'One more charge to your usual limit, with its kWh and odometer, gives you your economy.',
+  },
 };
 
 /** Returns the wording for filling a tank, or for charging an electric vehicle. */

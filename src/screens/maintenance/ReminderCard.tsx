@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { upsertReminder } from '../../db/reminderRepository';
 import {
   describeDuePoint,
+  describeEstimate,
   describeLimits,
   describeRemainder,
   getElapsedFraction,
@@ -39,7 +40,7 @@ export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: Du
   const remainderText = reminder.isDone ? 'Completed' : `${remainder.value} ${remainder.unit}`;
   const duePoint = reminder.isDone
     ? `was due ${describeLimits(reminder, vehicle.odometerUnit, formatter)}`
-    : describeDuePoint(status, vehicle.odometerUnit, formatter);
+    : (describeEstimate(status, formatter) ?? describeDuePoint(status, vehicle.odometerUnit, formatter));
 
   function reopenReminder(): Promise<void> {
     return runAction(() => database.write((sql) => upsertReminder(sql, { ...reminder, isDone: false })));

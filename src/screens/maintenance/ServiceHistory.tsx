@@ -20,12 +20,12 @@ import { getMaintenanceIcon } from './reminderAppearance';
 
 function RecordRow({ vehicle, record }: { vehicle: Vehicle; record: RecordWithCost }): ReactNode {
   const navigation = useAppNavigation();
-  const { formatDistance, formatMoney, formatRelativeDate } = useFormatter();
+  const { formatDistance, formatMoney, formatDay } = useFormatter();
   return (
     <ListRow
       title={record.title}
       caption={joinDetails([
-        formatRelativeDate(record.date),
+        formatDay(record.date),
         record.odometer !== null && formatDistance(record.odometer, vehicle.odometerUnit),
       ])}
       amount={record.cost ? formatMoney(record.cost) : undefined}

@@ -5,7 +5,10 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useUnarchivedVehicles } from '../../hooks/useAppState';
 import type { ScreenProps } from '../../navigation/routes';
+import { BackupSettings } from '../backup/BackupSettings';
+import { ChatSettings } from '../chat/ChatSettings';
 import { StackHeader } from '../common/StackHeader';
+import { InCarSettings } from '../driving/InCarSettings';
 import { AppPreferences } from './AppPreferences';
 import { UnitPreferences } from './UnitPreferences';
 
@@ -21,10 +24,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           onPress={() => navigation.navigate('Vehicles')}
         />
       </ListGroup>
+      <SectionHeader title="In the car" />
+      <InCarSettings />
       <SectionHeader title="Units" />
       <UnitPreferences />
       <SectionHeader title="App" />
       <AppPreferences />
+      <SectionHeader title="Assistant" />
+      <ChatSettings />
+      <SectionHeader title="Your data" />
+      <BackupSettings />
       <ListGroup>
         <ListRow
           title="About Dashkeep"

@@ -22,4 +22,9 @@ export const EXPENSE_TABLES = `
   CREATE INDEX expensesByVehicle ON expenses (vehicleId, date, odometer);
   CREATE INDEX expensesByCategory ON expenses (vehicleId, category, date);
   CREATE INDEX expensesByDate ON expenses (date);
+
+  -- These two cover the month totals, for one vehicle and for all, and are in their GROUP BY order.
+  CREATE INDEX expenseTotalsByVehicle
+    ON expenses (vehicleId, substr(date, 1, 7), category, currency, amountHundredths, date);
+  CREATE INDEX expenseTotals ON expenses (substr(date, 1, 7), category, currency, amountHundredths, date);
 `;

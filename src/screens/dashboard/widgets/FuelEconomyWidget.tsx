@@ -24,12 +24,12 @@ export function FuelEconomyWidget({ vehicle }: WidgetProps): ReactNode {
       {(report) => (
         <Card isPadded={false}>
           <View style={styles.body}>
-            {report ? (
+            {typeof report === 'object' ? (
               <EconomyTrend report={report} vehicle={vehicle} chartHeight={112} />
             ) : (
               <>
                 <SectionHeader title="Fuel economy" />
-                <AppText color="textMuted">{getFuelTerms(vehicle).missingDataAdvice}</AppText>
+                <AppText color="textMuted">{getFuelTerms(vehicle).advice[report]}</AppText>
               </>
             )}
           </View>

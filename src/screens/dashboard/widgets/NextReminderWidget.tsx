@@ -8,11 +8,12 @@ import { Touchable } from '../../../components/Touchable';
 import { listDueStatuses } from '../../../db/reminderRepository';
 import {
   describeDuePoint,
+  describeEstimate,
   describeRemainder,
   getElapsedFraction,
 } from '../../../domain/reminders/dueDescription';
 import { DUE_STATE_LABELS, type DueStatus } from '../../../domain/reminders/dueStatus';
-import { capitalizeText, joinLabels } from '../../../domain/text';
+import { capitalizeText, joinDetails, joinLabels } from '../../../domain/text';
 import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';
@@ -50,7 +51,10 @@ function NextReminderCard({ vehicle, status }: WidgetProps & { status: DueStatus
   const hasGauge = !useIsSingleColumnLayout();
   const remainder = describeRemainder(status, vehicle.odometerUnit, formatter);
   const remainderText = `${remainder.value} ${remainder.unit}`;
-  const duePoint = capitalizeText(describeDuePoint(status, vehicle.odometerUnit, formatter));
+  const duePoint = joinDetails([
+    capitalizeText(describeDuePoint(status, vehicle.odometerUnit, formatter)),
+    describeEstimate(status, formatter),
+  ]);
   const color = DUE_STATE_COLORS[state];
 
   return (
@@ -87,11 +91,7 @@ function NextReminderCard({ vehicle, status }: WidgetProps & { status: DueStatus
       </View>
       {hasGauge && (
         <View style={styles.gauge}>
-          <ArcGauge
-            fraction={getElapsedFraction(status)}
-            color={state === 'dueSoon' ? 'accent' : color}
-            width={gaugeWidth}
-          >
+          <ArcGauge fraction={getElapsedFraction(status)} color={color} width={gaugeWidth}>
             <AppText
               variant={remainder.value.length > MAX_LARGE_VALUE_LENGTH ? 'subheading' : 'title'}
               allowFontScaling={false}

@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import { launchApp, openTab, pressButton, pressControl, runInApp } from '../../../../testing/appDriver';
+import { createTestServices, seedReminder, seedVehicle } from '../../../../testing/seeds';
+
+let services;
+let scheduler;
+let vehicle;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  scheduler = services.notificationScheduler;
+  vehicle = await seedVehicle(services);
+});
+
+async function savePreset(title) {
+  await pressButton('Quick add');
+  await pressButton('Reminder');
+  await pressControl('radio', title);
+  await pressButton('Save reminder');
+}
+
+it('does not ask for permission at launch', async () => {
+  await seedReminder(services, vehicle);
+
+  await launchApp(services);
+
+  expect(scheduler.promptCount).toBe(0);
+});
+
+it('asks for permission once, when the first reminder appears', async () => {
+  scheduler.promptResult = 'requestable';
+  await launchApp(services);
+
+  await savePreset('Insurance');
+  await savePreset('Inspection');
+
+  expect(scheduler.promptCount).toBe(1);
+});
+
+it('schedules both notifications of a saved reminder', async () => {
+  await launchApp(services);
+
+  await savePreset('Insurance');
+
+  expect(await scheduler.listScheduledNotifications()).toMatchObject([
+    { title: 'Insurance · Daily', body: 'Due in 7 days.', triggerTime: new Date(2028, 0, 1, 9).getTime() },
+    { title: 'Insurance · Daily', body: 'Due today.', triggerTime: new Date(2028, 0, 8, 9).getTime() },
+  ]);
+});
+
+describe('with the permission denied', () => {
+  beforeEach(async () => {
+    scheduler.setPermission('denied');
+    await seedReminder(services, vehicle);
+    await launchApp(services);
+    await openTab('Maintenance');
+  });
+
+  it('shows the reminders below a banner', () => {
+    expect(screen.getByText('Notifications off')).toBeOnTheScreen();
+    expect(screen.getByText('Oil and filter')).toBeOnTheScreen();
+  });
+
+  it('links to the system settings', async () => {
+    await pressButton('Open Settings');
+
+    expect(services.system.openSettingsCount).toBe(1);
+  });
+
+  it('schedules after the permission is granted in the system settings', async () => {
+    scheduler.setPermission('granted');
+
+    await runInApp(() => services.system.emitForeground());
+
+    expect(await scheduler.listScheduledNotifications()).toHaveLength(2);
+  });
+});
+
+it('cancels all notifications when they are switched off', async () => {
+  scheduler.setPermission('granted');
+  await seedReminder(services, vehicle);
+  await launchApp(services);
+
+  await pressButton('Settings');
+  await pressControl('switch', 'Notifications');
+
+  expect(await scheduler.listScheduledNotifications()).toEqual([]);
+});
+
+it('opens the reminder of a tapped notification on its vehicle', async () => {
+  const reminder = await seedReminder(services, vehicle);
+  await seedVehicle(services, { nickname: 'Van' });
+  await launchApp(services);
+
+  await runInApp(() => scheduler.emitTap(reminder.id));
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Oil and filter');
+  await pressButton('Close');
+  expect(screen.getByRole('button', { name: 'Switch vehicle, Daily' })).toBeOnTheScreen();
+});
