@@ -13,6 +13,7 @@ export const CHECKLIST_TABLES = `
     isComplete INTEGER NOT NULL CHECK (isComplete IN (0, 1))
   ) STRICT;
   CREATE INDEX checklistRunsByVehicle ON checklistRuns (vehicleId, finishedAt);
+  CREATE INDEX checklistRunsByTime ON checklistRuns (finishedAt);
 
   -- A copy of the template at the time of the run; itemId is therefore not a foreign key.
   CREATE TABLE checklistRunItems (

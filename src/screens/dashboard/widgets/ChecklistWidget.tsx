@@ -1,16 +1,36 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
+import { findLastChecklistRun } from '../../../db/checklistRepository';
+import { toCalendarDate } from '../../../domain/calendarDate';
+import { isRunComplete, type ChecklistRunSummary } from '../../../domain/checklist';
+import { joinDetails } from '../../../domain/text';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';
-import { ShortcutCard } from './WidgetCard';
+import { ShortcutCard, WidgetQueryView, type WidgetProps } from './WidgetCard';
 
-export function ChecklistWidget(): ReactNode {
+export function ChecklistWidget({ vehicle }: WidgetProps): ReactNode {
   const navigation = useAppNavigation();
+  const { formatRelativeDate } = useFormatter();
+  const query = useQuery(useCallback((sql) => findLastChecklistRun(sql, vehicle.id), [vehicle.id]));
+
+  function describeRun({ checkedCount, itemCount, finishedAt }: ChecklistRunSummary): string {
+    return joinDetails([
+      formatRelativeDate(toCalendarDate(new Date(finishedAt))),
+      `${checkedCount} of ${itemCount}`,
+    ]);
+  }
+
   return (
-    <ShortcutCard
-      icon="clipboard-check"
-      color="success"
-      title="Checklist"
-      caption="Pre-trip check"
-      onPress={() => navigation.navigate('Settings')}
-    />
+    <WidgetQueryView query={query} placeholderHeight={64}>
+      {(lastRun) => (
+        <ShortcutCard
+          icon="clipboard-check"
+          color={lastRun && !isRunComplete(lastRun) ? 'warning' : 'success'}
+          title="Checklist"
+          caption={lastRun ? describeRun(lastRun) : 'Not run yet'}
+          onPress={() => navigation.navigate('Checklist')}
+        />
+      )}
+    </WidgetQueryView>
   );
 }

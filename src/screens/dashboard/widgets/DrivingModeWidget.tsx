@@ -14,7 +14,7 @@ export function DrivingModeWidget(): ReactNode {
     <Card gradient="blue" isPadded={false}>
       <Touchable
         accessibilityLabel="Driving Mode"
-        onPress={() => navigation.navigate('Settings')}
+        onPress={() => navigation.navigate('DrivingMode')}
         style={styles.body}
       >
         <IconBadge icon="car" color="onGradient" size={48} />

@@ -1,0 +1,36 @@
+import builtinSounds from '../../data/builtinSounds.json';
+
+export const BUILTIN_SOUNDS = builtinSounds;
+export type BuiltinSoundId = keyof typeof BUILTIN_SOUNDS;
+export const BUILTIN_SOUND_IDS = Object.keys(BUILTIN_SOUNDS) as BuiltinSoundId[];
+
+/** The first built-in sound. It also replaces a custom file that cannot be played. */
+export const DEFAULT_SOUND_ID: BuiltinSoundId = 'welcome';
+
+export type SoundId = BuiltinSoundId | 'custom';
+
+export interface SoundSettings {
+  source: 'builtin' | 'custom';
+  builtinId: string | null;
+  filePath: string | null;
+  /** The name that the custom file had when it was imported. */
+  fileName: string | null;
+  /** From 0 to 1. */
+  volume: number;
+  isAutoPlayEnabled: boolean;
+}
+
+export const DEFAULT_SOUND_SETTINGS: SoundSettings = {
+  source: 'builtin',
+  builtinId: DEFAULT_SOUND_ID,
+  filePath: null,
+  fileName: null,
+  volume: 0.7,
+  isAutoPlayEnabled: false,
+};
+
+/** An unknown `builtinId`, as in an archive from another version, selects the default sound. */
+export function getSelectedSoundId({ source, builtinId, filePath }: SoundSettings): SoundId {
+  if (source === 'custom' && filePath !== null) return 'custom';
+  return BUILTIN_SOUND_IDS.find((soundId) => soundId === builtinId) ?? DEFAULT_SOUND_ID;
+}

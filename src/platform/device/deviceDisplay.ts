@@ -1,0 +1,12 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import type { Display } from '../display';
+
+const KEEP_AWAKE_TAG = 'dashkeep';
+
+export const deviceDisplay: Display = {
+  setKeptAwake: (isKeptAwake) =>
+    isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+  setRotationAllowed: (isAllowed) =>
+    lockAsync(isAllowed ? OrientationLock.DEFAULT : OrientationLock.PORTRAIT_UP),
+};

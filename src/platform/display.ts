@@ -1,0 +1,6 @@
+export interface Display {
+  /** Prevents or allows dimming and auto-lock. It does not change the brightness setting. */
+  setKeptAwake: (isKeptAwake: boolean) => Promise<void>;
+  /** False locks the app to portrait, as it is at launch. */
+  setRotationAllowed: (isAllowed: boolean) => Promise<void>;
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import type { Option } from '../../components/option';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { describeProgress, getProgress, isRunComplete } from '../../domain/checklist';
+import { useActiveVehicle } from '../../hooks/useAppState';
+import { useFeedback } from '../../hooks/useFeedback';
+import type { ScreenProps } from '../../navigation/routes';
+import { QueryView } from '../common/QueryView';
+import { StackHeader } from '../common/StackHeader';
+import { useDiscardGuard } from '../common/useDiscardGuard';
+import { CurrentRun } from './CurrentRun';
+import { EmptyChecklist } from './EmptyChecklist';
+import { PastRuns } from './PastRuns';
+import { useChecklistRun } from './useChecklistRun';
+
+type Segment = 'current' | 'past';
+
+const SEGMENT_OPTIONS: Option<Segment>[] = [
+  { value: 'current', label: 'This trip' },
+  { value: 'past', label: 'Past runs' },
+];
+
+export function ChecklistScreen({ navigation }: ScreenProps<'Checklist'>): ReactNode {
+  const vehicle = useActiveVehicle();
+  const { runAction, showSuccess } = useFeedback();
+  const [segment, setSegment] = useState<Segment>('current');
+  const run = useChecklistRun();
+  const progress = getProgress(run.items);
+  const leaveScreen = useDiscardGuard(progress.checkedCount > 0);
+
+  async function finishRun(): Promise<void> {
+    await run.saveRun();
+    showSuccess(
+      isRunComplete(progress) ? 'Checklist complete' : `Saved as incomplete: ${describeProgress(progress)}`,
+    );
+    // After a double tap, the first call has already left.
+    if (navigation.isFocused()) leaveScreen();
+  }
+
+  const header = (
+    <>
+      <StackHeader
+        title="Checklist"
+        subtitle={vehicle?.nickname}
+        action={
+          <IconButton
+            icon="pen"
+            accessibilityLabel="Edit checklist"
+            onPress={() => navigation.navigate('ChecklistEditor')}
+          />
+        }
+      />
+      <SegmentedControl label="View" options={SEGMENT_OPTIONS} value={segment} onChange={setSegment} />
+    </>
+  );
+  const footer = segment === 'current' && progress.itemCount > 0 && (
+    <Button
+      label="Finish"
+      onPress={() => runAction(finishRun, 'The checklist couldn’t be saved. Try again.')}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={footer} isScrollable={false}>
+      {segment === 'past' ? (
+        <PastRuns />
+      ) : (
+        <QueryView query={run.templateQuery}>
+          {(template) => (template.length === 0 ? <EmptyChecklist /> : <CurrentRun run={run} />)}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

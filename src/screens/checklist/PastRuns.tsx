@@ -1,0 +1,113 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow, type RowContentProps } from '../../components/ListRow';
+import { Sheet } from '../../components/overlay/Sheet';
+import { ScreenScrollView } from '../../components/Screen';
+import { SectionedList } from '../../components/SectionedList';
+import { listChecklistRunItems, listChecklistRuns } from '../../db/checklistRepository';
+import { toCalendarDate, toCalendarMonth } from '../../domain/calendarDate';
+import {
+  describeProgress,
+  isRunComplete,
+  type ChecklistRunItem,
+  type ChecklistRunSummary,
+} from '../../domain/checklist';
+import { joinDetails, joinLabels } from '../../domain/text';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePageLimit } from '../../hooks/usePageLimit';
+import { useQuery } from '../../hooks/useQuery';
+import { useServices } from '../../hooks/useRuntime';
+import { QueryView } from '../common/QueryView';
+import { RunItemContent } from './RunItemContent';
+
+interface RunDetails extends Pick<RowContentProps, 'title' | 'caption'> {
+  items: ChecklistRunItem[];
+}
+
+function RunSheet({ title, caption, items, onClose }: RunDetails & { onClose: () => void }): ReactNode {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <AppText color="textMuted">{caption}</AppText>
+      <ListGroup>
+        {items.map((item) => (
+          <View
+            key={item.itemId}
+            accessible
+            role="checkbox"
+            aria-checked={item.isChecked}
+            aria-disabled
+            aria-label={item.label}
+          >
+            <RunItemContent item={item} />
+          </View>
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}
+
+export function PastRuns(): ReactNode {
+  const { database } = useServices();
+  const { formatMonth, formatRelativeDate, formatTime } = useFormatter();
+  const { runAction } = useFeedback();
+  const { rowLimit, loadNextPage } = usePageLimit();
+  const query = useQuery(useCallback((sql) => listChecklistRuns(sql, rowLimit), [rowLimit]));
+  const [openRun, setOpenRun] = useState<RunDetails | null>(null);
+
+  function renderRun(run: ChecklistRunSummary): ReactNode {
+    const isComplete = isRunComplete(run);
+    const instant = new Date(run.finishedAt);
+    const title = joinLabels([formatRelativeDate(toCalendarDate(instant)), formatTime(instant)]);
+    const caption = joinDetails([
+      isComplete ? 'Complete' : 'Incomplete',
+      describeProgress(run),
+      run.vehicleNickname,
+    ]);
+
+    async function openSheet(): Promise<void> {
+      setOpenRun({ title, caption, items: await database.read((sql) => listChecklistRunItems(sql, run.id)) });
+    }
+
+    return (
+      <ListRow
+        title={title}
+        caption={caption}
+        icon={isComplete ? 'check' : 'exclamation'}
+        color={isComplete ? 'success' : 'warning'}
+        onPress={() => runAction(openSheet)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <QueryView query={query}>
+        {(runs) =>
+          runs.length === 0 ? (
+            <ScreenScrollView>
+              <EmptyState
+                icon="history"
+                title="No past runs yet"
+                message="Each checklist that you finish is kept here, as it was on the day."
+              />
+            </ScreenScrollView>
+          ) : (
+            <SectionedList
+              items={runs}
+              getItemKey={({ id }) => id}
+              getSectionKey={({ finishedAt }) => toCalendarMonth(toCalendarDate(new Date(finishedAt)))}
+              getSectionHeader={(month) => ({ title: formatMonth(month, 'longWithYear') })}
+              renderRow={renderRun}
+              onEndReached={() => loadNextPage(runs.length)}
+            />
+          )
+        }
+      </QueryView>
+      {openRun && <RunSheet {...openRun} onClose={() => setOpenRun(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { useAndroidBack } from '../../components/useAndroidBack';
+import type { ScreenProps } from '../../navigation/routes';
+import { ThemeContext } from '../../theme/theme';
+import { useChecklistRun } from '../checklist/useChecklistRun';
+import { ChecklistPanel } from './ChecklistPanel';
+import { DrivingLayoutContext, getDrivingLayout, INITIAL_LAYOUT } from './drivingLayout';
+import { DrivingMenu } from './DrivingMenu';
+import { FuelPanel } from './FuelPanel';
+import { useDrivingSession } from './useDrivingSession';
+
+function AndroidBackHandler({ onBack }: { onBack: () => void }): ReactNode {
+  useAndroidBack(onBack);
+  return null;
+}
+
+/** The keypad and the checklist are panels of this one route, so that the display stays awake in them. */
+export function DrivingModeScreen({ navigation }: ScreenProps<'DrivingMode'>): ReactNode {
+  const isFocused = useIsFocused();
+  const [layout, setLayout] = useState(INITIAL_LAYOUT);
+  const [panel, setPanel] = useState<'menu' | 'fuel' | 'checklist'>('menu');
+  // The run is held here, so that it can be resumed after a return to the menu.
+  const checklistRun = useChecklistRun();
+  useDrivingSession();
+
+  function showMenu(): void {
+    setPanel('menu');
+  }
+
+  return (
+    <ThemeContext value="driving">
+      {isFocused && <StatusBar style="light" />}
+      {isFocused && panel !== 'menu' && <AndroidBackHandler onBack={showMenu} />}
+      <Screen isScrollable={false}>
+        <View
+          role="region"
+          aria-label="Driving Mode"
+          onLayout={({ nativeEvent }) => setLayout(getDrivingLayout(nativeEvent.layout))}
+          style={[styles.safeArea, { padding: layout.padding }]}
+        >
+          <DrivingLayoutContext value={layout}>
+            {panel === 'menu' && (
+              <DrivingMenu
+                onLogFuel={() => setPanel('fuel')}
+                onOpenChecklist={() => setPanel('checklist')}
+                onExit={() => navigation.goBack()}
+              />
+            )}
+            {panel === 'fuel' && <FuelPanel onClose={showMenu} />}
+            {panel === 'checklist' && <ChecklistPanel run={checklistRun} onClose={showMenu} />}
+          </DrivingLayoutContext>
+        </View>
+      </Screen>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  safeArea: { flex: 1 },
+});

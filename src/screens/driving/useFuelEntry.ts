@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { deleteExpense } from '../../db/expenseRepository';
+import { applyKey, type KeypadKey } from '../../domain/amountKeypad';
+import type { Expense } from '../../domain/expenses/expense';
+import { createAmountSchema } from '../../domain/fieldSchemas';
+import { getCurrencyFractionDigits } from '../../domain/money';
+import type { Vehicle } from '../../domain/vehicle';
+import { useToday } from '../../hooks/useAppState';
+import { useServices } from '../../hooks/useRuntime';
+import { saveExpense } from '../../services/saveExpense';
+import { useDrivingAction } from './useDrivingAction';
+
+interface FuelEntry {
+  amountText: string;
+  error: string | null;
+  savedExpense: Expense | null;
+  /** True from an undo until the next key press. */
+  isUndone: boolean;
+  pressKey: (key: KeypadKey) => void;
+  saveEntry: () => Promise<void>;
+  /** Deletes the saved expense, and keeps the amount so that it can be corrected. */
+  undoEntry: () => Promise<void>;
+}
+
+export function useFuelEntry({ id: vehicleId, currency }: Vehicle): FuelEntry {
+  const services = useServices();
+  const today = useToday();
+  const { error, setError, runAction } = useDrivingAction();
+  // One id for the whole entry, so that a double tap on Save stores one expense.
+  const [expenseId] = useState(services.generateId);
+  const [amountText, setAmountText] = useState('');
+  const [savedExpense, setSavedExpense] = useState<Expense | null>(null);
+  const [isUndone, setIsUndone] = useState(false);
+
+  function pressKey(key: KeypadKey): void {
+    setIsUndone(false);
+    setError(null);
+    setAmountText((text) => applyKey(text, key, getCurrencyFractionDigits(currency)));
+  }
+
+  async function saveEntry(): Promise<void> {
+    const amount = createAmountSchema(services.region).safeParse(amountText);
+    if (!amount.success) return setError(amount.error.issues[0]?.message ?? null);
+    const expense = await saveExpense(services, {
+      id: expenseId,
+      vehicleId,
+      date: today,
+      category: 'fuel',
+      amountHundredths: amount.data,
+      currency,
+      isFullTank: true,
+    });
+    services.system.playSuccessHaptic();
+    setSavedExpense(expense);
+  }
+
+  async function undoEntry(): Promise<void> {
+    await services.database.write((sql) => deleteExpense(sql, expenseId));
+    setSavedExpense(null);
+    setIsUndone(true);
+  }
+
+  return {
+    amountText,
+    error,
+    savedExpense,
+    isUndone,
+    pressKey,
+    saveEntry: () => runAction(saveEntry),
+    undoEntry: () => runAction(undoEntry, 'Couldn’t undo. It is still logged.'),
+  };
+}

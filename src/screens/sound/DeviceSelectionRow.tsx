@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { CheckRow } from '../../components/CheckRow';
+import { Footnote } from '../../components/Footnote';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlay/Sheet';
+import { updateDeviceSelection } from '../../db/soundRepository';
+import { listSelectedDeviceNames, type AudioDevice } from '../../domain/sound/audioOutputs';
+import { formatCount } from '../../domain/text';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useServices } from '../../hooks/useRuntime';
+import { useSoundState } from './useSoundState';
+
+/** The "Play for" row and its sheet. */
+export function DeviceSelectionRow({ devices }: { devices: AudioDevice[] }): ReactNode {
+  const { database } = useServices();
+  const { connectedDeviceNames } = useSoundState();
+  const { runAction } = useFeedback();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedNames = listSelectedDeviceNames(devices);
+  const summary = selectedNames.length > 1 ? formatCount(selectedNames.length, 'device') : selectedNames[0];
+
+  function saveSelection(names: string[]): Promise<void> {
+    return runAction(() => database.write((sql) => updateDeviceSelection(sql, names)));
+  }
+
+  function toggleDevice({ name, isSelected }: AudioDevice): Promise<void> {
+    return saveSelection(
+      isSelected ? selectedNames.filter((otherName) => otherName !== name) : [...selectedNames, name],
+    );
+  }
+
+  return (
+    <>
+      <ListRow title="Play for" value={summary ?? 'Any device'} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title="Play for" onClose={() => setIsOpen(false)}>
+          <AppText color="textMuted">Choose your car, so that earbuds and speakers stay quiet.</AppText>
+          <ListGroup>
+            <CheckRow
+              role="checkbox"
+              title="Any Bluetooth or car audio"
+              isChecked={selectedNames.length === 0}
+              onPress={() => saveSelection([])}
+            />
+            {devices.map((device) => (
+              <CheckRow
+                key={device.name}
+                role="checkbox"
+                title={device.name}
+                tag={
+                  connectedDeviceNames.includes(device.name)
+                    ? { label: 'Connected', color: 'success' }
+                    : undefined
+                }
+                isChecked={device.isSelected}
+                onPress={() => toggleDevice(device)}
+              />
+            ))}
+          </ListGroup>
+          <Footnote text="Don’t see your car? Open Dashkeep once while your phone is connected to it." />
+          <Button label="Done" onPress={() => setIsOpen(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
