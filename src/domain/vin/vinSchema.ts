@@ -1,6 +1,10 @@
 import { z } from 'zod';
+import { findVinError, normalizeVin } from './vinFormat';
 
 export const vinSchema: z.ZodType<string, string> = z
   .string()
-  .transform((input) => input.replace(/\s/g, '').toUpperCase())
-  .pipe(z.string().regex(/^[A-HJ-NPR-Z0-9]{17}$/, 'A VIN has 17 letters and digits, without I, O or Q.'));
+  .transform(normalizeVin)
+  .superRefine((vin, context) => {
+    const message = findVinError(vin);
+    if (message) context.addIssue({ code: 'custom', message });
+  });

@@ -8,13 +8,14 @@ import { FUEL_TYPE_LABELS, FUEL_TYPES } from '../../domain/vehicle';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormScreen } from '../common/FormScreen';
 import { useCurrencyOptions } from '../common/useCurrencyOptions';
+import { VinFields } from '../vin/VinFields';
 import { useVehicleForm } from './useVehicleForm';
 import { VehicleColorField } from './VehicleColorField';
 
 const FUEL_TYPE_OPTIONS = createOptions(FUEL_TYPES, FUEL_TYPE_LABELS);
 const DISTANCE_UNIT_OPTIONS = createOptions(DISTANCE_UNITS, DISTANCE_UNIT_LABELS);
 
-export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>): ReactNode {
+export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>): ReactNode {
   const vehicle = route.params?.vehicle;
   const { form, submitVehicle } = useVehicleForm(vehicle);
   const { control } = form;
@@ -44,13 +45,10 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>): ReactN
           options={DISTANCE_UNIT_OPTIONS}
         />
       </Columns>
-      <TextField
-        control={control}
-        name="vin"
-        label="VIN"
-        placeholder="Optional"
-        autoCapitalize="characters"
-        autoCorrect={false}
+      <VinFields
+        form={form}
+        decode={route.params?.decode ?? null}
+        onDecode={(decode) => navigation.setParams({ decode })}
       />
       <Columns>
         <TextField

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Footnote } from '../../components/Footnote';
 import { IconButton } from '../../components/IconButton';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
@@ -64,6 +66,14 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactNo
         <NoVehicleState message="Add each car, van or motorcycle that you look after." />
       )}
       {vehicles.filter(isUnarchived).map(renderVehicle)}
+      <ListGroup>
+        <ListRow
+          icon="barcode"
+          title="Decode a VIN"
+          caption="Works without a connection"
+          onPress={() => navigation.navigate('VinDecode')}
+        />
+      </ListGroup>
       {archivedVehicles.length > 0 && <SectionHeader title="Archived" />}
       {archivedVehicles.map(renderVehicle)}
       {vehicles.length > 0 && <Footnote text="Tap a vehicle for its details. Swipe left to delete it." />}

@@ -1,0 +1,96 @@
+import { decodeVin, type VinDecode } from './decodeVin';
+import { listTextWindows, type TextWindow } from './textWindows';
+import { requiresCheckDigit } from './vinOrigin';
+
+export interface VinCandidate {
+  decode: VinDecode;
+  /** The indexes at which `decode.vin` differs from the recognized text. */
+  repairedIndexes: number[];
+}
+
+interface ScoredCandidate extends VinCandidate {
+  score: number;
+}
+
+/** Valid characters that text recognition mistakes for each other. */
+const CONFUSED_PAIRS = ['L1', 'S5', 'B8', 'Z2', 'G6', 'D0'];
+
+// One in 11 arbitrary repairs satisfies the check digit, so a repair costs more than that match gains.
+const SCORES = {
+  knownMake: 6,
+  knownModel: 3,
+  matchingCheckDigit: 3,
+  missingRequiredCheckDigit: -4,
+  zzzFiller: 5,
+  precedingLabel: 4,
+  edgeInsideWord: -5,
+  split: -1,
+  illegalLetter: -1,
+  confusionRepair: -4,
+};
+
+const MIN_SCORE = 3;
+const MAX_SCORE_GAP = 5;
+const MAX_CANDIDATE_COUNT = 3;
+
+function replaceIllegalLetters(text: string): string {
+  return text.replace(/[OQ]/g, '0').replace(/I/g, '1');
+}
+
+/** Returns each text that differs from `text` by one confusion. */
+function listRepairs(text: string): string[] {
+  return [...text].flatMap((character, index) => {
+    const pair = CONFUSED_PAIRS.find((characters) => characters.includes(character));
+    return pair ? [text.slice(0, index) + pair.replace(character, '') + text.slice(index + 1)] : [];
+  });
+}
+
+function scoreDecode({ vin, manufacturer, model, checkDigitOk }: VinDecode): number {
+  return (
+    (manufacturer ? SCORES.knownMake : 0) +
+    (model ? SCORES.knownModel : 0) +
+    (checkDigitOk ? SCORES.matchingCheckDigit : 0) +
+    (requiresCheckDigit(vin) && !checkDigitOk ? SCORES.missingRequiredCheckDigit : 0) +
+    (vin.startsWith('ZZZ', 3) ? SCORES.zzzFiller : 0)
+  );
+}
+
+function scoreLayout({ text, followsLabel, hasEdgeInsideWord, splitCount }: TextWindow): number {
+  return (
+    (followsLabel ? SCORES.precedingLabel : 0) +
+    (hasEdgeInsideWord ? SCORES.edgeInsideWord : 0) +
+    splitCount * SCORES.split +
+    text.replace(/[^IOQ]/g, '').length * SCORES.illegalLetter
+  );
+}
+
+function listWindowCandidates(textWindow: TextWindow, currentYear: number): ScoredCandidate[] {
+  const legalText = replaceIllegalLetters(textWindow.text);
+  const layoutScore = scoreLayout(textWindow);
+  // ISO 3779 requires four final digits.
+  const vins = [legalText, ...listRepairs(legalText)].filter((vin) => /\d{4}$/.test(vin));
+  return vins.flatMap((vin) => {
+    const decode = decodeVin(vin, currentYear);
+    if (!decode.valid) return [];
+    const repairedIndexes = [...vin].flatMap((character, index) =>
+      character === textWindow.text[index] ? [] : [index],
+    );
+    const score = layoutScore + scoreDecode(decode) + (vin === legalText ? 0 : SCORES.confusionRepair);
+    return [{ decode, repairedIndexes, score }];
+  });
+}
+
+/** Returns the plausible VINs in `recognizedText`, the likeliest first. */
+export function findVinCandidates(recognizedText: string, currentYear: number): VinCandidate[] {
+  const candidates = listTextWindows(recognizedText)
+    .flatMap((textWindow) => listWindowCandidates(textWindow, currentYear))
+    .sort((first, second) => second.score - first.score);
+  const minScore = Math.max(MIN_SCORE, (candidates[0]?.score ?? 0) - MAX_SCORE_GAP);
+
+  const candidatesByVin = new Map<string, VinCandidate>();
+  for (const { decode, repairedIndexes, score } of candidates) {
+    if (score < minScore || candidatesByVin.size === MAX_CANDIDATE_COUNT) break;
+    if (!candidatesByVin.has(decode.vin)) candidatesByVin.set(decode.vin, { decode, repairedIndexes });
+  }
+  return [...candidatesByVin.values()];
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useDialogs } from '../../components/overlay/DialogProvider';
+import { SectionHeader } from '../../components/SectionHeader';
+import { deleteRecentVins, listRecentVins } from '../../db/vinRepository';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useQuery } from '../../hooks/useQuery';
+import { useServices } from '../../hooks/useRuntime';
+import { QueryView } from '../common/QueryView';
+import { useVinDecoder } from './useVinDecoder';
+import { formatDecodedVehicle, VIN_LOCATION_HINT } from './vinPresentation';
+
+export function RecentVins({ onSelect }: { onSelect: (vin: string) => void }): ReactNode {
+  const { database } = useServices();
+  const { requestConfirmation } = useDialogs();
+  const { runAction } = useFeedback();
+  const { findDecode } = useVinDecoder();
+  const query = useQuery(listRecentVins);
+
+  async function clearRecentVins(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Clear recent VINs?',
+      message: 'Your vehicles keep their VINs.',
+      confirmLabel: 'Clear',
+      isDestructive: true,
+    });
+    if (isConfirmed) await runAction(() => database.write(deleteRecentVins));
+  }
+
+  function renderRow({ vin }: { vin: string }): ReactNode {
+    const decode = findDecode(vin);
+    return (
+      decode && (
+        <ListRow
+          key={vin}
+          icon={decode.isMotorcycle ? 'motorcycle' : 'car'}
+          title={formatDecodedVehicle(decode)}
+          caption={vin}
+          onPress={() => onSelect(vin)}
+        />
+      )
+    );
+  }
+
+  return (
+    <QueryView query={query} isInline>
+      {(recentVins) =>
+        recentVins.length === 0 ? (
+          <EmptyState icon="barcode" title="Type or scan a VIN" message={VIN_LOCATION_HINT} />
+        ) : (
+          <>
+            <SectionHeader title="Recent" />
+            <ListGroup>{recentVins.map(renderRow)}</ListGroup>
+            <Button label="Clear recent" variant="plain" onPress={clearRecentVins} />
+          </>
+        )
+      }
+    </QueryView>
+  );
+}

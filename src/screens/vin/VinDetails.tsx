@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Footnote } from '../../components/Footnote';
+import { ListGroup } from '../../components/ListGroup';
+import { DetailRow } from '../../components/ListRow';
+import { FUEL_TYPE_LABELS } from '../../domain/vehicle';
+import type { VinDecode } from '../../domain/vin/decodeVin';
+import { VinBreakdown } from './VinBreakdown';
+import { VinSummaryCard } from './VinSummaryCard';
+
+const UNKNOWN = 'Unknown';
+
+export function VinDetails({ decode }: { decode: VinDecode }): ReactNode {
+  const { vin, wmi, manufacturer, model, modelYear, fuelType, region, country, plant, serial } = decode;
+  return (
+    <>
+      <VinSummaryCard decode={decode}>
+        <VinBreakdown vin={vin} />
+      </VinSummaryCard>
+      <ListGroup>
+        <DetailRow label="Manufacturer" value={`${manufacturer ?? UNKNOWN} (${wmi})`} />
+        <DetailRow label="Model" value={model ?? UNKNOWN} />
+        <DetailRow label="Model year" value={modelYear?.toString() ?? UNKNOWN} />
+        <DetailRow label="Fuel type" value={fuelType ? FUEL_TYPE_LABELS[fuelType] : UNKNOWN} />
+        <DetailRow label="Region" value={region ?? UNKNOWN} />
+        <DetailRow label="Country" value={country ?? UNKNOWN} />
+        <DetailRow label="Plant code" value={plant} />
+        <DetailRow label="Serial" value={serial} />
+      </ListGroup>
+      <Footnote icon="lock" text="Decoded on this phone" />
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
+import { TextField } from '../../components/form/TextField';
+import { Touchable } from '../../components/Touchable';
+import { joinDetails, joinLabels } from '../../domain/text';
+import type { VehicleDetails, VehicleFields } from '../../domain/vehicleForm';
+import type { VinDecode } from '../../domain/vin/decodeVin';
+import { findVinError, normalizeVin } from '../../domain/vin/vinFormat';
+import { useAppNavigation } from '../../navigation/routes';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { useAppliedDecode } from './useAppliedDecode';
+import { useVinDecoder } from './useVinDecoder';
+import { formatCharacterCount, VIN_INPUT_PROPS } from './vinPresentation';
+import { VinScanSheet } from './VinScanSheet';
+import { VinSummaryCard } from './VinSummaryCard';
+
+interface VinFieldsProps {
+  form: UseFormReturn<VehicleFields, unknown, VehicleDetails>;
+  /** The latest decode, made here or on the Decode VIN screen. */
+  decode: VinDecode | null;
+  onDecode: (decode: VinDecode) => void;
+}
+
+function DecodeResult({ decode }: { decode: VinDecode }): ReactNode {
+  const navigation = useAppNavigation();
+  const { vin, region, country } = decode;
+  return (
+    <VinSummaryCard decode={decode}>
+      <Touchable
+        accessibilityLabel={joinLabels(['Details', region, country])}
+        onPress={() => navigation.navigate('VinDecode', { formVin: vin })}
+        style={styles.detailsLink}
+      >
+        <AppText variant="caption" style={styles.fill}>
+          {joinDetails([region, country])}
+        </AppText>
+        <AppText variant="strong" color="accentText">
+          Details
+        </AppText>
+      </Touchable>
+    </VinSummaryCard>
+  );
+}
+
+/** The vehicle form's VIN field, with Decode, Scan VIN and the result. */
+export function VinFields({ form, decode, onDecode }: VinFieldsProps): ReactNode {
+  const { control, getFieldState, setError, setFocus, trigger } = form;
+  const { findDecode, saveRecentVin } = useVinDecoder();
+  const input = useWatch({ control, name: 'vin' });
+  const [isScanOpen, setIsScanOpen] = useState(false);
+  useAppliedDecode(form, decode);
+
+  // The form itself revalidates on change only after a submit.
+  useEffect(() => {
+    if (getFieldState('vin').invalid) void trigger('vin');
+  }, [input, getFieldState, trigger]);
+
+  function decodeText(text: string): void {
+    const newDecode = findDecode(text);
+    if (!newDecode) {
+      setError('vin', { message: findVinError(normalizeVin(text)) ?? undefined }, { shouldFocus: true });
+      return;
+    }
+    Keyboard.dismiss();
+    onDecode(newDecode);
+    void saveRecentVin(newDecode.vin);
+  }
+
+  return (
+    <>
+      <TextField
+        {...VIN_INPUT_PROPS}
+        control={control}
+        name="vin"
+        label="VIN"
+        placeholder="Optional"
+        suffix={formatCharacterCount(input)}
+      />
+      <Columns>
+        <View style={styles.fill}>
+          <Button label="Decode" icon="barcode" variant="secondary" onPress={() => decodeText(input)} />
+        </View>
+        <View style={styles.fill}>
+          <Button label="Scan VIN" icon="camera" variant="secondary" onPress={() => setIsScanOpen(true)} />
+        </View>
+      </Columns>
+      {decode?.vin === normalizeVin(input) && <DecodeResult decode={decode} />}
+      {isScanOpen && (
+        <VinScanSheet
+          onSelect={decodeText}
+          onEnterManually={() => setFocus('vin')}
+          onClose={() => setIsScanOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1, flexShrink: 1 },
+  detailsLink: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.medium,
+    marginVertical: -SPACING.small,
+  },
+});

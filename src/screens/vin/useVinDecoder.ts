@@ -1,0 +1,33 @@
+import { upsertRecentVin } from '../../db/vinRepository';
+import { getYear } from '../../domain/calendarDate';
+import { decodeVin, type VinDecode } from '../../domain/vin/decodeVin';
+import { useToday } from '../../hooks/useAppState';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useServices } from '../../hooks/useRuntime';
+
+interface VinDecoder {
+  /** Returns null for an invalid VIN. */
+  findDecode: (input: string) => VinDecode | null;
+  saveRecentVin: (vin: string) => Promise<void>;
+}
+
+export function useVinDecoder(): VinDecoder {
+  const { clock, database } = useServices();
+  const { runAction } = useFeedback();
+  const currentYear = getYear(useToday());
+
+  function findDecode(input: string): VinDecode | null {
+    const decode = decodeVin(input, currentYear);
+    return decode.valid ? decode : null;
+  }
+
+  function saveRecentVin(vin: string): Promise<void> {
+    const decodedAt = clock.getNow().toISOString();
+    return runAction(
+      () => database.write((sql) => upsertRecentVin(sql, { vin, decodedAt })),
+      'Couldn’t add this VIN to your recent ones.',
+    );
+  }
+
+  return { findDecode, saveRecentVin };
+}
