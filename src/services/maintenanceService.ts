@@ -4,8 +4,9 @@ import { deleteMaintenanceRecord, upsertMaintenanceRecord } from '../db/maintena
 import { raiseOdometer } from '../db/odometerRepository';
 import { upsertReminder } from '../db/reminderRepository';
 import { getVehicle, updateVehicle } from '../db/vehicleRepository';
-import { EMPTY_EXPENSE_DETAILS } from '../domain/expenses/expense';
-import type { RecordDetails, RecordWithCost } from '../domain/maintenanceRecord';
+import { EMPTY_EXPENSE_DETAILS, type Expense } from '../domain/expenses/expense';
+import type { MaintenanceRecord, RecordDetails, RecordWithCost } from '../domain/maintenanceRecord';
+import type { Money } from '../domain/money';
 import type { Reminder } from '../domain/reminders/reminder';
 import { rollReminderForward } from '../domain/reminders/rollReminderForward';
 import type { Services } from './services';
@@ -15,6 +16,26 @@ export interface Completion {
   record: RecordWithCost;
   previousReminder: Reminder;
   previousOdometer: number;
+}
+
+/** Returns the expense that holds the `cost` of `record`. */
+export function createRecordExpense(
+  record: MaintenanceRecord,
+  cost: Money,
+  { id, createdAt }: Pick<Expense, 'id' | 'createdAt'>,
+): Expense {
+  return {
+    ...EMPTY_EXPENSE_DETAILS,
+    ...cost,
+    id,
+    createdAt,
+    vehicleId: record.vehicleId,
+    date: record.date,
+    category: 'service',
+    odometer: record.odometer,
+    note: record.title,
+    maintenanceRecordId: record.id,
+  };
 }
 
 async function writeRecord(
@@ -30,18 +51,8 @@ async function writeRecord(
     if (storedExpense) await deleteExpense(sql, storedExpense.id);
     return;
   }
-  await upsertExpense(sql, {
-    ...EMPTY_EXPENSE_DETAILS,
-    ...cost,
-    id: storedExpense?.id ?? generateId(),
-    createdAt: storedExpense?.createdAt ?? clock.getNow().toISOString(),
-    vehicleId: record.vehicleId,
-    date: record.date,
-    category: 'service',
-    odometer: record.odometer,
-    note: record.title,
-    maintenanceRecordId: record.id,
-  });
+  const identity = storedExpense ?? { id: generateId(), createdAt: clock.getNow().toISOString() };
+  await upsertExpense(sql, createRecordExpense(record, cost, identity));
 }
 
 /** Inserts or replaces the record, and creates, updates or deletes the expense that holds its cost. */

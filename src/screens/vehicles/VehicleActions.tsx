@@ -8,6 +8,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { useAppNavigation } from '../../navigation/routes';
+import { ShareHistoryRow } from './ShareHistoryRow';
 import { useDeleteVehicle } from './useDeleteVehicle';
 
 export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactNode {
@@ -47,6 +48,7 @@ export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactNode {
       {isUnarchived(vehicle) && (
         <ListRow title="Show on Dashboard" icon="tachometer-alt" onPress={showDashboard} />
       )}
+      <ShareHistoryRow vehicle={vehicle} />
       {isUnarchived(vehicle) ? (
         <ListRow
           title="Archive vehicle"

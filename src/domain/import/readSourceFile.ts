@@ -1,0 +1,37 @@
+import { assertFileSize, ImportError } from './importError';
+import { parseCsvRecords } from './readers/csvRecords';
+import { readDrivvo } from './readers/drivvoReader';
+import { readFuelio } from './readers/fuelioReader';
+import { splitHeadedSections } from './readers/headedSections';
+import { splitMarkedSections } from './readers/sections';
+import { readTables } from './readers/tableReader';
+import type { CsvRecord, SourceFile } from './sourceFile';
+
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new ImportError('notUtf8', 'The file is not UTF-8 text');
+  }
+}
+
+function readRecords(records: CsvRecord[]): SourceFile {
+  const markedSections = splitMarkedSections(records);
+  const appFile = readFuelio(markedSections) ?? readDrivvo(markedSections);
+  if (appFile) return appFile;
+
+  const sections = splitHeadedSections(records);
+  if (sections.length === 0 && records.length > 0)
+    throw new ImportError('noHeader', 'The file has no header row that names its columns');
+  // A Fuelio table keeps its headers when it is saved without the section markers.
+  return readFuelio(sections) ?? readTables(sections);
+}
+
+/** Splits a CSV file into tables with mapped columns. Throws `ImportError` when it has nothing to import. */
+export function readSourceFile(bytes: Uint8Array): SourceFile {
+  assertFileSize(bytes.length);
+  const file = readRecords(parseCsvRecords(decodeText(bytes)));
+  const tables = file.tables.filter(({ records }) => records.length > 0);
+  if (tables.length === 0) throw new ImportError('noRows', 'The file has no data rows');
+  return { ...file, tables };
+}

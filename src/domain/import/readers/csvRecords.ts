@@ -1,0 +1,68 @@
+import Papa from 'papaparse';
+import { findHeaderMeaning } from '../columns/headerNames';
+import type { CsvRecord } from '../sourceFile';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const DELIMITER_SAMPLE_LENGTH = 4000;
+/** The control characters other than tab and line feed. SQLite ends a text at NUL. */
+const CONTROL_PATTERN = /[^\t\n\x20-\uffff]/g;
+
+/** Returns the delimiter that gives one line the most known header names, or else the most cells. */
+function detectDelimiter(text: string): string {
+  const lines = text.trimStart().slice(0, DELIMITER_SAMPLE_LENGTH).split('\n');
+  const candidates = DELIMITERS.map((delimiter) => {
+    const cellsByLine = lines.map((line) => line.split(delimiter));
+    return {
+      delimiter,
+      nameCount: Math.max(1, ...cellsByLine.map((cells) => cells.filter(findHeaderMeaning).length)),
+      cellCount: cellsByLine.flat().length,
+    };
+  });
+  candidates.sort(
+    (first, second) => second.nameCount - first.nameCount || second.cellCount - first.cellCount,
+  );
+  return candidates[0]?.delimiter ?? ',';
+}
+
+/**
+ * Rewrites the invalid quoting that exports contain, after which papaparse would merge cells or records:
+ * spaces before the opening quote, text after the closing quote, `\"`, and a quote that is never closed.
+ */
+function repairQuotes(text: string, delimiter: string): string {
+  const cellEnd = `(?=[${delimiter}]|$)`;
+  const validCell = `("[^"]*(?:""[^"]*)*") *${cellEnd}`;
+  const invalidCell = `"(.*?)(?<!\\\\)"([^"\\n${delimiter}]*)${cellEnd}`;
+  return text.replace(
+    new RegExp(`(^|[${delimiter}]) *(?:${validCell}|${invalidCell}|"+)`, 'gm'),
+    (_match, cellStart: string, validText?: string, content?: string, suffix?: string) => {
+      if (content === undefined) return cellStart + (validText ?? '');
+      return `${cellStart}"${content.replace(/\\"|""?/g, '""')}${suffix}"`;
+    },
+  );
+}
+
+function countLineBreaks(cells: string[]): number {
+  return cells.reduce((count, cell) => count + (cell.includes('\n') ? cell.split('\n').length - 1 : 0), 0);
+}
+
+/** Returns the records that are not blank, with trimmed cells. */
+export function parseCsvRecords(fileText: string): CsvRecord[] {
+  const text = fileText.normalize('NFC').replace(/\r\n?/g, '\n').replace(CONTROL_PATTERN, '');
+  const delimiter = detectDelimiter(text);
+  const { data } = Papa.parse<string[]>(repairQuotes(text, delimiter), { delimiter, newline: '\n' });
+
+  const records: CsvRecord[] = [];
+  let lineNumber = 1;
+  for (const rawCells of data) {
+    const cells = rawCells.map((cell) => cell.trim());
+    if (cells.some(Boolean)) records.push({ lineNumber, cells });
+    lineNumber += 1 + countLineBreaks(rawCells);
+  }
+  return records;
+}
+
+/** Returns the text of a record that has exactly one non-empty cell, as a title or a section marker has. */
+export function findOnlyCell({ cells }: CsvRecord): string | undefined {
+  const filledCells = cells.filter(Boolean);
+  return filledCells.length === 1 ? filledCells[0] : undefined;
+}

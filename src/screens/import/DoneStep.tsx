@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { countNewEntries, type VehiclePlan } from '../../domain/import/plan/vehiclePlan';
+import { formatList } from '../../domain/text';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAnnouncement } from '../backup/TaskStatus';
+import { StackHeader } from '../common/StackHeader';
+import { useCountFormatter } from './useCountFormatter';
+
+export function DoneStep({
+  plans,
+  onChooseFile,
+}: {
+  plans: VehiclePlan[];
+  onChooseFile: () => void;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const formatCount = useCountFormatter();
+  const title = `${formatCount(countNewEntries(plans), 'row')} imported`;
+  const nicknames = new Set(
+    plans.filter(({ newEntries }) => newEntries.length > 0).map(({ target }) => target.nickname),
+  );
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      header={<StackHeader title="Import history" />}
+      footer={
+        <>
+          <Button
+            label="See expenses"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Expenses', params: { segment: 'list' } })}
+          />
+          <Button label="Import another file" variant="secondary" onPress={onChooseFile} />
+        </>
+      }
+    >
+      <EmptyState
+        icon="check"
+        color="success"
+        fraction={1}
+        title={title}
+        message={`Added to the history of ${formatList([...nicknames])}.`}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import type { IconAppearance } from '../../../components/IconBadge';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow, RowContent } from '../../../components/ListRow';
+import { Sheet } from '../../../components/overlay/Sheet';
+import type { RowNotice } from '../../../domain/import/rows/importRow';
+import { usePageLimit } from '../../../hooks/usePageLimit';
+
+interface NoticeRowProps extends IconAppearance {
+  title: string;
+  caption: string;
+  notices: RowNotice[];
+}
+
+/** A row that opens a sheet with one line of the file for each notice. */
+export function NoticeRow({ notices, ...content }: NoticeRowProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const { rowLimit, loadNextPage } = usePageLimit();
+  return (
+    <>
+      <ListRow {...content} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={content.title} onClose={() => setIsOpen(false)}>
+          <AppText color="textMuted">{content.caption}</AppText>
+          <ListGroup>
+            {notices.slice(0, rowLimit).map(({ lineNumber, reason }, index) => (
+              <RowContent key={index} title={`Line ${lineNumber}`} caption={reason} />
+            ))}
+          </ListGroup>
+          {notices.length > rowLimit && (
+            <Button label="Show more" variant="secondary" onPress={() => loadNextPage(rowLimit)} />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

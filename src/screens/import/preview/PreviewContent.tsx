@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Banner } from '../../../components/Banner';
+import { assignColumn } from '../../../domain/import/importAnswers';
+import { useCountFormatter } from '../useCountFormatter';
+import { ColumnEditor } from './ColumnEditor';
+import { AssumedSettings, DetectedSettings } from './FileSettings';
+import { NoticeList } from './NoticeList';
+import type { CorrectionProps } from './previewProps';
+import { PreviewSummary } from './PreviewSummary';
+import { SampleRows } from './SampleRows';
+import { VehicleTargets } from './VehicleTargets';
+
+export function PreviewContent(props: CorrectionProps): ReactNode {
+  const { preview, answers, onChange } = props;
+  const formatCount = useCountFormatter();
+  const duplicateCount = preview.plans.reduce((count, plan) => count + plan.duplicateCount, 0);
+  return (
+    <>
+      <PreviewSummary preview={preview} />
+      {duplicateCount > 0 && (
+        <Banner
+          icon="check-circle"
+          color="success"
+          title={`${formatCount(duplicateCount, 'row')} already in Dashkeep`}
+          message="Nothing is added twice."
+        />
+      )}
+      <VehicleTargets {...props} />
+      <AssumedSettings {...props} />
+      <NoticeList {...props} />
+      <SampleRows preview={preview} />
+      <DetectedSettings {...props} />
+      {preview.tables.map((table, tableIndex) => (
+        <ColumnEditor
+          key={tableIndex}
+          table={table}
+          onAssign={(field, columnIndex) =>
+            onChange(assignColumn(answers, { tableIndex, field, columnIndex }))
+          }
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Figure } from '../../../components/Figure';
+import { RowContent } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Tag } from '../../../components/Tag';
+import type { HistoryEntry } from '../../../domain/historyEntry';
+import type { ImportPreview } from '../../../domain/import/importPreview';
+import { summarizeRows } from '../../../domain/import/importSummary';
+import { sumByCurrency } from '../../../domain/money';
+import { useSettings } from '../../../hooks/useAppState';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { SPACING } from '../../../theme/metrics';
+import { getCategoryAppearance } from '../../expenses/categoryAppearance';
+import { useCountFormatter } from '../useCountFormatter';
+
+interface TotalRowProps {
+  title: string;
+  category: 'fuel' | 'service';
+  entries: HistoryEntry[];
+}
+
+function TotalRow({ title, category, entries }: TotalRowProps): ReactNode {
+  const { formatMoney } = useFormatter();
+  const formatCount = useCountFormatter();
+  const { icon, color } = getCategoryAppearance(category, null);
+  const amounts = entries.map(({ amountHundredths, currency }) => ({
+    amountHundredths: amountHundredths ?? 0,
+    currency,
+  }));
+  const totalText = sumByCurrency(amounts, useSettings().currency).map(formatMoney).join('\n');
+  if (entries.length === 0) return null;
+  return (
+    <RowContent
+      icon={icon}
+      color={color}
+      title={title}
+      caption={formatCount(entries.length, 'row')}
+      amount={totalText}
+    />
+  );
+}
+
+export function PreviewSummary({ preview: { appName, rows, plans } }: { preview: ImportPreview }): ReactNode {
+  const { formatDate, formatNumber } = useFormatter();
+  const { firstDate, lastDate } = summarizeRows(rows);
+  const entries = plans.flatMap((plan) => plan.entries);
+  return (
+    <Card>
+      <SectionHeader title="In this file" trailing={<Tag label={appName ?? 'Spreadsheet'} color="info" />} />
+      <Figure value={formatNumber(rows.length)} unit={rows.length === 1 ? 'row' : 'rows'} maxFontSize={38} />
+      <AppText variant="caption">
+        {firstDate && lastDate
+          ? [...new Set([firstDate, lastDate])].map(formatDate).join(' – ')
+          : 'No row could be read. Check the skipped rows and the columns below.'}
+      </AppText>
+      <View style={styles.totals}>
+        <TotalRow
+          title="Fuel"
+          category="fuel"
+          entries={entries.filter(({ category }) => category === 'fuel')}
+        />
+        <TotalRow
+          title="Service and other"
+          category="service"
+          entries={entries.filter(({ category }) => category !== 'fuel')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { marginHorizontal: -SPACING.large, marginTop: SPACING.tiny, marginBottom: -SPACING.tiny },
+});

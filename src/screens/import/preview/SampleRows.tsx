@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { ListGroup } from '../../../components/ListGroup';
+import { RowContent } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import type { QuantityUnit } from '../../../domain/import/cells/unitNames';
+import type { ImportPreview } from '../../../domain/import/importPreview';
+import type { ImportUnits } from '../../../domain/import/plan/importUnits';
+import type { ImportRow } from '../../../domain/import/rows/importRow';
+import { joinDetails } from '../../../domain/text';
+import { VOLUME_UNIT_SYMBOLS } from '../../../domain/units';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { getCategoryAppearance } from '../../expenses/categoryAppearance';
+
+const SAMPLE_COUNT_PER_KIND = 3;
+const QUANTITY_UNIT_SYMBOLS: Record<QuantityUnit, string> = {
+  ...VOLUME_UNIT_SYMBOLS,
+  kilowattHour: 'kWh',
+  kilogram: 'kg',
+};
+const READING_APPEARANCE = { label: 'Odometer reading', icon: 'tachometer-alt', color: 'textMuted' } as const;
+
+function SampleRow({ row, units }: { row: ImportRow; units: ImportUnits }): ReactNode {
+  const { formatAmount, formatDate, formatDistance, formatNumber } = useFormatter();
+  const { category, amountHundredths, odometer, quantity } = row;
+  const quantityUnit = units.quantityUnit.getRowUnit(row);
+  const { label, icon, color } =
+    category === 'reading'
+      ? READING_APPEARANCE
+      : getCategoryAppearance(category, quantityUnit === 'kilowattHour' ? 'kilowattHours' : 'liters');
+  return (
+    <RowContent
+      icon={icon}
+      color={color}
+      title={row.title ?? row.note ?? label}
+      caption={joinDetails([
+        formatDate(row.date),
+        quantity !== null && `${formatNumber(quantity, 1)} ${QUANTITY_UNIT_SYMBOLS[quantityUnit]}`,
+        odometer !== null && formatDistance(odometer, units.distanceUnit.getRowUnit(row)),
+      ])}
+      amount={
+        amountHundredths === null
+          ? undefined
+          : formatAmount({ amountHundredths, currency: units.currency.getRowUnit(row) })
+      }
+    />
+  );
+}
+
+/** The first fills and the first other rows, in the units of the file. */
+export function SampleRows({ preview: { rows, units } }: { preview: ImportPreview }): ReactNode {
+  const samples = [
+    ...rows.filter(({ category }) => category === 'fuel').slice(0, SAMPLE_COUNT_PER_KIND),
+    ...rows.filter(({ category }) => category !== 'fuel').slice(0, SAMPLE_COUNT_PER_KIND),
+  ];
+  if (samples.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Sample rows" />
+      <ListGroup>
+        {samples.map((row, index) => (
+          <SampleRow key={index} row={row} units={units} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

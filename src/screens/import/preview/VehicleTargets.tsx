@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { ListGroup } from '../../../components/ListGroup';
+import { DetailRow } from '../../../components/ListRow';
+import type { Option } from '../../../components/option';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SelectRow } from '../../../components/SelectRow';
+import { joinDetails } from '../../../domain/text';
+import { formatVehicleModel, isUnarchived } from '../../../domain/vehicle';
+import { useAppState } from '../../../hooks/useAppState';
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { CorrectionProps } from './previewProps';
+
+const NEW_VEHICLE_OPTION: Option<string> = {
+  value: 'new',
+  label: 'New vehicle',
+  caption: 'Added from this file',
+};
+
+export function VehicleTargets({ preview: { plans }, answers, onChange }: CorrectionProps): ReactNode {
+  const { formatDistance } = useFormatter();
+  const vehicleOptions = useAppState(({ vehicles }) => vehicles).map((vehicle) => ({
+    value: vehicle.id,
+    label: vehicle.nickname,
+    caption: joinDetails([formatVehicleModel(vehicle), !isUnarchived(vehicle) && 'Archived']),
+  }));
+
+  function selectTarget(sourceName: string, value: string): void {
+    const vehicleId = value === NEW_VEHICLE_OPTION.value ? null : value;
+    onChange({ vehicleIds: new Map(answers.vehicleIds).set(sourceName, vehicleId) });
+  }
+
+  if (plans.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Import into" />
+      {plans.map(({ sourceName, target, odometer }) => (
+        <ListGroup key={sourceName}>
+          <SelectRow
+            label={sourceName ? `“${sourceName}”` : 'Vehicle'}
+            icon="car-side"
+            options={[...vehicleOptions, NEW_VEHICLE_OPTION]}
+            value={'id' in target ? target.id : NEW_VEHICLE_OPTION.value}
+            onChange={(value) => selectTarget(sourceName, value)}
+          />
+          {odometer > 0 && (
+            <DetailRow
+              label={odometer > target.odometer ? 'Odometer becomes' : 'Odometer stays at'}
+              value={formatDistance(odometer, target.odometerUnit)}
+            />
+          )}
+        </ListGroup>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import type { ImportAnswers } from '../../../domain/import/importAnswers';
+import type { ImportPreview } from '../../../domain/import/importPreview';
+
+/** The props of each part of the preview that the owner can correct. */
+export interface CorrectionProps {
+  preview: ImportPreview;
+  answers: ImportAnswers;
+  /** `changes` are merged into `answers`. */
+  onChange: (changes: ImportAnswers) => void;
+}
