@@ -13,6 +13,7 @@ import {
   createDatabaseSection,
   type PanelSection,
 } from './panel/panelSections';
+import { createSoundFileSection } from './panel/soundFileSection';
 
 export interface DevEnvironment {
   adapters: Adapters;
@@ -46,6 +47,7 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
       createDatabaseSection(sqlFaults),
       createDocumentSection(adapters),
       ...chat.panelSections,
+      createSoundFileSection(adapters.fileStore),
       ...base.panelSections,
     ],
   };

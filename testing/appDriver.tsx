@@ -48,6 +48,15 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
+/** Presses twice before the first press has any effect. */
+export function pressButtonTwice(name: Name) {
+  const button = screen.getByRole('button', { name });
+  return runInApp(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export function openTab(name: string) {
   return pressControl('tab', name);
 }

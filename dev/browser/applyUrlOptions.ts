@@ -5,14 +5,16 @@ import type { Adapters } from '../../src/platform/adapters';
 import { startServices } from '../../src/services/startServices';
 import { loadDataset } from '../demo/loadDataset';
 import type { FakeClock } from '../fakes/FakeClock';
+import { emulateFontScale } from './emulateFontScale';
 
-/** Applies `?now=2027-01-08T09:41`, `?theme=light`, and `?demo` or `?demo=extreme` while there is no vehicle. */
+/** Applies `?now=2027-01-08T09:41`, `?fontScale=2`, `?theme=light`, and `?demo` or `?demo=extreme` while there is no vehicle. */
 export async function applyUrlOptions(adapters: Adapters, clock: FakeClock): Promise<void> {
   const options = new URLSearchParams(window.location.search);
   if (options.size === 0) return;
 
   const now = options.get('now');
   if (now) clock.setNow(now);
+  if (options.has('fontScale')) emulateFontScale(Number(options.get('fontScale')));
 
   const { database } = await startServices(adapters);
   const theme = THEME_PREFERENCES.find((preference) => preference === options.get('theme'));

@@ -2,9 +2,11 @@ import type { Adapters } from '../../src/platform/adapters';
 import type { DevEnvironment } from '../createDevEnvironment';
 import { FakeAudioRoute } from '../fakes/FakeAudioRoute';
 import { FakeNotificationScheduler } from '../fakes/FakeNotificationScheduler';
+import { FakeTextRecognizer } from '../fakes/FakeTextRecognizer';
 import { createAudioRouteSection } from '../panel/audioRouteSection';
 import { createFileSection } from '../panel/fileSection';
 import { createNotificationSection } from '../panel/panelSections';
+import { createVinScanSection } from '../panel/vinScanSection';
 import { BrowserCalendar } from './BrowserCalendar';
 import { BrowserFileStore } from './BrowserFileStore';
 import { BrowserImagePicker, createBrowserDocumentPicker, createDownloadSharer } from './browserFileTransfer';
@@ -16,6 +18,7 @@ export async function createBrowserEnvironment(deviceAdapters: Adapters): Promis
   const audioRoute = new FakeAudioRoute();
   const fileStore = await BrowserFileStore.loadPersistedStore();
   const imagePicker = new BrowserImagePicker(deviceAdapters.imagePicker, fileStore);
+  const textRecognizer = new FakeTextRecognizer(fileStore);
   const notificationScheduler = new FakeNotificationScheduler();
   notificationScheduler.setPermission('granted');
   // Makes a multiline input grow with its text, as it does on a phone.
@@ -39,11 +42,13 @@ export async function createBrowserEnvironment(deviceAdapters: Adapters): Promis
         ...deviceAdapters.system,
         openSettings: async () => window.alert('A phone opens its system settings here. Use the dev panel.'),
       },
+      textRecognizer,
     },
     panelSections: [
       createAudioRouteSection(audioRoute),
       createNotificationSection(notificationScheduler),
       createFileSection(fileStore, imagePicker),
+      createVinScanSection(textRecognizer),
     ],
   };
 }

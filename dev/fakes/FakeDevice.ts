@@ -12,6 +12,7 @@ import { FakePhotoEncoder } from './FakePhotoEncoder';
 import { FakeDatePicker, FakeDocumentPicker, FakeImagePicker } from './fakePickers';
 import { FakeSoundPlayer } from './FakeSoundPlayer';
 import { FakeSystem } from './FakeSystem';
+import { FakeTextRecognizer } from './FakeTextRecognizer';
 import { openInMemoryConnection } from './openInMemoryConnection';
 import { SqlFaultInjector } from './SqlFaultInjector';
 
@@ -34,6 +35,7 @@ export class FakeDevice implements Adapters {
   readonly openSqlConnection = this.sqlFaults.openSqlConnection;
   readonly soundPlayer = new FakeSoundPlayer(this.fileStore);
   readonly system = new FakeSystem();
+  readonly textRecognizer = new FakeTextRecognizer(this.fileStore);
   region: Region = {
     countryCode: 'US',
     currency: 'USD',

@@ -7,7 +7,10 @@ export async function openApp(page: Page, dataset?: 'typical' | 'extreme', extra
   // Against a dev server, an edit to a source file would otherwise reload the page during the test.
   await page.routeWebSocket(/\/(hot|message)/, () => undefined);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.goto(`/?now=2027-01-08T09:41&theme=system${dataset ? `&demo=${dataset}` : ''}${extraQuery}`);
+  const fontScaleQuery = process.env.FONT_SCALE ? `&fontScale=${process.env.FONT_SCALE}` : '';
+  await page.goto(
+    `/?now=2027-01-08T09:41&theme=system${dataset ? `&demo=${dataset}` : ''}${extraQuery}${fontScaleQuery}`,
+  );
   await expect(getControl(page, 'button', dataset ? 'Settings' : 'Skip')).toBeVisible({ timeout: 60_000 });
 }
 

@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { findClippedTexts, findSmallTargets } from './layoutChecks';
 
-const OUTPUT_DIRECTORY = 'screenshots';
+const OUTPUT_DIRECTORY = process.env.FONT_SCALE ? 'screenshots/large-text' : 'screenshots';
 const TRANSITION_DURATION_MS = 600;
 const PORTRAIT_VIEWPORTS = [
   { width: 320, height: 568 },
@@ -12,6 +13,13 @@ export async function captureScreen(page: Page, name: string, viewports = PORTRA
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await expect
+      .configure({ soft: true, timeout: 3000 })
+      .poll(
+        async () => [...(await findClippedTexts(page)), ...(await findSmallTargets(page))],
+        `clipped texts and small targets in ${name}`,
+      )
+      .toEqual([]);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate(

@@ -11,11 +11,17 @@ interface CheckIndicatorProps {
   isChecked: boolean;
 }
 
-export function CheckIndicator({ role, isChecked }: CheckIndicatorProps): ReactNode {
+export function CheckIndicator({
+  role,
+  isChecked,
+  size = 24,
+}: CheckIndicatorProps & { size?: number }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.indicator, styles[role], isChecked && styles.checked]}>
-      {isChecked && <Icon name="check" color="onAccent" size={12} />}
+    <View
+      style={[styles.indicator, styles[role], isChecked && styles.checked, { width: size, height: size }]}
+    >
+      {isChecked && <Icon name="check" color="onAccent" size={size / 2} />}
     </View>
   );
 }
@@ -41,8 +47,6 @@ export function CheckRow({
 
 const useStyles = createStylesHook((palette) => ({
   indicator: {
-    width: 24,
-    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,

@@ -2,7 +2,7 @@ import { toCalendarMonth, type DateRange } from '../domain/calendarDate';
 import type { Expense, ExpenseCategory } from '../domain/expenses/expense';
 import { listTankIntervals, type TankInterval } from '../domain/expenses/fuelEconomy';
 import type { MonthTotal } from '../domain/expenses/spendingSummary';
-import type { Money } from '../domain/money';
+import type { CurrencyCode, Money } from '../domain/money';
 import type { OdometerReading } from '../domain/odometer';
 import type { Vehicle } from '../domain/vehicle';
 import type { SqlReader } from './database';
@@ -71,6 +71,14 @@ export function listMonthTotals(
      GROUP BY month, category, currency ORDER BY month, category, currency`,
     [...parameters, toCalendarMonth(range.startDate), toCalendarMonth(range.endDate)],
   );
+}
+
+/** Returns the currencies of the 30 newest expenses. */
+export async function listRecentCurrencies(sql: SqlReader): Promise<CurrencyCode[]> {
+  const rows = await sql.selectRows<Pick<Money, 'currency'>>(
+    'SELECT DISTINCT currency FROM (SELECT currency FROM expenses ORDER BY date DESC LIMIT 30)',
+  );
+  return rows.map(({ currency }) => currency);
 }
 
 export function listVehicleTotals(sql: SqlReader, vehicleId: string): Promise<Money[]> {

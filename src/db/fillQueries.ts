@@ -23,7 +23,13 @@ export async function listFills(sql: SqlReader, vehicle: Vehicle, range: DateRan
      ORDER BY date, rowid`,
     [vehicle.id, range.startDate, range.endDate],
   );
-  return rows.map((row) => ({
+  const missedFillRows = await sql.selectRows<StoredRow<PaidFill>>(
+    `SELECT id, date, odometer, 0 AS isFullTank, 1 AS hasMissedFill, 0 AS amountHundredths, ?2 AS currency,
+       NULL AS quantity
+     FROM odometerReadings WHERE vehicleId = ?1 AND isMissedFill AND date BETWEEN ?3 AND ?4`,
+    [vehicle.id, vehicle.currency, rows[0]?.date ?? null, range.endDate],
+  );
+  return [...rows, ...missedFillRows].map((row) => ({
     ...row,
     isFullTank: Boolean(row.isFullTank),
     hasMissedFill: Boolean(row.hasMissedFill),

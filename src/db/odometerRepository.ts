@@ -13,6 +13,8 @@ import { insertRows, selectValue } from './rows';
 export interface ManualReading extends OdometerReading {
   id: string;
   vehicleId: string;
+  /** Whether this is an imported fill that has no price, and therefore no expense. */
+  isMissedFill?: boolean;
 }
 
 // Bounds the scan for a vehicle that has many entries a day.

@@ -12,6 +12,7 @@ import { DocumentFormScreen } from '../screens/documents/DocumentFormScreen';
 import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
 import { DrivingModeScreen } from '../screens/driving/DrivingModeScreen';
 import { ExpenseFormScreen } from '../screens/expenses/form/ExpenseFormScreen';
+import { loadImportScreen } from '../screens/import/loadImportScreen';
 import { MarkDoneScreen } from '../screens/maintenance/MarkDoneScreen';
 import { RecordFormScreen } from '../screens/maintenance/RecordFormScreen';
 import { ReminderFormScreen } from '../screens/maintenance/ReminderFormScreen';
@@ -23,6 +24,7 @@ import { OdometerFormScreen } from '../screens/vehicles/OdometerFormScreen';
 import { VehicleDetailScreen } from '../screens/vehicles/VehicleDetailScreen';
 import { VehicleFormScreen } from '../screens/vehicles/VehicleFormScreen';
 import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
+import { VinDecodeScreen } from '../screens/vin/VinDecodeScreen';
 import { useColorSchemeName, usePalette } from '../theme/theme';
 import type { StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -55,12 +57,14 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Import" getComponent={loadImportScreen} />
           <Stack.Screen name="Chat" component={ChatScreen} />
           <Stack.Screen name="ConnectionSound" component={ConnectionSoundScreen} />
           <Stack.Screen name="Checklist" component={ChecklistScreen} />
           <Stack.Screen name="ChecklistEditor" component={ChecklistEditorScreen} />
           <Stack.Screen name="Vehicles" component={VehiclesScreen} />
           <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
+          <Stack.Screen name="VinDecode" component={VinDecodeScreen} />
           <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
         </Stack.Group>
         <Stack.Group

@@ -8,6 +8,7 @@ import type { Expense, ExpenseCategory } from '../domain/expenses/expense';
 import type { RecordWithCost } from '../domain/maintenanceRecord';
 import type { Reminder } from '../domain/reminders/reminder';
 import type { Vehicle } from '../domain/vehicle';
+import type { VinDecode } from '../domain/vin/decodeVin';
 import type { Widget } from '../domain/widgets';
 import type { PhotoFailure } from '../services/documents/documentDraft';
 
@@ -27,15 +28,18 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   About: undefined;
+  Import: undefined;
   ConnectionSound: undefined;
   Checklist: undefined;
   ChecklistEditor: undefined;
   Chat: undefined;
   Vehicles: undefined;
   VehicleDetail: { vehicleId: string };
+  /** `formVin` is the VIN in the open vehicle form, which then receives the result. */
+  VinDecode: { formVin: string } | undefined;
   DocumentViewer: { documentId: string };
 
-  VehicleForm: { vehicle?: Vehicle } | undefined;
+  VehicleForm: { vehicle?: Vehicle; decode?: VinDecode | null } | undefined;
   DrivingMode: undefined;
   ChecklistItemForm: { item: ChecklistItem } | undefined;
   OdometerForm: { vehicle: Vehicle };

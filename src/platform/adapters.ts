@@ -13,6 +13,7 @@ import type { PhotoEncoder } from './photoEncoder';
 import type { SoundPlayer } from './soundPlayer';
 import type { SqlConnection } from './sqlConnection';
 import type { System } from './system';
+import type { TextRecognizer } from './textRecognizer';
 
 export interface Clock {
   getNow: () => Date;
@@ -40,4 +41,5 @@ export interface Adapters {
   region: Region;
   soundPlayer: SoundPlayer;
   system: System;
+  textRecognizer: TextRecognizer;
 }

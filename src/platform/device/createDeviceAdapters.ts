@@ -14,6 +14,7 @@ import { devicePhotoEncoder } from './devicePhotoEncoder';
 import { getDeviceRegion } from './deviceRegion';
 import { createDeviceSoundPlayer } from './deviceSoundPlayer';
 import { deviceSystem } from './deviceSystem';
+import { deviceTextRecognizer } from './deviceTextRecognizer';
 import { openInMemoryConnection, openSqlConnection } from './openSqlConnection';
 
 export function createDeviceAdapters(): Adapters {
@@ -36,5 +37,6 @@ export function createDeviceAdapters(): Adapters {
     region: getDeviceRegion(),
     soundPlayer: createDeviceSoundPlayer(),
     system: deviceSystem,
+    textRecognizer: deviceTextRecognizer,
   };
 }

@@ -33,6 +33,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <SectionHeader title="Assistant" />
       <ChatSettings />
       <SectionHeader title="Your data" />
+      <ListGroup>
+        <ListRow
+          title="Import history"
+          caption="From Fuelio, Drivvo or a spreadsheet"
+          icon="file-import"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </ListGroup>
       <BackupSettings />
       <ListGroup>
         <ListRow

@@ -3,7 +3,8 @@ export const ODOMETER_TABLES = `
     id TEXT PRIMARY KEY,
     vehicleId TEXT NOT NULL REFERENCES vehicles (id) ON DELETE CASCADE,
     date TEXT NOT NULL CHECK (date IS date(date)),
-    odometer REAL NOT NULL CHECK (odometer >= 0)
+    odometer REAL NOT NULL CHECK (odometer >= 0),
+    isMissedFill INTEGER NOT NULL DEFAULT 0 CHECK (isMissedFill IN (0, 1))
   ) STRICT;
   CREATE INDEX odometerReadingsByVehicle ON odometerReadings (vehicleId, date, odometer);
 

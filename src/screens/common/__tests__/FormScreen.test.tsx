@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, launchApp, pressButton, runInApp } from '../../../../testing/appDriver';
+import { screen } from '@testing-library/react-native';
+import { fillField, launchApp, pressButton, pressButtonTwice } from '../../../../testing/appDriver';
 import { createTestServices, readTable, seedVehicle } from '../../../../testing/seeds';
 
 let services;
@@ -17,12 +17,7 @@ describe('with an amount typed into the expense form', () => {
   });
 
   it('saves once for a double tap', async () => {
-    const saveButton = screen.getByRole('button', { name: 'Save expense' });
-
-    await runInApp(() => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await pressButtonTwice('Save expense');
 
     expect(await readTable(services, 'expenses')).toHaveLength(1);
   });

@@ -1,0 +1,44 @@
+import { execFileSync } from 'node:child_process';
+
+let modResults;
+
+beforeAll(() => {
+  const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    encoding: 'utf8',
+  });
+  modResults = JSON.parse(output)._internal.modResults;
+});
+
+it('declares only the Android permissions that the app uses', () => {
+  const permissions = modResults.android.manifest.manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+
+  // The camera needs the storage permissions up to Android 9.
+  expect(permissions.sort()).toEqual([
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'READ_EXTERNAL_STORAGE',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+it('declares no Android service', () => {
+  expect(modResults.android.manifest.manifest.application[0].service ?? []).toEqual([]);
+});
+
+it('explains the camera and the photo library in the words of the app', () => {
+  expect(modResults.ios.infoPlist).toMatchObject({
+    NSCameraUsageDescription: expect.stringMatching(/^Dashkeep/),
+    NSPhotoLibraryUsageDescription: expect.stringMatching(/^Dashkeep/),
+  });
+});
+
+it.each(['NSMicrophoneUsageDescription', 'UIBackgroundModes'])('declares no %s on iOS', (key) => {
+  expect(modResults.ios.infoPlist[key]).toBeUndefined();
+});
+
+it('has no iOS entitlement', () => {
+  expect(modResults.ios.entitlements).toEqual({});
+});
