@@ -1,8 +1,8 @@
 import { listDocuments } from '../../src/db/documentRepository';
+import { insertRows } from '../../src/db/rows';
 import { getSettings } from '../../src/db/settingsRepository';
 import { PHOTO_DIRECTORY } from '../../src/domain/storedFiles';
 import type { Adapters } from '../../src/platform/adapters';
-import { addDocument } from '../../src/services/documents/documentService';
 import { startServices } from '../../src/services/startServices';
 import type { PanelSection } from './panelSections';
 
@@ -10,16 +10,26 @@ const FULL_GRID_COUNT = 500;
 
 /** Copies the active vehicle's newest document until the vehicle has `FULL_GRID_COUNT` documents. */
 async function fillDocumentGrid(adapters: Adapters): Promise<string | void> {
-  const services = await startServices(adapters);
-  const documents = await services.database.read(async (sql) =>
+  const { database, fileStore, generateId } = await startServices(adapters);
+  const documents = await database.read(async (sql) =>
     listDocuments(sql, (await getSettings(sql)).activeVehicleId ?? ''),
   );
-  if (!documents[0]) return 'Add a document first.';
+  const [original] = documents;
+  if (!original) return 'Add a document first.';
 
-  const { vehicleId, type, filePath } = documents[0];
-  const photoUri = adapters.fileStore.getDocumentUri(filePath);
-  for (let count = documents.length + 1; count <= FULL_GRID_COUNT; count += 1)
-    await addDocument(services, vehicleId, { title: `Document ${count}`, type, expiryDate: null, photoUri });
+  const copies = Array.from({ length: FULL_GRID_COUNT - documents.length }, (_, index) => ({
+    ...original,
+    id: generateId(),
+    title: `Document ${documents.length + index + 1}`,
+    filePath: `${PHOTO_DIRECTORY}/${generateId()}.jpg`,
+    expiryDate: null,
+    reminderId: null,
+  }));
+  const sourceUri = fileStore.getDocumentUri(original.filePath);
+  await Promise.all(
+    copies.map(({ filePath }) => fileStore.copyFile(sourceUri, fileStore.getDocumentUri(filePath))),
+  );
+  await database.write((sql) => insertRows(sql, 'documents', copies));
 }
 
 export function createDocumentSection(adapters: Adapters): PanelSection {

@@ -1,11 +1,13 @@
 import { test } from '@playwright/test';
-import { openApp, openTab, pickDate, runDevAction, tapButton, tapRadio } from '../support/app';
+import { getControl, openApp, openTab, pickDate, runDevAction, tapButton, tapRadio } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { choosePhoto, createCameraJpeg } from '../support/photos';
+import { choosePhoto, createPageJpeg } from '../support/photos';
 
 for (const dataset of ['typical', 'extreme'] as const) {
   test(`documents with the ${dataset} dataset`, async ({ page }) => {
     await openApp(page, dataset);
+    await getControl(page, 'button', '4 documents').scrollIntoViewIfNeeded();
+    await captureScreen(page, `document-widget-${dataset}`);
     await openTab(page, 'Documents');
     await captureScreen(page, `document-grid-${dataset}`);
     await tapButton(page, /, Insurance, Expire/);
@@ -35,7 +37,7 @@ test('document form', async ({ page }) => {
   await runDevAction(page, 'Free storage');
   await tapButton(page, 'Save document');
   await captureScreen(page, 'document-form-invalid');
-  await choosePhoto(page, await createCameraJpeg(page));
+  await choosePhoto(page, await createPageJpeg(page, 4000));
   await tapRadio(page, 'Insurance');
   await pickDate(page, 'Expiry date', '2028-01-20');
   await captureScreen(page, 'document-form-filled');

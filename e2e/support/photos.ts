@@ -1,23 +1,23 @@
 import { expect, type Page } from '@playwright/test';
 import { getControl, tapButton } from './app';
 
-/** Returns a JPEG of an A4 page of 6-point text, with the pixel count of a phone's camera. */
-export async function createCameraJpeg(page: Page) {
-  const dataUrl = await page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 3000, height: 4000 });
+/** Returns a 3:4 JPEG of an A4 page with 6-point text. */
+export async function createPageJpeg(page: Page, pixelHeight: number) {
+  const dataUrl = await page.evaluate((height) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: height * 0.75, height });
     const context = canvas.getContext('2d')!;
-    const pixelsPerPoint = canvas.height / 842;
     context.fillStyle = '#F5F3EE';
-    context.fillRect(0, 0, canvas.width, canvas.height);
+    context.fillRect(0, 0, canvas.width, height);
+    const pixelsPerPoint = height / 842;
+    context.scale(pixelsPerPoint, pixelsPerPoint);
     context.fillStyle = '#1F2937';
-    context.font = `bold ${24 * pixelsPerPoint}px sans-serif`;
-    context.fillText('Certificate of motor insurance', 240, 400);
-    context.font = `${6 * pixelsPerPoint}px sans-serif`;
-    const clause = 'Cover applies to social, domestic and commuting use by the policyholder. ';
-    for (let line = 1; line <= 36; line += 1)
-      context.fillText(`${line}. ${clause.repeat(2)}`, 240, 520 + line * 88, 2520);
+    context.font = 'bold 24px sans-serif';
+    context.fillText('Certificate of motor insurance', 48, 84);
+    context.font = '6px sans-serif';
+    const clause = 'Cover applies to domestic and commuting use by the policyholder. ';
+    for (let y = 120; y < 790; y += 12) context.fillText(clause.repeat(3), 48, y);
     return canvas.toDataURL('image/jpeg');
-  });
+  }, pixelHeight);
   return Buffer.from(dataUrl.split(',')[1], 'base64');
 }
 

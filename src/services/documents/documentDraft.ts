@@ -24,7 +24,7 @@ interface PhotoResult {
   failure?: PhotoFailure;
 }
 
-export interface RecoveredForm {
+interface RecoveredForm {
   vehicle: Vehicle;
   document?: VehicleDocument;
   recoveredFields: DocumentFields;
@@ -94,25 +94,34 @@ async function restoreForm(
   }));
 }
 
+async function encodePendingImage(services: Services): Promise<PhotoResult> {
+  try {
+    const pendingImage = await services.imagePicker.takePendingImage();
+    return pendingImage ? await encodePickedImage(services, pendingImage.uri) : {};
+  } catch (error) {
+    return { failure: reportFailure(services, error, 'pickerFailed') };
+  }
+}
+
+/** Deletes a pending image, which was taken for a VIN scan, and the photo of a form that was open at exit. */
+async function deleteUnclaimedImages({ fileStore, imagePicker }: Services): Promise<void> {
+  await fileStore.deleteDirectory(fileStore.getCacheUri(DRAFT_DIRECTORY));
+  const pendingImage = await imagePicker.takePendingImage();
+  if (pendingImage) await fileStore.deleteFile(pendingImage.uri);
+}
+
 /**
- * Returns the form that was waiting for the picker when the app ended, with the photo taken meanwhile.
- * Without such a form, it deletes the pending image and the photos of abandoned forms.
+ * Returns the form that was waiting for the picker when the app ended, with the photo taken meanwhile, and deletes
+ * the other picked images. Call it at launch, before a picker can open.
  */
 export async function recoverDocumentForm(services: Services): Promise<RecoveredForm | null> {
-  const { fileStore, imagePicker } = services;
-  const pendingImage = await imagePicker.takePendingImage();
+  const { fileStore, system } = services;
   try {
     const draft = await takeDraft(services);
-    if (!draft) {
-      await fileStore.deleteDirectory(fileStore.getCacheUri(DRAFT_DIRECTORY));
-      return null;
-    }
-    const photoResult = pendingImage ? await encodePickedImage(services, pendingImage.uri) : {};
-    return await restoreForm(services, draft, photoResult);
+    if (draft) return await restoreForm(services, draft, await encodePendingImage(services));
+    await deleteUnclaimedImages(services);
+    return null;
   } finally {
-    if (pendingImage) {
-      await fileStore.deleteFile(pendingImage.uri);
-      await fileStore.deleteDirectory(fileStore.getCacheUri(PICKED_IMAGE_DIRECTORY));
-    }
+    await fileStore.deleteDirectory(fileStore.getCacheUri(PICKED_IMAGE_DIRECTORY)).catch(system.logError);
   }
 }
