@@ -1,5 +1,7 @@
 import type { FileStore, RandomAccessReader, SequentialWriter } from '../../src/platform/fileStore';
 
+type FileOperation = 'read' | 'write' | 'move' | 'delete';
+
 const AVAILABLE_BYTE_COUNT = 64 * 1024 ** 3;
 
 function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
@@ -18,9 +20,19 @@ export class FakeFileStore implements FileStore {
   readonly files = new Map<string, Uint8Array>();
   private readonly sandboxUri = 'file:///sandbox';
   private isStorageFull = false;
+  private shouldFail: (operation: FileOperation, uri: string) => boolean = () => false;
 
   setStorageFull(isFull: boolean): void {
     this.isStorageFull = isFull;
+  }
+
+  /** Fails each operation for which `predicate` returns true. */
+  failWhen(predicate: (operation: FileOperation, uri: string) => boolean): void {
+    this.shouldFail = predicate;
+  }
+
+  clearFault(): void {
+    this.failWhen(() => false);
   }
 
   getDocumentUri(relativePath: string): string {
@@ -46,11 +58,12 @@ export class FakeFileStore implements FileStore {
   }
 
   async readBytes(uri: string): Promise<Uint8Array> {
+    this.checkOperation('read', uri);
     return this.getContent(uri);
   }
 
   async writeBytes(uri: string, bytes: Uint8Array): Promise<void> {
-    this.assertStorageAvailable(uri);
+    this.checkOperation('write', uri);
     this.files.set(uri, bytes);
   }
 
@@ -59,11 +72,13 @@ export class FakeFileStore implements FileStore {
   }
 
   async moveFile(sourceUri: string, targetUri: string): Promise<void> {
+    this.checkOperation('move', sourceUri);
     this.files.set(targetUri, this.getContent(sourceUri));
     this.files.delete(sourceUri);
   }
 
   async deleteFile(uri: string): Promise<void> {
+    this.checkOperation('delete', uri);
     this.files.delete(uri);
   }
 
@@ -71,7 +86,12 @@ export class FakeFileStore implements FileStore {
     for (const { uri } of this.listDescendants(directoryUri)) await this.deleteFile(uri);
   }
 
+  clearCache(): Promise<void> {
+    return this.deleteDirectory(this.getCacheUri(''));
+  }
+
   openReader(uri: string): RandomAccessReader {
+    this.checkOperation('read', uri);
     const bytes = this.getContent(uri);
     return {
       size: bytes.length,
@@ -84,7 +104,7 @@ export class FakeFileStore implements FileStore {
     const chunks: Uint8Array[] = [];
     return {
       writeBytes: (bytes) => {
-        this.assertStorageAvailable(uri);
+        this.checkOperation('write', uri);
         chunks.push(bytes.slice());
       },
       close: () => this.files.set(uri, concatenateChunks(chunks)),
@@ -101,8 +121,9 @@ export class FakeFileStore implements FileStore {
     return bytes;
   }
 
-  private assertStorageAvailable(uri: string): void {
-    if (this.isStorageFull) throw new Error(`ENOSPC: no space left to write ${uri}`);
+  private checkOperation(operation: FileOperation, uri: string): void {
+    if (this.shouldFail(operation, uri)) throw new Error(`Injected failure to ${operation} ${uri}`);
+    if (operation === 'write' && this.isStorageFull) throw new Error(`ENOSPC: no space left to write ${uri}`);
   }
 
   private listDescendants(directoryUri: string): { uri: string; relativePath: string }[] {

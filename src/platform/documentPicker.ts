@@ -8,3 +8,6 @@ export interface DocumentPicker {
   /** Resolves to null when cancelled. */
   pickFile: (mimeType: string) => Promise<PickedFile | null>;
 }
+
+/** The subdirectory of the cache directory that holds the copies, on iOS and on Android. */
+export const PICKED_FILE_DIRECTORY = 'DocumentPicker';

@@ -1,5 +1,6 @@
 export interface RandomAccessReader {
   size: number;
+  /** Returns fewer than `length` bytes at the end of the file. */
   readBytes: (offset: number, length: number) => Uint8Array;
   close: () => void;
 }
@@ -31,6 +32,8 @@ export interface FileStore {
   deleteFile: (uri: string) => Promise<void>;
   /** Deletes recursively, and does nothing when the directory is missing. */
   deleteDirectory: (directoryUri: string) => Promise<void>;
+  /** Deletes everything in the cache directory, except the copies of the app's own fonts and sounds. */
+  clearCache: () => Promise<void>;
   openReader: (uri: string) => RandomAccessReader;
   openWriter: (uri: string) => SequentialWriter;
   getAvailableByteCount: () => number;

@@ -9,5 +9,6 @@ export interface SqlConnection {
   close: () => Promise<void>;
 }
 
-/** The database file's name, in the `SQLite` subdirectory of the document directory. */
+/** The subdirectory of the document directory that holds the database, on iOS and on Android. */
+export const DATABASE_DIRECTORY = 'SQLite';
 export const DATABASE_FILE_NAME = 'dashkeep.db';

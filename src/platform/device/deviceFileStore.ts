@@ -1,6 +1,9 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStore, RandomAccessReader, SequentialWriter } from '../fileStore';
 
+// expo-asset copies a bundled file to the cache once a launch, and does not notice a later deletion.
+const ASSET_COPY_PREFIX = 'ExponentAsset-';
+
 function prepareTargetFile(uri: string): File {
   const file = new File(uri);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -15,6 +18,12 @@ function createEmptyFile(uri: string): File {
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+// The system owns the directory itself. An entry that cannot be deleted does not stop the others.
+async function clearCache(): Promise<void> {
+  const entries = Paths.cache.list().filter(({ name }) => !name.startsWith(ASSET_COPY_PREFIX));
+  await Promise.all(entries.map(async (entry) => entry.delete()));
 }
 
 function openReader(uri: string): RandomAccessReader {
@@ -56,6 +65,7 @@ export const deviceFileStore: FileStore = {
     new File(sourceUri).move(prepareTargetFile(targetUri), { overwrite: true }),
   deleteFile: async (uri) => deleteIfPresent(new File(uri)),
   deleteDirectory: async (directoryUri) => deleteIfPresent(new Directory(directoryUri)),
+  clearCache,
   openReader,
   openWriter,
   getAvailableByteCount: () => Paths.availableDiskSpace,

@@ -1,8 +1,7 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { DATABASE_FILE_NAME, type SqlConnection } from '../sqlConnection';
 
-export async function openSqlConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+function toSqlConnection(database: SQLiteDatabase): SqlConnection {
   return {
     executeScript: (script) => database.execAsync(script),
     runStatement: async (statement, parameters = []) => {
@@ -11,4 +10,13 @@ export async function openSqlConnection(): Promise<SqlConnection> {
     selectRows: (query, parameters = []) => database.getAllAsync(query, parameters),
     close: () => database.closeAsync(),
   };
+}
+
+export async function openSqlConnection(): Promise<SqlConnection> {
+  return toSqlConnection(await openDatabaseAsync(DATABASE_FILE_NAME));
+}
+
+export async function openInMemoryConnection(): Promise<SqlConnection> {
+  // Without `useNewConnection`, expo-sqlite returns any open connection that has the same name.
+  return toSqlConnection(await openDatabaseAsync(':memory:', { useNewConnection: true }));
 }
