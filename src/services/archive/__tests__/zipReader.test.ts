@@ -1,0 +1,22 @@
+import { strFromU8 } from 'fflate';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { FakeFileStore } from '../../../../dev/fakes/FakeFileStore';
+import { listZipEntries, readZipEntry } from '../zipReader';
+
+it('reads the ZIP64 records, extra fields and comment that `zip -fz -z` writes', async () => {
+  const fileStore = new FakeFileStore();
+  await fileStore.writeBytes('file:///a.zip', readFileSync(join(__dirname, 'infoZip64.zip')));
+  const reader = fileStore.openReader('file:///a.zip');
+
+  const contents = listZipEntries(reader).map((entry) => [
+    entry.path,
+    strFromU8(readZipEntry(reader, entry, 1000)),
+  ]);
+
+  expect(contents).toEqual([
+    ['export/', ''],
+    ['export/a.txt', 'stored'],
+    ['export/b.txt', 'deflated '.repeat(50)],
+  ]);
+});

@@ -1,0 +1,107 @@
+import { strToU8, zipSync } from 'fflate';
+import { crc32 } from 'node:zlib';
+import type { FakeDevice } from '../dev/fakes/FakeDevice';
+import { insertRows } from '../src/db/rows';
+import { readSnapshot } from '../src/db/snapshot';
+import type { Vehicle } from '../src/domain/vehicle';
+import { exportArchive } from '../src/services/archive/exportArchive';
+import { restoreArchive } from '../src/services/archive/restoreArchive';
+import { pickAndStageArchive } from '../src/services/archive/stageArchive';
+import type { Services } from '../src/services/services';
+import schema1Records from './schema1Records.json';
+import { createTestServices, seedVehicle, type TestServices } from './seeds';
+
+type Entries = Record<string, Uint8Array>;
+
+/** One row of every table, as the first release exports it. It must never change once that is released. */
+export const RECORDS = schema1Records;
+export const FILES = { 'photos/d1.jpg': strToU8('photo content'), 'sounds/s1.mp3': strToU8('sound content') };
+export const EXPORTED_AT = '2026-12-24T12:00:00.000Z';
+export const UNUSED_MONITOR = { signal: new AbortController().signal, onProgress: () => undefined };
+
+function getDigest(bytes: Uint8Array) {
+  return { size: bytes.length, crc32: crc32(bytes) };
+}
+
+/** Returns the entries of an archive in format 1, built without the app's own writer. */
+export function buildArchiveEntries({
+  records = RECORDS as unknown,
+  files = FILES as Entries,
+  manifest = {},
+} = {}): Entries {
+  const recordBytes = strToU8(JSON.stringify(records));
+  const manifestJson = JSON.stringify({
+    formatVersion: 1,
+    schemaVersion: 1,
+    exportedAt: EXPORTED_AT,
+    records: getDigest(recordBytes),
+    files: Object.entries(files).map(([path, bytes]) => ({ path, ...getDigest(bytes) })),
+    ...manifest,
+  });
+  return { 'records.json': recordBytes, ...files, 'dashkeep.json': strToU8(manifestJson) };
+}
+
+export function buildArchive(options?: Parameters<typeof buildArchiveEntries>[0]) {
+  return zipSync(buildArchiveEntries(options));
+}
+
+/** Returns `RECORDS` with `changes` applied to the row of `tableName`. */
+export function changeRecord(tableName: keyof typeof RECORDS, changes: object) {
+  return { ...RECORDS, [tableName]: [{ ...RECORDS[tableName][0], ...changes }] };
+}
+
+export function stageBytes(device: FakeDevice, bytes: Uint8Array, monitor = UNUSED_MONITOR) {
+  device.documentPicker.nextFile = { name: 'dashkeep.zip', bytes };
+  return pickAndStageArchive(device, monitor);
+}
+
+export async function restoreBytes(services: TestServices, bytes: Uint8Array) {
+  const archive = await stageBytes(services, bytes);
+  if (archive) await restoreArchive(services, archive);
+}
+
+export async function exportBytes(services: TestServices) {
+  return services.fileStore.readBytes((await exportArchive(services, UNUSED_MONITOR)).uri);
+}
+
+/** Stores `bytes` at `filePath`, with a document that references them. */
+export async function seedPhoto(services: Services, vehicle: Vehicle, filePath: string, bytes: Uint8Array) {
+  const row = {
+    ...RECORDS.documents[0],
+    id: services.generateId(),
+    vehicleId: vehicle.id,
+    reminderId: null,
+    filePath,
+  };
+  await services.fileStore.writeBytes(services.fileStore.getDocumentUri(filePath), bytes);
+  await services.database.write((sql) => insertRows(sql, 'documents', [row]));
+}
+
+/** Returns an install with the vehicle Daily and the photo `photos/old.jpg`. */
+export async function createUsedServices() {
+  const services = await createTestServices();
+  await seedPhoto(services, await seedVehicle(services), 'photos/old.jpg', strToU8('old photo'));
+  return services;
+}
+
+/** Returns every row, and every file of the sandbox by URI. */
+export async function readStoredData({ database, fileStore }: TestServices) {
+  return { rows: await database.read(readSnapshot), files: Object.fromEntries(fileStore.files) };
+}
+
+/** Fails the file or SQL operation with index `stepIndex`. With `isPermanent`, as in a crash, also all later ones. */
+export function injectFault({ fileStore, sqlFaults }: FakeDevice, stepIndex: number, isPermanent: boolean) {
+  let stepCount = 0;
+  function shouldFail() {
+    stepCount += 1;
+    return isPermanent ? stepCount > stepIndex : stepCount === stepIndex + 1;
+  }
+  fileStore.failWhen(shouldFail);
+  sqlFaults.failWhen(shouldFail);
+
+  return function clearFault() {
+    fileStore.clearFault();
+    sqlFaults.clearFault();
+    return { wasTriggered: stepCount > stepIndex };
+  };
+}
