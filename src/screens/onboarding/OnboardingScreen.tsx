@@ -8,15 +8,20 @@ import { RadialFill } from '../../components/GradientFill';
 import { RowContent } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Wordmark } from '../../components/Wordmark';
+import { useServices } from '../../hooks/useRuntime';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
 import type { ScreenProps, StackParams } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
+import { RestoreFlow } from '../backup/RestoreFlow';
+import { useRestoreArchive } from '../backup/useRestoreArchive';
 
 const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 720;
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
   const palette = usePalette();
+  const services = useServices();
+  const restoreArchive = useRestoreArchive();
   const saveSettings = useSaveSettings();
   const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_ILLUSTRATION;
   const gaugeWidth = isTall ? 296 : 150;
@@ -32,7 +37,14 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       footer={
         <View>
           <Button label="Add your first vehicle" onPress={() => finishOnboarding(['Tabs', 'VehicleForm'])} />
-          <Button label="Skip" variant="plain" onPress={() => finishOnboarding(['Tabs'])} />
+          <View style={styles.alternatives}>
+            <RestoreFlow adapters={services} onRestore={restoreArchive}>
+              {(startRestore) => (
+                <Button label="Restore from an export" variant="plain" onPress={startRestore} />
+              )}
+            </RestoreFlow>
+            <Button label="Skip" variant="plain" onPress={() => finishOnboarding(['Tabs'])} />
+          </View>
         </View>
       }
     >
@@ -72,5 +84,6 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
 const styles = StyleSheet.create({
   illustration: { alignItems: 'center', justifyContent: 'center' },
   largeIllustration: { flexGrow: 1, minHeight: 190, maxHeight: 280 },
+  alternatives: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   benefits: { marginHorizontal: -SPACING.large },
 });

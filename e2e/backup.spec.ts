@@ -1,0 +1,34 @@
+import { expect, test } from '@playwright/test';
+import { strFromU8, unzipSync } from 'fflate';
+import { getControl, openApp, tapButton } from './support/app';
+import { downloadArchive, pickArchive } from './support/archives';
+
+function readContent(archive: Uint8Array) {
+  const entries = unzipSync(archive);
+  return {
+    records: JSON.parse(strFromU8(entries['records.json']), (key, value) =>
+      key === 'lastExportAt' ? null : value,
+    ),
+    files: JSON.parse(strFromU8(entries['dashkeep.json'])).files,
+  };
+}
+
+test('an export brings back every record and photo after all data is deleted', async ({ page }) => {
+  await openApp(page, 'typical');
+  await tapButton(page, 'Settings');
+  const archive = await downloadArchive(page);
+  await tapButton(page, 'Done');
+  await tapButton(page, 'Delete all data');
+  await tapButton(page, 'Delete everything');
+  await expect(getControl(page, 'button', 'Skip')).toBeVisible();
+
+  await pickArchive(page, archive);
+  await tapButton(page, 'Restore');
+  await expect(getControl(page, 'button', 'Switch vehicle')).toBeVisible();
+  await page.goto('/');
+
+  await tapButton(page, 'Settings');
+  const restoredContent = readContent(await downloadArchive(page));
+  expect(restoredContent).toEqual(readContent(archive));
+  expect(restoredContent.files).not.toEqual([]);
+});

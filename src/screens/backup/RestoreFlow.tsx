@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { Overlay } from '../../components/overlay/Overlay';
+import { toCalendarDate } from '../../domain/calendarDate';
+import { createFormatter } from '../../domain/formatter';
+import type { Adapters } from '../../platform/adapters';
+import {
+  discardStagedFiles,
+  pickAndStageArchive,
+  type StagedArchive,
+} from '../../services/archive/stageArchive';
+import { RestorePreview } from './RestorePreview';
+import { TaskFailure, TaskProgress } from './TaskStatus';
+import { useArchiveTask } from './useArchiveTask';
+
+interface RestoreFlowProps {
+  adapters: Adapters;
+  /** Describes the data that the restore replaces. Omitted on a fresh install. */
+  replacementWarning?: string;
+  /** Applies the archive that the user confirmed. It must change nothing when it rejects. */
+  onRestore: (archive: StagedArchive) => Promise<void>;
+  /** Renders the control that starts the flow. */
+  children: (startRestore: () => void) => ReactNode;
+}
+
+/** Picks an archive, validates it, shows its content and asks for confirmation. It needs no open database. */
+export function RestoreFlow({
+  adapters,
+  replacementWarning,
+  onRestore,
+  children,
+}: RestoreFlowProps): ReactNode {
+  const { clock, region, system } = adapters;
+  const staging = useArchiveTask(system, (monitor) => pickAndStageArchive(adapters, monitor));
+  const restoring = useArchiveTask(system, async () => {
+    if (staging.state.status === 'succeeded') await onRestore(staging.state.result);
+    staging.closeTask();
+    return null;
+  });
+  const isRestoring = restoring.state.status === 'running';
+  const state = restoring.state.status === 'failed' ? restoring.state : staging.state;
+
+  function startRestore(): Promise<void> {
+    restoring.closeTask();
+    return staging.startTask();
+  }
+
+  function closeFlow(): void {
+    if (isRestoring) return;
+    if (state.status === 'succeeded') void discardStagedFiles(adapters);
+    restoring.closeTask();
+    staging.closeTask();
+  }
+
+  return (
+    <>
+      {children(startRestore)}
+      {state.status !== 'idle' && (
+        <Overlay accessibilityLabel="Restore from an export" onClose={closeFlow}>
+          {state.status === 'running' && (
+            <TaskProgress
+              icon="file-archive"
+              title="Checking the export"
+              fraction={state.fraction}
+              onCancel={closeFlow}
+            />
+          )}
+          {state.status === 'failed' && (
+            <TaskFailure
+              title="Couldn’t restore"
+              error={state.error}
+              retryLabel="Choose a file"
+              onRetry={startRestore}
+              onClose={closeFlow}
+            />
+          )}
+          {state.status === 'succeeded' && (
+            <RestorePreview
+              archive={state.result}
+              formatter={createFormatter(region, toCalendarDate(clock.getNow()))}
+              replacementWarning={replacementWarning}
+              isRestoring={isRestoring}
+              onConfirm={restoring.startTask}
+              onCancel={closeFlow}
+            />
+          )}
+        </Overlay>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,129 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { CarIllustration } from '../../components/CarIllustration';
+import { Footnote } from '../../components/Footnote';
+import { ListGroup } from '../../components/ListGroup';
+import { RowContent } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Tag } from '../../components/Tag';
+import { toCalendarDate } from '../../domain/calendarDate';
+import type { Formatter } from '../../domain/formatter';
+import { formatCount } from '../../domain/text';
+import type { Vehicle } from '../../domain/vehicle';
+import type { StagedArchive } from '../../services/archive/stageArchive';
+import { SPACING } from '../../theme/metrics';
+import { useAnnouncement } from './TaskStatus';
+
+const TITLE = 'Restore this export?';
+const MAX_LISTED_VEHICLES = 5;
+
+interface RestorePreviewProps {
+  archive: StagedArchive;
+  formatter: Formatter;
+  /** Describes the data that the restore replaces. Omitted on a fresh install. */
+  replacementWarning?: string;
+  isRestoring: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+function VehicleList({ vehicles, formatter }: { vehicles: Vehicle[]; formatter: Formatter }): ReactNode {
+  const unlistedCount = vehicles.length - MAX_LISTED_VEHICLES;
+  return (
+    <ListGroup>
+      {vehicles.slice(0, MAX_LISTED_VEHICLES).map((vehicle) => (
+        <RowContent
+          key={vehicle.id}
+          leading={<CarIllustration color={vehicle.color} width={64} />}
+          title={vehicle.nickname}
+          caption={formatter.formatDistance(vehicle.odometer, vehicle.odometerUnit)}
+        />
+      ))}
+      {unlistedCount > 0 && <RowContent title={`And ${formatCount(unlistedCount, 'more vehicle')}`} />}
+      {vehicles.length === 0 && <RowContent icon="car-side" color="textMuted" title="No vehicles" />}
+    </ListGroup>
+  );
+}
+
+export function RestorePreview({
+  archive,
+  formatter,
+  replacementWarning,
+  isRestoring,
+  onConfirm,
+  onCancel,
+}: RestorePreviewProps): ReactNode {
+  const { counts, missingPhotoCount, vehicles } = archive;
+  const { formatDate, formatNumber, formatTime } = formatter;
+  const exportTime = new Date(archive.exportedAt);
+  useAnnouncement(TITLE);
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            label={replacementWarning ? 'Replace my data' : 'Restore'}
+            variant={replacementWarning ? 'destructive' : 'primary'}
+            isBusy={isRestoring}
+            onPress={onConfirm}
+          />
+          <Button label="Cancel" variant="secondary" isDisabled={isRestoring} onPress={onCancel} />
+        </>
+      }
+    >
+      <View style={styles.heading}>
+        <AppText role="heading" variant="title">
+          {TITLE}
+        </AppText>
+        <AppText color="textMuted">
+          Made on {formatDate(toCalendarDate(exportTime))} at {formatTime(exportTime)}
+        </AppText>
+      </View>
+      {replacementWarning ? (
+        <Banner
+          icon="exclamation-triangle"
+          color="warning"
+          title="Replaces all your Dashkeep data"
+          message={replacementWarning}
+        />
+      ) : null}
+      <SectionHeader
+        title="In this export"
+        trailing={<Tag label="Files checked" color="success" icon="check" />}
+      />
+      <VehicleList vehicles={vehicles} formatter={formatter} />
+      <ListGroup>
+        <RowContent icon="wallet" color="fuel" title="Expenses" value={formatNumber(counts.expenseCount)} />
+        <RowContent
+          icon="wrench"
+          color="service"
+          title="Service records"
+          value={formatNumber(counts.recordCount)}
+        />
+        <RowContent
+          icon="bell"
+          color="warning"
+          title="Reminders"
+          value={formatNumber(counts.reminderCount)}
+        />
+        <RowContent
+          icon="folder"
+          color="insurance"
+          title="Documents"
+          caption={missingPhotoCount > 0 ? `${formatNumber(missingPhotoCount)} without a photo` : undefined}
+          value={formatNumber(counts.documentCount)}
+        />
+      </ListGroup>
+      <Footnote text="Your checklist, connection sound, chat history and settings come with it. AI Chat stays off until you agree again." />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.tiny, paddingTop: SPACING.extraLarge },
+});

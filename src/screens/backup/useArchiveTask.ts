@@ -1,0 +1,55 @@
+import { useEffect, useRef, useState } from 'react';
+import type { System } from '../../platform/system';
+import type { TaskMonitor } from '../../services/archive/taskMonitor';
+
+type TaskState<Result> =
+  | { status: 'idle' }
+  | { status: 'running'; fraction: number }
+  | { status: 'failed'; error: unknown }
+  | { status: 'succeeded'; result: Result };
+
+export interface ArchiveTask<Result> {
+  state: TaskState<Result>;
+  /** Does nothing while the task is running. */
+  startTask: () => Promise<void>;
+  /** Aborts a running task, or dismisses the outcome of a finished one. */
+  closeTask: () => void;
+}
+
+/** Tracks the progress and the outcome of `operation`. A result of null returns the task to idle. */
+export function useArchiveTask<Result>(
+  system: System,
+  operation: (monitor: TaskMonitor) => Promise<Result | null>,
+): ArchiveTask<Result> {
+  const [state, setState] = useState<TaskState<Result>>({ status: 'idle' });
+  const abortController = useRef<AbortController | null>(null);
+
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  function showProgress(fraction: number): void {
+    setState({ status: 'running', fraction });
+  }
+
+  async function startTask(): Promise<void> {
+    if (abortController.current) return;
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    showProgress(0);
+    try {
+      const result = await operation({ signal, onProgress: showProgress });
+      setState(result === null ? { status: 'idle' } : { status: 'succeeded', result });
+    } catch (error) {
+      if (!signal.aborted) system.logError(error);
+      setState(signal.aborted ? { status: 'idle' } : { status: 'failed', error });
+    } finally {
+      abortController.current = null;
+    }
+  }
+
+  function closeTask(): void {
+    if (abortController.current) abortController.current.abort();
+    else setState({ status: 'idle' });
+  }
+
+  return { state, startTask, closeTask };
+}
