@@ -1,0 +1,64 @@
+// The contract of POST /chat. The app and the server both import it.
+import { z } from 'zod';
+import { DISTANCE_UNITS } from '../units';
+
+/** In Unicode code points, the unit in which zod measures a string. */
+export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_VEHICLE_NAME_LENGTH = 80;
+export const MAX_CONTEXT_MESSAGE_COUNT = 20;
+
+export const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
+
+const vehicleNameSchema = z.string().max(MAX_VEHICLE_NAME_LENGTH).nullish();
+
+export const chatRequestSchema = z.strictObject({
+  messages: z
+    .array(z.strictObject({ role: z.enum(['user', 'assistant']), text: messageTextSchema }))
+    .min(1)
+    .max(MAX_CONTEXT_MESSAGE_COUNT)
+    .refine((messages) => messages.at(-1)?.role === 'user', 'The last message must have the role "user"'),
+  vehicle: z
+    .strictObject({
+      make: vehicleNameSchema,
+      model: vehicleNameSchema,
+      year: z.int().nullish(),
+      odometer: z.number().nonnegative(),
+      odometerUnit: z.enum(DISTANCE_UNITS).default('km'),
+    })
+    .optional(),
+});
+
+export type ChatRequest = z.output<typeof chatRequestSchema>;
+
+export const chatResponseSchema = z.object({ text: z.string().trim().min(1) });
+
+export const CHAT_ERROR_STATUSES = {
+  invalid_request: 400,
+  not_found: 404,
+  client_disconnected: 408,
+  body_too_large: 413,
+  unsupported_media_type: 415,
+  model_refused: 422,
+  rate_limited: 429,
+  daily_limit_reached: 429,
+  quota_exhausted: 429,
+  internal_error: 500,
+  model_failed: 502,
+  model_reply_empty: 502,
+  model_rate_limited: 503,
+  database_unavailable: 503,
+  model_timeout: 504,
+} as const;
+
+export type ChatErrorCode = keyof typeof CHAT_ERROR_STATUSES;
+
+export const chatErrorSchema = z.object({
+  error: z.object({
+    code: z.enum(Object.keys(CHAT_ERROR_STATUSES) as ChatErrorCode[]),
+    message: z.string(),
+    /** The path of the invalid value, such as `messages.0.text`. */
+    field: z.string().optional(),
+  }),
+});
+
+export type ChatErrorResponse = z.output<typeof chatErrorSchema>;
