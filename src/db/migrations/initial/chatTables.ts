@@ -14,7 +14,10 @@ export const CHAT_TABLES = `
     role TEXT NOT NULL CHECK (role IN ('user', 'assistant')),
     text TEXT NOT NULL CHECK (length(text) > 0),
     status TEXT NOT NULL CHECK (status IN ('sent', 'pending', 'failed')),
-    -- Set on every existing message when consent or vehicle sharing is withdrawn.
+    failureReason TEXT CHECK (
+      failureReason IN ('offline', 'timeout', 'rateLimited', 'dailyLimitReached', 'refused', 'serverError')
+    ),
+    -- Set on every existing message when consent or vehicle sharing is withdrawn, and on a refused question.
     isExcludedFromContext INTEGER NOT NULL CHECK (isExcludedFromContext IN (0, 1)),
     createdAt TEXT NOT NULL
   ) STRICT;

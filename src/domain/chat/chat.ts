@@ -1,0 +1,24 @@
+import type { Timestamp } from '../calendarDate';
+
+export interface AiConsent {
+  isGranted: boolean;
+  sharesVehicleData: boolean;
+  grantedAt: Timestamp | null;
+  revokedAt: Timestamp | null;
+}
+
+export type ChatFailureReason =
+  'offline' | 'timeout' | 'rateLimited' | 'dailyLimitReached' | 'refused' | 'serverError';
+
+export interface ChatMessage {
+  id: string;
+  /** A reply has its question's position plus 1, which stays free while the question is unanswered. */
+  position: number;
+  role: 'user' | 'assistant';
+  text: string;
+  status: 'sent' | 'pending' | 'failed';
+  /** Null for a failed message whose request was cancelled, or interrupted by a restart. */
+  failureReason: ChatFailureReason | null;
+  isExcludedFromContext: boolean;
+  createdAt: Timestamp;
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import type { ChatMessage } from '../../domain/chat/chat';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/theme';
+import { describeChatFailure } from './failureMessages';
+import { TypingIndicator } from './TypingIndicator';
+import { useQuestionActions } from './useQuestionActions';
+
+interface MessageActionProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function MessageAction({ icon, label, onPress }: MessageActionProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable accessibilityLabel={label} onPress={onPress} style={styles.action}>
+      <Icon name={icon} color="accentText" size={12} />
+      <AppText variant="strong" color="accentText">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** A message's bubble, followed by the typing indicator or the failure of its request. */
+export function MessageRow({ message, canRetry }: { message: ChatMessage; canRetry: boolean }): ReactNode {
+  const styles = useStyles();
+  const { retryQuestion, stopRequest } = useQuestionActions();
+  const isQuestion = message.role === 'user';
+
+  return (
+    <View style={styles.row}>
+      <View
+        accessible
+        role="article"
+        aria-label={`${isQuestion ? 'You' : 'AI'}: ${message.text}`}
+        style={[styles.bubble, isQuestion ? styles.question : styles.reply]}
+      >
+        <AppText selectable color={isQuestion ? 'onAccent' : 'text'}>
+          {message.text}
+        </AppText>
+      </View>
+      {message.status === 'pending' && (
+        <View style={styles.progress}>
+          <View style={[styles.bubble, styles.reply]}>
+            <TypingIndicator />
+          </View>
+          <MessageAction icon="stop" label="Stop" onPress={stopRequest} />
+        </View>
+      )}
+      {message.status === 'failed' && (
+        <View style={styles.failure}>
+          <AppText variant="captionStrong" color="danger" style={styles.failureText}>
+            {describeChatFailure(message.failureReason)}
+          </AppText>
+          {canRetry && <MessageAction icon="redo" label="Retry" onPress={() => retryQuestion(message)} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  row: { paddingBottom: SPACING.medium },
+  bubble: { maxWidth: '86%', paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS.card },
+  question: { alignSelf: 'flex-end', borderBottomRightRadius: RADIUS.tag, backgroundColor: palette.accent },
+  reply: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: RADIUS.tag,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.large, marginTop: SPACING.medium },
+  failure: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.medium },
+  failureText: { flexShrink: 1, paddingVertical: 6, textAlign: 'right' },
+  action: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
+}));

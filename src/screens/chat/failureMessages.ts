@@ -1,0 +1,14 @@
+import type { ChatFailureReason } from '../../domain/chat/chat';
+
+const FAILURE_MESSAGES: Record<ChatFailureReason, string> = {
+  offline: 'Failed. Check your connection.',
+  timeout: 'Failed. The answer took too long.',
+  rateLimited: 'Too many questions. Wait a minute.',
+  dailyLimitReached: 'Daily limit reached. Try again tomorrow.',
+  refused: 'The AI won’t answer this. Try other words.',
+  serverError: 'Failed. The AI service has a problem.',
+};
+
+export function describeChatFailure(reason: ChatFailureReason | null): string {
+  return reason ? FAILURE_MESSAGES[reason] : 'Stopped before the answer arrived.';
+}
