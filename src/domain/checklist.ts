@@ -59,7 +59,11 @@ export function isRunComplete({ checkedCount, itemCount }: ChecklistProgress): b
   return checkedCount === itemCount;
 }
 
-/** Returns `2 of 3 checked`. */
-export function describeProgress({ checkedCount, itemCount }: ChecklistProgress): string {
-  return `${checkedCount} of ${itemCount} checked`;
+/** Returns `2 of 3`. */
+export function formatProgress({ checkedCount, itemCount }: ChecklistProgress): string {
+  return `${checkedCount} of ${itemCount}`;
+}
+
+export function describeProgress(progress: ChecklistProgress): string {
+  return `${formatProgress(progress)} checked`;
 }

@@ -44,7 +44,7 @@ export function ChecklistScreen({ navigation }: ScreenProps<'Checklist'>): React
     <>
       <StackHeader
         title="Checklist"
-        subtitle={vehicle?.nickname}
+        subtitle={vehicle && segment === 'past' ? 'All vehicles' : vehicle?.nickname}
         action={
           <IconButton
             icon="pen"

@@ -10,7 +10,7 @@ import { SectionedList } from '../../components/SectionedList';
 import { listChecklistRunItems, listChecklistRuns } from '../../db/checklistRepository';
 import { toCalendarDate, toCalendarMonth } from '../../domain/calendarDate';
 import {
-  describeProgress,
+  formatProgress,
   isRunComplete,
   type ChecklistRunItem,
   type ChecklistRunSummary,
@@ -63,8 +63,7 @@ export function PastRuns(): ReactNode {
     const instant = new Date(run.finishedAt);
     const title = joinLabels([formatRelativeDate(toCalendarDate(instant)), formatTime(instant)]);
     const caption = joinDetails([
-      isComplete ? 'Complete' : 'Incomplete',
-      describeProgress(run),
+      isComplete ? 'Complete' : `Incomplete, ${formatProgress(run)}`,
       run.vehicleNickname,
     ]);
 

@@ -19,5 +19,5 @@ export function RunItemContent({ item }: { item: ChecklistRunItem }): ReactNode 
 
 const styles = StyleSheet.create({
   row: { ...CARD_PADDING, minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 14 },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

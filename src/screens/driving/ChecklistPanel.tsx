@@ -1,6 +1,6 @@
 import { use, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { CheckIndicator } from '../../components/CheckRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import {
   describeProgress,
@@ -31,7 +31,7 @@ function ItemButton({ item, onPress }: { item: ChecklistRunItem; onPress: () => 
       onPress={onPress}
       style={styles.item}
     >
-      <Icon name={isChecked ? 'check-circle' : 'circle'} color={isChecked ? 'success' : 'border'} size={40} />
+      <CheckIndicator role="checkbox" isChecked={isChecked} size={36} />
       <DrivingText size="caption" color={isChecked ? 'textMuted' : 'text'} style={styles.itemLabel}>
         {label}
       </DrivingText>
@@ -105,7 +105,7 @@ export function ChecklistPanel({ run, onClose }: { run: ChecklistRunDraft; onClo
       <DrivingText size="title" style={styles.centeredText}>
         {describeProgress(progress)}
       </DrivingText>
-      <ProgressBar fraction={progress.checkedCount / progress.itemCount} color="success" />
+      <ProgressBar fraction={progress.checkedCount / progress.itemCount} />
     </View>
   );
 
@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
   summary: { gap: SPACING.small, paddingHorizontal: SPACING.small },
   centeredText: { textAlign: 'center' },
   item: { flexDirection: 'row', gap: SPACING.large, paddingHorizontal: 20, paddingVertical: SPACING.medium },
-  itemLabel: { flex: 1 },
+  itemLabel: { flex: 1, minWidth: 0 },
 });

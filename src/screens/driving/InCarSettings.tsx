@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { getSoundSettings } from '../../db/soundRepository';
 import type { SqlReader } from '../../db/database';
+import { getSoundSettings } from '../../db/soundRepository';
 import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 

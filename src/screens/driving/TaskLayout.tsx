@@ -8,7 +8,10 @@ interface TaskLayoutProps extends ActionRowProps {
   children: ReactNode;
 }
 
-/** Puts `children` between the summary and the actions in portrait, and beside them in landscape. */
+/**
+ * Puts `children` between the summary and the actions in portrait, and beside them in landscape. The primary
+ * action is in the bottom right corner, as in `DrivingMessage`, so a double tap on Save cannot reach Undo.
+ */
 export function TaskLayout({ summary, children, ...actions }: TaskLayoutProps): ReactNode {
   const { gap, isLandscape } = use(DrivingLayoutContext);
   // The keypad has 4 keys along the screen's longer side.
@@ -18,11 +21,11 @@ export function TaskLayout({ summary, children, ...actions }: TaskLayoutProps): 
   if (isLandscape) {
     return (
       <View style={[styles.landscapePanel, { gap }]}>
+        <View style={[styles.content, { minWidth: minContentLength }]}>{children}</View>
         <View style={styles.sideColumn}>
           {summaryView}
           <ActionRow {...actions} />
         </View>
-        <View style={[styles.content, { minWidth: minContentLength }]}>{children}</View>
       </View>
     );
   }

@@ -38,7 +38,7 @@ export function ShortcutsGuide(): ReactNode {
         />
       </ListGroup>
       {isOpen && (
-        <Sheet title={TITLE} icon="magic" onClose={() => setIsOpen(false)}>
+        <Sheet title={TITLE} onClose={() => setIsOpen(false)}>
           <AppText color="textMuted">
             Apple’s Shortcuts app can play your sound whenever your car connects.
           </AppText>

@@ -30,7 +30,7 @@ export function VolumeCard({ volume, onChange }: VolumeCardProps): ReactNode {
       <View style={[styles.row, styles.sliderRow]}>
         <Icon name={percent === 0 ? 'volume-mute' : 'volume-down'} color="textMuted" />
         <Slider
-          aria-label="Volume"
+          accessibilityLabel="Volume"
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percent}

@@ -1,7 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 import { findLastChecklistRun } from '../../../db/checklistRepository';
 import { toCalendarDate } from '../../../domain/calendarDate';
-import { isRunComplete, type ChecklistRunSummary } from '../../../domain/checklist';
+import { formatProgress, isRunComplete, type ChecklistRunSummary } from '../../../domain/checklist';
 import { joinDetails } from '../../../domain/text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';
@@ -13,11 +13,8 @@ export function ChecklistWidget({ vehicle }: WidgetProps): ReactNode {
   const { formatRelativeDate } = useFormatter();
   const query = useQuery(useCallback((sql) => findLastChecklistRun(sql, vehicle.id), [vehicle.id]));
 
-  function describeRun({ checkedCount, itemCount, finishedAt }: ChecklistRunSummary): string {
-    return joinDetails([
-      formatRelativeDate(toCalendarDate(new Date(finishedAt))),
-      `${checkedCount} of ${itemCount}`,
-    ]);
+  function describeRun(run: ChecklistRunSummary): string {
+    return joinDetails([formatRelativeDate(toCalendarDate(new Date(run.finishedAt))), formatProgress(run)]);
   }
 
   return (

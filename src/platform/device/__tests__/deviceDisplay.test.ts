@@ -1,0 +1,26 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { deviceDisplay } from '../deviceDisplay';
+
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation'),
+  lockAsync: jest.fn(),
+}));
+
+it('releases the keep-awake tag that it activated', async () => {
+  await deviceDisplay.setKeptAwake(true);
+  await deviceDisplay.setKeptAwake(false);
+
+  const [[activatedTag]] = jest.mocked(activateKeepAwakeAsync).mock.calls;
+  expect(deactivateKeepAwake).toHaveBeenCalledWith(activatedTag);
+});
+
+it.each([
+  [true, OrientationLock.DEFAULT],
+  [false, OrientationLock.PORTRAIT_UP],
+])('sets the orientation lock for isAllowed %s', async (isAllowed, expectedLock) => {
+  await deviceDisplay.setRotationAllowed(isAllowed);
+
+  expect(lockAsync).toHaveBeenLastCalledWith(expectedLock);
+});
