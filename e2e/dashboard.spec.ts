@@ -48,3 +48,14 @@ test('shows the total of a tapped bar', async ({ page }) => {
 
   await expect(page.getByText(/^October: [\d.]+ EUR$/)).toBeVisible();
 });
+
+test('saves a fuel amount with two taps and typing', async ({ page }) => {
+  await openApp(page, 'typical');
+
+  await tapButton(page, 'Add fuel');
+  await getControl(page, 'button', 'Save expense').tap({ trial: true });
+  await page.keyboard.type('10');
+  await tapButton(page, 'Save expense');
+
+  await expect(getControl(page, 'button', 'This month')).toContainText('134.54 EUR');
+});

@@ -11,14 +11,19 @@ interface AppTextProps extends TextProps {
 }
 
 const MUTED_VARIANTS: TextVariant[] = ['caption', 'label'];
-const DISPLAY_VARIANTS: TextVariant[] = ['hero', 'title', 'heading'];
+// At its limit, each of these is still larger than body text at `MAX_FONT_SCALE`.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: MAX_DISPLAY_FONT_SCALE,
+  title: MAX_DISPLAY_FONT_SCALE,
+  heading: 1.5,
+};
 
 export function AppText({ variant = 'body', color, style, ...textProps }: AppTextProps): ReactNode {
   const palette = usePalette();
   const defaultColor = MUTED_VARIANTS.includes(variant) ? 'textMuted' : 'text';
   return (
     <Text
-      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[TEXT_VARIANTS[variant], { color: palette[color ?? defaultColor] }, style]}
     />

@@ -64,7 +64,7 @@ export function ChipGroup<Value extends string>({
 
 const useStyles = createStylesHook((palette) => ({
   group: { marginHorizontal: -SPACING.large, marginVertical: -SPACING.tiny },
-  content: { gap: SPACING.small, paddingHorizontal: SPACING.large },
+  content: { alignItems: 'center', gap: SPACING.small, paddingHorizontal: SPACING.large },
   target: { minWidth: MIN_TOUCH_SIZE, paddingVertical: SPACING.tiny },
   chip: {
     flexDirection: 'row',

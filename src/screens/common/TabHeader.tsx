@@ -25,7 +25,11 @@ export function TabHeader({
 
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant={useIsNarrowLayout() ? 'heading' : 'title'}>
+      <AppText
+        role="heading"
+        variant={useIsNarrowLayout() ? 'heading' : 'title'}
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+      >
         {title}
       </AppText>
       <Touchable

@@ -10,7 +10,7 @@ import { formatVehicleModel, FUEL_TYPE_LABELS, type Vehicle } from '../../domain
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { VEHICLE_PAINT_COLORS } from '../../theme/palettes';
-import { useIsNarrowLayout } from '../../theme/useScaledWidth';
+import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../theme/useScaledWidth';
 
 interface VehicleCardProps {
   vehicle: Vehicle;
@@ -20,13 +20,15 @@ interface VehicleCardProps {
 
 export function VehicleCard({ vehicle, isActive, reminderTag }: VehicleCardProps): ReactNode {
   const { formatNumber } = useFormatter();
+  const isSingleColumn = useIsSingleColumnLayout();
+  const illustrationWidth = useIsNarrowLayout() ? 116 : 160;
   return (
     <Card isHighlighted={isActive}>
       <View style={styles.backdrop}>
         <RadialFill color={VEHICLE_PAINT_COLORS[vehicle.color]} />
       </View>
-      <View style={styles.row}>
-        <AppText variant="heading" numberOfLines={2} style={styles.details}>
+      <View style={!isSingleColumn && styles.row}>
+        <AppText variant="heading" numberOfLines={2} style={!isSingleColumn && styles.details}>
           {vehicle.nickname}
         </AppText>
         {isActive && <Tag label="Active" color="accentText" />}
@@ -39,7 +41,7 @@ export function VehicleCard({ vehicle, isActive, reminderTag }: VehicleCardProps
           </AppText>
           <Figure value={formatNumber(vehicle.odometer)} unit={vehicle.odometerUnit} />
         </View>
-        <CarIllustration color={vehicle.color} width={useIsNarrowLayout() ? 116 : 160} />
+        {!isSingleColumn && <CarIllustration color={vehicle.color} width={illustrationWidth} />}
       </View>
       <TagRow>
         <Tag label={FUEL_TYPE_LABELS[vehicle.fuelType]} color="textMuted" />

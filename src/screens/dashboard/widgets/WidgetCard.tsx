@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     gap: SPACING.small,
     paddingHorizontal: SPACING.large,
-    paddingBottom: 2,
+    paddingTop: 6,
+    paddingBottom: SPACING.small,
   },
 });
