@@ -1,5 +1,6 @@
 import { addDays, toCalendarDate } from '../../src/domain/calendarDate';
 import type { DocumentType } from '../../src/domain/documents/document';
+import type { DocumentDetails } from '../../src/domain/documents/documentForm';
 import { addDocument } from '../../src/services/documents/documentService';
 import type { Services } from '../../src/services/services';
 import { drawDocumentPhoto, type Paper } from './drawDocumentPhoto';
@@ -55,23 +56,32 @@ const DOCUMENT_PROFILES: Record<DatasetName, DocumentProfile[]> = {
   ],
 };
 
-/** Adds the dataset's documents to the vehicle. Their photos pass through the app's encoder. */
+/** Draws the profile's photo and passes it through the app's encoder. */
+async function createDetails(
+  { clock, fileStore, photoEncoder }: Services,
+  { title, type, remainingDays }: DocumentProfile,
+  index: number,
+): Promise<DocumentDetails & { photoUri: string }> {
+  const expiryDate =
+    remainingDays === undefined ? null : addDays(toCalendarDate(clock.getNow()), remainingDays);
+  const fields = { ...PAPERS[type].fields, 'Valid until': expiryDate ?? 'Change of owner' };
+  const drawingUri = fileStore.getCacheUri(`demoDocument${index}.bmp`);
+  await fileStore.writeBytes(drawingUri, drawDocumentPhoto({ ...PAPERS[type], fields }));
+  const photoUri = await photoEncoder.encodeJpeg(drawingUri);
+  await fileStore.deleteFile(drawingUri);
+  return { title, type, expiryDate, photoUri };
+}
+
 export async function addDemoDocuments(
   services: Services,
   vehicleId: string,
   datasetName: DatasetName,
 ): Promise<void> {
-  const { clock, fileStore, photoEncoder } = services;
-  const today = toCalendarDate(clock.getNow());
-  const drawingUri = fileStore.getCacheUri('demoDocument.bmp');
-
-  for (const { title, type, remainingDays } of DOCUMENT_PROFILES[datasetName]) {
-    const expiryDate = remainingDays === undefined ? null : addDays(today, remainingDays);
-    const fields = { ...PAPERS[type].fields, 'Valid until': expiryDate ?? 'Change of owner' };
-    await fileStore.writeBytes(drawingUri, drawDocumentPhoto({ ...PAPERS[type], fields }));
-    const photoUri = await photoEncoder.encodeJpeg(drawingUri);
-    await addDocument(services, vehicleId, { title, type, expiryDate, photoUri });
-    await fileStore.deleteFile(photoUri);
+  const documents = await Promise.all(
+    DOCUMENT_PROFILES[datasetName].map((profile, index) => createDetails(services, profile, index)),
+  );
+  for (const details of documents) {
+    await addDocument(services, vehicleId, details);
+    await services.fileStore.deleteFile(details.photoUri);
   }
-  await fileStore.deleteFile(drawingUri);
 }

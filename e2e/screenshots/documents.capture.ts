@@ -6,6 +6,7 @@ import { choosePhoto, createPageJpeg } from '../support/photos';
 for (const dataset of ['typical', 'extreme'] as const) {
   test(`documents with the ${dataset} dataset`, async ({ page }) => {
     await openApp(page, dataset);
+    await page.setViewportSize({ width: 320, height: 568 });
     await getControl(page, 'button', '4 documents').scrollIntoViewIfNeeded();
     await captureScreen(page, `document-widget-${dataset}`);
     await openTab(page, 'Documents');

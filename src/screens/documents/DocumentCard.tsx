@@ -40,6 +40,7 @@ export function DocumentCard({ document }: { document: VehicleDocument }): React
             <Photo
               source={source}
               accessibilityLabel=""
+              contentPosition="top"
               enforceEarlyResizing
               style={StyleSheet.absoluteFill}
             />
