@@ -1,5 +1,6 @@
-import type { ModelPattern, VpicSchema } from '../../src/domain/vin/vpicTables';
+import type { StoredSchema } from '../../src/domain/vin/vpicTables';
 import { getBadgeNames, getBrandName } from './brandNames';
+import { formatEntries } from './formatEntries';
 import { buildFuelPatterns } from './fuelPatterns';
 import { mergePatterns } from './patternKeys';
 import { ELEMENT_IDS, type PatternRow } from './vpicDatabase';
@@ -25,7 +26,7 @@ function isHeavyVehicleSchema(rows: PatternRow[]): boolean {
   return weightRows.length > 0 && weightRows.every(({ value }) => HEAVY_WEIGHT_CLASS_IDS.includes(value));
 }
 
-function buildModelPatterns(rows: PatternRow[], defaultMake: string | null): ModelPattern[] {
+function buildModelPatterns(rows: PatternRow[], defaultMake: string | null): string[][] {
   const entries = rows.flatMap(({ keys, value, make }) =>
     make ? [{ keys, value: getBadgeNames(make, value) }] : [],
   );
@@ -43,11 +44,11 @@ function listPlantCodes(rows: PatternRow[]): string | undefined {
 }
 
 /** `rows` belong to one schema. Returns null when it describes heavy vehicles, or no model and no fuel. */
-export function buildSchema(rows: PatternRow[], includesPlants: boolean): VpicSchema | null {
+export function buildSchema(rows: PatternRow[], includesPlants: boolean): StoredSchema | null {
   if (isHeavyVehicleSchema(rows)) return null;
   const make = findMostFrequentMake(listMakes(rows));
   const fuels = buildFuelPatterns(rows);
   if (!make && fuels.length === 0) return null;
   const plants = includesPlants ? listPlantCodes(rows) : undefined;
-  return { make, models: buildModelPatterns(rows, make), fuels, plants };
+  return { make, models: formatEntries(buildModelPatterns(rows, make)), fuels: formatEntries(fuels), plants };
 }

@@ -1,12 +1,13 @@
 import { findRegion } from '../../src/domain/vin/vinOrigin';
-import type { SchemaRange, VpicSchema, VpicWmi } from '../../src/domain/vin/vpicTables';
+import type { StoredSchema, StoredWmi } from '../../src/domain/vin/vpicTables';
 import { getBrandName } from './brandNames';
 import { buildSchema, findMostFrequentMake, listMakes } from './buildSchema';
+import { formatEntries } from './formatEntries';
 import { VEHICLE_TYPE_IDS, type RangeRow, type VpicRows, type WmiRow } from './vpicDatabase';
 
 interface VpicTables {
-  wmis: Map<string, VpicWmi>;
-  schemas: Map<number, VpicSchema>;
+  wmis: Map<string, StoredWmi>;
+  schemas: Map<number, StoredSchema>;
 }
 
 const CAR_TYPE_IDS = [VEHICLE_TYPE_IDS.car, VEHICLE_TYPE_IDS.multipurpose];
@@ -62,7 +63,7 @@ function findDefaultMake({ makeCount, firstMake }: WmiRow, patternMakes: string[
 export function buildVpicTables(rows: VpicRows): VpicTables {
   const rangesByWmi = groupRows(rows.ranges, ({ wmi }) => wmi);
   const patternsBySchema = groupRows(rows.patterns, ({ schemaId }) => schemaId);
-  const schemas = new Map<number, VpicSchema>();
+  const schemas = new Map<number, StoredSchema>();
   const schemaIdsByContent = new Map<string, number>();
   const carMakes = new Set(
     rows.wmis.filter(({ vehicleTypeId }) => CAR_TYPE_IDS.includes(vehicleTypeId)).flatMap(listWmiMakes),
@@ -73,8 +74,8 @@ export function buildVpicTables(rows: VpicRows): VpicTables {
     return listMakes(ranges.flatMap(({ schemaId }) => patternsBySchema.get(schemaId) ?? []));
   }
 
-  /** Adds the range's schema to `schemas`, where identical ones share an id. Returns no range for an omitted one. */
-  function addSchema({ wmi, schemaId, firstYear, lastYear }: RangeRow): SchemaRange[] {
+  /** Adds the range's schema to `schemas`, where identical ones share an id. Returns the range's entry, if any. */
+  function addSchema({ wmi, schemaId, firstYear, lastYear }: RangeRow): string[][] {
     const isOldImport = firstYear < FIRST_UNAMBIGUOUS_YEAR && findRegion(wmi) !== 'North America';
     const schema = buildSchema(patternsBySchema.get(schemaId) ?? [], isOldImport);
     if (!schema) return [];
@@ -82,7 +83,7 @@ export function buildVpicTables(rows: VpicRows): VpicTables {
     const sharedId = schemaIdsByContent.get(content) ?? schemaId;
     schemaIdsByContent.set(content, sharedId);
     schemas.set(sharedId, schema);
-    return [[sharedId, firstYear, lastYear]];
+    return [[`${firstYear}-${lastYear ?? ''}`, String(sharedId)]];
   }
 
   function isCovered({ vehicleTypeId }: WmiRow, make: string): boolean {
@@ -91,13 +92,13 @@ export function buildVpicTables(rows: VpicRows): VpicTables {
     return CAR_TYPE_IDS.includes(vehicleTypeId) || (carMakes.has(make) && !HEAVY_TRUCK_MAKES.includes(make));
   }
 
-  function buildWmi(row: WmiRow): VpicWmi {
+  function buildWmi(row: WmiRow): StoredWmi {
     const makes = listWmiMakes(row);
     const hasPatterns = isCovered(row, findMostFrequentMake(makes) ?? '');
     return {
       make: findDefaultMake(row, makes),
       isMotorcycle: row.vehicleTypeId === VEHICLE_TYPE_IDS.motorcycle || undefined,
-      schemas: hasPatterns ? rangesByWmi.get(row.wmi)?.flatMap(addSchema) : undefined,
+      schemas: hasPatterns ? formatEntries((rangesByWmi.get(row.wmi) ?? []).flatMap(addSchema)) : undefined,
     };
   }
 

@@ -1,5 +1,4 @@
 import type { FuelType } from '../../src/domain/vehicle';
-import type { FuelPattern } from '../../src/domain/vin/vpicTables';
 import { mergePatterns, type KeyedValue } from './patternKeys';
 import { ELEMENT_IDS, type PatternRow } from './vpicDatabase';
 
@@ -41,7 +40,7 @@ function isHybridRow(row: PatternRow, rows: PatternRow[]): boolean {
 }
 
 /** `rows` belong to one schema. Hybrids take precedence, since their primary fuel is petrol or electricity. */
-export function buildFuelPatterns(rows: PatternRow[]): FuelPattern[] {
+export function buildFuelPatterns(rows: PatternRow[]): [pattern: string, fuelType: FuelType][] {
   const hybrids = rows
     .filter((row) => isHybridRow(row, rows))
     .map(({ keys }): KeyedValue<FuelType> => ({ keys, value: 'hybrid' }));

@@ -22,7 +22,10 @@ const SCORES = {
   matchingCheckDigit: 3,
   missingRequiredCheckDigit: -4,
   zzzFiller: 5,
+  letterAtPosition12: -1,
+  letterAtPosition13: -5,
   precedingLabel: 4,
+  wholeWord: 4,
   edgeInsideWord: -5,
   split: -1,
   illegalLetter: -1,
@@ -51,6 +54,8 @@ function scoreDecode({ vin, manufacturer, model, checkDigitOk }: VinDecode): num
     (model ? SCORES.knownModel : 0) +
     (checkDigitOk ? SCORES.matchingCheckDigit : 0) +
     (requiresCheckDigit(vin) && !checkDigitOk ? SCORES.missingRequiredCheckDigit : 0) +
+    (/\D/.test(vin.charAt(11)) ? SCORES.letterAtPosition12 : 0) +
+    (/\D/.test(vin.charAt(12)) ? SCORES.letterAtPosition13 : 0) +
     (vin.startsWith('ZZZ', 3) ? SCORES.zzzFiller : 0)
   );
 }
@@ -59,6 +64,7 @@ function scoreLayout({ text, followsLabel, hasEdgeInsideWord, splitCount }: Text
   return (
     (followsLabel ? SCORES.precedingLabel : 0) +
     (hasEdgeInsideWord ? SCORES.edgeInsideWord : 0) +
+    (!hasEdgeInsideWord && splitCount === 0 ? SCORES.wholeWord : 0) +
     splitCount * SCORES.split +
     text.replace(/[^IOQ]/g, '').length * SCORES.illegalLetter
   );

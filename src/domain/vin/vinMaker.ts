@@ -1,6 +1,6 @@
 import makePrefixes from '../../data/vinMakes.json';
 import { findCountry, findRegion, type VinRegion } from './vinOrigin';
-import { loadVpicWmis, type SchemaRange } from './vpicTables';
+import { loadStoredWmis } from './vpicTables';
 
 /** What the world manufacturer identifier (WMI) of a VIN tells. */
 export interface VinMaker {
@@ -10,7 +10,6 @@ export interface VinMaker {
   /** The usual brand of the WMI. A model pattern can name another. */
   make: string | null;
   isMotorcycle: boolean;
-  schemas: SchemaRange[];
 }
 
 /** A brand that shares a WMI is listed under longer prefixes, which take precedence. */
@@ -34,7 +33,7 @@ function getWmi(vin: string): string {
 
 export function getMaker(vin: string): VinMaker {
   const wmi = getWmi(vin);
-  const vpicWmi = loadVpicWmis()[wmi];
+  const vpicWmi = loadStoredWmis()[wmi];
   return {
     wmi,
     region: findRegion(vin),
@@ -42,6 +41,5 @@ export function getMaker(vin: string): VinMaker {
     // vPIC lists the brand sold in the United States: Chevrolet for Holden, Eagle for Renault.
     make: findWorldMake(vin) ?? vpicWmi?.make ?? null,
     isMotorcycle: vpicWmi?.isMotorcycle ?? false,
-    schemas: vpicWmi?.schemas ?? [],
   };
 }

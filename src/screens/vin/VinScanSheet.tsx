@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
 import { Sheet } from '../../components/overlay/Sheet';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import type { ImageSource } from '../../platform/imagePicker';
 import { scanVin, type VinScanFailure, type VinScanResult } from '../../services/scanVin';
@@ -39,6 +40,7 @@ const FAILURE_BANNERS: Record<VinScanFailure, ComponentProps<typeof Banner>> = {
 
 export function VinScanSheet({ onSelect, onEnterManually, onClose }: VinScanSheetProps): ReactNode {
   const services = useServices();
+  const { runAction } = useFeedback();
   const [result, setResult] = useState<Exclude<VinScanResult, { status: 'cancelled' }> | null>(null);
   const [activeSource, setActiveSource] = useState<ImageSource | null>(null);
 
@@ -68,7 +70,7 @@ export function VinScanSheet({ onSelect, onEnterManually, onClose }: VinScanShee
           {...FAILURE_BANNERS[result.status]}
           action={
             result.status === 'permissionDenied'
-              ? { label: 'Open Settings', onPress: services.system.openSettings }
+              ? { label: 'Open Settings', onPress: () => runAction(services.system.openSettings) }
               : undefined
           }
         />
