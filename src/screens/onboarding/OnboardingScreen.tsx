@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { CarIllustration } from '../../components/CarIllustration';
 import { ArcGauge } from '../../components/charts/ArcGauge';
 import { RadialFill } from '../../components/GradientFill';
-import { RowContent } from '../../components/ListRow';
+import { ListRow, RowContent } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Wordmark } from '../../components/Wordmark';
 import { useServices } from '../../hooks/useRuntime';
@@ -37,14 +37,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       footer={
         <View>
           <Button label="Add your first vehicle" onPress={() => finishOnboarding(['Tabs', 'VehicleForm'])} />
-          <View style={styles.alternatives}>
-            <RestoreFlow adapters={services} onRestore={restoreArchive}>
-              {(startRestore) => (
-                <Button label="Restore from an export" variant="plain" onPress={startRestore} />
-              )}
-            </RestoreFlow>
-            <Button label="Skip" variant="plain" onPress={() => finishOnboarding(['Tabs'])} />
-          </View>
+          <Button label="Skip" variant="plain" onPress={() => finishOnboarding(['Tabs'])} />
         </View>
       }
     >
@@ -76,6 +69,17 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
           title="Keep your papers with you"
           caption="Stored on this phone. No account."
         />
+        <RestoreFlow adapters={services} onRestore={restoreArchive}>
+          {(startRestore) => (
+            <ListRow
+              icon="history"
+              color="textMuted"
+              title="Restore from an export"
+              caption="Coming from another phone?"
+              onPress={startRestore}
+            />
+          )}
+        </RestoreFlow>
       </View>
     </Screen>
   );
@@ -84,6 +88,5 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
 const styles = StyleSheet.create({
   illustration: { alignItems: 'center', justifyContent: 'center' },
   largeIllustration: { flexGrow: 1, minHeight: 190, maxHeight: 280 },
-  alternatives: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   benefits: { marginHorizontal: -SPACING.large },
 });
