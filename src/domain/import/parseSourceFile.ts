@@ -20,6 +20,24 @@ export interface ParsedFile extends SourceFile {
   skippedRows: SkippedRow[];
 }
 
+const MAX_VEHICLE_COUNT = 30;
+
+function skipExcessVehicles(results: (ImportRow | SkippedRow)[]): (ImportRow | SkippedRow)[] {
+  const vehicleNames = new Set<string>();
+  return results.map((result) => {
+    const { lineNumber, vehicleName } = result;
+    if ('reason' in result) return result;
+    if (vehicleNames.size < MAX_VEHICLE_COUNT) vehicleNames.add(vehicleName);
+    if (vehicleNames.has(vehicleName)) return result;
+    return {
+      lineNumber,
+      vehicleName,
+      isFill: false,
+      reason: `A file can have at most ${MAX_VEHICLE_COUNT} vehicles.`,
+    };
+  });
+}
+
 /** Converts the records of `file` to rows. The result's `tables` include the owner's column assignments. */
 export function parseSourceFile(file: SourceFile, answers: ImportAnswers, today: CalendarDate): ParsedFile {
   const tables = file.tables.map((table, index) => ({
@@ -35,16 +53,15 @@ export function parseSourceFile(file: SourceFile, answers: ImportAnswers, today:
   const columnQuestions = tables.flatMap((table, tableIndex) =>
     listColumnQuestions(table, tableIndex, answers),
   );
-  const results = tables.flatMap((table) =>
-    parseRows(table, {
-      dateOrder: dateOrder ?? 'dayFirst',
-      // An entry from a time zone further east can be dated tomorrow.
-      maxDate: addDays(today, 1),
-      separators,
-      defaultCategory,
-      isOwnFormat,
-    }),
-  );
+  const options = {
+    dateOrder: dateOrder ?? 'dayFirst',
+    // An entry from a time zone further east can be dated tomorrow.
+    maxDate: addDays(today, 1),
+    separators,
+    defaultCategory,
+    isOwnFormat,
+  };
+  const results = skipExcessVehicles(tables.flatMap((table) => parseRows(table, options)));
 
   return {
     ...file,

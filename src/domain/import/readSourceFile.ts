@@ -2,8 +2,7 @@ import { assertFileSize, ImportError } from './importError';
 import { parseCsvRecords } from './readers/csvRecords';
 import { readDrivvo } from './readers/drivvoReader';
 import { readFuelio } from './readers/fuelioReader';
-import { splitHeadedSections } from './readers/headedSections';
-import { splitMarkedSections } from './readers/sections';
+import { splitAtHeaders, splitAtMarkers } from './readers/sections';
 import { readTables } from './readers/tableReader';
 import type { CsvRecord, SourceFile } from './sourceFile';
 
@@ -16,15 +15,14 @@ function decodeText(bytes: Uint8Array): string {
 }
 
 function readRecords(records: CsvRecord[]): SourceFile {
-  const markedSections = splitMarkedSections(records);
+  const markedSections = splitAtMarkers(records);
   const appFile = readFuelio(markedSections) ?? readDrivvo(markedSections);
   if (appFile) return appFile;
 
-  const sections = splitHeadedSections(records);
+  const sections = splitAtHeaders(records);
   if (sections.length === 0 && records.length > 0)
     throw new ImportError('noHeader', 'The file has no header row that names its columns');
-  // A Fuelio table keeps its headers when it is saved without the section markers.
-  return readFuelio(sections) ?? readTables(sections);
+  return readTables(sections);
 }
 
 /** Splits a CSV file into tables with mapped columns. Throws `ImportError` when it has nothing to import. */

@@ -42,6 +42,8 @@ export interface SourceTable {
   ambiguousColumns: AmbiguousColumn[];
   /** The indexes of the columns whose header is not recognized. */
   unknownColumnIndexes: number[];
+  /** The indexes of the columns that could hold the total, besides the mapped one. */
+  otherTotalIndexes: number[];
 }
 
 /** What every reader returns. */

@@ -2,15 +2,23 @@ import { joinDetails } from '../../text';
 import { isDateCell } from '../cells/dateCells';
 import { parseNumberCell } from '../cells/numberCells';
 import { assignColumn, type ImportAnswers, type Question } from '../importAnswers';
-import { getCell, hasAnyField, listColumnCells, type Field, type SourceTable } from '../sourceFile';
+import {
+  getCell,
+  hasAnyField,
+  listColumnCells,
+  type AmbiguousColumn,
+  type Field,
+  type SourceTable,
+} from '../sourceFile';
 
 /** The fields that the owner can assign to a column. */
 export const FIELD_LABELS: Partial<Record<Field, string>> = {
   date: 'Date',
   total: 'Total paid',
-  unitPrice: 'Price per unit',
-  unitPriceCents: 'Price per unit, in pence or cents',
+  unitPrice: 'Unit price',
+  unitPriceCents: 'Unit price in pence or cents',
   quantity: 'Fuel quantity',
+  energy: 'Energy in kWh',
   odometer: 'Odometer',
   tripDistance: 'Trip distance',
   fullTank: 'Full tank',
@@ -27,12 +35,20 @@ const SAMPLE_RECORD_COUNT = 50;
 const SAMPLE_CELL_COUNT = 3;
 const MAX_SAMPLE_CELL_LENGTH = 24;
 
-/** The fields that are asked for when a table has none of `substitutes`, but an unknown column that fits. */
-const ESSENTIAL_FIELDS: { field: Field; substitutes: Field[]; fitsCell: (cell: string) => unknown }[] = [
+interface EssentialField {
+  field: Field;
+  /** The fields that make it unnecessary. */
+  substitutes: Field[];
+  fitsCell: (cell: string) => boolean;
+}
+
+const isNumberCell = (cell: string): boolean => parseNumberCell(cell) !== null;
+
+const ESSENTIAL_FIELDS: EssentialField[] = [
   { field: 'date', substitutes: ['day'], fitsCell: isDateCell },
-  { field: 'total', substitutes: [], fitsCell: parseNumberCell },
-  { field: 'quantity', substitutes: ['energy'], fitsCell: parseNumberCell },
-  { field: 'odometer', substitutes: ['tripDistance'], fitsCell: parseNumberCell },
+  { field: 'total', substitutes: [], fitsCell: isNumberCell },
+  { field: 'quantity', substitutes: ['energy'], fitsCell: isNumberCell },
+  { field: 'odometer', substitutes: ['tripDistance'], fitsCell: isNumberCell },
 ];
 
 function listSampleCells({ records }: SourceTable, columnIndex: number): string[] {
@@ -49,6 +65,20 @@ export function describeColumn(table: SourceTable, columnIndex: number): { label
   };
 }
 
+/** Returns the columns between which the owner must choose for a field; none when the field is settled. */
+function listCandidateIndexes(
+  table: SourceTable,
+  { field, substitutes, fitsCell }: EssentialField,
+): number[] {
+  const { columns, otherTotalIndexes, unknownColumnIndexes } = table;
+  if (field === 'total' && columns.total !== undefined && otherTotalIndexes.length > 0)
+    return [columns.total, ...otherTotalIndexes];
+  if (hasAnyField(columns, [field, ...substitutes])) return [];
+  return unknownColumnIndexes.filter(
+    (index) => !Object.values(columns).includes(index) && listSampleCells(table, index).some(fitsCell),
+  );
+}
+
 /** `table.columns` must already include the assignments of `answers`. */
 export function listColumnQuestions(
   table: SourceTable,
@@ -59,47 +89,42 @@ export function listColumnQuestions(
     (assignment) => assignment.tableIndex === tableIndex,
   );
 
-  const meaningQuestions = table.ambiguousColumns
-    .filter(({ columnIndex }) => !assignments.some((assignment) => assignment.columnIndex === columnIndex))
-    .map(({ columnIndex, fields }) => {
-      const { label, caption } = describeColumn(table, columnIndex);
-      return {
-        prompt: `What is in the column “${label}”?`,
-        example: caption,
-        choices: fields.map((field) => ({
-          label: FIELD_LABELS[field] ?? field,
-          answers: assignColumn(answers, { tableIndex, field, columnIndex }),
+  function createAnswers(field: Field, columnIndex?: number): ImportAnswers {
+    return assignColumn(answers, { tableIndex, field, columnIndex });
+  }
+
+  function createFieldQuestion(field: Field, columnIndexes: number[]): Question {
+    return {
+      prompt: `Which column has the ${FIELD_LABELS[field]?.toLowerCase()}?`,
+      choices: [
+        ...columnIndexes.map((index) => ({
+          ...describeColumn(table, index),
+          answers: createAnswers(field, index),
         })),
-      };
-    });
-
-  const missingFieldQuestions = ESSENTIAL_FIELDS.flatMap(({ field, substitutes, fitsCell }) => {
-    if (
-      hasAnyField(table.columns, [field, ...substitutes]) ||
-      assignments.some((assignment) => assignment.field === field)
-    )
-      return [];
-    const choices = table.unknownColumnIndexes
-      .filter(
-        (index) =>
-          !Object.values(table.columns).includes(index) && listSampleCells(table, index).some(fitsCell),
-      )
-      .map((columnIndex) => ({
-        ...describeColumn(table, columnIndex),
-        answers: assignColumn(answers, { tableIndex, field, columnIndex }),
-      }));
-    if (choices.length === 0) return [];
-    const noColumnChoice = {
-      label: 'None of these',
-      answers: assignColumn(answers, { tableIndex, field, columnIndex: undefined }),
+        { label: 'None of these', answers: createAnswers(field) },
+      ],
     };
-    return [
-      {
-        prompt: `Which column has the ${FIELD_LABELS[field]?.toLowerCase()}?`,
-        choices: [...choices, noColumnChoice],
-      },
-    ];
-  });
+  }
 
-  return [...missingFieldQuestions, ...meaningQuestions];
+  function createColumnQuestion({ columnIndex, fields }: AmbiguousColumn): Question {
+    const { label, caption } = describeColumn(table, columnIndex);
+    return {
+      prompt: `What is in the column “${label}”?`,
+      example: caption,
+      choices: fields.map((field) => ({
+        label: FIELD_LABELS[field] ?? field,
+        answers: createAnswers(field, columnIndex),
+      })),
+    };
+  }
+
+  const fieldQuestions = ESSENTIAL_FIELDS.flatMap((essentialField) => {
+    const isAnswered = assignments.some(({ field }) => field === essentialField.field);
+    const columnIndexes = isAnswered ? [] : listCandidateIndexes(table, essentialField);
+    return columnIndexes.length > 0 ? [createFieldQuestion(essentialField.field, columnIndexes)] : [];
+  });
+  const openColumns = table.ambiguousColumns.filter(
+    ({ columnIndex }) => !assignments.some((assignment) => assignment.columnIndex === columnIndex),
+  );
+  return [...fieldQuestions, ...openColumns.map(createColumnQuestion)];
 }

@@ -15,6 +15,8 @@ const MAX_TRIP_DISTANCE = 3000;
 const MAX_PART_COUNT = 4;
 /** The mean relative change between consecutive fills that the price of fuel does not reach. */
 const MAX_UNIT_PRICE_VARIATION = 0.07;
+/** Allows for discounts and rounding. */
+const MAX_TOTAL_DEVIATION = 0.15;
 /** The price of a liter in pence or cents, which is also its price in rupees, yen or rubles. */
 const CENT_PRICE_RANGE = { min: 60, max: 300 };
 
@@ -69,6 +71,12 @@ function classifyPrice(table: Table, columnIndex: number): Field[] {
     : ['total', 'unitPrice'];
 }
 
+/** A cost is the total, unless its values are as steady as a unit price. */
+function classifyCost(table: Table, columnIndex: number): Field[] {
+  const fields = classifyPrice(table, columnIndex);
+  return fields.includes('total') ? ['total'] : ['unitPrice', 'total'];
+}
+
 /** An odometer moves in one direction through the file; a trip distance goes up and down. */
 function classifyMileage({ records, columns }: Table, columnIndex: number): Field[] {
   const distances = listNumbers(listColumnCells(records, columnIndex), parseLargeNumber);
@@ -87,7 +95,7 @@ function classifyMileage({ records, columns }: Table, columnIndex: number): Fiel
 
 function classifyAmount({ columns }: Table): Field[] {
   if (hasAnyField(columns, ['quantity', 'energy'])) return ['total'];
-  if (hasAnyField(columns, ['total'])) return ['quantity'];
+  if (hasAnyField(columns, ['total'])) return hasAnyField(columns, ['unitPrice']) ? ['quantity'] : [];
   return hasAnyField(columns, ['category', 'title']) ? ['total'] : ['total', 'quantity'];
 }
 
@@ -114,13 +122,21 @@ function classifyType({ records }: Table, columnIndex: number): Field[] {
   return isMajority(cells, (cell) => parseFlag(cell) !== undefined) ? ['fullTank'] : ['category'];
 }
 
+/** Returns the kind of unit price in a column whose product with the quantity is close to the total. */
+export function findUnitPriceField(table: Table, columnIndex: number): Field | undefined {
+  const ratios = listPricedFills(table, columnIndex)
+    .filter(({ total }) => total > 0)
+    .map(({ price, quantity, total }) => (price * quantity) / total);
+  const hasScale = (scale: number): boolean =>
+    isMajority(ratios, (ratio) => Math.abs(ratio / scale - 1) < MAX_TOTAL_DEVIATION);
+  if (hasScale(100)) return 'unitPriceCents';
+  return hasScale(1) ? 'unitPrice' : undefined;
+}
+
 /** Distinguishes a unit price in pence or cents from one in the currency's main unit. */
 export function classifyUnitPrice(table: Table, columnIndex: number): Field[] {
-  const paidFills = listPricedFills(table, columnIndex).filter(({ total }) => total > 0);
-  if (paidFills.length > 0) {
-    const isInCents = isMajority(paidFills, ({ price, quantity, total }) => price * quantity > 50 * total);
-    return [isInCents ? 'unitPriceCents' : 'unitPrice'];
-  }
+  const provenField = findUnitPriceField(table, columnIndex);
+  if (provenField) return [provenField];
   if (/pence|cent/i.test(getCell(table.headers, columnIndex))) return ['unitPriceCents'];
   const prices = listNumbers(listColumnCells(table.records, columnIndex), parseSmallNumber);
   const canBeInCents = isMajority(
@@ -134,6 +150,7 @@ export function classifyUnitPrice(table: Table, columnIndex: number): Field[] {
 export const COLUMN_CLASSIFIERS: Record<AmbiguousName, ColumnClassifier> = {
   type: classifyType,
   count: classifyCount,
+  cost: classifyCost,
   fuel: classifyFuel,
   amount: classifyAmount,
   price: classifyPrice,

@@ -1,25 +1,37 @@
 import {
+  getCell,
   hasAnyField,
+  listColumnCells,
   type AmbiguousColumn,
   type ColumnMapping,
   type CsvRecord,
   type Field,
   type SourceTable,
 } from '../sourceFile';
-import { classifyUnitPrice, COLUMN_CLASSIFIERS } from './columnValues';
-import { findHeaderMeaning, mapNamedColumns } from './headerNames';
+import { classifyUnitPrice, COLUMN_CLASSIFIERS, findUnitPriceField } from './columnValues';
+import { findHeaderMeaning, isMoneyMeaning, mapNamedColumns } from './headerNames';
 
 const MAX_SAMPLE_RECORD_COUNT = 500;
+const ZERO_PATTERN = /^0([.,]0*)?$/;
+
+/** Of several columns with the same meaning, prefers one that has values. */
+function mapUsedColumns(headers: string[], records: CsvRecord[]): ColumnMapping {
+  const usedHeaders = headers.map((header, columnIndex) =>
+    listColumnCells(records, columnIndex).every((cell) => ZERO_PATTERN.test(cell)) ? '' : header,
+  );
+  return { ...mapNamedColumns(headers), ...mapNamedColumns(usedHeaders) };
+}
 
 /** Maps columns by header name, and by their values where a name has several meanings. */
 export function detectColumns(
   headers: string[],
-  records: CsvRecord[],
+  allRecords: CsvRecord[],
   knownColumns: ColumnMapping,
-): Pick<SourceTable, 'columns' | 'ambiguousColumns' | 'unknownColumnIndexes'> {
-  const columns = { ...mapNamedColumns(headers), ...knownColumns };
+): Omit<SourceTable, 'name' | 'headers' | 'records'> {
+  const records = allRecords.slice(0, MAX_SAMPLE_RECORD_COUNT);
+  const columns = { ...mapUsedColumns(headers, records), ...knownColumns };
   if (!hasAnyField(columns, ['date', 'month'])) columns.date = columns.day;
-  const sample = { headers, columns, records: records.slice(0, MAX_SAMPLE_RECORD_COUNT) };
+  const sample = { headers, columns, records };
   const meanings = headers.map(findHeaderMeaning);
   const ambiguousColumns: AmbiguousColumn[] = [];
 
@@ -27,6 +39,16 @@ export function detectColumns(
     const fields = fittingFields.filter((field) => columns[field] === undefined);
     if (fields[0]) columns[fields[0]] = columnIndex;
     if (fields.length > 1) ambiguousColumns.push({ columnIndex, fields });
+  }
+
+  /** A second money column can be the real total, with a running total or a subtotal in the first. */
+  function isOtherTotal(columnIndex: number): boolean {
+    const meaning = meanings[columnIndex];
+    const isMapped =
+      headers[columnIndex] === getCell(headers, columns.total) || columnIndex === columns.quantity;
+    if (columns.total === undefined || isMapped || !(isMoneyMeaning(meaning) || meaning === 'amount'))
+      return false;
+    return listColumnCells(records, columnIndex).length > 0 && !findUnitPriceField(sample, columnIndex);
   }
 
   for (const [name, classifyColumn] of Object.entries(COLUMN_CLASSIFIERS)) {
@@ -42,6 +64,11 @@ export function detectColumns(
     mapColumn(unitPriceIndex, classifyUnitPrice(sample, unitPriceIndex));
   }
 
-  const unknownColumnIndexes = meanings.flatMap((meaning, columnIndex) => (meaning ? [] : [columnIndex]));
-  return { columns, ambiguousColumns, unknownColumnIndexes };
+  const columnIndexes = [...headers.keys()];
+  return {
+    columns,
+    ambiguousColumns,
+    unknownColumnIndexes: columnIndexes.filter((index) => !meanings[index] || meanings[index] === 'amount'),
+    otherTotalIndexes: columnIndexes.filter(isOtherTotal),
+  };
 }

@@ -13,7 +13,11 @@ const MEANINGS_BY_KEY = indexSynonyms<HeaderMeaning>({ ...headerSynonyms, ...amb
 const SYNONYM_KEYS = [...MEANINGS_BY_KEY.keys()];
 const RATE_PATTERN = /\/|\b(?:per|pro|por|par)\b/i;
 
-export function isAmbiguousName(meaning: HeaderMeaning): meaning is AmbiguousName {
+export function isMoneyMeaning(meaning: HeaderMeaning | undefined): boolean {
+  return meaning === 'total' || meaning === 'cost' || meaning === 'price';
+}
+
+function isAmbiguousName(meaning: HeaderMeaning): meaning is AmbiguousName {
   return meaning in ambiguousHeaders;
 }
 
@@ -27,7 +31,7 @@ function findMeaningWithUnit(header: string): HeaderMeaning | undefined {
 
   const nameWords = splitWords(text.replace(/\(.*?\)|\[.*?]/g, ' ')).filter((word) => !isUnitWord(word));
   const meaning = MEANINGS_BY_KEY.get(nameWords.join(''));
-  if (quantityUnit && (meaning === 'price' || meaning === 'total')) return 'unitPrice';
+  if (quantityUnit && isMoneyMeaning(meaning)) return 'unitPrice';
   if (nameWords.length > 0 && meaning !== 'amount' && meaning !== 'fuel') return meaning;
 
   if (hasCurrency) return quantityUnit ? 'unitPrice' : 'total';

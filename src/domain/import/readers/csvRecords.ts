@@ -4,6 +4,9 @@ import type { CsvRecord } from '../sourceFile';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 4000;
+// These keep the search for a closing quote linear in the length of the file.
+const MAX_REPAIRED_CELL_LENGTH = 2000;
+const MAX_BACKSLASH_QUOTE_COUNT = 20;
 /** The control characters other than tab and line feed. SQLite ends a text at NUL. */
 const CONTROL_PATTERN = /[^\t\n\x20-\uffff]/g;
 
@@ -31,7 +34,9 @@ function detectDelimiter(text: string): string {
 function repairQuotes(text: string, delimiter: string): string {
   const cellEnd = `(?=[${delimiter}]|$)`;
   const validCell = `("[^"]*(?:""[^"]*)*") *${cellEnd}`;
-  const invalidCell = `"(.*?)(?<!\\\\)"([^"\\n${delimiter}]*)${cellEnd}`;
+  const backslashContent = `(?:[^"]*\\\\"){1,${MAX_BACKSLASH_QUOTE_COUNT}}[^"]*`;
+  const singleLineContent = `.{0,${MAX_REPAIRED_CELL_LENGTH}}?`;
+  const invalidCell = `"(${backslashContent}|${singleLineContent})(?<!\\\\)"([^"\\n${delimiter}]*)${cellEnd}`;
   return text.replace(
     new RegExp(`(^|[${delimiter}]) *(?:${validCell}|${invalidCell}|"+)`, 'gm'),
     (_match, cellStart: string, validText?: string, content?: string, suffix?: string) => {
@@ -59,10 +64,4 @@ export function parseCsvRecords(fileText: string): CsvRecord[] {
     lineNumber += 1 + countLineBreaks(rawCells);
   }
   return records;
-}
-
-/** Returns the text of a record that has exactly one non-empty cell, as a title or a section marker has. */
-export function findOnlyCell({ cells }: CsvRecord): string | undefined {
-  const filledCells = cells.filter(Boolean);
-  return filledCells.length === 1 ? filledCells[0] : undefined;
 }

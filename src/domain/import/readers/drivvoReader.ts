@@ -2,7 +2,7 @@ import valueSynonyms from '../../../data/import/valueSynonyms.json';
 import { parseSmallNumber } from '../cells/numberCells';
 import { findUnits } from '../cells/unitNames';
 import { indexSynonyms, toKey } from '../cells/words';
-import { mapNamedColumns } from '../columns/headerNames';
+import { findHeaderMeaning, isMoneyMeaning, mapNamedColumns } from '../columns/headerNames';
 import {
   getCell,
   type ColumnMapping,
@@ -29,8 +29,9 @@ function getOdometerIndex({ headers }: Section): number {
 function listFuelIndexes(section: Section): number[] {
   const fuelIndexes = FUEL_OFFSETS.map((offset) => getOdometerIndex(section) + offset);
   const totalHeaders = fuelIndexes.map((fuelIndex) => getCell(section.headers, fuelIndex + 2));
+  const [firstHeader = ''] = totalHeaders;
   return fuelIndexes.filter(
-    (_, index) => totalHeaders[0] && totalHeaders[index]?.startsWith(totalHeaders[0]),
+    (_, index) => index === 0 || (firstHeader !== '' && totalHeaders[index]?.startsWith(firstHeader)),
   );
 }
 
@@ -44,8 +45,9 @@ function hasDrivvoLayout(section: Section): boolean {
   if (!kind || kind === 'vehicle') return false;
   const dateIndex = getOdometerIndex(section) + 1;
   const totalIndex = dateIndex + (kind === 'fuel' ? 3 : 1);
-  const { date = dateIndex, total = totalIndex } = mapNamedColumns(section.headers);
-  return date === dateIndex && total === totalIndex;
+  const totalMeaning = findHeaderMeaning(getCell(section.headers, totalIndex));
+  const { date = dateIndex } = mapNamedColumns(section.headers);
+  return date === dateIndex && (totalMeaning === undefined || isMoneyMeaning(totalMeaning));
 }
 
 /** Decodes the web export's `%u010C`. */
@@ -77,7 +79,7 @@ function readSpending(section: Section, kind: SpendingKind): SourceTable[] {
 
   // The web export writes `gal` also when the volumes are liters.
   const headers = section.headers.map((header) =>
-    isWebExport ? header.replace(/\s*\/\s*gal$/i, '') : header,
+    isWebExport ? header.replace(/\s*\/\s*gal\b/i, '') : header,
   );
   return listFuelIndexes(section).map((fuelName, index) => {
     const fuelColumns = {

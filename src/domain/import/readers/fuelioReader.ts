@@ -7,7 +7,7 @@ import { findUnits, type QuantityUnit } from '../cells/unitNames';
 import { toKey } from '../cells/words';
 import { findColumnIndex, mapNamedColumns } from '../columns/headerNames';
 import { getCell, type CsvRecord, type SourceFile, type SourceRecord, type SourceTable } from '../sourceFile';
-import { createTable, type Section } from './sections';
+import { createSkippedTable, createTable, type Section } from './sections';
 
 const DISTANCE_UNITS: DistanceUnit[] = ['km', 'mi'];
 const QUANTITY_UNITS: Record<number, QuantityUnit> = {
@@ -37,6 +37,7 @@ const COST_CATEGORIES: Record<number, ExpenseCategory> = {
   9: 'other',
   31: 'insurance',
 };
+const SPENDING_SECTION_KEYS = ['log', 'costs'];
 const LOG_COLUMNS = { date: 0, odometer: 1, quantity: 2, fullTank: 3, total: 4 };
 
 /** Reads the cells of one section's records by header name. */
@@ -73,7 +74,7 @@ function isLogSection(section: Section): boolean {
 }
 
 function isCostSection(section: Section): boolean {
-  return hasHeaders(section, ['CostTitle', 'CostTypeID']);
+  return hasHeaders(section, ['Cost', 'CostTypeID']);
 }
 
 function readVehicle(sections: Section[]): FuelioVehicle {
@@ -150,16 +151,21 @@ function readCosts(section: Section, vehicle: FuelioVehicle, typeNames: Map<numb
       skipReason: findSkipReason(record),
     };
   });
-  return createTable(section, records, { ...mapNamedColumns(section.headers), category: typeIndex });
+  const total = findColumnIndex(section.headers, 'Cost');
+  return createTable(section, records, { ...mapNamedColumns(section.headers), total, category: typeIndex });
 }
 
 /** Returns null when `sections` are not from Fuelio. Sections that hold no spending are omitted. */
 export function readFuelio(sections: Section[]): SourceFile | null {
+  if (!sections.some((section) => isLogSection(section) || isCostSection(section))) return null;
   const vehicle = readVehicle(sections);
   const typeNames = readCostTypeNames(sections);
-  const tables = [
-    ...sections.filter(isLogSection).map((section) => readLog(section, vehicle)),
-    ...sections.filter(isCostSection).map((section) => readCosts(section, vehicle, typeNames)),
-  ];
-  return tables.length > 0 ? { appName: 'Fuelio', tables, vehicleFields: vehicle.vehicleFields } : null;
+  const tables = sections.flatMap((section) => {
+    if (isLogSection(section)) return [readLog(section, vehicle)];
+    if (isCostSection(section)) return [readCosts(section, vehicle, typeNames)];
+    return SPENDING_SECTION_KEYS.includes(toKey(section.name))
+      ? [createSkippedTable(section, 'Its section doesn’t have Fuelio’s header row.')]
+      : [];
+  });
+  return { appName: 'Fuelio', tables, vehicleFields: vehicle.vehicleFields };
 }

@@ -67,8 +67,7 @@ export function parseRows(table: SourceTable, options: ParseOptions): (ImportRow
     if ('skipReason' in numbers) return skipRecord(numbers.skipReason);
     const { amountHundredths, odometer, quantity } = numbers;
 
-    const namedCategory =
-      record.category ?? findRowCategory(readCell, { hasQuantity: quantity !== null, tableCategory });
+    const namedCategory = record.category ?? findRowCategory(readCell, numbers, tableCategory);
     if (namedCategory === 'income') return skipRecord('It is income, not spending.');
     const description = readDescription(readCell, namedCategory ?? options.defaultCategory);
     const hasOnlyOdometer = amountHundredths === null && !namedCategory && !description && !readCell('note');
@@ -97,7 +96,7 @@ export function parseRows(table: SourceTable, options: ParseOptions): (ImportRow
       date,
       category: isRecord ? 'service' : category,
       hasDefaultCategory: !namedCategory && amountHundredths !== null,
-      amountHundredths: category === 'reading' ? null : amountHundredths,
+      amountHundredths,
       odometer,
       quantity: isFill ? (quantity ?? numbers.impliedQuantity) : null,
       fuelKind,

@@ -2,6 +2,7 @@ import valueSynonyms from '../../../data/import/valueSynonyms.json';
 import type { ExpenseCategory } from '../../expenses/expense';
 import { createKeywordMatcher, indexSynonyms, splitWords, toKey } from '../cells/words';
 import { getCell, hasAnyField, type FieldReader, type SourceTable } from '../sourceFile';
+import type { ImportRow } from './importRow';
 
 const ROW_TYPES_BY_KEY = indexSynonyms(valueSynonyms.rowTypes);
 const FUEL_WORDS = new Set(valueSynonyms.fuelWords.map(toKey));
@@ -26,15 +27,16 @@ export function findTableCategory({ columns, headers }: SourceTable): ExpenseCat
 /** Returns undefined when neither the record nor its table indicates a category. */
 export function findRowCategory(
   readCell: FieldReader,
-  { hasQuantity, tableCategory }: { hasQuantity: boolean; tableCategory: ExpenseCategory | undefined },
+  { amountHundredths, quantity }: Pick<ImportRow, 'amountHundredths' | 'quantity'>,
+  tableCategory: ExpenseCategory | undefined,
 ): ExpenseCategory | 'reading' | 'income' | undefined {
   const categoryText = readCell('category');
   const rowType = ROW_TYPES_BY_KEY.get(toKey(categoryText));
-  if (rowType === 'income' || rowType === 'reading') return rowType;
+  if (rowType === 'income' || (rowType === 'reading' && amountHundredths === null)) return rowType;
 
   const category =
     findNamedCategory(categoryText) ??
-    (hasQuantity ? 'fuel' : findNamedCategory(readCell('title') || readCell('serviceItems')));
+    (quantity ? 'fuel' : findNamedCategory(readCell('title') || readCell('serviceItems')));
   if (category || categoryText) return category ?? 'other';
   return tableCategory === 'service' ? tableCategory : (findNamedCategory(readCell('note')) ?? tableCategory);
 }

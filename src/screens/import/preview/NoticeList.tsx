@@ -23,7 +23,7 @@ export function NoticeList({ preview, onChange }: CorrectionProps): ReactNode {
             icon="ban"
             color="danger"
             title={`${formatCount(skipped.length, 'row')} skipped`}
-            caption="Correct the file and import it again to add these"
+            caption="Left out of this import"
             notices={skipped}
           />
         )}

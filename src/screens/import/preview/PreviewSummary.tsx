@@ -10,6 +10,7 @@ import type { HistoryEntry } from '../../../domain/historyEntry';
 import type { ImportPreview } from '../../../domain/import/importPreview';
 import { summarizeRows } from '../../../domain/import/importSummary';
 import { sumByCurrency } from '../../../domain/money';
+import { joinDetails } from '../../../domain/text';
 import { useSettings } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
@@ -30,15 +31,18 @@ function TotalRow({ title, category, entries }: TotalRowProps): ReactNode {
     amountHundredths: amountHundredths ?? 0,
     currency,
   }));
-  const totalText = sumByCurrency(amounts, useSettings().currency).map(formatMoney).join('\n');
+  const [firstTotal, ...otherTotals] = sumByCurrency(amounts, useSettings().currency).map(formatMoney);
   if (entries.length === 0) return null;
   return (
     <RowContent
       icon={icon}
       color={color}
       title={title}
-      caption={formatCount(entries.length, 'row')}
-      amount={totalText}
+      caption={joinDetails([
+        formatCount(entries.length, 'row'),
+        ...otherTotals.map((total) => `plus ${total}`),
+      ])}
+      amount={firstTotal}
     />
   );
 }
