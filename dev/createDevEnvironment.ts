@@ -30,7 +30,7 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
 
   const chat = createDevChat(isBrowser ? window.location.search : '');
   const clock = new FakeClock();
-  const sqlFaults = new SqlFaultInjector(deviceAdapters.openSqlConnection);
+  const sqlFaults = new SqlFaultInjector(base.adapters.openSqlConnection);
   const adapters: Adapters = {
     ...base.adapters,
     chatClient: chat.chatClient,

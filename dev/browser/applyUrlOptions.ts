@@ -2,9 +2,9 @@ import { updateSettings } from '../../src/db/settingsRepository';
 import { listVehicles } from '../../src/db/vehicleRepository';
 import { THEME_PREFERENCES } from '../../src/domain/settings';
 import type { Adapters } from '../../src/platform/adapters';
-import { startServices } from '../../src/services/startServices';
 import { loadDataset } from '../demo/loadDataset';
 import type { FakeClock } from '../fakes/FakeClock';
+import { runWithServices } from '../runWithServices';
 import { emulateFontScale } from './emulateFontScale';
 
 /** Applies `?now=2027-01-08T09:41`, `?fontScale=2`, `?theme=light`, and `?demo` or `?demo=extreme` while there is no vehicle. */
@@ -16,11 +16,13 @@ export async function applyUrlOptions(adapters: Adapters, clock: FakeClock): Pro
   if (now) clock.setNow(now);
   if (options.has('fontScale')) emulateFontScale(Number(options.get('fontScale')));
 
-  const { database } = await startServices(adapters);
-  const theme = THEME_PREFERENCES.find((preference) => preference === options.get('theme'));
-  if (theme) await database.write((sql) => updateSettings(sql, { theme }));
+  await runWithServices(adapters, async (services) => {
+    const { database } = services;
+    const theme = THEME_PREFERENCES.find((preference) => preference === options.get('theme'));
+    if (theme) await database.write((sql) => updateSettings(sql, { theme }));
 
-  const isEmpty = (await database.read(listVehicles)).length === 0;
-  if (options.has('demo') && isEmpty)
-    await loadDataset(adapters, options.get('demo') === 'extreme' ? 'extreme' : 'typical');
+    const isEmpty = (await database.read(listVehicles)).length === 0;
+    if (options.has('demo') && isEmpty)
+      await loadDataset(services, options.get('demo') === 'extreme' ? 'extreme' : 'typical');
+  });
 }

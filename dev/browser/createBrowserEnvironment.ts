@@ -3,10 +3,12 @@ import type { DevEnvironment } from '../createDevEnvironment';
 import { FakeAudioRoute } from '../fakes/FakeAudioRoute';
 import { FakeNotificationScheduler } from '../fakes/FakeNotificationScheduler';
 import { FakeTextRecognizer } from '../fakes/FakeTextRecognizer';
+import { keepConnectionOpen } from '../fakes/keepConnectionOpen';
 import { createAudioRouteSection } from '../panel/audioRouteSection';
 import { createFileSection } from '../panel/fileSection';
 import { createNotificationSection } from '../panel/panelSections';
 import { createVinScanSection } from '../panel/vinScanSection';
+import { addBrowserCurrency } from './addBrowserCurrency';
 import { BrowserCalendar } from './BrowserCalendar';
 import { BrowserFileStore } from './BrowserFileStore';
 import { BrowserImagePicker, createBrowserDocumentPicker, createDownloadSharer } from './browserFileTransfer';
@@ -36,7 +38,9 @@ export async function createBrowserEnvironment(deviceAdapters: Adapters): Promis
       fileStore,
       imagePicker,
       notificationScheduler,
+      openSqlConnection: keepConnectionOpen(deviceAdapters.openSqlConnection),
       photoEncoder: createBrowserPhotoEncoder(deviceAdapters.photoEncoder, fileStore),
+      region: addBrowserCurrency(deviceAdapters.region),
       soundPlayer: createBrowserSoundPlayer(deviceAdapters.soundPlayer, fileStore),
       system: {
         ...deviceAdapters.system,

@@ -1,6 +1,5 @@
 import { updateSettings } from '../../src/db/settingsRepository';
-import type { Adapters } from '../../src/platform/adapters';
-import { startServices } from '../../src/services/startServices';
+import type { Services } from '../../src/services/services';
 import { addDrivingHistory } from './addDrivingHistory';
 import { addVehicleHistory } from './addVehicleHistory';
 import { addDemoDocuments } from './demoDocuments';
@@ -10,8 +9,7 @@ import { TYPICAL_PROFILES } from './typicalProfiles';
 export type DatasetName = 'typical' | 'extreme';
 
 /** Adds the dataset's vehicles with two years of history that ends today. Existing records are kept. */
-export async function loadDataset(adapters: Adapters, datasetName: DatasetName): Promise<void> {
-  const services = await startServices(adapters);
+export async function loadDataset(services: Services, datasetName: DatasetName): Promise<void> {
   const vehicles = [];
   for (const profile of datasetName === 'typical' ? TYPICAL_PROFILES : EXTREME_PROFILES) {
     vehicles.push(await addVehicleHistory(services, profile));

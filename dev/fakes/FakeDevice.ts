@@ -13,6 +13,7 @@ import { FakeDatePicker, FakeDocumentPicker, FakeImagePicker } from './fakePicke
 import { FakeSoundPlayer } from './FakeSoundPlayer';
 import { FakeSystem } from './FakeSystem';
 import { FakeTextRecognizer } from './FakeTextRecognizer';
+import { keepConnectionOpen } from './keepConnectionOpen';
 import { openInMemoryConnection } from './openInMemoryConnection';
 import { SqlFaultInjector } from './SqlFaultInjector';
 
@@ -30,7 +31,7 @@ export class FakeDevice implements Adapters {
   readonly imagePicker = new FakeImagePicker(this.fileStore);
   readonly notificationScheduler = new FakeNotificationScheduler();
   readonly photoEncoder = new FakePhotoEncoder(this.fileStore);
-  readonly sqlFaults = new SqlFaultInjector(openInMemoryConnection);
+  readonly sqlFaults = new SqlFaultInjector(keepConnectionOpen(openInMemoryConnection));
   readonly openInMemoryConnection = openInMemoryConnection;
   readonly openSqlConnection = this.sqlFaults.openSqlConnection;
   readonly soundPlayer = new FakeSoundPlayer(this.fileStore);

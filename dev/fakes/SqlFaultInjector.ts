@@ -1,11 +1,7 @@
 import type { SqlConnection } from '../../src/platform/sqlConnection';
 
-/**
- * Wraps a real connection so that chosen statements fail. The connection is opened once and never closed,
- * so an in-memory database survives an app restart.
- */
+/** Wraps real connections so that chosen statements fail. */
 export class SqlFaultInjector {
-  private connection: SqlConnection | null = null;
   private shouldFail: (statement: string) => boolean = () => false;
 
   constructor(private readonly openRealConnection: () => Promise<SqlConnection>) {}
@@ -32,13 +28,13 @@ export class SqlFaultInjector {
   }
 
   readonly openSqlConnection = async (): Promise<SqlConnection> => {
-    const connection = (this.connection ??= await this.openRealConnection());
+    const connection = await this.openRealConnection();
     return {
       executeScript: async (script) => connection.executeScript(this.checkStatement(script)),
       runStatement: async (statement, parameters) =>
         connection.runStatement(this.checkStatement(statement), parameters),
       selectRows: async (query, parameters) => connection.selectRows(this.checkStatement(query), parameters),
-      close: async () => undefined,
+      close: connection.close,
     };
   };
 

@@ -3,14 +3,14 @@ import { insertRows } from '../../src/db/rows';
 import { getSettings } from '../../src/db/settingsRepository';
 import { PHOTO_DIRECTORY } from '../../src/domain/storedFiles';
 import type { Adapters } from '../../src/platform/adapters';
-import { startServices } from '../../src/services/startServices';
+import type { Services } from '../../src/services/services';
+import { runWithServices } from '../runWithServices';
 import type { PanelSection } from './panelSections';
 
 const FULL_GRID_COUNT = 500;
 
 /** Copies the active vehicle's newest document until the vehicle has `FULL_GRID_COUNT` documents. */
-async function fillDocumentGrid(adapters: Adapters): Promise<string | void> {
-  const { database, fileStore, generateId } = await startServices(adapters);
+async function fillDocumentGrid({ database, fileStore, generateId }: Services): Promise<string | void> {
   const documents = await database.read(async (sql) =>
     listDocuments(sql, (await getSettings(sql)).activeVehicleId ?? ''),
   );
@@ -39,7 +39,7 @@ export function createDocumentSection(adapters: Adapters): PanelSection {
     actions: [
       {
         label: `Fill to ${FULL_GRID_COUNT} documents`,
-        runAction: () => fillDocumentGrid(adapters),
+        runAction: () => runWithServices(adapters, fillDocumentGrid),
         restartsApp: true,
       },
       {

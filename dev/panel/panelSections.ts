@@ -3,6 +3,7 @@ import { loadDataset } from '../demo/loadDataset';
 import type { FakeClock } from '../fakes/FakeClock';
 import type { FakeNotificationScheduler } from '../fakes/FakeNotificationScheduler';
 import type { SqlFaultInjector } from '../fakes/SqlFaultInjector';
+import { runWithServices } from '../runWithServices';
 
 export interface PanelAction {
   /** Unique in the panel. */
@@ -21,8 +22,16 @@ export function createDataSection(adapters: Adapters): PanelSection {
   return {
     title: 'Data',
     actions: [
-      { label: 'Load demo history', runAction: () => loadDataset(adapters, 'typical'), restartsApp: true },
-      { label: 'Load extreme values', runAction: () => loadDataset(adapters, 'extreme'), restartsApp: true },
+      {
+        label: 'Load demo history',
+        runAction: () => runWithServices(adapters, (services) => loadDataset(services, 'typical')),
+        restartsApp: true,
+      },
+      {
+        label: 'Load extreme values',
+        runAction: () => runWithServices(adapters, (services) => loadDataset(services, 'extreme')),
+        restartsApp: true,
+      },
       { label: 'Restart app', restartsApp: true },
     ],
   };

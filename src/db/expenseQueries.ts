@@ -1,4 +1,4 @@
-import { toCalendarMonth, type DateRange } from '../domain/calendarDate';
+import { toCalendarMonth, type CalendarDate, type DateRange } from '../domain/calendarDate';
 import type { Expense, ExpenseCategory } from '../domain/expenses/expense';
 import { listTankIntervals, type TankInterval } from '../domain/expenses/fuelEconomy';
 import type { MonthTotal } from '../domain/expenses/spendingSummary';
@@ -8,7 +8,8 @@ import type { Vehicle } from '../domain/vehicle';
 import type { SqlReader } from './database';
 import { toExpense } from './expenseRepository';
 import { listFills } from './fillQueries';
-import { selectRow, type StoredRow } from './rows';
+import { findHighestReading } from './odometerRepository';
+import { selectValue, type StoredRow } from './rows';
 import { createSearchPattern } from './searchPattern';
 import { listVehicles } from './vehicleRepository';
 
@@ -126,13 +127,15 @@ export async function findDistanceSpending(
   vehicle: Vehicle,
   range: DateRange,
 ): Promise<DistanceSpending | null> {
-  function findReading(dateOrder: 'ASC' | 'DESC'): Promise<OdometerReading | null> {
-    return selectRow(
+  async function findReading(dateOrder: 'ASC' | 'DESC'): Promise<OdometerReading | null> {
+    const date = await selectValue<CalendarDate>(
       sql,
-      `SELECT date, odometer FROM odometerHistory WHERE vehicleId = ? AND odometer <= ? AND date BETWEEN ? AND ?
-       ORDER BY date ${dateOrder}, odometer DESC LIMIT 1`,
+      `SELECT date FROM odometerHistory WHERE vehicleId = ? AND odometer <= ? AND date BETWEEN ? AND ?
+       ORDER BY date ${dateOrder} LIMIT 1`,
       [vehicle.id, vehicle.odometer, range.startDate, range.endDate],
     );
+    // The highest reading so far replaces one that was mistyped too low.
+    return date === null ? null : { date, odometer: (await findHighestReading(sql, vehicle, date)) ?? 0 };
   }
 
   const [firstReading, lastReading] = [await findReading('ASC'), await findReading('DESC')];

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../domain/calendarDate';
+import { MAX_DATE, type CalendarDate } from '../domain/calendarDate';
 import {
   estimateDistanceForecast,
   FORECAST_READING_COUNT,
@@ -49,16 +49,17 @@ export function findLastReadingDate(sql: SqlReader, vehicleId: string): Promise<
   ]);
 }
 
-/** Returns the highest reading in the vehicle's history that is at most `maxOdometer`. */
+/** Returns the highest reading up to `maxDate`, ignoring those above the vehicle's current one. */
 export function findHighestReading(
   sql: SqlReader,
-  vehicleId: string,
-  maxOdometer: number,
+  vehicle: Vehicle,
+  maxDate: CalendarDate = MAX_DATE,
 ): Promise<number | null> {
-  return selectValue(sql, 'SELECT max(odometer) FROM odometerHistory WHERE vehicleId = ? AND odometer <= ?', [
-    vehicleId,
-    maxOdometer,
-  ]);
+  return selectValue(
+    sql,
+    'SELECT max(odometer) FROM odometerHistory WHERE vehicleId = ? AND odometer <= ? AND date <= ?',
+    [vehicle.id, vehicle.odometer, maxDate],
+  );
 }
 
 export async function findDistanceForecast(

@@ -15,6 +15,8 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
+export const MAX_DATE = '9999-12-31';
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 const MILLISECONDS_PER_DAY = 86_400_000;
 

@@ -1,8 +1,8 @@
 import { useDialogs } from '../components/overlay/DialogProvider';
 import { findHighestReading, findLastReadingDate } from '../db/odometerRepository';
 import { getVehicle, updateVehicle } from '../db/vehicleRepository';
-import type { CalendarDate } from '../domain/calendarDate';
-import { isImplausibleJump } from '../domain/odometer';
+import { addDays, type CalendarDate } from '../domain/calendarDate';
+import { isImplausibleJump, type OdometerReading } from '../domain/odometer';
 import type { Vehicle } from '../domain/vehicle';
 import { useToday } from './useAppState';
 import { useFeedback } from './useFeedback';
@@ -10,7 +10,7 @@ import { useFormatter } from './useFormatter';
 import { useServices } from './useRuntime';
 
 interface OdometerChecks {
-  /** Asks before an expense or a record raises the odometer implausibly. Resolves to whether to save. */
+  /** Asks about an implausible reading on an expense or a record. Resolves to whether to save. */
   confirmEntryReading: (
     vehicle: Vehicle,
     entry: { date: CalendarDate; odometer: number | null },
@@ -28,14 +28,30 @@ export function useOdometerChecks(): OdometerChecks {
   const { formatDistance } = useFormatter();
   const today = useToday();
 
+  async function describeImplausibility(vehicle: Vehicle, reading: OdometerReading): Promise<string | null> {
+    const lastReadingDate = await database.read((sql) => findLastReadingDate(sql, vehicle.id));
+    if (lastReadingDate === null) return null;
+    if (isImplausibleJump(vehicle, lastReadingDate, reading)) {
+      const increase = formatDistance(reading.odometer - vehicle.odometer, vehicle.odometerUnit);
+      return `That is ${increase} more than the last reading, which is a long way in that time.`;
+    }
+
+    // A back-dated reading is expected to be lower, and the readings of one day can be entered in any order.
+    if (reading.date < lastReadingDate || reading.odometer >= vehicle.odometer) return null;
+    const earlierOdometer = await database.read((sql) =>
+      findHighestReading(sql, vehicle, addDays(reading.date, -1)),
+    );
+    if (earlierOdometer === null || reading.odometer >= earlierOdometer) return null;
+    return `The odometer already read ${formatDistance(earlierOdometer, vehicle.odometerUnit)} before that day.`;
+  }
+
   const confirmEntryReading: OdometerChecks['confirmEntryReading'] = async (vehicle, { date, odometer }) => {
     if (odometer === null) return true;
-    const lastReadingDate = await database.read((sql) => findLastReadingDate(sql, vehicle.id));
-    if (!lastReadingDate || !isImplausibleJump(vehicle, lastReadingDate, { date, odometer })) return true;
-    const increase = formatDistance(odometer - vehicle.odometer, vehicle.odometerUnit);
+    const message = await describeImplausibility(vehicle, { date, odometer });
+    if (message === null) return true;
     return requestConfirmation({
       title: `Is ${formatDistance(odometer, vehicle.odometerUnit)} right?`,
-      message: `That is ${increase} more than the last reading, which is a long way in that time.`,
+      message,
       confirmLabel: 'Yes, save it',
       cancelLabel: 'Correct it',
     });
@@ -56,8 +72,7 @@ export function useOdometerChecks(): OdometerChecks {
   const offerRollback: OdometerChecks['offerRollback'] = async ({ vehicleId, odometer }) => {
     const vehicle = await database.read((sql) => getVehicle(sql, vehicleId));
     if (odometer !== vehicle.odometer) return;
-    const previousOdometer =
-      (await database.read((sql) => findHighestReading(sql, vehicleId, odometer))) ?? 0;
+    const previousOdometer = (await database.read((sql) => findHighestReading(sql, vehicle))) ?? 0;
     if (previousOdometer === odometer) return;
 
     const isAccepted = await requestConfirmation({

@@ -3,6 +3,7 @@ import {
   getMonthEnd,
   getMonthStart,
   getYear,
+  MAX_DATE,
   type CalendarDate,
   type DateRange,
 } from '../calendarDate';
@@ -30,7 +31,7 @@ export function getPeriodRange(period: ReportPeriod, today: CalendarDate): DateR
     case 'lastYear':
       return getYearRange(getYear(today) - 1);
     case 'allTime':
-      return { startDate: '0001-01-01', endDate: '9999-12-31' };
+      return { startDate: '0001-01-01', endDate: MAX_DATE };
   }
 }
 

@@ -5,8 +5,8 @@ import type { Vehicle } from '../../domain/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useAppNavigation } from '../../navigation/routes';
 
-/** Returns a function that offers to enter the new expiry date of a document whose reminder was marked done. */
-export function useRenewalOffer(): (vehicle: Vehicle, document: VehicleDocument) => Promise<void> {
+/** Returns a function that offers to enter a document's new expiry date, and resolves to whether its form opened. */
+export function useRenewalOffer(): (vehicle: Vehicle, document: VehicleDocument) => Promise<boolean> {
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
   const today = useToday();
@@ -18,8 +18,9 @@ export function useRenewalOffer(): (vehicle: Vehicle, document: VehicleDocument)
       confirmLabel: 'Enter new expiry date',
       cancelLabel: 'Not now',
     });
-    if (!isAccepted) return;
+    if (!isAccepted) return false;
     const renewalDate = suggestRenewalDate(document.expiryDate ?? today, today);
     navigation.push('DocumentForm', { vehicle, document, renewalDate });
+    return true;
   };
 }

@@ -58,8 +58,8 @@ export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>): ReactNode {
   });
 
   async function announceCompletion(completion: Completion, document: VehicleDocument | null): Promise<void> {
-    // The toast comes second, or its Undo would expire behind the dialog.
-    if (document) await offerRenewal(vehicle, document);
+    // A renewal gets no Undo, which would restore a due date that the document no longer has.
+    if (document && (await offerRenewal(vehicle, document))) return;
     showSuccess('Marked done', {
       label: 'Undo',
       onPress: () => runAction(() => undoCompletion(services, completion)),

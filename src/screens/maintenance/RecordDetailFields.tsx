@@ -58,7 +58,7 @@ export function RecordDetailFields({ control, vehicle }: RecordFieldsProps): Rea
           name="cost"
           label="Cost"
           placeholder="Optional"
-          hint="Counts as an expense"
+          hint="Counts under Service"
           inputMode="decimal"
         />
         <SelectField control={control} name="currency" label="Currency" options={currencyOptions} />

@@ -60,3 +60,11 @@ it('can undo the completion after the offer is declined', async () => {
   expect(await readTable(services, 'reminders')).toMatchObject([{ dueDate: '2027-01-20', isDone: 0 }]);
   expect(await readTable(services, 'documents')).toEqual([document]);
 });
+
+it('offers no Undo while the new expiry date is entered', async () => {
+  await markNextReminderDone();
+
+  await pressButton('Enter new expiry date');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});

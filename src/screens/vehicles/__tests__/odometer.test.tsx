@@ -57,6 +57,18 @@ it('asks before an expense raises the odometer implausibly', async () => {
   expect(screen.getByText('Is 100,000 km right?')).toBeOnTheScreen();
 });
 
+it('asks about a new reading that is below the one of an earlier day', async () => {
+  services.clock.advanceDays(7);
+  await launchApp(services);
+  await pressButton('Add fuel');
+  await fillField('Amount', '40');
+
+  await fillField('Odometer', '6045');
+  await pressButton('Save expense');
+
+  expect(screen.getByText('The odometer already read 60,000 km before that day.')).toBeOnTheScreen();
+});
+
 it('asks nothing about a back-dated lower reading', async () => {
   await launchApp(services);
   await pressButton('Add fuel');
