@@ -42,3 +42,10 @@ it.each(['NSMicrophoneUsageDescription', 'UIBackgroundModes'])('declares no %s o
 it('has no iOS entitlement', () => {
   expect(modResults.ios.entitlements).toEqual({});
 });
+
+it('starts in portrait on both platforms', () => {
+  const [activity] = modResults.android.manifest.manifest.application[0].activity;
+
+  expect(activity.$['android:screenOrientation']).toBe('portrait');
+  expect(modResults.ios.infoPlist.EXDefaultScreenOrientationMask).toBe('UIInterfaceOrientationMaskPortrait');
+});
