@@ -32,6 +32,9 @@ const ELECTRIC_UNIT_LABELS: Record<EconomyUnit, string> = {
   ukMpg: 'mi/kWh',
 };
 
+// Beyond even a plug-in hybrid (0.4 L/100 km): the first or the last odometer of the series was mistyped.
+const MAX_DISTANCE_PER_QUANTITY = 250;
+
 function compareDates(first: Fill, second: Fill): number {
   return Number(first.date > second.date) - Number(first.date < second.date);
 }
@@ -47,6 +50,18 @@ function sortFills(fills: Fill[]): Fill[] {
     .map((fill) => (fill.odometer === null ? fill : (fillsWithOdometer.next().value ?? fill)));
 }
 
+/** Treats an odometer as not entered when it is outside the range of its two neighbors, which agree with each other. */
+function removeMistypedOdometers(sortedFills: Fill[]): Fill[] {
+  const readings = sortedFills.flatMap(({ id, odometer }) => (odometer === null ? [] : { id, odometer }));
+  const mistypedReadings = readings.filter(({ odometer }, index) => {
+    const [previous, next] = [readings[index - 1], readings[index + 1]];
+    if (!previous || !next || previous.odometer > next.odometer) return false;
+    return odometer < previous.odometer || odometer > next.odometer;
+  });
+  const mistypedIds = new Set(mistypedReadings.map(({ id }) => id));
+  return sortedFills.map((fill) => (mistypedIds.has(fill.id) ? { ...fill, odometer: null } : fill));
+}
+
 /** `fills` are in entry order. An interval with a missed fill or an unknown quantity is omitted. */
 export function listTankIntervals(fills: Fill[]): TankInterval[] {
   const intervals: TankInterval[] = [];
@@ -54,7 +69,7 @@ export function listTankIntervals(fills: Fill[]): TankInterval[] {
   let startOdometer: number | null = null;
   let quantity = 0;
 
-  const sortedFills = sortFills(fills);
+  const sortedFills = removeMistypedOdometers(sortFills(fills));
   for (const [index, fill] of sortedFills.entries()) {
     if (fill.hasMissedFill || fill.quantity === null) startOdometer = null;
     quantity += fill.quantity ?? 0;
@@ -69,7 +84,7 @@ export function listTankIntervals(fills: Fill[]): TankInterval[] {
     startOdometer = fill.odometer;
     quantity = 0;
   }
-  return intervals;
+  return intervals.filter((interval) => interval.distance / interval.quantity <= MAX_DISTANCE_PER_QUANTITY);
 }
 
 export function sumConsumption(consumptions: Consumption[]): Consumption {

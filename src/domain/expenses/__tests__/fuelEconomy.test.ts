@@ -77,6 +77,19 @@ it('counts a top-up at the same odometer towards the interval that it completes'
   expect(listTankIntervals(fills).map(({ quantity }) => quantity)).toEqual([35, 33]);
 });
 
+it.each([
+  ['the first', [5200, 52_500, 53_000, 53_500]],
+  ['a low', [52_000, 5250, 53_000, 53_500]],
+  ['a transposed', [52_000, 55_200, 53_000, 53_500]],
+  ['the last', [52_000, 52_500, 53_000, 535_000]],
+])('is not skewed by %s mistyped odometer', (_position, odometers) => {
+  const fills = odometers.map((odometer, index) =>
+    buildFill(odometer, 35, { date: `2027-01-0${index + 1}` }),
+  );
+
+  expect(calculateAverage(fills)).toBeCloseTo(7);
+});
+
 it('orders fills of the same day by odometer', () => {
   expect(listTankIntervals([buildFill(1500, 30), buildFill(1000, 45)])).toMatchObject([
     { distance: 500, quantity: 30 },
