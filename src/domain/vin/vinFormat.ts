@@ -7,7 +7,7 @@ export const VIN_CHARACTERS = 'ABCDEFGHJKLMNPRSTUVWXYZ1234567890';
 /** The check digit value of the character at the same index of `VIN_CHARACTERS`. */
 const CHARACTER_VALUES = '123456781234579234567891234567890';
 const POSITION_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
-const MAX_NAMED_CHARACTERS = 5;
+const MAX_NAMED_CHARACTERS = 3;
 
 export interface VinSections {
   /** Positions 1-3. */
@@ -44,8 +44,11 @@ function listInvalidCharacters(vin: string): string[] {
   return [...new Set(vin.match(/[^A-HJ-NPR-Z0-9]/gu))];
 }
 
-function describeInvalidCharacters(characters: string[]): string {
-  const names = characters.slice(0, MAX_NAMED_CHARACTERS).map((character) => `“${character}”`);
+function describeInvalidCharacters(characters: string[], vin: string): string {
+  // The position matters: O and 0 look alike in the field.
+  const names = characters
+    .slice(0, MAX_NAMED_CHARACTERS)
+    .map((character) => `“${character}” at position ${vin.indexOf(character) + 1}`);
   if (characters.length > MAX_NAMED_CHARACTERS) names.push('others');
   const advice = characters.every((character) => 'IOQ'.includes(character))
     ? 'A VIN never has the letters I, O or Q. Try the digit 1 or 0.'
@@ -57,7 +60,7 @@ function describeInvalidCharacters(characters: string[]): string {
 export function findVinError(vin: string): string | null {
   if (vin === '') return `Enter the VIN’s ${VIN_LENGTH} characters, or scan it.`;
   const invalidCharacters = listInvalidCharacters(vin);
-  if (invalidCharacters.length > 0) return describeInvalidCharacters(invalidCharacters);
+  if (invalidCharacters.length > 0) return describeInvalidCharacters(invalidCharacters, vin);
   return vin.length === VIN_LENGTH ? null : `A VIN has ${VIN_LENGTH} characters. This one has ${vin.length}.`;
 }
 

@@ -18,6 +18,9 @@ export function ApplyVinSheet({ vehicles, onSelect, onClose }: ApplyVinSheetProp
     <Sheet title="Which vehicle?" onClose={onClose}>
       <AppText color="textMuted">You can check the details before they’re saved.</AppText>
       <ListGroup>
+        <ListRow title="New vehicle" icon="plus" onPress={() => onSelect()} />
+      </ListGroup>
+      <ListGroup>
         {vehicles.map((vehicle) => (
           <ListRow
             key={vehicle.id}
@@ -27,9 +30,6 @@ export function ApplyVinSheet({ vehicles, onSelect, onClose }: ApplyVinSheetProp
             onPress={() => onSelect(vehicle)}
           />
         ))}
-      </ListGroup>
-      <ListGroup>
-        <ListRow title="New vehicle" icon="plus" onPress={() => onSelect()} />
       </ListGroup>
     </Sheet>
   );

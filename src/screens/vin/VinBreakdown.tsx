@@ -16,7 +16,7 @@ const SECTIONS: { name: keyof VinSections; label: string; color: ColorName }[] =
   { name: 'serial', label: 'Serial', color: 'textMuted' },
 ];
 
-export function VinBreakdown({ vin }: { vin: string }): ReactNode {
+export function VinBreakdown({ vin, hasYear }: { vin: string; hasYear: boolean }): ReactNode {
   const palette = usePalette();
   const isNarrow = useIsNarrowLayout();
   const sections = splitVin(vin);
@@ -29,7 +29,7 @@ export function VinBreakdown({ vin }: { vin: string }): ReactNode {
           </AppText>
           <View style={[styles.underline, { backgroundColor: palette[color] }]} />
           <AppText variant="small" color={color}>
-            {label}
+            {name === 'yearCode' && !hasYear ? 'Other' : label}
           </AppText>
         </View>
       ))}

@@ -87,6 +87,6 @@ export function VinCandidateList({ candidates, onSelect }: VinCandidateListProps
 const styles = StyleSheet.create({
   row: { ...CARD_PADDING, flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   body: { flex: 1, gap: SPACING.tiny },
-  vin: { letterSpacing: 1 },
+  vin: { letterSpacing: 0.5 },
   repairedCharacter: { textDecorationLine: 'underline' },
 });

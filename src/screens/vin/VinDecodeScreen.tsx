@@ -63,7 +63,7 @@ export function VinDecodeScreen({ navigation, route }: ScreenProps<'VinDecode'>)
   const footer = decode ? (
     <Button label="Apply to vehicle" onPress={applyToVehicle} />
   ) : (
-    <Button label="Decode" isDisabled={vin === ''} onPress={() => setIsSubmitted(true)} />
+    <Button label="Decode" onPress={() => setIsSubmitted(true)} />
   );
 
   return (

@@ -14,7 +14,7 @@ export function VinDetails({ decode }: { decode: VinDecode }): ReactNode {
   return (
     <>
       <VinSummaryCard decode={decode}>
-        <VinBreakdown vin={vin} />
+        <VinBreakdown vin={vin} hasYear={modelYear !== null} />
       </VinSummaryCard>
       <ListGroup>
         <DetailRow label="Manufacturer" value={`${manufacturer ?? UNKNOWN} (${wmi})`} />

@@ -39,10 +39,13 @@ describe('validation', () => {
   });
 
   it.each([
-    ['1HGCM82633AOO4352', 'Invalid character: “O”. A VIN never has the letters I, O or Q.'],
-    ['IHGCM82633A0q435*', 'Invalid characters: “I”, “Q” and “*”. A VIN has only digits and the letters'],
-    ['1HG🚗', 'Invalid character: “🚗”.'],
-    ['!@#$%^&', '“!”, “@”, “#”, “$”, “%” and others.'],
+    ['1HGCM82633AOO4352', 'Invalid character: “O” at position 12. A VIN never has the letters I, O or Q.'],
+    [
+      'IHGCM82633A0q435*',
+      'Invalid characters: “I” at position 1, “Q” at position 13 and “*” at position 17.',
+    ],
+    ['1HG🚗', 'Invalid character: “🚗” at position 4. A VIN has only digits and the letters'],
+    ['!@#$%^&', '“#” at position 3 and others.'],
     ['1HGCM82633A00435', 'This one has 16.'],
     ['1HGCM82633A0043521', 'This one has 18.'],
     [' ', 'Enter the VIN’s 17 characters'],
