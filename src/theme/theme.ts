@@ -4,7 +4,7 @@ import { FILL_PALETTES, PALETTES, type Palette, type ThemeName } from './palette
 
 export const ThemeContext = createContext<ThemeName>('dark');
 
-export function useThemeName(): ThemeName {
+function useThemeName(): ThemeName {
   return useContext(ThemeContext);
 }
 

@@ -5,7 +5,7 @@ import { getPeriodRange, type ReportPeriod } from './reportPeriod';
 
 const MAX_MONTH_BUCKET_COUNT = 12;
 
-export interface CategoryTotal extends Money {
+interface CategoryTotal extends Money {
   category: ExpenseCategory;
 }
 
@@ -13,7 +13,7 @@ export interface MonthTotal extends CategoryTotal {
   month: CalendarMonth;
 }
 
-export interface SpendingBucket {
+interface SpendingBucket {
   /** `YYYY-MM`, or `YYYY` when the summary's `bucketSize` is `year`. */
   key: string;
   total: Money;

@@ -5,7 +5,7 @@ import type { Vehicle } from '../vehicle';
 import type { Reminder } from './reminder';
 
 /** In descending order of urgency. */
-export const DUE_STATES = ['overdue', 'dueSoon', 'upcoming', 'done'] as const;
+const DUE_STATES = ['overdue', 'dueSoon', 'upcoming', 'done'] as const;
 export type DueState = (typeof DUE_STATES)[number];
 
 export const DUE_STATE_LABELS: Record<DueState, string> = {
