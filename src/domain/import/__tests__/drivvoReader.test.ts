@@ -73,9 +73,23 @@ it('lists the rows of an income section as skipped', () => {
 
 it.each([
   ['a title below the marker', ['##Refuelling', 'My fills', FUEL_HEADER, FILL]],
+  ['a comment below the marker', ['##Refuelling', '# Exported: today', FUEL_HEADER, FILL]],
   ['no header below the marker', ['##Refuelling', FILL]],
 ])('reads a section with %s', (_name, lines) => {
   expect(previewLines(lines).rows).toMatchObject([{ amountHundredths: 6000 }]);
+});
+
+it('reads a section by its header names when its columns were moved', () => {
+  const { rows } = previewLines([
+    '##Refuelling',
+    FUEL_HEADER,
+    FILL,
+    '##Service',
+    'Total cost,Date,Odometer (km),Title',
+    '90,2026-03-11,50100,Battery',
+  ]);
+
+  expect(rows[1]).toMatchObject({ amountHundredths: 9000, odometer: 50_100 });
 });
 
 describe('the web export', () => {

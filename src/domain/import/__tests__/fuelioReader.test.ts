@@ -102,6 +102,12 @@ it('skips templates and income', () => {
   ]);
 });
 
+it('lists the fills below a stray marker as skipped', () => {
+  const { skippedRows } = previewFuelio({ log: ['# Holiday', '2026-03-10,50000,9,1,60,,0,1,0,0'] });
+
+  expect(skippedRows).toMatchObject([{ lineNumber: 7 }]);
+});
+
 it('recognizes a log that was saved without section markers', () => {
   expect(previewLines([LOG_HEADER, '2026-03-10,50000,40,1,60,,0,2,1.5,0'])).toMatchObject({
     appName: 'Fuelio',

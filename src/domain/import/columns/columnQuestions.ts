@@ -1,6 +1,6 @@
 import { joinDetails } from '../../text';
 import { isDateCell } from '../cells/dateCells';
-import { parseNumberCell } from '../cells/numberCells';
+import { parseSmallNumber } from '../cells/numberCells';
 import { assignColumn, type ImportAnswers, type Question } from '../importAnswers';
 import {
   getCell,
@@ -42,13 +42,15 @@ interface EssentialField {
   fitsCell: (cell: string) => boolean;
 }
 
-const isNumberCell = (cell: string): boolean => parseNumberCell(cell) !== null;
+function isNonZeroNumber(cell: string): boolean {
+  return Boolean(parseSmallNumber(cell));
+}
 
 const ESSENTIAL_FIELDS: EssentialField[] = [
   { field: 'date', substitutes: ['day'], fitsCell: isDateCell },
-  { field: 'total', substitutes: [], fitsCell: isNumberCell },
-  { field: 'quantity', substitutes: ['energy'], fitsCell: isNumberCell },
-  { field: 'odometer', substitutes: ['tripDistance'], fitsCell: isNumberCell },
+  { field: 'total', substitutes: [], fitsCell: isNonZeroNumber },
+  { field: 'quantity', substitutes: ['energy'], fitsCell: isNonZeroNumber },
+  { field: 'odometer', substitutes: ['tripDistance'], fitsCell: isNonZeroNumber },
 ];
 
 function listSampleCells({ records }: SourceTable, columnIndex: number): string[] {

@@ -11,9 +11,11 @@ import {
   type SourceTable,
 } from '../sourceFile';
 import { createSkippedTable, createTable, type Section } from './sections';
+import { readTables } from './tableReader';
 
 // Drivvo translates its headers, so columns are identified by their offset from the odometer column.
 const FUEL_OFFSETS = [2, 7, 12];
+const THREE_FUEL_COLUMN_COUNT = 17;
 const NOTE_OFFSETS = { fuel: 27, expense: 8, service: 7 };
 
 type SpendingKind = keyof typeof NOTE_OFFSETS;
@@ -28,10 +30,10 @@ function getOdometerIndex({ headers }: Section): number {
 /** Returns the index of the fuel name for each fuel that one refuelling record can hold. */
 function listFuelIndexes(section: Section): number[] {
   const fuelIndexes = FUEL_OFFSETS.map((offset) => getOdometerIndex(section) + offset);
-  const totalHeaders = fuelIndexes.map((fuelIndex) => getCell(section.headers, fuelIndex + 2));
-  const [firstHeader = ''] = totalHeaders;
+  const totalKeys = fuelIndexes.map((fuelIndex) => toKey(getCell(section.headers, fuelIndex + 2)));
+  const [firstKey = ''] = totalKeys;
   return fuelIndexes.filter(
-    (_, index) => index === 0 || (firstHeader !== '' && totalHeaders[index]?.startsWith(firstHeader)),
+    (_, index) => index === 0 || (firstKey !== '' && totalKeys[index]?.startsWith(firstKey)),
   );
 }
 
@@ -39,10 +41,15 @@ function findSectionKind(section: Section): SpendingKind | 'vehicle' | undefined
   return listFuelIndexes(section).length > 1 ? 'fuel' : SECTION_KINDS_BY_KEY.get(toKey(section.name));
 }
 
-/** Rejects a spreadsheet that only has a title such as `# Service`. */
+/** Rejects a section whose columns were moved, and a spreadsheet that only has a title such as `# Service`. */
 function hasDrivvoLayout(section: Section): boolean {
   const kind = findSectionKind(section);
   if (!kind || kind === 'vehicle') return false;
+  // In any language, the headers of the further fuels show whether the columns have moved.
+  const lacksFurtherFuels =
+    section.headers.length >= THREE_FUEL_COLUMN_COUNT && listFuelIndexes(section).length === 1;
+  if (kind === 'fuel' && lacksFurtherFuels) return false;
+
   const dateIndex = getOdometerIndex(section) + 1;
   const totalIndex = dateIndex + (kind === 'fuel' ? 3 : 1);
   const totalMeaning = findHeaderMeaning(getCell(section.headers, totalIndex));
@@ -103,7 +110,8 @@ export function readDrivvo(sections: Section[]): SourceFile | null {
   const tables = sections.flatMap((section) => {
     const kind = findSectionKind(section);
     if (kind === 'vehicle') return [];
-    return kind ? readSpending(section, kind) : [createSkippedTable(section)];
+    if (!kind) return [createSkippedTable(section)];
+    return hasDrivvoLayout(section) ? readSpending(section, kind) : readTables([section]).tables;
   });
   return { appName: 'Drivvo', tables };
 }

@@ -2,6 +2,7 @@ import type { ExpenseCategory } from '../../expenses/expense';
 import type { DistanceUnit } from '../../units';
 import type { FuelType } from '../../vehicle';
 import { toCode } from '../cells/codeCells';
+import { isDateCell } from '../cells/dateCells';
 import { parseSmallNumber } from '../cells/numberCells';
 import { findUnits, type QuantityUnit } from '../cells/unitNames';
 import { toKey } from '../cells/words';
@@ -77,6 +78,11 @@ function isCostSection(section: Section): boolean {
   return hasHeaders(section, ['Cost', 'CostTypeID']);
 }
 
+function canHoldSpending({ name, headers, records }: Section): boolean {
+  const startsWithDatedRecord = headers.length === 0 && records[0]?.cells.some(isDateCell) === true;
+  return startsWithDatedRecord || SPENDING_SECTION_KEYS.includes(toKey(name));
+}
+
 function readVehicle(sections: Section[]): FuelioVehicle {
   const section = sections.find((candidate) => hasHeaders(candidate, ['DistUnit']));
   const record = section?.records[0];
@@ -119,7 +125,11 @@ function readLog(section: Section, vehicle: FuelioVehicle): SourceTable {
     };
   });
   const location = findColumnIndex(section.headers, 'City (optional)');
-  return createTable(section, records, { ...LOG_COLUMNS, ...mapNamedColumns(section.headers), location });
+  const namedColumns = mapNamedColumns(section.headers);
+  const unnamedColumns = Object.entries(LOG_COLUMNS).filter(
+    ([, index]) => !Object.values(namedColumns).includes(index),
+  );
+  return createTable(section, records, { ...Object.fromEntries(unnamedColumns), ...namedColumns, location });
 }
 
 function readCostTypeNames(sections: Section[]): Map<number, string> {
@@ -163,7 +173,7 @@ export function readFuelio(sections: Section[]): SourceFile | null {
   const tables = sections.flatMap((section) => {
     if (isLogSection(section)) return [readLog(section, vehicle)];
     if (isCostSection(section)) return [readCosts(section, vehicle, typeNames)];
-    return SPENDING_SECTION_KEYS.includes(toKey(section.name))
+    return canHoldSpending(section)
       ? [createSkippedTable(section, 'Its section doesn’t have Fuelio’s header row.')]
       : [];
   });

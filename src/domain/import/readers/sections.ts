@@ -7,6 +7,8 @@ export interface Section {
   records: CsvRecord[];
 }
 
+const MARKER_PATTERN = /^#+[\p{L}\p{M} ]+$/u;
+
 /** Returns the text of a record that has exactly one non-empty cell, as a title or a section marker has. */
 function findOnlyCell({ cells }: CsvRecord): string | undefined {
   const filledCells = cells.filter(Boolean);
@@ -48,7 +50,7 @@ function createMarkedSection(marker: string, records: CsvRecord[]): Section {
 export function splitAtMarkers(records: CsvRecord[]): Section[] {
   const markers = records.flatMap((record, index) => {
     const text = findOnlyCell(record);
-    return text?.startsWith('#') ? [{ text, index }] : [];
+    return text && MARKER_PATTERN.test(text) ? [{ text, index }] : [];
   });
   return [
     ...splitAtHeaders(records.slice(0, markers[0]?.index)),
