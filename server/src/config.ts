@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-// The app gives up after 20 s, and must receive the server's timeout error before that.
+// The app times out after 20 s, and must receive the server's timeout error before that.
 const MAX_DEADLINE_MS = 19_000;
 
 const positiveIntegerSchema = z.coerce.number().pipe(z.int32().positive());

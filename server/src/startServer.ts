@@ -8,8 +8,10 @@ import { deleteExpiredCounters } from './requestLimits';
 import { getErrorLogFields } from './requestLogger';
 
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
-// Bounds a request's upload and the shutdown. The app has given up by then.
+// Bounds a request's upload and the shutdown. It equals the app's request timeout.
 const CONNECTION_TIMEOUT_MS = 20_000;
+// Longer than the 60 s for which load balancers commonly reuse an idle connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 export interface RunningServer {
@@ -22,7 +24,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { config, logger } = options;
   const database = createDatabase(config.DATABASE_URL, logger);
   const app = createApp(options, database);
-  const server = createServer({ requestTimeout: CONNECTION_TIMEOUT_MS }, getRequestListener(app.fetch));
+  const server = createServer(
+    { requestTimeout: CONNECTION_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    getRequestListener(app.fetch),
+  );
 
   async function cleanUpDatabase(): Promise<void> {
     try {
