@@ -6,5 +6,5 @@ module.exports = {
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/images/icon.png' },
+  web: { output: 'single' },
 };

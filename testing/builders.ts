@@ -55,8 +55,6 @@ export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
     repeatMonths: null,
     repeatDistance: null,
     repeatsFromDueDate: false,
-    startDate: TODAY,
-    startOdometer: 44_000,
     notes: null,
     isDone: false,
     ...overrides,

@@ -107,7 +107,7 @@ export async function addVehicleHistory(services: Services, profile: VehicleProf
       repeatsFromDueDate: false,
       notes: null,
     };
-    return createReminder(generateId(), { ...defaults, ...limits, ...details }, vehicle, today);
+    return createReminder(generateId(), vehicleId, { ...defaults, ...limits, ...details });
   });
 
   await database.write(async (sql) => {

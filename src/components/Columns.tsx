@@ -3,13 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { useIsSingleColumnLayout } from '../theme/useScaledWidth';
 
-/** Lays out full-width children in columns of equal size, or stacks them when the text is large. */
-export function Columns({ children }: { children: ReactNode }): ReactNode {
+interface ColumnsProps {
+  /** Stretches `Card` children to the height of the tallest. */
+  hasEqualHeights?: boolean;
+  children: ReactNode;
+}
+
+/** Lays out children in columns of equal width, or stacks them when the text is large. */
+export function Columns({ hasEqualHeights = false, children }: ColumnsProps): ReactNode {
   const isStacked = useIsSingleColumnLayout();
   if (isStacked) return <View style={styles.stack}>{children}</View>;
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.column}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) =>
+          child && <View style={[styles.column, hasEqualHeights && styles.stretchingColumn]}>{child}</View>,
+      )}
     </View>
   );
 }
@@ -17,6 +27,6 @@ export function Columns({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   stack: { gap: SPACING.medium },
   row: { flexDirection: 'row', gap: SPACING.medium },
-  // The row direction stretches the child to the height of the tallest column.
-  column: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  stretchingColumn: { flexDirection: 'row' },
 });

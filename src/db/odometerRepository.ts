@@ -83,7 +83,7 @@ export async function scaleDistances(sql: SqlWriter, vehicleId: string, factor: 
     'UPDATE odometerReadings SET odometer = round(odometer * ?2) WHERE vehicleId = ?1',
     'UPDATE expenses SET odometer = round(odometer * ?2) WHERE vehicleId = ?1 AND odometer IS NOT NULL',
     'UPDATE maintenanceRecords SET odometer = round(odometer * ?2) WHERE vehicleId = ?1',
-    `UPDATE reminders SET dueOdometer = round(dueOdometer * ?2), startOdometer = round(startOdometer * ?2),
+    `UPDATE reminders SET dueOdometer = round(dueOdometer * ?2),
        repeatDistance = max(1, round(repeatDistance * ?2))
      WHERE vehicleId = ?1`,
   ];

@@ -15,8 +15,26 @@ const MAX_PLATE_LENGTH = 16;
 
 export type VehicleDetails = Omit<Vehicle, 'id' | 'createdAt' | 'archivedAt'>;
 
-export type VehicleFields = Pick<Vehicle, 'color' | 'fuelType' | 'odometerUnit' | 'currency'> &
-  Record<'nickname' | 'vin' | 'make' | 'model' | 'year' | 'plate' | 'odometer', string>;
+const fieldsSchema = z.object({
+  nickname: z.string(),
+  vin: z.string(),
+  make: z.string(),
+  model: z.string(),
+  year: z.string(),
+  plate: z.string(),
+  color: z.enum(VEHICLE_COLORS),
+  fuelType: z.enum(FUEL_TYPES),
+  odometer: z.string(),
+  odometerUnit: z.enum(DISTANCE_UNITS),
+  currency: z.string(),
+});
+
+export type VehicleFields = z.infer<typeof fieldsSchema>;
+
+/** The unvalidated state of an open form. `vehicleId` is null for a new vehicle. */
+export const vehicleDraftSchema = z.object({ vehicleId: z.string().nullable(), fields: fieldsSchema });
+
+export type VehicleDraft = z.infer<typeof vehicleDraftSchema>;
 
 function createYearSchema(maxYear: number): z.ZodType<number, string> {
   const message = `Enter a year from ${MIN_MODEL_YEAR} to ${maxYear}.`;
@@ -29,17 +47,13 @@ function createYearSchema(maxYear: number): z.ZodType<number, string> {
 }
 
 export function createVehicleSchema(currentYear: number): z.ZodType<VehicleDetails, VehicleFields> {
-  return z.object({
+  return fieldsSchema.extend({
     nickname: createNameSchema('Enter a nickname.'),
     vin: allowBlank(vinSchema),
     make: allowBlank(createTextSchema(MAX_NAME_LENGTH)),
     model: allowBlank(createTextSchema(MAX_NAME_LENGTH)),
     year: allowBlank(createYearSchema(currentYear + 1)),
     plate: allowBlank(createTextSchema(MAX_PLATE_LENGTH)),
-    color: z.enum(VEHICLE_COLORS),
-    fuelType: z.enum(FUEL_TYPES),
     odometer: allowBlank(odometerSchema).transform((odometer) => odometer ?? 0),
-    odometerUnit: z.enum(DISTANCE_UNITS),
-    currency: z.string(),
   });
 }

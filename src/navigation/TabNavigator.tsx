@@ -2,18 +2,18 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
-import { useDocumentRecovery } from '../screens/documents/useDocumentRecovery';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { MaintenanceScreen } from '../screens/maintenance/MaintenanceScreen';
 import { useNotificationTaps } from '../screens/maintenance/useNotificationTaps';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
+import { useFormRecovery } from './useFormRecovery';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
   useNotificationTaps();
-  useDocumentRecovery();
+  useFormRecovery();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Dashboard" component={DashboardScreen} />

@@ -8,6 +8,7 @@ import type { Expense, ExpenseCategory } from '../domain/expenses/expense';
 import type { RecordWithCost } from '../domain/maintenanceRecord';
 import type { Reminder } from '../domain/reminders/reminder';
 import type { Vehicle } from '../domain/vehicle';
+import type { VehicleFields } from '../domain/vehicleForm';
 import type { VinDecode } from '../domain/vin/decodeVin';
 import type { Widget } from '../domain/widgets';
 import type { PhotoFailure } from '../services/documents/documentDraft';
@@ -39,7 +40,7 @@ export type StackParams = {
   VinDecode: { formVin: string } | undefined;
   DocumentViewer: { documentId: string };
 
-  VehicleForm: { vehicle?: Vehicle; decode?: VinDecode | null } | undefined;
+  VehicleForm: { vehicle?: Vehicle; decode?: VinDecode | null; recoveredFields?: VehicleFields } | undefined;
   DrivingMode: undefined;
   ChecklistItemForm: { item: ChecklistItem } | undefined;
   OdometerForm: { vehicle: Vehicle };

@@ -1,6 +1,12 @@
+import { getVehicle } from '../db/vehicleRepository';
+import type { Vehicle } from '../domain/vehicle';
+import { vehicleDraftSchema, type VehicleDraft, type VehicleFields } from '../domain/vehicleForm';
 import { findVinCandidates, type VinCandidate } from '../domain/vin/findVinCandidates';
 import type { ImageSource } from '../platform/imagePicker';
+import { runWithDraft, takeDraft } from './formDraft';
 import type { Services } from './services';
+
+const DRAFT_FILE_PATH = 'vehicleDraft.json';
 
 export type VinScanFailure = 'noCandidate' | 'failed' | 'permissionDenied';
 
@@ -19,10 +25,16 @@ async function recognizeAndDeleteImage(
 }
 
 /** Picks an image and finds the VINs in it. The app's copy of the image is deleted whatever the outcome. */
-export async function scanVin(services: Services, source: ImageSource): Promise<VinScanResult> {
+export async function scanVin(
+  services: Services,
+  source: ImageSource,
+  draft?: VehicleDraft,
+): Promise<VinScanResult> {
   const { clock, imagePicker, system } = services;
   try {
-    const pickResult = await imagePicker.pickImage(source);
+    const pickResult = draft
+      ? await runWithDraft(services, DRAFT_FILE_PATH, draft, () => imagePicker.pickImage(source))
+      : await imagePicker.pickImage(source);
     if (pickResult.status !== 'picked') return pickResult;
     const text = await recognizeAndDeleteImage(services, pickResult.uri);
     const candidates = findVinCandidates(text, clock.getNow().getFullYear());
@@ -31,4 +43,16 @@ export async function scanVin(services: Services, source: ImageSource): Promise<
     system.logError(error);
     return { status: 'failed' };
   }
+}
+
+/** Returns the vehicle form whose scan was waiting for the picker when the app ended. */
+export async function recoverVehicleForm(
+  services: Services,
+): Promise<{ vehicle?: Vehicle; recoveredFields: VehicleFields } | null> {
+  const draft = await takeDraft(services, DRAFT_FILE_PATH, vehicleDraftSchema);
+  if (!draft) return null;
+  const { vehicleId, fields } = draft;
+  const vehicle =
+    vehicleId === null ? undefined : await services.database.read((sql) => getVehicle(sql, vehicleId));
+  return { vehicle, recoveredFields: fields };
 }

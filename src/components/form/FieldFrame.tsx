@@ -61,7 +61,7 @@ export function FieldBox({ isFocused, isInvalid, children }: FieldBoxProps): Rea
 }
 
 const useStyles = createStylesHook((palette) => ({
-  frame: { width: '100%', gap: 5 },
+  frame: { gap: 5 },
   box: {
     minHeight: 50,
     flexDirection: 'row',

@@ -1,4 +1,3 @@
-import { countDaysBetween } from '../calendarDate';
 import type { Formatter } from '../formatter';
 import { formatCount } from '../text';
 import type { DistanceUnit } from '../units';
@@ -7,6 +6,8 @@ import type { ReminderDetails } from './reminder';
 
 const AVERAGE_DAYS_PER_MONTH = 30.4375;
 const MAX_DAYS_SHOWN_AS_DAYS = 60;
+/** The scale of the progress bar for a reminder that does not repeat. */
+const DEFAULT_INTERVAL = { months: 12, distance: 10_000 };
 
 /** The time or distance until a limit, split for a gauge: `400` and `km left`. */
 export interface Remainder {
@@ -90,11 +91,8 @@ export function getElapsedFraction({
   remainingDays,
   remainingDistance,
 }: DueStatus): number {
-  const { dueDate, dueOdometer, repeatMonths, repeatDistance, startDate, startOdometer } = reminder;
-  const intervalDays = repeatMonths
-    ? repeatMonths * AVERAGE_DAYS_PER_MONTH
-    : countDaysBetween(startDate, dueDate ?? startDate);
-  const intervalDistance = repeatDistance ?? (dueOdometer ?? startOdometer) - startOdometer;
+  const intervalDays = (reminder.repeatMonths ?? DEFAULT_INTERVAL.months) * AVERAGE_DAYS_PER_MONTH;
+  const intervalDistance = reminder.repeatDistance ?? DEFAULT_INTERVAL.distance;
   const [remaining, interval] =
     firstLimit === 'date' ? [remainingDays, intervalDays] : [remainingDistance, intervalDistance];
   if (remaining === null || remaining <= 0) return 1;

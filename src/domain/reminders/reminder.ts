@@ -1,5 +1,4 @@
 import type { CalendarDate } from '../calendarDate';
-import type { Vehicle } from '../vehicle';
 
 export type ReminderKind = 'date' | 'odometer' | 'both';
 
@@ -16,15 +15,12 @@ export interface Reminder {
   repeatDistance: number | null;
   /** Whether a repeat counts from the due date, as for a renewal, instead of the completion date. */
   repeatsFromDueDate: boolean;
-  /** The start of the current interval, from which progress is measured. */
-  startDate: CalendarDate;
-  startOdometer: number;
   notes: string | null;
   isDone: boolean;
 }
 
 /** The properties that the owner enters. */
-export type ReminderDetails = Omit<Reminder, 'id' | 'vehicleId' | 'startDate' | 'startOdometer' | 'isDone'>;
+export type ReminderDetails = Omit<Reminder, 'id' | 'vehicleId' | 'isDone'>;
 
 export function getReminderKind({
   dueDate,
@@ -34,20 +30,8 @@ export function getReminderKind({
   return dueOdometer === null ? 'date' : 'both';
 }
 
-export function createReminder(
-  id: string,
-  details: ReminderDetails,
-  vehicle: Vehicle,
-  today: CalendarDate,
-): Reminder {
-  return {
-    ...details,
-    id,
-    vehicleId: vehicle.id,
-    startDate: today,
-    startOdometer: vehicle.odometer,
-    isDone: false,
-  };
+export function createReminder(id: string, vehicleId: string, details: ReminderDetails): Reminder {
+  return { ...details, id, vehicleId, isDone: false };
 }
 
 /** Applies `details`. A new due date or due odometer reopens a done reminder. */

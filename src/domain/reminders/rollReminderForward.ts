@@ -24,7 +24,5 @@ export function rollReminderForward(reminder: Reminder, completion: OdometerRead
     kind: getReminderKind({ dueDate, dueOdometer }),
     dueDate,
     dueOdometer,
-    startDate: completion.date,
-    startOdometer: completion.odometer,
   };
 }

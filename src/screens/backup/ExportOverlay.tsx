@@ -6,12 +6,14 @@ import { ListGroup } from '../../components/ListGroup';
 import { RowContent } from '../../components/ListRow';
 import { Overlay } from '../../components/overlay/Overlay';
 import { Screen } from '../../components/Screen';
+import { TaskProgress } from '../../components/TaskProgress';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatCount, joinDetails } from '../../domain/text';
 import { useServices } from '../../hooks/useRuntime';
 import type { ExportedArchive } from '../../services/archive/exportArchive';
 import { ZIP_MIME_TYPE } from '../../services/archive/zipWriter';
 import { formatFileSize } from './archiveMessages';
-import { TaskFailure, TaskProgress, useAnnouncement } from './TaskStatus';
+import { TaskFailure } from './TaskFailure';
 import { useArchiveTask, type ArchiveTask } from './useArchiveTask';
 
 interface ExportResultProps {

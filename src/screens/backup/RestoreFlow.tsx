@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Overlay } from '../../components/overlay/Overlay';
+import { TaskProgress } from '../../components/TaskProgress';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { createFormatter } from '../../domain/formatter';
 import type { Adapters } from '../../platform/adapters';
@@ -9,7 +10,7 @@ import {
   type StagedArchive,
 } from '../../services/archive/stageArchive';
 import { RestorePreview } from './RestorePreview';
-import { TaskFailure, TaskProgress } from './TaskStatus';
+import { TaskFailure } from './TaskFailure';
 import { useArchiveTask } from './useArchiveTask';
 
 interface RestoreFlowProps {

@@ -10,13 +10,13 @@ import { RowContent } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Tag } from '../../components/Tag';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { toCalendarDate } from '../../domain/calendarDate';
 import type { Formatter } from '../../domain/formatter';
 import { formatCount } from '../../domain/text';
 import type { Vehicle } from '../../domain/vehicle';
 import type { StagedArchive } from '../../services/archive/stageArchive';
 import { SPACING } from '../../theme/metrics';
-import { useAnnouncement } from './TaskStatus';
 
 const TITLE = 'Restore this export?';
 const MAX_LISTED_VEHICLES = 5;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { Overlay } from '../../components/overlay/Overlay';
+import { TaskProgress } from '../../components/TaskProgress';
 import type { Adapters } from '../../platform/adapters';
 import { shareRawFiles } from '../../services/archive/unreadableDatabase';
-import { TaskFailure, TaskProgress } from './TaskStatus';
+import { TaskFailure } from './TaskFailure';
 import { useArchiveTask } from './useArchiveTask';
 
 const TITLE = 'Share the raw files';

@@ -27,7 +27,7 @@ function WidgetGrid({ widgets, vehicle }: { widgets: Widget[]; vehicle: Vehicle 
     );
   }
   return rows.map((types) => (
-    <Columns key={types.join()}>
+    <Columns key={types.join()} hasEqualHeights>
       {types.map((type) => {
         const { Component } = WIDGET_DEFINITIONS[type];
         return <Component key={type} vehicle={vehicle} />;

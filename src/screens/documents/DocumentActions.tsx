@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { useDialogs } from '../../components/overlay/DialogProvider';
@@ -45,28 +44,16 @@ export function DocumentActions({ document, hasPhoto }: DocumentActionsProps): R
   return (
     <Columns>
       {hasPhoto && (
-        <View style={styles.action}>
-          <Button
-            label="Share"
-            icon="share-alt"
-            variant="secondary"
-            isBusy={isSharing}
-            onPress={openShareSheet}
-          />
-        </View>
-      )}
-      <View style={styles.action}>
         <Button
-          label="Delete"
-          icon="trash"
-          variant="destructive"
-          onPress={() => runAction(confirmAndDelete)}
+          label="Share"
+          icon="share-alt"
+          variant="secondary"
+          isBusy={isSharing}
+          onPress={openShareSheet}
         />
-      </View>
+      )}
+
+      <Button label="Delete" icon="trash" variant="destructive" onPress={() => runAction(confirmAndDelete)} />
     </Columns>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { width: '100%' },
-});

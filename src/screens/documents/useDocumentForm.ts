@@ -44,16 +44,12 @@ export function useDocumentForm({
   const form = useSchemaForm(
     createDocumentSchema({ isPhotoRequired: !document }),
     toDocumentFields({ ...document, expiryDate: renewalDate ?? document?.expiryDate }),
+    recoveredFields,
   );
   const newPhotoUri = useWatch({ control: form.control, name: 'photoUri' });
   const storedPhotoUri = document ? fileStore.getDocumentUri(document.filePath) : null;
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState(photoFailure);
-
-  useEffect(() => {
-    // Keeping the default values marks the form as changed, so that closing it asks first.
-    if (recoveredFields) form.reset(recoveredFields, { keepDefaultValues: true });
-  }, [form, recoveredFields]);
 
   useEffect(() => {
     if (newPhotoUri === null) return;

@@ -1,6 +1,7 @@
-import { use, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconBadge, type IconAppearance } from '../../components/IconBadge';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { joinLabels } from '../../domain/text';
 import { SPACING } from '../../theme/metrics';
 import { ActionRow, type ActionRowProps } from './DrivingButton';
@@ -17,9 +18,7 @@ export function DrivingMessage({ icon, color, title, message, ...actions }: Driv
   const { isCompact, isLandscape } = use(DrivingLayoutContext);
   const textStyle = !isLandscape && styles.centeredText;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(joinLabels([title, message]));
-  }, [title, message]);
+  useAnnouncement(joinLabels([title, message]));
 
   return (
     <>

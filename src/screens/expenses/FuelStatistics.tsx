@@ -43,14 +43,14 @@ function FuelCards({ vehicle, report }: { vehicle: Vehicle; report: FuelReport }
       <Card>
         <EconomyTrend report={report} vehicle={vehicle} chartHeight={160} />
       </Card>
-      <Columns>
+      <Columns hasEqualHeights>
         {bestInterval && (
           <StatisticCard title={`Best ${terms.intervalNoun}`} {...formatEconomy(bestInterval)} />
         )}
         <StatisticCard title="Distance" value={formatNumber(total.distance)} unit={odometerUnit} />
       </Columns>
       {unitPrice !== null && (
-        <Columns>
+        <Columns hasEqualHeights>
           <StatisticCard
             title="Average price"
             value={formatNumber(unitPrice * fuelUnit.storedQuantityPerUnit, priceFractionDigits)}

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { countNewEntries, type VehiclePlan } from '../../domain/import/plan/vehiclePlan';
-import { formatList } from '../../domain/text';
+import { formatCount, formatList } from '../../domain/text';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAnnouncement } from '../backup/TaskStatus';
 import { StackHeader } from '../common/StackHeader';
-import { useCountFormatter } from './useCountFormatter';
 
 export function DoneStep({
   plans,
@@ -17,7 +16,6 @@ export function DoneStep({
   onChooseFile: () => void;
 }): ReactNode {
   const navigation = useAppNavigation();
-  const formatCount = useCountFormatter();
   const title = `${formatCount(countNewEntries(plans), 'row')} imported`;
   const nicknames = new Set(
     plans.filter(({ newEntries }) => newEntries.length > 0).map(({ target }) => target.nickname),

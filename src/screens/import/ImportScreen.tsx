@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TaskProgress } from '../backup/TaskStatus';
+import { TaskProgress } from '../../components/TaskProgress';
 import { DoneStep } from './DoneStep';
 import { FileChoiceStep } from './FileChoiceStep';
 import { ReviewStep } from './ReviewStep';

@@ -4,8 +4,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ImportAnswers, Question } from '../../domain/import/importAnswers';
-import { useAnnouncement } from '../backup/TaskStatus';
 
 interface QuestionCardProps {
   question: Question;

@@ -7,6 +7,7 @@ import type { ImportAnswers } from '../../domain/import/importAnswers';
 import { createImportPreview, type ImportPreview } from '../../domain/import/importPreview';
 import type { VehicleHistory } from '../../domain/import/plan/targetVehicle';
 import { countNewEntries } from '../../domain/import/plan/vehiclePlan';
+import { formatCount } from '../../domain/text';
 import { useSettings, useToday } from '../../hooks/useAppState';
 import { useQuery } from '../../hooks/useQuery';
 import { listVehicleHistories } from '../../services/importService';
@@ -15,7 +16,6 @@ import { StackHeader } from '../common/StackHeader';
 import { useDiscardGuard } from '../common/useDiscardGuard';
 import { PreviewContent } from './preview/PreviewContent';
 import { QuestionCard } from './QuestionCard';
-import { useCountFormatter } from './useCountFormatter';
 import type { PreviewStep } from './useImportFlow';
 
 interface ReviewStepProps {
@@ -34,7 +34,6 @@ function LoadedReview({ step, header, histories, onAnswer, onImport }: LoadedRev
   const { file, answers, hasFailed } = step;
   const settings = useSettings();
   const today = useToday();
-  const formatCount = useCountFormatter();
   const preview = useMemo(
     () => createImportPreview(file, answers, { histories, settings, today }),
     [file, answers, histories, settings, today],

@@ -47,7 +47,7 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
     await runAction(async () => {
       await database.write(async (sql) => {
         for (const preset of selectedPresets)
-          await upsertReminder(sql, createReminder(generateId(), preset, vehicle, today));
+          await upsertReminder(sql, createReminder(generateId(), vehicle.id, preset));
       });
       setSelectedTitles([]);
       showSuccess(`${countText} added`);

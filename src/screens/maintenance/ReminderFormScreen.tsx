@@ -9,7 +9,6 @@ import {
   type ReminderDetails,
 } from '../../domain/reminders/reminder';
 import { reminderSchema, toReminderFields } from '../../domain/reminders/reminderForm';
-import { useToday } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
@@ -22,7 +21,6 @@ import { ReminderLimitFields } from './ReminderLimitFields';
 export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): ReactNode {
   const { vehicle, reminder } = route.params;
   const { database, generateId } = useServices();
-  const today = useToday();
   const { requestConfirmation } = useDialogs();
   const { showSuccess } = useFeedback();
   const form = useSchemaForm(reminderSchema, toReminderFields(reminder ?? {}, useFormatter()));
@@ -30,7 +28,7 @@ export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): Reac
   async function submitReminder(details: ReminderDetails): Promise<FormOutcome> {
     const savedReminder = reminder
       ? editReminder(reminder, details)
-      : createReminder(generateId(), details, vehicle, today);
+      : createReminder(generateId(), vehicle.id, details);
     await database.write((sql) => upsertReminder(sql, savedReminder));
     showSuccess('Reminder saved');
     return 'done';

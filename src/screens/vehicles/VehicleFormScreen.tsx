@@ -17,7 +17,7 @@ const DISTANCE_UNIT_OPTIONS = createOptions(DISTANCE_UNITS, DISTANCE_UNIT_LABELS
 
 export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>): ReactNode {
   const vehicle = route.params?.vehicle;
-  const { form, submitVehicle } = useVehicleForm(vehicle);
+  const { form, submitVehicle } = useVehicleForm(vehicle, route.params?.recoveredFields);
   const { control } = form;
   const currencyOptions = useCurrencyOptions();
 
@@ -46,6 +46,7 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
         />
       </Columns>
       <VinFields
+        vehicleId={vehicle?.id ?? null}
         form={form}
         decode={route.params?.decode ?? null}
         onDecode={(decode) => navigation.setParams({ decode })}

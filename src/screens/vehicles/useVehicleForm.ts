@@ -41,13 +41,20 @@ function convertOdometer({ odometer, odometerUnit }: Vehicle, targetUnit: Distan
   return Math.round(convertDistance(odometer, odometerUnit, targetUnit));
 }
 
-export function useVehicleForm(vehicle: Vehicle | undefined): VehicleForm {
+export function useVehicleForm(
+  vehicle: Vehicle | undefined,
+  recoveredFields: VehicleFields | undefined,
+): VehicleForm {
   const services = useServices();
   const { formatDistance } = useFormatter();
   const { requestChoice } = useDialogs();
   const { showSuccess } = useFeedback();
   const { confirmManualReading } = useOdometerChecks();
-  const form = useSchemaForm(createVehicleSchema(getYear(useToday())), useInitialFields(vehicle));
+  const form = useSchemaForm(
+    createVehicleSchema(getYear(useToday())),
+    useInitialFields(vehicle),
+    recoveredFields,
+  );
 
   /** Resolves to whether the stored distances are to be converted, or to null when cancelled. */
   async function chooseConversion(storedVehicle: Vehicle, unit: DistanceUnit): Promise<boolean | null> {

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
@@ -19,6 +19,8 @@ import { VinScanSheet } from './VinScanSheet';
 import { VinSummaryCard } from './VinSummaryCard';
 
 interface VinFieldsProps {
+  /** Null for a new vehicle. */
+  vehicleId: string | null;
   form: UseFormReturn<VehicleFields, unknown, VehicleDetails>;
   /** The latest decode, made here or on the Decode VIN screen. */
   decode: VinDecode | null;
@@ -47,7 +49,7 @@ function DecodeResult({ decode }: { decode: VinDecode }): ReactNode {
 }
 
 /** The vehicle form's VIN field, with Decode, Scan VIN and the result. */
-export function VinFields({ form, decode, onDecode }: VinFieldsProps): ReactNode {
+export function VinFields({ vehicleId, form, decode, onDecode }: VinFieldsProps): ReactNode {
   const { control, getFieldState, setError, setFocus, trigger } = form;
   const { findDecode, saveRecentVin } = useVinDecoder();
   const input = useWatch({ control, name: 'vin' });
@@ -81,16 +83,14 @@ export function VinFields({ form, decode, onDecode }: VinFieldsProps): ReactNode
         suffix={formatCharacterCount(input)}
       />
       <Columns>
-        <View style={styles.fill}>
-          <Button label="Decode" icon="barcode" variant="secondary" onPress={() => decodeText(input)} />
-        </View>
-        <View style={styles.fill}>
-          <Button label="Scan VIN" icon="camera" variant="secondary" onPress={() => setIsScanOpen(true)} />
-        </View>
+        <Button label="Decode" icon="barcode" variant="secondary" onPress={() => decodeText(input)} />
+
+        <Button label="Scan VIN" icon="camera" variant="secondary" onPress={() => setIsScanOpen(true)} />
       </Columns>
       {decode?.vin === normalizeVin(input) && <DecodeResult decode={decode} />}
       {isScanOpen && (
         <VinScanSheet
+          draft={{ vehicleId, fields: form.getValues() }}
           onSelect={decodeText}
           onEnterManually={() => setFocus('vin')}
           onClose={() => setIsScanOpen(false)}

@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
 import { Sheet } from '../../components/overlay/Sheet';
+import type { VehicleDraft } from '../../domain/vehicleForm';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import type { ImageSource } from '../../platform/imagePicker';
@@ -12,6 +13,8 @@ import { VinCandidateList } from './VinCandidateList';
 import { VIN_LOCATION_HINT } from './vinPresentation';
 
 interface VinScanSheetProps {
+  /** The vehicle form to recover if the app ends during the scan. */
+  draft?: VehicleDraft;
   onSelect: (vin: string) => void;
   onEnterManually: () => void;
   onClose: () => void;
@@ -38,7 +41,7 @@ const FAILURE_BANNERS: Record<VinScanFailure, ComponentProps<typeof Banner>> = {
   },
 };
 
-export function VinScanSheet({ onSelect, onEnterManually, onClose }: VinScanSheetProps): ReactNode {
+export function VinScanSheet({ draft, onSelect, onEnterManually, onClose }: VinScanSheetProps): ReactNode {
   const services = useServices();
   const { runAction } = useFeedback();
   const [result, setResult] = useState<Exclude<VinScanResult, { status: 'cancelled' }> | null>(null);
@@ -46,7 +49,7 @@ export function VinScanSheet({ onSelect, onEnterManually, onClose }: VinScanShee
 
   async function scanImage(source: ImageSource): Promise<void> {
     setActiveSource(source);
-    const scanResult = await scanVin(services, source);
+    const scanResult = await scanVin(services, source, draft);
     if (scanResult.status !== 'cancelled') setResult(scanResult);
     setActiveSource(null);
   }

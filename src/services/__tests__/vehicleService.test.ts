@@ -47,14 +47,13 @@ it.each([
   ['odometerReadings', { odometer: 31_069 }],
   ['expenses', { odometer: 10_000 }],
   ['maintenanceRecords', { odometer: 10_000 }],
-  ['reminders', { dueOdometer: 40_000, repeatDistance: 10_000, startOdometer: 30_000 }],
+  ['reminders', { dueOdometer: 40_000, repeatDistance: 10_000 }],
 ])('converts the distances in %s to miles', async (table, expected) => {
   await seedExpense(services, vehicle, { odometer: 16_093 });
   await seedRecord(services, vehicle, { odometer: 16_093 });
   await seedReminder(services, vehicle, {
     dueOdometer: 64_374,
     repeatDistance: 16_093,
-    startOdometer: 48_280,
   });
 
   await convertAllVehicles(services, 'mi');

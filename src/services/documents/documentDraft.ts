@@ -1,4 +1,3 @@
-import { strFromU8, strToU8 } from 'fflate';
 import { getDocument } from '../../db/documentRepository';
 import { getVehicle } from '../../db/vehicleRepository';
 import type { VehicleDocument } from '../../domain/documents/document';
@@ -9,6 +8,7 @@ import {
 } from '../../domain/documents/documentForm';
 import type { Vehicle } from '../../domain/vehicle';
 import { PICKED_IMAGE_DIRECTORY, type ImageSource } from '../../platform/imagePicker';
+import { runWithDraft, takeDraft } from '../formDraft';
 import type { Services } from '../services';
 import { isStorageFull } from './photoFiles';
 
@@ -50,33 +50,21 @@ async function encodePickedImage(services: Services, pickedUri: string): Promise
   }
 }
 
-/** Picks and encodes a photo. `draft` is on disk meanwhile, because Android may end the app behind the picker. */
+/** Picks and encodes a photo. `recoverDocumentForm` returns `draft` if the app ends meanwhile. */
 export async function pickDocumentPhoto(
   services: Services,
   source: ImageSource,
   draft: DocumentDraft,
 ): Promise<PhotoResult> {
-  const { fileStore, imagePicker, system } = services;
-  const draftUri = fileStore.getCacheUri(DRAFT_FILE_PATH);
   try {
-    await fileStore.writeBytes(draftUri, strToU8(JSON.stringify(draft)));
-    const result = await imagePicker.pickImage(source);
-    if (result.status === 'picked') return await encodePickedImage(services, result.uri);
-    return result.status === 'cancelled' ? {} : { failure: result.status };
+    return await runWithDraft(services, DRAFT_FILE_PATH, draft, async () => {
+      const result = await services.imagePicker.pickImage(source);
+      if (result.status === 'picked') return encodePickedImage(services, result.uri);
+      return result.status === 'cancelled' ? {} : { failure: result.status };
+    });
   } catch (error) {
     return { failure: reportFailure(services, error, 'pickerFailed') };
-  } finally {
-    await fileStore.deleteFile(draftUri).catch(system.logError);
   }
-}
-
-/** Returns the stored draft once. */
-async function takeDraft({ fileStore }: Services): Promise<DocumentDraft | null> {
-  const draftUri = fileStore.getCacheUri(DRAFT_FILE_PATH);
-  if ((await fileStore.findFileSize(draftUri)) === null) return null;
-  const bytes = await fileStore.readBytes(draftUri);
-  await fileStore.deleteFile(draftUri);
-  return documentDraftSchema.parse(JSON.parse(strFromU8(bytes)));
 }
 
 async function restoreForm(
@@ -117,7 +105,7 @@ async function deleteUnclaimedImages({ fileStore, imagePicker }: Services): Prom
 export async function recoverDocumentForm(services: Services): Promise<RecoveredForm | null> {
   const { fileStore, system } = services;
   try {
-    const draft = await takeDraft(services);
+    const draft = await takeDraft(services, DRAFT_FILE_PATH, documentDraftSchema);
     if (draft) return await restoreForm(services, draft, await encodePendingImage(services));
     await deleteUnclaimedImages(services);
     return null;

@@ -1,8 +1,6 @@
 import type { SqlWriter } from '../../db/database';
 import { deleteDocumentRow, getDocument, upsertDocument } from '../../db/documentRepository';
 import { deleteReminderRow, findReminder, upsertReminder } from '../../db/reminderRepository';
-import { getVehicle } from '../../db/vehicleRepository';
-import { toCalendarDate } from '../../domain/calendarDate';
 import type { VehicleDocument } from '../../domain/documents/document';
 import type { DocumentDetails } from '../../domain/documents/documentForm';
 import { createReminder, type ReminderDetails } from '../../domain/reminders/reminder';
@@ -21,7 +19,7 @@ const EXPIRY_REMINDER_DETAILS: Omit<ReminderDetails, 'title' | 'dueDate'> = {
 /** Creates, updates or deletes the document's reminder, and returns its id. A new date reopens a done reminder. */
 async function synchronizeReminder(
   sql: SqlWriter,
-  { clock, generateId }: Services,
+  { generateId }: Services,
   { vehicleId, reminderId, title, expiryDate }: VehicleDocument,
 ): Promise<string | null> {
   if (expiryDate === null) {
@@ -35,8 +33,7 @@ async function synchronizeReminder(
     await upsertReminder(sql, { ...storedReminder, title });
   } else {
     const details = { ...EXPIRY_REMINDER_DETAILS, title, dueDate: expiryDate };
-    const vehicle = await getVehicle(sql, vehicleId);
-    await upsertReminder(sql, createReminder(id, details, vehicle, toCalendarDate(clock.getNow())));
+    await upsertReminder(sql, createReminder(id, vehicleId, details));
   }
   return id;
 }

@@ -9,8 +9,6 @@ export const MAINTENANCE_TABLES = `
     repeatMonths INTEGER CHECK (repeatMonths > 0),
     repeatDistance REAL CHECK (repeatDistance > 0),
     repeatsFromDueDate INTEGER NOT NULL CHECK (repeatsFromDueDate IN (0, 1)),
-    startDate TEXT NOT NULL CHECK (startDate IS date(startDate)),
-    startOdometer REAL NOT NULL,
     notes TEXT,
     isDone INTEGER NOT NULL CHECK (isDone IN (0, 1)),
     CHECK ((dueDate IS NULL) = (kind = 'odometer')),

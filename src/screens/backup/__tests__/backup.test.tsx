@@ -148,7 +148,6 @@ describe('restore', () => {
   it('starts and shows every tab with values that no form accepts', async () => {
     const extremeValues = {
       odometer: 1e308,
-      startOdometer: -1e308,
       year: -5,
       currency: 'ZZZ',
       date: '0001-01-01',

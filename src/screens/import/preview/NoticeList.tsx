@@ -3,13 +3,12 @@ import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { listPreviewNotices } from '../../../domain/import/previewNotices';
+import { formatCount } from '../../../domain/text';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useCountFormatter } from '../useCountFormatter';
 import { NoticeRow } from './NoticeRow';
 import type { CorrectionProps } from './previewProps';
 
 export function NoticeList({ preview, onChange }: CorrectionProps): ReactNode {
-  const formatCount = useCountFormatter();
   const notices = listPreviewNotices(preview, useFormatter());
   const { skipped, suspectOdometers, warnings, unpricedFills, unpricedServices } = notices;
   if (Object.values(notices).every((lines) => lines.length === 0)) return null;

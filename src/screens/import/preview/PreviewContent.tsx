@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { assignColumn } from '../../../domain/import/importAnswers';
-import { useCountFormatter } from '../useCountFormatter';
+import { formatCount } from '../../../domain/text';
 import { ColumnEditor } from './ColumnEditor';
 import { AssumedSettings, DetectedSettings } from './FileSettings';
 import { NoticeList } from './NoticeList';
@@ -12,7 +12,6 @@ import { VehicleTargets } from './VehicleTargets';
 
 export function PreviewContent(props: CorrectionProps): ReactNode {
   const { preview, answers, onChange } = props;
-  const formatCount = useCountFormatter();
   const duplicateCount = preview.plans.reduce((count, plan) => count + plan.duplicateCount, 0);
   return (
     <>

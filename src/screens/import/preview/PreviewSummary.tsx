@@ -10,12 +10,11 @@ import type { HistoryEntry } from '../../../domain/historyEntry';
 import type { ImportPreview } from '../../../domain/import/importPreview';
 import { summarizeRows } from '../../../domain/import/importSummary';
 import { sumByCurrency } from '../../../domain/money';
-import { joinDetails } from '../../../domain/text';
+import { formatCount, joinDetails } from '../../../domain/text';
 import { useSettings } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import { getCategoryAppearance } from '../../expenses/categoryAppearance';
-import { useCountFormatter } from '../useCountFormatter';
 
 interface TotalRowProps {
   title: string;
@@ -25,7 +24,6 @@ interface TotalRowProps {
 
 function TotalRow({ title, category, entries }: TotalRowProps): ReactNode {
   const { formatMoney } = useFormatter();
-  const formatCount = useCountFormatter();
   const { icon, color } = getCategoryAppearance(category, null);
   const amounts = entries.map(({ amountHundredths, currency }) => ({
     amountHundredths: amountHundredths ?? 0,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_LABELS } from '../../../../dev/fakes/FakeTextRecognizer';
-import { fillField, launchApp, pressButton } from '../../../../testing/appDriver';
+import { fillField, launchApp, pressButton, restartApp } from '../../../../testing/appDriver';
 import { createTestServices, readTable, type TestServices } from '../../../../testing/seeds';
 
 const ACCORD_VIN = '1HGCM82633A004352';
@@ -158,4 +158,15 @@ describe('Scan VIN', () => {
 
     expect(screen.getByText(ACCORD_VIN)).toBeOnTheScreen();
   });
+});
+
+it('reopens the form with its input after a restart behind the camera', async () => {
+  jest.spyOn(services.imagePicker, 'pickImage').mockReturnValue(new Promise(() => undefined));
+  await fillField('Nickname', 'Daily');
+  await pressButton('Scan VIN');
+  await pressButton('Take photo');
+
+  await restartApp(services);
+
+  expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Daily');
 });
