@@ -67,7 +67,7 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADIUS.button,
   },
   primary: { backgroundColor: palette.accent },
-  secondary: { borderWidth: 1.5, borderColor: palette.border },
+  secondary: { borderWidth: 1.5, borderColor: palette.border, backgroundColor: palette.surface },
   destructive: { backgroundColor: getTint(palette.danger) },
   plain: {},
   label: { flexShrink: 1, textAlign: 'center' },

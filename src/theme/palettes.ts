@@ -71,6 +71,7 @@ export const FILL_PALETTES: Record<ThemeName, Palette> = {
   ...PALETTES,
   light: {
     ...LIGHT_PALETTE,
+    surfaceRaised: LIGHT_PALETTE.border,
     accentText: '#F59E0B',
     success: '#059669',
     warning: '#F59E0B',

@@ -6,6 +6,7 @@ import type { ReminderDetails } from './reminder';
 
 const AVERAGE_DAYS_PER_MONTH = 30.4375;
 const MAX_DAYS_SHOWN_AS_DAYS = 60;
+const MAX_MONTHS_SHOWN_AS_MONTHS = 24;
 /** The scale of the progress bar for a reminder that does not repeat. */
 const DEFAULT_INTERVAL = { months: 12, distance: 10_000 };
 
@@ -19,9 +20,10 @@ function describeRemainingDays(remainingDays: number): Remainder {
   if (remainingDays === 0) return { value: 'Due', unit: 'today' };
   const dayCount = Math.abs(remainingDays);
   const direction = remainingDays < 0 ? 'overdue' : 'left';
-  if (dayCount > MAX_DAYS_SHOWN_AS_DAYS) {
-    return { value: String(Math.round(dayCount / AVERAGE_DAYS_PER_MONTH)), unit: `months ${direction}` };
-  }
+  const monthCount = Math.round(dayCount / AVERAGE_DAYS_PER_MONTH);
+  if (monthCount > MAX_MONTHS_SHOWN_AS_MONTHS)
+    return { value: String(Math.floor(monthCount / 12)), unit: `years ${direction}` };
+  if (dayCount > MAX_DAYS_SHOWN_AS_DAYS) return { value: String(monthCount), unit: `months ${direction}` };
   return { value: String(dayCount), unit: `${dayCount === 1 ? 'day' : 'days'} ${direction}` };
 }
 

@@ -32,7 +32,7 @@ export function ChecklistItemFormScreen({ route }: ScreenProps<'ChecklistItemFor
         control={form.control}
         name="label"
         label="What to check"
-        placeholder="Roof box locked"
+        placeholder="For example, roof box locked"
         hint={`Up to ${MAX_NAME_LENGTH} characters.`}
         autoFocus
       />

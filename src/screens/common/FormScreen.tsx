@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -63,7 +64,11 @@ export function FormScreen<Input extends FieldValues, Output>({
   }
 
   function submitForm(): Promise<void> {
-    return form.handleSubmit((values) => runExclusively(() => onSubmit(values)))();
+    // The keyboard could cover the error of a field that takes no focus, such as a date.
+    return form.handleSubmit(
+      (values) => runExclusively(() => onSubmit(values)),
+      () => Keyboard.dismiss(),
+    )();
   }
 
   const deleteButton = onDelete && (

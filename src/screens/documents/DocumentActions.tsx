@@ -30,7 +30,7 @@ export function DocumentActions({ document, hasPhoto }: DocumentActionsProps): R
   async function confirmAndDelete(): Promise<void> {
     const contents = document.reminderId === null ? 'its photo' : 'its photo and its expiry reminder';
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${document.title}?`,
+      title: `Delete “${document.title}”?`,
       message: `This also deletes ${contents}. It can’t be undone.`,
       confirmLabel: 'Delete document',
       isDestructive: true,

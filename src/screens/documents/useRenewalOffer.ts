@@ -13,7 +13,7 @@ export function useRenewalOffer(): (vehicle: Vehicle, document: VehicleDocument)
 
   return async function offerRenewal(vehicle, document) {
     const isAccepted = await requestConfirmation({
-      title: `Renewed ${document.title}?`,
+      title: `Renewed “${document.title}”?`,
       message: 'Enter its new expiry date to be reminded next time. You can replace the photo too.',
       confirmLabel: 'Enter new expiry date',
       cancelLabel: 'Not now',

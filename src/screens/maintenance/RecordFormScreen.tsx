@@ -33,7 +33,7 @@ export function RecordFormScreen({ route }: ScreenProps<'RecordForm'>): ReactNod
   async function deleteRecord(storedRecord: RecordWithCost): Promise<FormOutcome> {
     const { id, title, cost } = storedRecord;
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${title}?`,
+      title: `Delete “${title}”?`,
       message: cost
         ? `This removes it from the service history, along with its ${formatMoney(cost)} expense.`
         : 'This removes it from the service history.',

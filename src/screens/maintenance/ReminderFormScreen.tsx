@@ -36,7 +36,7 @@ export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): Reac
 
   async function deleteReminder({ id, title }: Reminder): Promise<FormOutcome> {
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${title}?`,
+      title: `Delete “${title}”?`,
       message: 'This removes the reminder and its notifications. Your service history stays.',
       confirmLabel: 'Delete reminder',
       isDestructive: true,

@@ -7,10 +7,12 @@ import { TextField } from '../../components/form/TextField';
 import { ListGroup } from '../../components/ListGroup';
 import type { Option } from '../../components/option';
 import { OptionList } from '../../components/OptionList';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import type { ReminderDetails, ReminderKind } from '../../domain/reminders/reminder';
 import type { ReminderFields } from '../../domain/reminders/reminderForm';
 import type { Vehicle } from '../../domain/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowLayout } from '../../theme/useScaledWidth';
 import { DateField } from '../common/DateField';
 
 interface ReminderLimitFieldsProps {
@@ -29,13 +31,20 @@ export function ReminderLimitFields({ control, vehicle }: ReminderLimitFieldsPro
   const { formatDistance } = useFormatter();
   const { field: kindField } = useController({ control, name: 'kind' });
   const repeatsByDate = useWatch({ control, name: 'repeatMonths', compute: (text) => text.trim() !== '' });
+  // On a small phone, the list would push the due fields out of view.
+  const KindSelector = useIsNarrowLayout() ? SegmentedControl : OptionList;
   const hasDate = kindField.value !== 'odometer';
   const unit = vehicle.odometerUnit;
 
   return (
     <>
       <FieldFrame label="Type">
-        <OptionList options={KIND_OPTIONS} value={kindField.value} onChange={kindField.onChange} />
+        <KindSelector
+          label="Type"
+          options={KIND_OPTIONS}
+          value={kindField.value}
+          onChange={kindField.onChange}
+        />
       </FieldFrame>
       {hasDate && (
         <Columns>

@@ -29,9 +29,7 @@ export function AppPreferences(): ReactNode {
     <ListGroup>
       <SwitchRow
         title="Notifications"
-        caption={
-          isPermissionDenied ? 'Blocked in your phone’s Settings' : 'At 9:00, 7 days before and on the day'
-        }
+        caption={isPermissionDenied ? 'Blocked in your phone’s Settings' : '7 days before and on the day'}
         icon="bell"
         color="warning"
         isOn={!areNotificationsOff}

@@ -26,7 +26,7 @@ export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
   async function archiveVehicle(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Archive ${vehicle.nickname}?`,
+      title: `Archive “${vehicle.nickname}”?`,
       message:
         'Its history stays, its reminders stop, and it leaves the vehicle switcher until you restore it.',
       confirmLabel: 'Archive',

@@ -21,7 +21,7 @@ export function useDeleteVehicle(onDeleted?: () => void): (vehicle: Vehicle) => 
       formatCount(counts.documentCount, 'document'),
     ]);
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${vehicle.nickname}?`,
+      title: `Delete “${vehicle.nickname}”?`,
       message: `This also deletes ${contents}. It can’t be undone.`,
       confirmLabel: 'Delete vehicle',
       isDestructive: true,

@@ -46,13 +46,13 @@ function TotalRow({ title, category, entries }: TotalRowProps): ReactNode {
 }
 
 export function PreviewSummary({ preview: { appName, rows, plans } }: { preview: ImportPreview }): ReactNode {
-  const { formatDate, formatNumber } = useFormatter();
+  const { formatDate } = useFormatter();
   const { firstDate, lastDate } = summarizeRows(rows);
   const entries = plans.flatMap((plan) => plan.entries);
   return (
     <Card>
       <SectionHeader title="In this file" trailing={<Tag label={appName ?? 'Spreadsheet'} color="info" />} />
-      <Figure value={formatNumber(rows.length)} unit={rows.length === 1 ? 'row' : 'rows'} maxFontSize={38} />
+      <Figure value={String(rows.length)} unit={rows.length === 1 ? 'row' : 'rows'} maxFontSize={38} />
       <AppText variant="caption">
         {firstDate && lastDate
           ? [...new Set([firstDate, lastDate])].map(formatDate).join(' – ')
