@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { getControl, openApp, openTab, pickDate, runDevAction, tapButton, tapRadio } from './support/app';
-import { getCenter, moveFingers } from './support/gestures';
+import { getCenter, dispatchTouchPaths } from './support/gestures';
 import { choosePhoto, createPageJpeg } from './support/photos';
 
 const VIEWPORT_WIDTH = 390;
@@ -81,7 +81,7 @@ test('zooms a photo by pinching', async ({ page }) => {
   const photo = await openPhoto(page, 'Motor policy');
   const { x, y } = await getCenter(photo);
 
-  await moveFingers(page, [
+  await dispatchTouchPaths(page, [
     { start: { x: x - 30, y }, offset: { x: -120, y: 0 } },
     { start: { x: x + 30, y }, offset: { x: 120, y: 0 } },
   ]);

@@ -24,11 +24,11 @@ function ThemedProviders({ themeName, children }: { themeName: ThemeName; childr
   return (
     <ThemeContext value={themeName}>
       <StatusBar style={themeName === 'light' ? 'dark' : 'light'} />
-      <OverlayHost>
-        <ToastProvider>
+      <ToastProvider>
+        <OverlayHost>
           <DialogProvider>{children}</DialogProvider>
-        </ToastProvider>
-      </OverlayHost>
+        </OverlayHost>
+      </ToastProvider>
     </ThemeContext>
   );
 }

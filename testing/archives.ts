@@ -78,7 +78,7 @@ export async function seedPhoto(services: Services, vehicle: Vehicle, filePath: 
 }
 
 /** Returns an install with the vehicle Daily and the photo `photos/old.jpg`. */
-export async function createUsedServices() {
+export async function createServicesWithPhoto() {
   const services = await createTestServices();
   await seedPhoto(services, await seedVehicle(services), 'photos/old.jpg', strToU8('old photo'));
   return services;

@@ -1,9 +1,10 @@
+import { listVehicleHistories } from '../src/db/historyQuery';
 import { getSettings } from '../src/db/settingsRepository';
 import type { ImportAnswers } from '../src/domain/import/importAnswers';
 import { createImportPreview } from '../src/domain/import/importPreview';
 import { readSourceFile } from '../src/domain/import/readSourceFile';
 import { getDefaultSettings } from '../src/domain/settings';
-import { importPlans, listVehicleHistories } from '../src/services/importService';
+import { importPlans } from '../src/services/importService';
 import { TODAY } from './builders';
 import type { TestServices } from './seeds';
 

@@ -1,8 +1,9 @@
 import { upsertChecklistItem } from '../src/db/checklistRepository';
 import type { Services } from '../src/services/services';
 
-export function seedChecklist({ database, generateId }: Services, labels = ['Tires', 'Lights', 'Mirrors']) {
+export function seedChecklist({ database, generateId }: Services) {
   return database.write(async (sql) => {
-    for (const label of labels) await upsertChecklistItem(sql, { id: generateId(), label });
+    for (const label of ['Tires', 'Lights', 'Mirrors'])
+      await upsertChecklistItem(sql, { id: generateId(), label });
   });
 }

@@ -10,6 +10,7 @@ import { addDocument, deleteDocument, editDocument } from '../src/services/docum
 import { completeReminder, undoCompletion } from '../src/services/maintenanceService';
 import { convertAllVehicles, saveOdometerReading } from '../src/services/vehicleService';
 import { startRuntime } from '../src/store/runtime';
+import { flushPromises } from './flushPromises';
 import { createTestServices, readTable, seedExpense, seedRecord, seedReminder, seedVehicle } from './seeds';
 
 const TABLES = ['vehicles', 'expenses', 'maintenanceRecords', 'reminders', 'documents'];
@@ -152,11 +153,6 @@ async function runOperation(services, ledger, step) {
   services.sqlFaults.clearFault();
 }
 
-/** The fakes resolve in microtasks, so the runtime's refresh has finished after one macrotask. */
-function waitForRefresh() {
-  return new Promise((resolve) => setImmediate(resolve));
-}
-
 /** Runs `steps` in a started app that has one vehicle, and calls `checkInvariant` after each. */
 export async function runSteps(steps, checkInvariant, initialReminderCount = 0) {
   const device = await createTestServices();
@@ -171,7 +167,7 @@ export async function runSteps(steps, checkInvariant, initialReminderCount = 0) 
   try {
     for (const step of steps) {
       await runOperation(runtime.services, ledger, step);
-      await waitForRefresh();
+      await flushPromises();
       device.clock.advanceDays(step.elapsedDays);
       if (step.restartsApp) {
         await runtime.stopRuntime();
@@ -179,7 +175,7 @@ export async function runSteps(steps, checkInvariant, initialReminderCount = 0) 
       } else if (step.elapsedDays !== 0) {
         device.system.emitForeground();
       }
-      await waitForRefresh();
+      await flushPromises();
       await checkInvariant({
         services: runtime.services,
         ledger,

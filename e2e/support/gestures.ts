@@ -18,8 +18,8 @@ export async function getCenter(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Moves one finger along each path, simultaneously. */
-export async function moveFingers(page: Page, paths: { start: Point; offset: Point }[]) {
+/** Moves one touch point along each path, simultaneously. */
+export async function dispatchTouchPaths(page: Page, paths: { start: Point; offset: Point }[]) {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= STEP_COUNT; step += 1) {
     const fraction = step / STEP_COUNT;
@@ -39,5 +39,5 @@ export async function moveFingers(page: Page, paths: { start: Point; offset: Poi
 }
 
 export async function dragElement(locator: Locator, offset: Point) {
-  await moveFingers(locator.page(), [{ start: await getCenter(locator), offset }]);
+  await dispatchTouchPaths(locator.page(), [{ start: await getCenter(locator), offset }]);
 }

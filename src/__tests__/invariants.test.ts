@@ -49,31 +49,35 @@ it('keeps the totals equal to a plain recomputation', () =>
 it.each([
   { initialReminderCount: 0, numRuns: 25 },
   { initialReminderCount: 200, numRuns: 6 },
-])('keeps the notifications in step with the reminders, starting from $initialReminderCount', (options) =>
-  assertAfterEachStep(async ({ services, tables }) => {
-    const scheduled = await services.notificationScheduler.listScheduledNotifications();
-    // A full schedule ends at an arbitrary one of the notifications that share its last trigger time.
-    const cutoffTime = scheduled.length === 60 ? scheduled.at(-1).triggerTime : Infinity;
-    const expected = tables.reminders.flatMap((reminder) => {
-      const vehicle = tables.vehicles.find(({ id }) => id === reminder.vehicleId);
-      if (reminder.isDone || vehicle.archivedAt) return [];
-      // The forecast's own tests cover the dates of estimates; here they must belong to an open distance reminder.
-      const estimates = scheduled.filter(
-        ({ reminderId, body }) =>
-          reminderId === reminder.id &&
-          body.includes('estimated') &&
-          reminder.dueOdometer >= vehicle.odometer,
-      );
-      return [...listDueDateTimes(reminder), ...estimates.map(({ triggerTime }) => triggerTime)]
-        .filter((triggerTime) => triggerTime > services.clock.getNow().getTime() && triggerTime < cutoffTime)
-        .map((triggerTime) => [triggerTime, reminder.id, `${reminder.title} · ${vehicle.nickname}`].join());
-    });
+])(
+  'keeps the notifications synchronized with the reminders, starting from $initialReminderCount',
+  (options) =>
+    assertAfterEachStep(async ({ services, tables }) => {
+      const scheduled = await services.notificationScheduler.listScheduledNotifications();
+      // A full schedule ends at an arbitrary one of the notifications that share its last trigger time.
+      const cutoffTime = scheduled.length === 60 ? scheduled.at(-1).triggerTime : Infinity;
+      const expected = tables.reminders.flatMap((reminder) => {
+        const vehicle = tables.vehicles.find(({ id }) => id === reminder.vehicleId);
+        if (reminder.isDone || vehicle.archivedAt) return [];
+        // The forecast's own tests cover the dates of estimates; here they must belong to an open distance reminder.
+        const estimates = scheduled.filter(
+          ({ reminderId, body }) =>
+            reminderId === reminder.id &&
+            body.includes('estimated') &&
+            reminder.dueOdometer >= vehicle.odometer,
+        );
+        return [...listDueDateTimes(reminder), ...estimates.map(({ triggerTime }) => triggerTime)]
+          .filter(
+            (triggerTime) => triggerTime > services.clock.getNow().getTime() && triggerTime < cutoffTime,
+          )
+          .map((triggerTime) => [triggerTime, reminder.id, `${reminder.title} · ${vehicle.nickname}`].join());
+      });
 
-    const actual = scheduled
-      .filter(({ triggerTime }) => triggerTime < cutoffTime)
-      .map(({ triggerTime, reminderId, title }) => [triggerTime, reminderId, title].join());
+      const actual = scheduled
+        .filter(({ triggerTime }) => triggerTime < cutoffTime)
+        .map(({ triggerTime, reminderId, title }) => [triggerTime, reminderId, title].join());
 
-    expect(scheduled.length).toBeLessThanOrEqual(60);
-    expect(actual.sort()).toEqual(expected.sort());
-  }, options),
+      expect(scheduled.length).toBeLessThanOrEqual(60);
+      expect(actual.sort()).toEqual(expected.sort());
+    }, options),
 );

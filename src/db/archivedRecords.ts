@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ArchiveError } from '../domain/archive/archiveError';
 import type { SqlConnection } from '../platform/sqlConnection';
+import { excludeMessagesFromContext, failPendingMessages } from './chatMessageRepository';
 import { runTransaction, type Database, type SqlWriter } from './database';
 import { MIGRATIONS } from './migrations/migrations';
 import { openDatabase } from './openDatabase';
@@ -44,7 +45,6 @@ export async function openArchivedRecords(
 /** Removes AI consent, and keeps every existing message out of later requests. */
 export async function resetChatSharing(sql: SqlWriter): Promise<void> {
   await sql.runStatement('DELETE FROM aiConsent');
-  await sql.runStatement(
-    `UPDATE chatMessages SET isExcludedFromContext = 1, status = iif(status = 'pending', 'failed', status)`,
-  );
+  await failPendingMessages(sql);
+  await excludeMessagesFromContext(sql);
 }

@@ -17,7 +17,7 @@ import { listVehicles } from './vehicleRepository';
 export interface ExpenseFilter {
   vehicleId?: string;
   category?: ExpenseCategory;
-  /** Matches the note or the category. */
+  /** Matches the note. */
   searchText?: string;
 }
 
@@ -49,7 +49,7 @@ function createFilterCondition({ vehicleId, category, searchText }: ExpenseFilte
     { expression: 'vehicleId = ?', parameter: vehicleId ?? '' },
     { expression: 'category = ?', parameter: category ?? '' },
     {
-      expression: "category || ' ' || coalesce(note, '') GLOB ?",
+      expression: 'note GLOB ?',
       parameter: searchText ? createSearchPattern(searchText) : '',
     },
   ].filter(({ parameter }) => parameter !== '');

@@ -1,7 +1,9 @@
 import type { HistoryEntry } from '../domain/historyEntry';
+import type { VehicleHistory } from '../domain/import/plan/targetVehicle';
 import type { Vehicle } from '../domain/vehicle';
 import type { SqlReader } from './database';
 import type { StoredRow } from './rows';
+import { listVehicles } from './vehicleRepository';
 
 /** Returns all expenses, maintenance records and odometer readings of the vehicle, oldest first. */
 export async function listHistoryEntries(sql: SqlReader, vehicle: Vehicle): Promise<HistoryEntry[]> {
@@ -30,4 +32,11 @@ export async function listHistoryEntries(sql: SqlReader, vehicle: Vehicle): Prom
     hasMissedFill: Boolean(row.hasMissedFill),
     isSecondaryFuel: Boolean(row.isSecondaryFuel),
   }));
+}
+
+export async function listVehicleHistories(sql: SqlReader): Promise<VehicleHistory[]> {
+  const histories: VehicleHistory[] = [];
+  for (const vehicle of await listVehicles(sql))
+    histories.push({ vehicle, entries: await listHistoryEntries(sql, vehicle) });
+  return histories;
 }

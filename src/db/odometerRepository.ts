@@ -43,6 +43,20 @@ export function raiseOdometer(sql: SqlWriter, vehicleId: string, odometer: numbe
   ]);
 }
 
+/** Must precede the entry's upsert. A reading that is already stored is ignored, so a later correction stays. */
+export async function raiseOdometerForEntry(
+  sql: SqlWriter,
+  table: 'expenses' | 'maintenanceRecords',
+  { id, vehicleId, odometer }: { id: string; vehicleId: string; odometer: number | null },
+): Promise<void> {
+  const isStored = await selectValue(
+    sql,
+    `SELECT 1 FROM ${table} WHERE id = ? AND vehicleId = ? AND odometer = ?`,
+    [id, vehicleId, odometer],
+  );
+  if (!isStored) await raiseOdometer(sql, vehicleId, odometer);
+}
+
 export function findLastReadingDate(sql: SqlReader, vehicleId: string): Promise<CalendarDate | null> {
   return selectValue(sql, 'SELECT date FROM odometerHistory WHERE vehicleId = ? ORDER BY date DESC LIMIT 1', [
     vehicleId,

@@ -21,7 +21,7 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the date of `instant` in the device's time zone. */
-export function toCalendarDate(instant: Date): CalendarDate {
+export function toCalendarDate(instant: Date | Timestamp): CalendarDate {
   return dayjs(instant).format(DATE_FORMAT);
 }
 
@@ -80,4 +80,10 @@ export function getNextRecurrence(
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   // Both dates parse as UTC midnight, so daylight saving time cannot affect the difference.
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+}
+
+/** Sorts the earliest first. */
+export function compareByDate(first: { date: CalendarDate }, second: { date: CalendarDate }): number {
+  if (first.date === second.date) return 0;
+  return first.date < second.date ? -1 : 1;
 }

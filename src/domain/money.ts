@@ -17,8 +17,9 @@ export function getCurrencyFractionDigits(currency: CurrencyCode): number {
   return CURRENCIES[currency]?.hasMinorUnit === false ? 0 : 2;
 }
 
+/** Rounds half up. `toFixed` removes the binary error that would round 1.005 down. */
 export function toHundredths(amount: number): number {
-  return Math.round(amount * 100);
+  return Math.round(Number((amount * 100).toFixed(6)));
 }
 
 /** Sums the `amounts` that are in `currency` and ignores the others. */

@@ -1,6 +1,6 @@
 /** Returns `1 day` or `3 days`. */
-export function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string {
-  return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
 type OptionalText = string | null | undefined | false;

@@ -54,7 +54,7 @@ export type StackParams = {
     document?: VehicleDocument;
     /** The suggested expiry date of a renewal. */
     renewalDate?: CalendarDate;
-    /** The state from before Android restarted the app behind the picker. */
+    /** The state from before Android restarted the app while the picker is open. */
     recoveredFields?: DocumentFields;
     photoFailure?: PhotoFailure;
   };

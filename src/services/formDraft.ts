@@ -2,7 +2,7 @@ import { strFromU8, strToU8 } from 'fflate';
 import type { z } from 'zod';
 import type { Adapters } from '../platform/adapters';
 
-/** Keeps `draft` in the cache while `task` runs, because Android may end the app behind the camera. */
+/** Keeps `draft` in the cache while `task` runs, because Android may end the app while the picker is open. */
 export async function runWithDraft<Result>(
   { fileStore, system }: Adapters,
   draftPath: string,

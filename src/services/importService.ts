@@ -1,14 +1,12 @@
-import type { SqlReader, SqlWriter } from '../db/database';
+import type { SqlWriter } from '../db/database';
 import { insertExpenses } from '../db/expenseRepository';
-import { listHistoryEntries } from '../db/historyQuery';
 import { insertMaintenanceRecords } from '../db/maintenanceRecordRepository';
 import { insertManualReadings, raiseOdometer, type ManualReading } from '../db/odometerRepository';
 import { updateSettings } from '../db/settingsRepository';
-import { insertVehicle, listVehicles } from '../db/vehicleRepository';
+import { insertVehicle } from '../db/vehicleRepository';
 import type { Expense } from '../domain/expenses/expense';
 import type { HistoryEntry } from '../domain/historyEntry';
 import { assertFileSize } from '../domain/import/importError';
-import type { VehicleHistory } from '../domain/import/plan/targetVehicle';
 import { countNewEntries, type VehiclePlan } from '../domain/import/plan/vehiclePlan';
 import { readSourceFile } from '../domain/import/readSourceFile';
 import type { SourceFile } from '../domain/import/sourceFile';
@@ -34,6 +32,7 @@ interface ImportMonitor {
 export async function pickSourceFile({
   documentPicker,
   fileStore,
+  system,
 }: Services): Promise<PickedSourceFile | null> {
   // Android providers report many different MIME types for CSV.
   const pickedFile = await documentPicker.pickFile('*/*');
@@ -42,15 +41,8 @@ export async function pickSourceFile({
     assertFileSize((await fileStore.findFileSize(pickedFile.uri)) ?? 0);
     return { fileName: pickedFile.name, file: readSourceFile(await fileStore.readBytes(pickedFile.uri)) };
   } finally {
-    await fileStore.deleteFile(pickedFile.uri);
+    await fileStore.deleteFile(pickedFile.uri).catch(system.logError);
   }
-}
-
-export async function listVehicleHistories(sql: SqlReader): Promise<VehicleHistory[]> {
-  const histories: VehicleHistory[] = [];
-  for (const vehicle of await listVehicles(sql))
-    histories.push({ vehicle, entries: await listHistoryEntries(sql, vehicle) });
-  return histories;
 }
 
 async function insertEntries(

@@ -1,7 +1,7 @@
 import type { SqlWriter } from '../db/database';
 import { deleteExpense, findRecordExpense, upsertExpense } from '../db/expenseRepository';
 import { deleteMaintenanceRecord, upsertMaintenanceRecord } from '../db/maintenanceRecordRepository';
-import { raiseOdometer } from '../db/odometerRepository';
+import { raiseOdometerForEntry } from '../db/odometerRepository';
 import { upsertReminder } from '../db/reminderRepository';
 import { getVehicle, updateVehicle } from '../db/vehicleRepository';
 import { EMPTY_EXPENSE_DETAILS, type Expense } from '../domain/expenses/expense';
@@ -43,8 +43,8 @@ async function writeRecord(
   { clock, generateId }: Services,
   { cost, ...record }: RecordWithCost,
 ): Promise<void> {
+  await raiseOdometerForEntry(sql, 'maintenanceRecords', record);
   await upsertMaintenanceRecord(sql, record);
-  await raiseOdometer(sql, record.vehicleId, record.odometer);
 
   const storedExpense = await findRecordExpense(sql, record.id);
   if (!cost) {

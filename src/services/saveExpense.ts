@@ -1,5 +1,5 @@
 import { upsertExpense } from '../db/expenseRepository';
-import { raiseOdometer } from '../db/odometerRepository';
+import { raiseOdometerForEntry } from '../db/odometerRepository';
 import { EMPTY_EXPENSE_DETAILS, type Expense } from '../domain/expenses/expense';
 import type { Services } from './services';
 
@@ -17,8 +17,8 @@ export function saveExpense(
     ...details,
   };
   return database.write(async (sql) => {
+    await raiseOdometerForEntry(sql, 'expenses', expense);
     await upsertExpense(sql, expense);
-    await raiseOdometer(sql, expense.vehicleId, expense.odometer);
     return expense;
   });
 }

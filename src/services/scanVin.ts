@@ -14,13 +14,13 @@ export type VinScanResult =
   { status: 'found'; candidates: VinCandidate[] } | { status: 'cancelled' } | { status: VinScanFailure };
 
 async function recognizeAndDeleteImage(
-  { fileStore, textRecognizer }: Services,
+  { fileStore, system, textRecognizer }: Services,
   uri: string,
 ): Promise<string> {
   try {
     return await textRecognizer.recognizeText(uri);
   } finally {
-    await fileStore.deleteFile(uri);
+    await fileStore.deleteFile(uri).catch(system.logError);
   }
 }
 

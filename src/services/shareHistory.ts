@@ -1,13 +1,10 @@
 import { listHistoryEntries } from '../db/historyQuery';
 import { toCalendarDate } from '../domain/calendarDate';
 import { createHistoryCsv } from '../domain/historyCsv';
-import { SHARED_FILE_DIRECTORY } from '../domain/storedFiles';
+import { listFileNameWords, SHARED_FILE_DIRECTORY } from '../domain/storedFiles';
 import type { VolumeUnit } from '../domain/units';
 import type { Vehicle } from '../domain/vehicle';
 import type { Services } from './services';
-
-// At up to 4 bytes a character, this keeps the file name below the limit of 255 bytes.
-const MAX_NICKNAME_CHARACTER_COUNT = 40;
 
 /** Opens the share sheet with a CSV file of the vehicle's history. Resolves to false when it has no history. */
 export async function shareHistory(
@@ -18,8 +15,7 @@ export async function shareHistory(
   const entries = await database.read((sql) => listHistoryEntries(sql, vehicle));
   if (entries.every(({ category }) => category === 'reading')) return false;
 
-  const nickname = [...vehicle.nickname].slice(0, MAX_NICKNAME_CHARACTER_COUNT).join('');
-  const nameParts = [...(nickname.match(/[\p{L}\d]+/gu) ?? []), 'history', toCalendarDate(clock.getNow())];
+  const nameParts = [...listFileNameWords(vehicle.nickname), 'history', toCalendarDate(clock.getNow())];
   const uri = fileStore.getCacheUri(`${SHARED_FILE_DIRECTORY}/${nameParts.join('-')}.csv`);
   const text = createHistoryCsv(entries, { vehicle, volumeUnit, region });
   await fileStore.writeBytes(uri, new TextEncoder().encode(text));

@@ -10,7 +10,7 @@ interface FieldMessageProps {
   error?: string;
 }
 
-export interface FieldFrameProps extends FieldMessageProps {
+interface FieldFrameProps extends FieldMessageProps {
   label: string;
 }
 

@@ -3,19 +3,18 @@ import { useController, type FieldValues } from 'react-hook-form';
 import type { Option, SelectionProps } from '../option';
 import { OptionSheet } from '../overlay/OptionSheet';
 import type { FieldBinding } from './fieldBinding';
-import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
 import { PickerButton } from './PickerButton';
 
 /** A labelled box that opens an `OptionSheet`. */
 export function Select<Value extends string>({
-  hint,
   error,
   ...selection
-}: SelectionProps<Value> & FieldFrameProps): ReactNode {
+}: SelectionProps<Value> & { error?: string }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { label, options, value } = selection;
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} error={error}>
       <PickerButton
         label={label}
         text={options.find((option) => option.value === value)?.label ?? null}

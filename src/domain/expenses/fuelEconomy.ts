@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendarDate';
+import { compareByDate, type CalendarDate } from '../calendarDate';
 import { convertDistance, convertVolume, ECONOMY_UNIT_LABELS, type EconomyUnit } from '../units';
 import type { Vehicle } from '../vehicle';
 import type { Expense } from './expense';
@@ -35,19 +35,17 @@ const ELECTRIC_UNIT_LABELS: Record<EconomyUnit, string> = {
 // Beyond even a plug-in hybrid (0.4 L/100 km): the first or the last odometer of the series was mistyped.
 const MAX_DISTANCE_PER_QUANTITY = 250;
 
-function compareDates(first: Fill, second: Fill): number {
-  return Number(first.date > second.date) - Number(first.date < second.date);
-}
-
 /** Sorts by date, then by odometer. A fill with no odometer keeps its entry position within its day. */
-function sortFills(fills: Fill[]): Fill[] {
-  const fillsWithOdometer = fills
+export function sortFills(fills: Fill[]): Fill[] {
+  const sortedFills = [...fills].sort(compareByDate);
+  const odometerIndexes = sortedFills.flatMap(({ odometer }, index) => (odometer === null ? [] : index));
+  const fillsWithOdometer = sortedFills
     .filter(({ odometer }) => odometer !== null)
-    .sort((first, second) => compareDates(first, second) || Number(first.odometer) - Number(second.odometer))
-    .values();
-  return [...fills]
-    .sort(compareDates)
-    .map((fill) => (fill.odometer === null ? fill : (fillsWithOdometer.next().value ?? fill)));
+    .sort(
+      (first, second) => compareByDate(first, second) || Number(first.odometer) - Number(second.odometer),
+    );
+  for (const [rank, fill] of fillsWithOdometer.entries()) sortedFills[odometerIndexes[rank] ?? rank] = fill;
+  return sortedFills;
 }
 
 /** Treats an odometer as not entered when it is outside the range of its two neighbors, which agree with each other. */

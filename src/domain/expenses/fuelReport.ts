@@ -2,6 +2,7 @@ import type { DateRange } from '../calendarDate';
 import { sumCurrency, type CurrencyCode, type Money } from '../money';
 import {
   listTankIntervals,
+  sortFills,
   sumConsumption,
   type Consumption,
   type Fill,
@@ -60,7 +61,7 @@ export function createFuelReport(
     isInRange,
   );
   if (fillToFillIntervals.length < MIN_ESTIMATE_INTERVAL_COUNT) {
-    const lastFill = fills.at(-1);
+    const lastFill = sortFills(fills).at(-1);
     return lastFill?.isFullTank && lastFill.odometer !== null ? 'needsSecondFullTank' : 'needsFirstFullTank';
   }
   return {

@@ -41,7 +41,8 @@ export function createHttpChatClient(serverUrl: string, providerName: string): C
           redirect: 'error',
           signal: AbortSignal.any([signal, timeoutController.signal]),
         });
-        return await parseResponse(response);
+        const result = await parseResponse(response);
+        return timeoutController.signal.aborted ? { status: 'failed', reason: 'timeout' } : result;
       } catch {
         // Expo's fetch rejects with the same error class for an abort and for a network failure.
         return { status: 'failed', reason: timeoutController.signal.aborted ? 'timeout' : 'offline' };

@@ -16,9 +16,7 @@ import { useRestoreArchive } from './useRestoreArchive';
 function useLastExportCaption(): string {
   const { lastExportAt } = useSettings();
   const { formatRelativeDate } = useFormatter();
-  return lastExportAt
-    ? `Last export: ${formatRelativeDate(toCalendarDate(new Date(lastExportAt)))}`
-    : 'Never exported';
+  return lastExportAt ? `Last export: ${formatRelativeDate(toCalendarDate(lastExportAt))}` : 'Never exported';
 }
 
 /** The Settings rows that export, restore and delete all data. */

@@ -27,7 +27,7 @@ function describeConsent({ isGranted, grantedAt, revokedAt }: AiConsent, { forma
   const changedAt = isGranted ? grantedAt : revokedAt;
   return joinDetails([
     isGranted ? 'Consent given' : 'Consent revoked',
-    changedAt && formatDate(toCalendarDate(new Date(changedAt))),
+    changedAt && formatDate(toCalendarDate(changedAt)),
   ]);
 }
 

@@ -20,7 +20,7 @@ interface MessageListProps {
 const BOTTOM_ANCHORING = { startRenderingFromBottom: true };
 
 function getMessageDate({ createdAt }: ChatMessage): CalendarDate {
-  return toCalendarDate(new Date(createdAt));
+  return toCalendarDate(createdAt);
 }
 
 /** As high as the distance by which the keyboard raises the screen's footer. */

@@ -98,7 +98,7 @@ export function PastRuns(): ReactNode {
             <SectionedList
               items={runs}
               getItemKey={({ id }) => id}
-              getSectionKey={({ finishedAt }) => toCalendarMonth(toCalendarDate(new Date(finishedAt)))}
+              getSectionKey={({ finishedAt }) => toCalendarMonth(toCalendarDate(finishedAt))}
               getSectionHeader={(month) => ({ title: formatMonth(month, 'longWithYear') })}
               renderRow={renderRun}
               onEndReached={() => loadNextPage(runs.length)}

@@ -1,11 +1,13 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useRuntime';
+import { useAppNavigation } from '../../navigation/routes';
 import { StackHeader } from './StackHeader';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -43,36 +45,38 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { system } = useServices();
   const { isDirty } = useFormState({ control: form.control });
   const leaveScreen = useDiscardGuard(isDirty);
-  const isRunningRef = useRef(false);
-  const [isBusy, setIsBusy] = useState(false);
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const navigation = useAppNavigation();
+  const { isRunning, runExclusively } = useExclusiveAction();
+  const [failure, setFailure] = useState<{ title: string; message: string } | null>(null);
 
-  async function runExclusively(action: () => Promise<FormOutcome>): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setIsBusy(true);
-    setFailureMessage(null);
-    try {
-      // The form stays locked during its closing transition.
-      if ((await action()) === 'done') return leaveScreen();
-    } catch (error) {
-      system.logError(error);
-      setFailureMessage(describeFailure?.(error) ?? DEFAULT_FAILURE_MESSAGE);
-    }
-    isRunningRef.current = false;
-    setIsBusy(false);
+  async function runFormAction(action: () => Promise<FormOutcome>, failureTitle: string): Promise<void> {
+    // A saved form still receives taps during its closing transition.
+    if (!navigation.isFocused()) return;
+    await runExclusively(async () => {
+      setFailure(null);
+      try {
+        if ((await action()) === 'done') leaveScreen();
+      } catch (error) {
+        system.logError(error);
+        setFailure({ title: failureTitle, message: describeFailure?.(error) ?? DEFAULT_FAILURE_MESSAGE });
+      }
+    });
   }
 
   function submitForm(): Promise<void> {
     // The keyboard could cover the error of a field that takes no focus, such as a date.
     return form.handleSubmit(
-      (values) => runExclusively(() => onSubmit(values)),
+      (values) => runFormAction(() => onSubmit(values), 'Couldn’t save'),
       () => Keyboard.dismiss(),
     )();
   }
 
   const deleteButton = onDelete && (
-    <IconButton icon="trash" accessibilityLabel="Delete" onPress={() => runExclusively(onDelete)} />
+    <IconButton
+      icon="trash"
+      accessibilityLabel="Delete"
+      onPress={() => runFormAction(onDelete, 'Couldn’t delete')}
+    />
   );
 
   return (
@@ -80,10 +84,8 @@ export function FormScreen<Input extends FieldValues, Output>({
       header={<StackHeader title={title} subtitle={subtitle} isModal action={deleteButton} />}
       footer={
         <>
-          {failureMessage !== null && (
-            <Banner icon="exclamation-circle" color="danger" title="Couldn’t save" message={failureMessage} />
-          )}
-          <Button label={submitLabel} isBusy={isBusy} onPress={submitForm} />
+          {failure && <Banner {...failure} icon="exclamation-circle" color="danger" />}
+          <Button label={submitLabel} isBusy={isRunning} onPress={submitForm} />
         </>
       }
       isScrollable={isScrollable}

@@ -9,7 +9,7 @@ import { FuelEconomyWidget } from './widgets/FuelEconomyWidget';
 import { MonthExpensesWidget } from './widgets/MonthExpensesWidget';
 import { NextReminderWidget } from './widgets/NextReminderWidget';
 import { OdometerWidget } from './widgets/OdometerWidget';
-import type { WidgetProps } from './widgets/WidgetCard';
+import type { WidgetProps } from './widgets/widgetProps';
 
 interface WidgetDefinition extends IconAppearance {
   title: string;

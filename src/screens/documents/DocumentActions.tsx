@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import type { VehicleDocument } from '../../domain/documents/document';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
@@ -19,12 +20,10 @@ export function DocumentActions({ document, hasPhoto }: DocumentActionsProps): R
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
   const { runAction, showSuccess } = useFeedback();
-  const [isSharing, setIsSharing] = useState(false);
+  const { isRunning: isSharing, runExclusively } = useExclusiveAction();
 
   async function openShareSheet(): Promise<void> {
-    setIsSharing(true);
     await runAction(() => sharePhoto(services, document), 'The photo couldn’t be shared.');
-    setIsSharing(false);
   }
 
   async function confirmAndDelete(): Promise<void> {
@@ -49,7 +48,7 @@ export function DocumentActions({ document, hasPhoto }: DocumentActionsProps): R
           icon="share-alt"
           variant="secondary"
           isBusy={isSharing}
-          onPress={openShareSheet}
+          onPress={() => runExclusively(openShareSheet)}
         />
       )}
 

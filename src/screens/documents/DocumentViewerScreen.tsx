@@ -29,7 +29,7 @@ function ExpirySummary({ document }: { document: VehicleDocument }): ReactNode {
       <AppText variant="caption">
         {document.expiryDate
           ? `Expiry date: ${formatDate(document.expiryDate)}`
-          : `Added ${formatDate(toCalendarDate(new Date(document.createdAt)))}`}
+          : `Added ${formatDate(toCalendarDate(document.createdAt))}`}
       </AppText>
     </TagRow>
   );

@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { ImportAnswers } from '../../domain/import/importAnswers';
 import { ImportError, type ImportErrorCode } from '../../domain/import/importError';
 import type { ImportPreview } from '../../domain/import/importPreview';
 import type { VehiclePlan } from '../../domain/import/plan/vehiclePlan';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useRuntime';
 import { importPlans, pickSourceFile, type PickedSourceFile } from '../../services/importService';
 import { useUnitConfirmation } from './useUnitConfirmation';
@@ -32,14 +33,11 @@ export function useImportFlow(): ImportFlow {
   const services = useServices();
   const confirmUnits = useUnitConfirmation();
   const [step, setStep] = useState<ImportStep>({ status: 'choosing' });
-  const isRunningRef = useRef(false);
+  const { runExclusively } = useExclusiveAction();
 
   /** Ignores a double tap. `task` must not reject. */
   async function advanceStep(task: () => Promise<ImportStep>): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setStep(await task());
-    isRunningRef.current = false;
+    await runExclusively(async () => setStep(await task()));
   }
 
   async function readFile(): Promise<ImportStep> {

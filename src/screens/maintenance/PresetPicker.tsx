@@ -14,6 +14,7 @@ import { createReminder } from '../../domain/reminders/reminder';
 import { formatCount } from '../../domain/text';
 import type { Vehicle } from '../../domain/vehicle';
 import { useToday } from '../../hooks/useAppState';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
@@ -29,7 +30,7 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const today = useToday();
   const { runAction, showSuccess } = useFeedback();
   const [selectedTitles, setSelectedTitles] = useState<string[]>([]);
-  const [isSaving, setIsSaving] = useState(false);
+  const { isRunning: isSaving, runExclusively } = useExclusiveAction();
   const presets = listPresetReminders(vehicle, today);
   const countText = formatCount(selectedTitles.length, 'reminder');
 
@@ -43,7 +44,6 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
   async function addSelectedPresets(): Promise<void> {
     const selectedPresets = presets.filter(({ title }) => selectedTitles.includes(title));
-    setIsSaving(true);
     await runAction(async () => {
       await database.write(async (sql) => {
         for (const preset of selectedPresets)
@@ -52,7 +52,6 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
       setSelectedTitles([]);
       showSuccess(`${countText} added`);
     });
-    setIsSaving(false);
   }
 
   return (
@@ -87,7 +86,11 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
       </ScreenScrollView>
       {selectedTitles.length > 0 && (
         <View style={[screenContentStyles.padding, styles.footer]}>
-          <Button label={`Add ${countText}`} isBusy={isSaving} onPress={addSelectedPresets} />
+          <Button
+            label={`Add ${countText}`}
+            isBusy={isSaving}
+            onPress={() => runExclusively(addSelectedPresets)}
+          />
         </View>
       )}
     </>

@@ -6,6 +6,7 @@ import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { shareSelectedSound } from '../../services/soundFileService';
@@ -24,6 +25,7 @@ const STEPS = [
 export function ShortcutsGuide(): ReactNode {
   const services = useServices();
   const { runAction } = useFeedback();
+  const { runExclusively } = useExclusiveAction();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -54,7 +56,11 @@ export function ShortcutsGuide(): ReactNode {
           <Button
             label="Share sound"
             icon="share-square"
-            onPress={() => runAction(() => shareSelectedSound(services), 'The sound couldn’t be shared.')}
+            onPress={() =>
+              runExclusively(() =>
+                runAction(() => shareSelectedSound(services), 'The sound couldn’t be shared.'),
+              )
+            }
           />
         </Sheet>
       )}

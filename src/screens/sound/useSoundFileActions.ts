@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import type { Formatter } from '../../domain/formatter';
 import { MAX_SOUND_MEGABYTES, MAX_SOUND_SECONDS, type SoundRejection } from '../../domain/sound/soundImport';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
@@ -41,7 +41,7 @@ export function useSoundFileActions(): SoundFileActions {
   const formatter = useFormatter();
   const { requestConfirmation } = useDialogs();
   const { runAction, showSuccess } = useFeedback();
-  const [isImporting, setIsImporting] = useState(false);
+  const { isRunning: isImporting, runExclusively } = useExclusiveAction();
 
   async function importPickedFile(): Promise<void> {
     const file = await services.documentPicker.pickFile(SOUND_MIME_TYPE);
@@ -59,10 +59,9 @@ export function useSoundFileActions(): SoundFileActions {
   }
 
   async function importSound(): Promise<void> {
-    if (isImporting) return;
-    setIsImporting(true);
-    await runAction(importPickedFile, 'That file couldn’t be imported. Your sound hasn’t changed.');
-    setIsImporting(false);
+    await runExclusively(() =>
+      runAction(importPickedFile, 'That file couldn’t be imported. Your sound hasn’t changed.'),
+    );
   }
 
   async function removeSound(title: string): Promise<void> {

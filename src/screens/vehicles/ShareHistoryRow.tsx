@@ -1,8 +1,9 @@
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/overlay/ToastProvider';
 import type { Vehicle } from '../../domain/vehicle';
 import { useSettings } from '../../hooks/useAppState';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { shareHistory } from '../../services/shareHistory';
@@ -13,17 +14,14 @@ export function ShareHistoryRow({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { runAction } = useFeedback();
   const showToast = useToast();
   // Android rejects a second share while the first is open.
-  const isSharingRef = useRef(false);
+  const { runExclusively } = useExclusiveAction();
 
   async function shareFile(): Promise<void> {
-    if (isSharingRef.current) return;
-    isSharingRef.current = true;
     await runAction(async () => {
       const hasHistory = await shareHistory(services, vehicle, volumeUnit);
       if (!hasHistory)
         showToast({ kind: 'error', message: 'Nothing to share yet. Log an expense or a service first.' });
     }, 'The history couldn’t be shared.');
-    isSharingRef.current = false;
   }
 
   return (
@@ -33,7 +31,7 @@ export function ShareHistoryRow({ vehicle }: { vehicle: Vehicle }): ReactNode {
       icon="file-csv"
       color="info"
       trailing={null}
-      onPress={shareFile}
+      onPress={() => runExclusively(shareFile)}
     />
   );
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useDialogs } from '../../components/overlay/DialogProvider';
+import { updateSettings } from '../../db/settingsRepository';
 import { updateVehicle } from '../../db/vehicleRepository';
 import { isUnarchived, type Vehicle } from '../../domain/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
-import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { useAppNavigation } from '../../navigation/routes';
 import { ShareHistoryRow } from './ShareHistoryRow';
 import { useDeleteVehicle } from './useDeleteVehicle';
@@ -16,11 +16,10 @@ export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { clock, database } = useServices();
   const { requestConfirmation } = useDialogs();
   const { runAction, showSuccess } = useFeedback();
-  const saveSettings = useSaveSettings();
   const confirmAndDeleteVehicle = useDeleteVehicle(() => navigation.goBack());
 
   async function showDashboard(): Promise<void> {
-    await saveSettings({ activeVehicleId: vehicle.id });
+    await database.write((sql) => updateSettings(sql, { activeVehicleId: vehicle.id }));
     navigation.popTo('Tabs', { screen: 'Dashboard' });
   }
 
@@ -46,7 +45,7 @@ export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactNode {
   return (
     <ListGroup>
       {isUnarchived(vehicle) && (
-        <ListRow title="Show on Dashboard" icon="tachometer-alt" onPress={showDashboard} />
+        <ListRow title="Show on Dashboard" icon="tachometer-alt" onPress={() => runAction(showDashboard)} />
       )}
       <ShareHistoryRow vehicle={vehicle} />
       {isUnarchived(vehicle) ? (

@@ -240,3 +240,17 @@ it('refuses a file over 20 MB without reading it, and deletes the copy', async (
   expect(readBytes).not.toHaveBeenCalled();
   expect(services.fileStore.files.size).toBe(0);
 });
+
+it('adds an unpriced fill of a secondary fuel only once', async () => {
+  const lines = [
+    'Date,Odometer,Fuel type,Liters,Total',
+    '2026-03-01,50000,Diesel,40,60',
+    '2026-03-02,50100,AdBlue,5,0',
+  ];
+  await importLines(services, lines);
+  const expectedReadings = await readTable(services, 'odometerReadings');
+
+  await importLines(services, lines);
+
+  expect(await readTable(services, 'odometerReadings')).toEqual(expectedReadings);
+});

@@ -9,10 +9,10 @@ import {
   seedVehicle,
   type TestServices,
 } from '../../../testing/seeds';
+import { listVehicleHistories } from '../../db/historyQuery';
 import { createHistoryCsv } from '../../domain/historyCsv';
 import type { VolumeUnit } from '../../domain/units';
 import type { Vehicle } from '../../domain/vehicle';
-import { listVehicleHistories } from '../importService';
 import { shareHistory } from '../shareHistory';
 
 let services: TestServices;

@@ -1,5 +1,5 @@
 import type { VehicleDocument } from '../../domain/documents/document';
-import { PHOTO_DIRECTORY, SHARED_FILE_DIRECTORY } from '../../domain/storedFiles';
+import { listFileNameWords, PHOTO_DIRECTORY, SHARED_FILE_DIRECTORY } from '../../domain/storedFiles';
 import type { Adapters } from '../../platform/adapters';
 
 // Adding a photo needs room for the camera's original, the picker's copy and the encoded file.
@@ -50,7 +50,7 @@ export async function sharePhoto(
   { fileSharer, fileStore }: Adapters,
   { title, type, filePath }: VehicleDocument,
 ): Promise<void> {
-  const baseName = title.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu)?.join('-') ?? type;
+  const baseName = listFileNameWords(title).join('-') || type;
   const copyUri = fileStore.getCacheUri(`${getSharedCopyDirectory(filePath)}/${baseName}.jpg`);
   await fileStore.copyFile(fileStore.getDocumentUri(filePath), copyUri);
   await fileSharer.shareFile(copyUri, 'image/jpeg');

@@ -1,4 +1,5 @@
 import { FAKE_OUTPUTS } from '../../../dev/fakes/FakeAudioRoute';
+import { flushPromises } from '../../../testing/flushPromises';
 import { createTestServices, readTable, type TestServices } from '../../../testing/seeds';
 import { insertAudioDevices, updateDeviceSelection, updateSoundSettings } from '../../db/soundRepository';
 import type { AudioOutput } from '../../domain/sound/audioOutputs';
@@ -16,10 +17,6 @@ beforeEach(async () => {
 
 function startWatching() {
   return watchAudioRoute(createSoundStore(services), services);
-}
-
-function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve));
 }
 
 async function connectOutputs(...outputs: AudioOutput[]) {

@@ -1,7 +1,8 @@
+import { compareByDate } from '../../calendarDate';
 import { getQuantityField } from '../../expenses/fuelUnit';
 import type { Vehicle } from '../../vehicle';
 import type { ImportRow, PlannedEntry, SkippedRow } from '../rows/importRow';
-import { compareEntries, compareEntryDates } from './entryOrder';
+import { compareEntries } from './entryOrder';
 import { findMostFrequent } from './findMostFrequent';
 
 /** Marks additives, and each fuel other than the most frequent one. Charges have a quantity field of their own. */
@@ -19,7 +20,7 @@ export function markSecondaryFuels(rows: ImportRow[]): ImportRow[] {
 export function sortOldestFirst(entries: PlannedEntry[]): PlannedEntry[] {
   const fills = entries.filter(({ category }) => category === 'fuel');
   const isNewestFirst = (fills[0]?.date ?? '') > (fills.at(-1)?.date ?? '');
-  return (isNewestFirst ? entries.toReversed() : [...entries]).sort(compareEntryDates);
+  return (isNewestFirst ? entries.toReversed() : [...entries]).sort(compareByDate);
 }
 
 /** A skipped fill may have no date, so its successor is the later of the fills on the lines around it. */

@@ -3,9 +3,9 @@ import { isImplausibleJump, type OdometerReading } from '../../odometer';
 import type { DistanceUnit } from '../../units';
 import { compareEntries } from './entryOrder';
 
-const MIN_PACE_READING_COUNT = 3;
+const MIN_RATE_READING_COUNT = 3;
 /** The newest reading may exceed the usual daily distance by this factor, plus the distance of a long trip. */
-const MAX_PACE_FACTOR = 4;
+const MAX_DAILY_DISTANCE_FACTOR = 4;
 const LONG_TRIP_DISTANCE = 3000;
 
 /** Returns a longest subsequence of `readings` whose odometer never decreases, in O(n log n). */
@@ -53,17 +53,18 @@ function omitJumps<Reading extends OdometerReading>(
   return [...olderReadings.slice(1).reverse(), ...acceptReadings(sequence.slice(middleIndex))];
 }
 
-/** No later reading can contradict the highest one, so it is compared with the vehicle's usual pace. */
+/** No later reading can contradict the highest one, so it is compared with the vehicle's usual daily distance. */
 function omitFinalOutlier<Reading extends OdometerReading>(sequence: Reading[]): Reading[] {
   const last = sequence.at(-1);
   const lowerReadings = sequence.filter(({ odometer }) => odometer !== last?.odometer);
   const [first, previous] = [lowerReadings[0], lowerReadings.at(-1)];
-  if (!first || !previous || !last || lowerReadings.length < MIN_PACE_READING_COUNT) return sequence;
+  if (!first || !previous || !last || lowerReadings.length < MIN_RATE_READING_COUNT) return sequence;
 
   const dailyDistance =
     (previous.odometer - first.odometer) / Math.max(1, countDaysBetween(first.date, previous.date));
   const maxDistance =
-    LONG_TRIP_DISTANCE + MAX_PACE_FACTOR * dailyDistance * countDaysBetween(previous.date, last.date);
+    LONG_TRIP_DISTANCE +
+    MAX_DAILY_DISTANCE_FACTOR * dailyDistance * countDaysBetween(previous.date, last.date);
   return last.odometer - previous.odometer > maxDistance ? lowerReadings : sequence;
 }
 

@@ -1,4 +1,4 @@
-import { MAX_AMOUNT } from '../../money';
+import { MAX_AMOUNT, toHundredths } from '../../money';
 import { MAX_ODOMETER } from '../../odometer';
 import {
   isBlankCell,
@@ -18,11 +18,6 @@ interface RowNumbers extends Pick<ImportRow, 'amountHundredths' | 'odometer' | '
 
 function parseNumber(cell: string, separator: DecimalSeparator): number | null {
   return parseNumberCell(cell)?.values[separator] ?? null;
-}
-
-/** Rounds half up. `toFixed` removes the binary error that would round 1.005 down. */
-function roundToHundredths(amount: number): number {
-  return Math.round(Number((amount * 100).toFixed(6)));
 }
 
 /** An unusable amount skips the record. An unusable odometer or quantity is omitted, with a warning. */
@@ -61,7 +56,7 @@ export function readRowNumbers(
   if (amount > MAX_AMOUNT) return { skipReason: 'The amount is over the limit of 1 million.' };
 
   return {
-    amountHundredths: roundToHundredths(amount) || null,
+    amountHundredths: toHundredths(amount) || null,
     odometer,
     quantity,
     impliedQuantity: amount > 0 && unitPrice > 0 ? amount / unitPrice : null,

@@ -68,9 +68,11 @@ describe('validation', () => {
     });
   });
 
-  it('returns a result for any string', () => {
+  it('throws for no string', () => {
     fc.assert(
-      fc.property(fc.string({ unit: 'binary' }), (input) => 'valid' in decodeVin(input, CURRENT_YEAR)),
+      fc.property(fc.string({ unit: 'binary' }), (input) => {
+        expect(() => decodeVin(input, CURRENT_YEAR)).not.toThrow();
+      }),
     );
   });
 

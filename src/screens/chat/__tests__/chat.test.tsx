@@ -96,7 +96,7 @@ describe('with consent', () => {
     expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
   });
 
-  it('replaces the typing indicator with a selectable, announced reply', async () => {
+  it('replaces the typing indicator with the reply', async () => {
     await openChat();
     services.chatClient.delayMs = REPLY_DELAY_MS;
     await sendMessage();
@@ -105,7 +105,22 @@ describe('with consent', () => {
     await advanceTime(REPLY_DELAY_MS);
 
     expect(screen.queryByLabelText('Waiting for the answer')).not.toBeOnTheScreen();
+    expect(screen.getByText(REPLY)).toBeOnTheScreen();
+  });
+
+  it('lets the text of a reply be selected', async () => {
+    await openChat();
+
+    await sendMessage();
+
     expect(screen.getByText(REPLY)).toHaveProp('selectable', true);
+  });
+
+  it('announces a reply to screen readers', async () => {
+    await openChat();
+
+    await sendMessage();
+
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(REPLY);
   });
 

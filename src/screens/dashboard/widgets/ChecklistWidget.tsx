@@ -6,7 +6,9 @@ import { joinDetails } from '../../../domain/text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';
-import { ShortcutCard, WidgetQueryView, type WidgetProps } from './WidgetCard';
+import { ShortcutCard } from './ShortcutCard';
+import type { WidgetProps } from './widgetProps';
+import { WidgetQueryView } from './WidgetQueryView';
 
 export function ChecklistWidget({ vehicle }: WidgetProps): ReactNode {
   const navigation = useAppNavigation();
@@ -14,7 +16,7 @@ export function ChecklistWidget({ vehicle }: WidgetProps): ReactNode {
   const query = useQuery(useCallback((sql) => findLastChecklistRun(sql, vehicle.id), [vehicle.id]));
 
   function describeRun(run: ChecklistRunSummary): string {
-    return joinDetails([formatRelativeDate(toCalendarDate(new Date(run.finishedAt))), formatProgress(run)]);
+    return joinDetails([formatRelativeDate(toCalendarDate(run.finishedAt)), formatProgress(run)]);
   }
 
   return (

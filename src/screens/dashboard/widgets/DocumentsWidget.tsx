@@ -6,7 +6,9 @@ import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';
-import { ShortcutCard, WidgetQueryView, type WidgetProps } from './WidgetCard';
+import { ShortcutCard } from './ShortcutCard';
+import type { WidgetProps } from './widgetProps';
+import { WidgetQueryView } from './WidgetQueryView';
 
 export function DocumentsWidget({ vehicle }: WidgetProps): ReactNode {
   const navigation = useAppNavigation();

@@ -14,7 +14,9 @@ import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';
 import { SPACING } from '../../../theme/metrics';
 import { SpendingChart } from '../../expenses/SpendingChart';
-import { WidgetAction, WidgetQueryView, type WidgetProps } from './WidgetCard';
+import { WidgetAction } from './WidgetAction';
+import type { WidgetProps } from './widgetProps';
+import { WidgetQueryView } from './WidgetQueryView';
 
 function ExpenseChartCard({ vehicle, monthTotals }: WidgetProps & { monthTotals: MonthTotal[] }): ReactNode {
   const navigation = useAppNavigation();

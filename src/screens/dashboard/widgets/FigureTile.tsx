@@ -8,7 +8,7 @@ import { joinLabels } from '../../../domain/text';
 import { SPACING } from '../../../theme/metrics';
 import { getTint } from '../../../theme/palettes';
 import { usePalette } from '../../../theme/theme';
-import { WidgetAction, type WidgetActionProps } from './WidgetCard';
+import { WidgetAction, type WidgetActionProps } from './WidgetAction';
 
 interface FigureTileProps {
   gradient: 'amber' | 'slate';

@@ -10,7 +10,9 @@ import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';
 import { EconomyTrend } from '../../expenses/EconomyTrend';
 import { getFuelTerms } from '../../expenses/fuelTerms';
-import { WidgetAction, WidgetQueryView, type WidgetProps } from './WidgetCard';
+import { WidgetAction } from './WidgetAction';
+import type { WidgetProps } from './widgetProps';
+import { WidgetQueryView } from './WidgetQueryView';
 
 export function FuelEconomyWidget({ vehicle }: WidgetProps): ReactNode {
   const navigation = useAppNavigation();

@@ -21,7 +21,9 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { SPACING } from '../../../theme/metrics';
 import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../../theme/useScaledWidth';
 import { DUE_STATE_COLORS } from '../../maintenance/reminderAppearance';
-import { WidgetAction, WidgetQueryView, type WidgetProps } from './WidgetCard';
+import { WidgetAction } from './WidgetAction';
+import type { WidgetProps } from './widgetProps';
+import { WidgetQueryView } from './WidgetQueryView';
 
 const MAX_LARGE_VALUE_LENGTH = 4;
 

@@ -5,7 +5,8 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';
 import { FigureTile } from './FigureTile';
-import { WidgetQueryView, type WidgetProps } from './WidgetCard';
+import type { WidgetProps } from './widgetProps';
+import { WidgetQueryView } from './WidgetQueryView';
 
 export function OdometerWidget({ vehicle }: WidgetProps): ReactNode {
   const navigation = useAppNavigation();

@@ -31,7 +31,7 @@ async function fillForm() {
   await pressControl('radio', 'Insurance');
 }
 
-async function restartBehindCamera() {
+async function restartDuringPick() {
   jest.spyOn(services.imagePicker, 'pickImage').mockReturnValue(new Promise(() => undefined));
   await pressButton('Take photo');
   services.imagePicker.pendingImageBytes = IMAGE_BYTES;
@@ -118,10 +118,10 @@ it('leaves no photo behind when the form is discarded', async () => {
   expect(services.fileStore.files.size).toBe(0);
 });
 
-it('continues with the input and the photo after a restart behind the camera', async () => {
+it('continues with the input and the photo after a restart while the picker is open', async () => {
   await pressControl('radio', 'License');
   await fillField('Title', 'My license');
-  await restartBehindCamera();
+  await restartDuringPick();
 
   await pressButton('Save document');
 
@@ -130,7 +130,7 @@ it('continues with the input and the photo after a restart behind the camera', a
 });
 
 it('asks before a recovered form is closed', async () => {
-  await restartBehindCamera();
+  await restartDuringPick();
 
   await pressButton('Close');
 

@@ -20,7 +20,7 @@ import {
   VOLUME_UNITS,
 } from '../../../domain/units';
 import { useCurrencyOptions } from '../../common/useCurrencyOptions';
-import type { CorrectionProps } from './previewProps';
+import type { CorrectionProps } from './correctionProps';
 
 const QUANTITY_UNIT_OPTIONS: Option<QuantityUnit>[] = [
   ...createOptions(VOLUME_UNITS, VOLUME_UNIT_LABELS),

@@ -5,8 +5,8 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { listPreviewNotices } from '../../../domain/import/previewNotices';
 import { formatCount } from '../../../domain/text';
 import { useFormatter } from '../../../hooks/useFormatter';
+import type { CorrectionProps } from './correctionProps';
 import { NoticeRow } from './NoticeRow';
-import type { CorrectionProps } from './previewProps';
 
 export function NoticeList({ preview, onChange }: CorrectionProps): ReactNode {
   const notices = listPreviewNotices(preview, useFormatter());

@@ -8,7 +8,7 @@ import { joinDetails } from '../../../domain/text';
 import { formatVehicleModel, isUnarchived } from '../../../domain/vehicle';
 import { useAppState } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
-import type { CorrectionProps } from './previewProps';
+import type { CorrectionProps } from './correctionProps';
 
 const NEW_VEHICLE_OPTION: Option<string> = {
   value: 'new',

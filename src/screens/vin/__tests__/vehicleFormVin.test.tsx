@@ -160,7 +160,7 @@ describe('Scan VIN', () => {
   });
 });
 
-it('reopens the form with its input after a restart behind the camera', async () => {
+it('reopens the form with its input after a restart while the picker is open', async () => {
   jest.spyOn(services.imagePicker, 'pickImage').mockReturnValue(new Promise(() => undefined));
   await fillField('Nickname', 'Daily');
   await pressButton('Scan VIN');

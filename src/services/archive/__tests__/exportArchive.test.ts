@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import {
   buildArchive,
-  createUsedServices,
+  createServicesWithPhoto,
   exportBytes,
   readStoredData,
   restoreBytes,
@@ -36,7 +36,7 @@ it('restores identical rows and file bytes on another device', async () => {
       for (const expense of expenses) await seedExpense(source, vehicle, expense);
       for (const [index, bytes] of photos.entries())
         await seedPhoto(source, vehicle, `photos/${index}.jpg`, bytes);
-      const target = await createUsedServices();
+      const target = await createServicesWithPhoto();
 
       await restoreBytes(target, await exportBytes(source));
 
@@ -73,7 +73,7 @@ it('writes a photo that spans several chunks unchanged', async () => {
 });
 
 it('shares a dated ZIP file from the cache directory', async () => {
-  const services = await createUsedServices();
+  const services = await createServicesWithPhoto();
 
   await exportArchive(services, UNUSED_MONITOR);
 
@@ -85,7 +85,7 @@ it('shares a dated ZIP file from the cache directory', async () => {
 it('reports progress that rises to 1', async () => {
   const fractions: number[] = [];
 
-  await exportArchive(await createUsedServices(), {
+  await exportArchive(await createServicesWithPhoto(), {
     ...UNUSED_MONITOR,
     onProgress: (fraction) => fractions.push(fraction),
   });
@@ -96,14 +96,14 @@ it('reports progress that rises to 1', async () => {
 });
 
 it('exports a document whose photo is missing, and counts it', async () => {
-  const services = await createUsedServices();
+  const services = await createServicesWithPhoto();
   services.fileStore.files.clear();
 
   expect(await exportArchive(services, UNUSED_MONITOR)).toMatchObject({ missingPhotoCount: 1 });
 });
 
 it('leaves no file and no export date when it is cancelled', async () => {
-  const services = await createUsedServices();
+  const services = await createServicesWithPhoto();
   const initialData = await readStoredData(services);
   const controller = new AbortController();
 
@@ -116,7 +116,7 @@ it('leaves no file and no export date when it is cancelled', async () => {
 it.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10])(
   'shares nothing and leaves no file when write %i fails',
   async (failingWrite) => {
-    const services = await createUsedServices();
+    const services = await createServicesWithPhoto();
     const initialData = await readStoredData(services);
     let writeCount = 0;
     services.fileStore.failWhen((operation) => operation === 'write' && ++writeCount === failingWrite);
@@ -129,7 +129,7 @@ it.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10])(
 );
 
 it('succeeds when the database rejects writes', async () => {
-  const services = await createUsedServices();
+  const services = await createServicesWithPhoto();
   services.sqlFaults.failWrites();
 
   await exportArchive(services, UNUSED_MONITOR);

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 import {
   buildArchive,
-  createUsedServices,
+  createServicesWithPhoto,
   EXPORTED_AT,
   FILES,
   injectFault,
@@ -24,7 +24,7 @@ describe('after a restore', () => {
   let services;
 
   beforeAll(async () => {
-    services = await createUsedServices();
+    services = await createServicesWithPhoto();
     await services.database.write((sql) =>
       sql.runStatement('INSERT INTO aiConsent (id, isGranted, sharesVehicleData) VALUES (1, 1, 1)'),
     );

@@ -5,7 +5,7 @@ import {
   buildArchive,
   buildArchiveEntries,
   changeRecord,
-  createUsedServices,
+  createServicesWithPhoto,
   FILES,
   readStoredData,
   RECORDS,
@@ -115,7 +115,7 @@ it.each([
   ['an unknown category', 'invalidRecords', buildWithRow('expenses', { category: 'snacks' })],
   ['an expense of no vehicle', 'invalidRecords', buildWithRow('expenses', { vehicleId: 'v2' })],
 ])('rejects %s as %s and changes nothing', async (_name, problem, bytes) => {
-  const services = await createUsedServices();
+  const services = await createServicesWithPhoto();
   const initialData = await readStoredData(services);
 
   await expect(stageBytes(services, bytes)).rejects.toMatchObject({ problem });

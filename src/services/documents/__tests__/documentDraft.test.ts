@@ -21,7 +21,7 @@ beforeEach(async () => {
   };
 });
 
-/** Starts a pick that never returns, as when Android ends the app behind the camera. */
+/** Starts a pick that never returns, as when Android ends the app while the picker is open. */
 function interruptPick(interruptedDraft: DocumentDraft) {
   return new Promise<void>((resolve) => {
     jest.spyOn(services.imagePicker, 'pickImage').mockImplementationOnce(() => {

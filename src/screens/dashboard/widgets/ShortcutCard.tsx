@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { IconBadge, type IconAppearance } from '../../../components/IconBadge';
+import { Touchable } from '../../../components/Touchable';
+import { joinLabels } from '../../../domain/text';
+import { SPACING } from '../../../theme/metrics';
+import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../../theme/useScaledWidth';
+
+interface ShortcutCardProps extends IconAppearance {
+  title: string;
+  caption: string;
+  onPress: () => void;
+}
+
+/** A half-width card that opens a screen. */
+export function ShortcutCard({ icon, color, title, caption, onPress }: ShortcutCardProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
+  const isSingleColumn = useIsSingleColumnLayout();
+  return (
+    <Card isPadded={false}>
+      <Touchable
+        accessibilityLabel={joinLabels([title, caption])}
+        onPress={onPress}
+        style={[styles.shortcut, (!isNarrow || isSingleColumn) && styles.row]}
+      >
+        <IconBadge icon={icon} color={color} />
+        <View style={styles.text}>
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="caption">{caption}</AppText>
+        </View>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1 },
+  shortcut: { flexGrow: 1, gap: SPACING.small, padding: SPACING.medium, paddingRight: SPACING.tiny },
+});

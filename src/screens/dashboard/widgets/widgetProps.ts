@@ -1,0 +1,5 @@
+import type { Vehicle } from '../../../domain/vehicle';
+
+export interface WidgetProps {
+  vehicle: Vehicle;
+}
