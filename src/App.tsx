@@ -1,5 +1,4 @@
 import { useFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,8 +8,9 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { DialogProvider } from './components/overlay/DialogProvider';
 import { OverlayHost } from './components/overlay/Overlay';
 import { ToastProvider } from './components/overlay/ToastProvider';
+import { SystemBars } from './components/SystemBars';
 import { useAppState } from './hooks/useAppState';
-import { RuntimeContext } from './hooks/useRuntime';
+import { RuntimeContext, useServices } from './hooks/useRuntime';
 import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Adapters } from './platform/adapters';
@@ -23,7 +23,7 @@ import { FONT_ASSETS } from './theme/typography';
 function ThemedProviders({ themeName, children }: { themeName: ThemeName; children: ReactNode }): ReactNode {
   return (
     <ThemeContext value={themeName}>
-      <StatusBar style={themeName === 'light' ? 'dark' : 'light'} />
+      <SystemBars />
       <ToastProvider>
         <OverlayHost>
           <DialogProvider>{children}</DialogProvider>
@@ -34,8 +34,12 @@ function ThemedProviders({ themeName, children }: { themeName: ThemeName; childr
 }
 
 function RunningApp(): ReactNode {
+  const { display } = useServices();
   const preference = useAppState(({ settings }) => settings.theme);
   const systemTheme = useColorScheme() === 'light' ? 'light' : 'dark';
+
+  useEffect(() => display.setColorScheme(preference), [display, preference]);
+
   return (
     <ThemedProviders themeName={preference === 'system' ? systemTheme : preference}>
       <RootNavigator />

@@ -31,8 +31,12 @@ export async function createBrowserEnvironment(deviceAdapters: Adapters): Promis
       ...deviceAdapters,
       audioRoute,
       datePicker: { kind: 'inline', Calendar: BrowserCalendar },
-      // A browser locks the orientation only in full screen.
-      display: { ...deviceAdapters.display, setRotationAllowed: async () => undefined },
+      // A browser locks the orientation only in full screen, and has no color scheme override.
+      display: {
+        ...deviceAdapters.display,
+        setColorScheme: () => undefined,
+        setRotationAllowed: async () => undefined,
+      },
       documentPicker: createBrowserDocumentPicker(deviceAdapters.documentPicker, fileStore),
       fileSharer: createDownloadSharer(fileStore),
       fileStore,

@@ -49,3 +49,17 @@ it('starts in portrait on both platforms', () => {
   expect(activity.$['android:screenOrientation']).toBe('portrait');
   expect(modResults.ios.infoPlist.EXDefaultScreenOrientationMask).toBe('UIInterfaceOrientationMaskPortrait');
 });
+
+it('adopts the scene lifecycle, which the iOS 27 SDK requires', () => {
+  expect(modResults.ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+});
+
+it('keeps the English layout left to right on both platforms', () => {
+  expect(modResults.ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(modResults.android.strings.resources.string).toContainEqual(
+    expect.objectContaining({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
+    }),
+  );
+});

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinLabels } from '../domain/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { getTint } from '../theme/palettes';
 import { useFillPalette } from '../theme/theme';
@@ -8,6 +9,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconAppearance } from './IconBadge';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps extends IconAppearance {
   title: string;
@@ -15,10 +17,12 @@ interface BannerProps extends IconAppearance {
   action?: { label: string; onPress: () => void };
 }
 
-/** An inline notice. With the `danger` color it has the alert role. */
+/** An inline notice. With the `danger` color it is an alert, which screen readers announce. */
 export function Banner({ icon, color, title, message, action }: BannerProps): ReactNode {
   const palette = useFillPalette();
   const isNarrow = useIsNarrowLayout();
+  const isAlert = color === 'danger';
+  useAnnouncement(isAlert ? joinLabels([title, message]) : undefined);
   const actionButton = action && (
     <Touchable accessibilityLabel={action.label} onPress={action.onPress} style={styles.action}>
       <AppText variant="strong" color={color}>
@@ -31,7 +35,7 @@ export function Banner({ icon, color, title, message, action }: BannerProps): Re
     <View style={[styles.banner, { backgroundColor: getTint(palette[color]) }]}>
       <Icon name={icon} color={color} />
       <View style={styles.body}>
-        <View accessible role={color === 'danger' ? 'alert' : undefined} aria-live="polite">
+        <View accessible role={isAlert ? 'alert' : undefined}>
           <AppText variant="strong">{title}</AppText>
           {message ? <AppText variant="caption">{message}</AppText> : null}
         </View>

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Reads `text` out, for content that replaces other content within one screen, which screen readers do not report. */
-export function useAnnouncement(text: string): void {
+/** Reads `text` out, for content that appears within a screen, which screen readers do not report. */
+export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
+    if (text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 }

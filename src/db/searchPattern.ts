@@ -5,7 +5,11 @@ function createCharacterPattern(character: string): string {
   return characters.length > 1 || '*?['.includes(character) ? `[${characters.join('')}]` : character;
 }
 
-/** Returns a GLOB pattern that finds `searchText` literally and in any case. LIKE folds only ASCII letters. */
+/** Returns a GLOB pattern that finds the words of `searchText` in order and in any case. LIKE folds only ASCII letters. */
 export function createSearchPattern(searchText: string): string {
-  return `*${[...searchText.trim()].map(createCharacterPattern).join('')}*`;
+  const wordPatterns = searchText
+    .trim()
+    .split(/\s+/)
+    .map((word) => [...word].map(createCharacterPattern).join(''));
+  return `*${wordPatterns.join('*')}*`;
 }

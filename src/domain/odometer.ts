@@ -2,6 +2,8 @@ import { countDaysBetween, type CalendarDate } from './calendarDate';
 import { convertDistance } from './units';
 import type { Vehicle } from './vehicle';
 
+/** The `odometer` of a vehicle whose owner has entered no reading. */
+export const UNKNOWN_ODOMETER = 0;
 export const MAX_ODOMETER = 9_999_999;
 export const MAX_PLAUSIBLE_KM_PER_DAY = 2000;
 

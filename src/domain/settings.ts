@@ -4,7 +4,7 @@ import type { Region } from './region';
 import type { DistanceUnit, EconomyUnit, VolumeUnit } from './units';
 
 export const THEME_PREFERENCES = ['dark', 'light', 'system'] as const;
-type ThemePreference = (typeof THEME_PREFERENCES)[number];
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 interface UnitSettings {
   /** The default `odometerUnit` of new vehicles. */

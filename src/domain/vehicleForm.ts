@@ -6,6 +6,7 @@ import {
   MAX_NAME_LENGTH,
   odometerSchema,
 } from './fieldSchemas';
+import { UNKNOWN_ODOMETER } from './odometer';
 import { DISTANCE_UNITS } from './units';
 import { FUEL_TYPES, VEHICLE_COLORS, type Vehicle } from './vehicle';
 import { vinSchema } from './vin/vinSchema';
@@ -41,6 +42,7 @@ function createYearSchema(maxYear: number): z.ZodType<number, string> {
   return z
     .string()
     .trim()
+    .normalize('NFKC')
     .regex(/^\d{4}$/, message)
     .transform(Number)
     .pipe(z.number().min(MIN_MODEL_YEAR, message).max(maxYear, message));
@@ -54,6 +56,6 @@ export function createVehicleSchema(currentYear: number): z.ZodType<VehicleDetai
     model: allowBlank(createTextSchema(MAX_NAME_LENGTH)),
     year: allowBlank(createYearSchema(currentYear + 1)),
     plate: allowBlank(createTextSchema(MAX_PLATE_LENGTH)),
-    odometer: allowBlank(odometerSchema).transform((odometer) => odometer ?? 0),
+    odometer: allowBlank(odometerSchema).transform((odometer) => odometer ?? UNKNOWN_ODOMETER),
   });
 }

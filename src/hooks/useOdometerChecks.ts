@@ -36,6 +36,10 @@ export function useOdometerChecks(): OdometerChecks {
       return `That is ${increase} more than the last reading, which is a long way in that time.`;
     }
 
+    if (reading.date < lastReadingDate && reading.odometer > vehicle.odometer) {
+      return `The odometer read only ${formatDistance(vehicle.odometer, vehicle.odometerUnit)} after that day.`;
+    }
+
     // A back-dated reading is expected to be lower, and the readings of one day can be entered in any order.
     if (reading.date < lastReadingDate || reading.odometer >= vehicle.odometer) return null;
     const earlierOdometer = await database.read((sql) =>

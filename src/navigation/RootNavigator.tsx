@@ -65,7 +65,11 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Vehicles" component={VehiclesScreen} />
           <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
           <Stack.Screen name="VinDecode" component={VinDecodeScreen} />
-          <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+          <Stack.Screen
+            name="DocumentViewer"
+            component={DocumentViewerScreen}
+            getId={({ params }) => params.documentId}
+          />
         </Stack.Group>
         <Stack.Group
           screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom', gestureEnabled: false }}
@@ -76,7 +80,11 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="DrivingMode" component={DrivingModeScreen} />
           <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
           <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
-          <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
+          <Stack.Screen
+            name="ReminderForm"
+            component={ReminderFormScreen}
+            getId={({ params }) => params.reminder?.id}
+          />
           <Stack.Screen name="MarkDone" component={MarkDoneScreen} />
           <Stack.Screen name="RecordForm" component={RecordFormScreen} />
           <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />

@@ -5,6 +5,7 @@ import type { ChecklistItem } from '../domain/checklist';
 import type { VehicleDocument } from '../domain/documents/document';
 import type { DocumentFields } from '../domain/documents/documentForm';
 import type { Expense, ExpenseCategory } from '../domain/expenses/expense';
+import type { ReportPeriod } from '../domain/expenses/reportPeriod';
 import type { RecordWithCost } from '../domain/maintenanceRecord';
 import type { Reminder } from '../domain/reminders/reminder';
 import type { Vehicle } from '../domain/vehicle';
@@ -19,7 +20,16 @@ export type MaintenanceSegment = 'reminders' | 'history';
 export type TabParams = {
   Dashboard: undefined;
   Maintenance: { segment: MaintenanceSegment } | undefined;
-  Expenses: { segment?: ExpensesSegment; showsAllVehicles?: boolean } | undefined;
+  /** The filters are parameters, so that a link from another screen resets them. */
+  Expenses:
+    | {
+        segment?: ExpensesSegment;
+        showsAllVehicles?: boolean;
+        category?: ExpenseCategory;
+        searchText?: string;
+        period?: ReportPeriod;
+      }
+    | undefined;
   Documents: undefined;
 };
 
@@ -47,7 +57,7 @@ export type StackParams = {
   WidgetEditor: { widgets: Widget[] };
   ExpenseForm: { vehicle: Vehicle; category?: ExpenseCategory; expense?: Expense };
   ReminderForm: { vehicle: Vehicle; reminder?: Reminder };
-  MarkDone: { vehicle: Vehicle; reminder: Reminder };
+  MarkDone: { vehicle: Vehicle; reminder: Reminder; hasRecentReading: boolean };
   RecordForm: { vehicle: Vehicle; record?: RecordWithCost };
   DocumentForm: {
     vehicle: Vehicle;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { AppText } from '../AppText';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface FieldMessageProps {
   hint?: string;
@@ -15,9 +16,10 @@ interface FieldFrameProps extends FieldMessageProps {
 }
 
 export function FieldMessage({ hint, error }: FieldMessageProps): ReactNode {
+  useAnnouncement(error);
   if (error) {
     return (
-      <AppText role="alert" aria-live="polite" variant="captionStrong" color="danger">
+      <AppText role="alert" variant="captionStrong" color="danger">
         {error}
       </AppText>
     );

@@ -1,13 +1,14 @@
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
-import { createStylesHook, useColorSchemeName, usePalette } from '../../theme/theme';
+import { createStylesHook } from '../../theme/theme';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { useLayoutWidth } from '../useLayoutWidth';
 import type { FieldBinding } from './fieldBinding';
 import { FieldMessage } from './FieldFrame';
+import { useInputThemeProps } from './useInputThemeProps';
 
 type LargeNumberFieldProps<Input extends FieldValues, Output> = FieldBinding<Input, Output, string> &
   Pick<TextInputProps, 'autoFocus' | 'inputMode'> & { label: string; hint?: string; unit: ReactNode };
@@ -28,8 +29,7 @@ export function LargeNumberField<Input extends FieldValues, Output>({
   ...inputProps
 }: LargeNumberFieldProps<Input, Output>): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
-  const keyboardAppearance = useColorSchemeName();
+  const themeProps = useInputThemeProps();
   const { width, onLayout } = useLayoutWidth();
   const inputRef = useRef<TextInput>(null);
   const {
@@ -42,27 +42,27 @@ export function LargeNumberField<Input extends FieldValues, Output>({
   const widthInEm = Math.max(text.length, 1) * DIGIT_WIDTH;
   const fontSize = Math.min(MAX_FONT_SIZE, ((width ?? Infinity) - RESERVED_WIDTH) / widthInEm);
 
+  function showKeyboard(): void {
+    // Android's back button hides the keyboard and keeps the focus, and `focus` ignores a focused input.
+    if (!Keyboard.isVisible()) inputRef.current?.blur();
+    inputRef.current?.focus();
+  }
+
   return (
     <View onLayout={onLayout} style={[styles.card, fieldState.invalid && styles.invalidCard]}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={() => inputRef.current?.focus()}
-        style={styles.focusTarget}
-      />
+      <Pressable aria-hidden tabIndex={-1} onPress={showKeyboard} style={styles.focusTarget} />
       <AppText aria-hidden variant="label">
         {label}
       </AppText>
       <View style={styles.row}>
         <TextInput
+          {...themeProps}
           {...inputProps}
           ref={inputRef}
           aria-label={label}
           allowFontScaling={false}
           placeholder="0"
-          placeholderTextColor={palette.textMuted}
-          cursorColor={palette.accentText}
-          keyboardAppearance={keyboardAppearance}
+
           returnKeyType="done"
           value={text}
           onChangeText={onChange}

@@ -1,11 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { SPACING } from '../../theme/metrics';
-import { createStylesHook, useColorSchemeName, usePalette } from '../../theme/theme';
+import { createStylesHook } from '../../theme/theme';
 import { FONT_FAMILIES, MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { FieldBox } from './FieldFrame';
+import { useInputThemeProps } from './useInputThemeProps';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -27,8 +28,7 @@ export function TextBox({
   ...inputProps
 }: TextBoxProps): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
-  const keyboardAppearance = useColorSchemeName();
+  const themeProps = useInputThemeProps();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldBox isFocused={isFocused} isInvalid={isInvalid}>
@@ -36,9 +36,7 @@ export function TextBox({
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={palette.textMuted}
-        cursorColor={palette.accentText}
-        keyboardAppearance={keyboardAppearance}
+        {...themeProps}
         // An iOS number pad has a dismiss button only with a `returnKeyType`.
         returnKeyType={inputProps.multiline ? undefined : 'done'}
         {...inputProps}

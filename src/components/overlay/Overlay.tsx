@@ -12,6 +12,7 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { BACKDROP_COLOR } from '../../theme/palettes';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Touchable } from '../Touchable';
 import { useAndroidBack } from '../useAndroidBack';
 
@@ -70,6 +71,7 @@ export function Overlay({ accessibilityLabel, onClose, children }: OverlayProps)
       >
         <Touchable accessibilityLabel="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
+        <DoubleTapGuard />
       </Animated.View>
     </Portal>
   );

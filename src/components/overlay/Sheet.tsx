@@ -60,7 +60,7 @@ export function Sheet({
         handleComponent={SheetHandle}
         onClose={onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.large }]}>
             {icon && <IconBadge icon={icon} color="accentText" size={56} />}
             <AppText role="heading" variant="heading">

@@ -65,6 +65,12 @@ it('finds a note in any letter case, including non-ASCII letters', async () => {
   expect(await searchNotes('öLW')).toEqual(['Ölwechsel']);
 });
 
+it('finds words that have other words between them', async () => {
+  await seedExpenses([{ note: 'Oil and filter' }, { note: 'Oil' }]);
+
+  expect(await searchNotes('oil  filter')).toEqual(['Oil and filter']);
+});
+
 it.each(['%', '_', '*', '?', '[', ']', '[a-z]', '^', "'", '\\'])(
   'searches for %s literally',
   async (text) => {

@@ -29,6 +29,7 @@ const DATE_FIELDS = {
   repeatMonths: allowBlank(
     z
       .string()
+      .normalize('NFKC')
       .transform(Number)
       .pipe(
         z

@@ -1,5 +1,6 @@
 import type { VehicleFields } from '../vehicleForm';
 import type { VinDecode } from './decodeVin';
+import { hasSameYearCode } from './modelYear';
 
 export type DecodedFields = Pick<VehicleFields, 'vin' | 'make' | 'model' | 'year' | 'fuelType'>;
 
@@ -23,7 +24,8 @@ function getKnownFields({
 
 /**
  * Returns the vehicle form's `fields` after `decode` is applied. A field that `decode` does not know keeps
- * the owner's entry, but not a value that `previousDecode` supplied for another VIN.
+ * the owner's entry, but not a value that `previousDecode` supplied for another VIN. The owner's year is
+ * also kept if the VIN's year code can mean it.
  */
 export function applyDecode(
   fields: DecodedFields,
@@ -41,7 +43,10 @@ export function applyDecode(
     vin: decode.vin,
     make: resolveField('make'),
     model: resolveField('model'),
-    year: resolveField('year'),
+    year:
+      hasSameYearCode(Number(fields.year), decode.modelYear) && fields.year !== previousFields.year
+        ? fields.year
+        : resolveField('year'),
     fuelType: resolveField('fuelType'),
   };
 }

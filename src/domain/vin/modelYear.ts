@@ -46,6 +46,10 @@ export function listModelYears(vin: string, maker: VinMaker, currentYear: number
   return /\d/.test(vin.charAt(6)) && !maker.isMotorcycle ? years : years.reverse();
 }
 
+export function hasSameYearCode(year: number, modelYear: number | null): boolean {
+  return modelYear !== null && year >= FIRST_CODED_YEAR && (modelYear - year) % YEAR_CODES.length === 0;
+}
+
 export function findLatestYear(years: number[]): number | null {
   return years.length > 0 ? Math.max(...years) : null;
 }

@@ -1,4 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
+import { Platform } from 'react-native';
 import type { AudioOutput } from '../../domain/sound/audioOutputs';
 import type { AudioRoute } from '../audioRoute';
 import { activateAudioSession } from './audioSession';
@@ -13,9 +14,12 @@ interface AudioRouteModule {
   ) => { remove: () => void };
 }
 
-/** iOS reports route changes to an active session, and deactivates the session of a suspended app. */
+/**
+ * iOS reports route changes to an active session, and deactivates the session of a suspended app.
+ * Android needs no session, and setting its audio mode would switch a call to the speakerphone.
+ */
 function activateMixableSession(): void {
-  activateAudioSession('mixWithOthers').catch(deviceSystem.logError);
+  if (Platform.OS === 'ios') activateAudioSession('mixWithOthers').catch(deviceSystem.logError);
 }
 
 export function createDeviceAudioRoute(): AudioRoute {

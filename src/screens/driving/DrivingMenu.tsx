@@ -1,5 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Icon } from '../../components/Icon';
 import type { IconAppearance } from '../../components/IconBadge';
 import { joinLabels } from '../../domain/text';
@@ -106,6 +107,7 @@ export function DrivingMenu({ onLogFuel, onOpenChecklist, onExit }: DrivingMenuP
           </DrivingButton>
         </View>
       </View>
+      <DoubleTapGuard />
     </>
   );
 }

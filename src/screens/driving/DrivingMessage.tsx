@@ -1,5 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { IconBadge, type IconAppearance } from '../../components/IconBadge';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { joinLabels } from '../../domain/text';
@@ -34,6 +35,7 @@ export function DrivingMessage({ icon, color, title, message, ...actions }: Driv
         </View>
       </View>
       <ActionRow {...actions} />
+      <DoubleTapGuard />
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
+import { SystemBars } from '../../components/SystemBars';
 import { useAndroidBack } from '../../components/useAndroidBack';
+import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 import { ThemeContext } from '../../theme/theme';
 import { useChecklistRun } from '../checklist/useChecklistRun';
@@ -25,16 +26,26 @@ export function DrivingModeScreen({ navigation }: ScreenProps<'DrivingMode'>): R
   const [panel, setPanel] = useState<'menu' | 'fuel' | 'checklist'>('menu');
   // The run is held here, so that it can be resumed after a return to the menu.
   const checklistRun = useChecklistRun();
+  const { runAction, showSuccess } = useFeedback();
   useDrivingSession();
 
   function showMenu(): void {
     setPanel('menu');
   }
 
+  function exitDrivingMode(): void {
+    navigation.goBack();
+    if (!checklistRun.items.some(({ isChecked }) => isChecked)) return;
+    void runAction(async () => {
+      await checklistRun.saveRun();
+      showSuccess('Checklist saved');
+    }, 'The checklist couldn’t be saved.');
+  }
+
   return (
     <ThemeContext value="driving">
-      {isFocused && <StatusBar style="light" />}
-      {isFocused && panel !== 'menu' && <AndroidBackHandler onBack={showMenu} />}
+      {isFocused && <SystemBars />}
+      {isFocused && <AndroidBackHandler onBack={panel === 'menu' ? exitDrivingMode : showMenu} />}
       <Screen isScrollable={false}>
         <View
           role="region"
@@ -47,7 +58,7 @@ export function DrivingModeScreen({ navigation }: ScreenProps<'DrivingMode'>): R
               <DrivingMenu
                 onLogFuel={() => setPanel('fuel')}
                 onOpenChecklist={() => setPanel('checklist')}
-                onExit={() => navigation.goBack()}
+                onExit={exitDrivingMode}
               />
             )}
             {panel === 'fuel' && <FuelPanel onClose={showMenu} />}

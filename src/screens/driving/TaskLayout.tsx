@@ -1,5 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { ActionRow, type ActionRowProps } from './DrivingButton';
 import { DrivingLayoutContext, MIN_SUMMARY_HEIGHT, MIN_TARGET_SIZE } from './drivingLayout';
 
@@ -26,6 +27,7 @@ export function TaskLayout({ summary, children, ...actions }: TaskLayoutProps): 
           {summaryView}
           <ActionRow {...actions} />
         </View>
+        <DoubleTapGuard />
       </View>
     );
   }
@@ -34,6 +36,7 @@ export function TaskLayout({ summary, children, ...actions }: TaskLayoutProps): 
       {summaryView}
       <View style={[styles.content, { minHeight: minContentLength }]}>{children}</View>
       <ActionRow {...actions} />
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -50,7 +50,14 @@ export function ExpenseFilterBar({
           />
         }
       />
-      {isSearchOpen && <SearchField label="Search notes" autoFocus onSearch={onSearchTextChange} />}
+      {isSearchOpen && (
+        <SearchField
+          label="Search notes"
+          initialText={searchText}
+          autoFocus={searchText === ''}
+          onSearch={onSearchTextChange}
+        />
+      )}
     </View>
   );
 }

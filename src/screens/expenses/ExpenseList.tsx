@@ -1,10 +1,9 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
-import { getExpensePage, type ExpensePage } from '../../db/expenseQueries';
+import { getExpensePage, type ExpenseFilter, type ExpensePage } from '../../db/expenseQueries';
 import { toCalendarMonth } from '../../domain/calendarDate';
-import type { ExpenseCategory } from '../../domain/expenses/expense';
 import { sumByCurrency } from '../../domain/money';
 import { joinDetails } from '../../domain/text';
 import type { Vehicle } from '../../domain/vehicle';
@@ -38,12 +37,15 @@ function NoExpensesState(): ReactNode {
   );
 }
 
-/** Lists the expenses of `vehicle`, or of all vehicles when it is null. */
-export function ExpenseList({ vehicle }: { vehicle: Vehicle | null }): ReactNode {
+interface ExpenseListProps extends Pick<ExpenseFilter, 'category' | 'searchText'> {
+  /** Null lists the expenses of all vehicles. */
+  vehicle: Vehicle | null;
+  onFilterChange: (changes: ExpenseFilter) => void;
+}
+
+export function ExpenseList({ vehicle, category, searchText, onFilterChange }: ExpenseListProps): ReactNode {
   const { formatMoney, formatMonth } = useFormatter();
   const defaultCurrency = useSettings().currency;
-  const [category, setCategory] = useState<ExpenseCategory>();
-  const [searchText, setSearchText] = useState<string>();
   const { rowLimit, loadNextPage } = usePageLimit();
   const vehicleId = vehicle?.id;
   const query = useQuery(
@@ -54,8 +56,7 @@ export function ExpenseList({ vehicle }: { vehicle: Vehicle | null }): ReactNode
   );
 
   function clearFilters(): void {
-    setCategory(undefined);
-    setSearchText(undefined);
+    onFilterChange({ category: undefined, searchText: undefined });
   }
 
   function renderPage({ entries, monthTotals }: ExpensePage): ReactNode {
@@ -98,9 +99,9 @@ export function ExpenseList({ vehicle }: { vehicle: Vehicle | null }): ReactNode
       <ExpenseFilterBar
         vehicle={vehicle}
         category={category}
-        onCategoryChange={setCategory}
+        onCategoryChange={(value) => onFilterChange({ category: value })}
         searchText={searchText}
-        onSearchTextChange={setSearchText}
+        onSearchTextChange={(value) => onFilterChange({ searchText: value })}
       />
       <QueryView key={category} query={query}>
         {renderPage}

@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { ChipGroup } from '../../components/ChipGroup';
 import { createOptions } from '../../components/option';
@@ -13,6 +13,8 @@ interface ExpenseReportsProps {
   /** Null reports on all vehicles. */
   vehicle: Vehicle | null;
   report: 'summary' | 'fuel';
+  period: ReportPeriod;
+  onPeriodChange: (period: ReportPeriod) => void;
 }
 
 function AllVehiclesFuelStatistics({ period }: { period: ReportPeriod }): ReactNode {
@@ -27,12 +29,11 @@ function AllVehiclesFuelStatistics({ period }: { period: ReportPeriod }): ReactN
 }
 
 /** The Summary and Fuel segments, which share the selected period. */
-export function ExpenseReports({ vehicle, report }: ExpenseReportsProps): ReactNode {
-  const [period, setPeriod] = useState<ReportPeriod>('sixMonths');
+export function ExpenseReports({ vehicle, report, period, onPeriodChange }: ExpenseReportsProps): ReactNode {
   const periodOptions = createOptions(REPORT_PERIODS, getPeriodLabels(useToday()));
   return (
     <ScreenScrollView>
-      <ChipGroup label="Period" options={periodOptions} value={period} onChange={setPeriod} />
+      <ChipGroup label="Period" options={periodOptions} value={period} onChange={onPeriodChange} />
       {report === 'summary' && <SpendingReport vehicle={vehicle} period={period} />}
       {report === 'fuel' &&
         (vehicle ? (

@@ -14,7 +14,13 @@ export function ExpensesScreen({
   navigation,
   route,
 }: BottomTabScreenProps<TabParams, 'Expenses'>): ReactNode {
-  const { segment = 'list', showsAllVehicles = false } = route.params ?? {};
+  const {
+    segment = 'list',
+    showsAllVehicles = false,
+    period = 'sixMonths',
+    category,
+    searchText,
+  } = route.params ?? {};
   const activeVehicle = useActiveVehicle();
   const vehicle = showsAllVehicles ? null : activeVehicle;
 
@@ -56,9 +62,21 @@ export function ExpensesScreen({
   return (
     <Screen header={header} isScrollable={false} hasTabBar>
       {segment === 'list' ? (
-        <ExpenseList key={vehicle?.id} vehicle={vehicle} />
+        <ExpenseList
+          key={vehicle?.id}
+          vehicle={vehicle}
+          category={category}
+          searchText={searchText}
+          onFilterChange={(changes) => navigation.setParams(changes)}
+        />
       ) : (
-        <ExpenseReports key={vehicle?.id} vehicle={vehicle} report={segment} />
+        <ExpenseReports
+          key={vehicle?.id}
+          vehicle={vehicle}
+          report={segment}
+          period={period}
+          onPeriodChange={(value) => navigation.setParams({ period: value })}
+        />
       )}
     </Screen>
   );

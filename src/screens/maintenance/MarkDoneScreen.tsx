@@ -6,6 +6,7 @@ import { findDocumentByReminder } from '../../db/documentRepository';
 import type { VehicleDocument } from '../../domain/documents/document';
 import { odometerSchema } from '../../domain/fieldSchemas';
 import type { RecordDetails } from '../../domain/maintenanceRecord';
+import { UNKNOWN_ODOMETER } from '../../domain/odometer';
 import { describeLimits } from '../../domain/reminders/dueDescription';
 import type { Reminder } from '../../domain/reminders/reminder';
 import { rollReminderForward } from '../../domain/reminders/rollReminderForward';
@@ -20,6 +21,10 @@ import { useRenewalOffer } from '../documents/useRenewalOffer';
 import { RecordDetailFields, useRecordForm, type RecordFieldsProps } from './RecordDetailFields';
 import { getMaintenanceIcon } from './reminderAppearance';
 
+function needsReadingToRepeat({ repeatDistance }: Reminder, odometer: number): boolean {
+  return repeatDistance !== null && odometer === UNKNOWN_ODOMETER;
+}
+
 function NextDuePreview({
   control,
   vehicle,
@@ -28,16 +33,19 @@ function NextDuePreview({
   const formatter = useFormatter();
   const [date, odometerText] = useWatch({ control, name: ['date', 'odometer'] });
   const odometer = odometerSchema.safeParse(odometerText).data ?? vehicle.odometer;
-  const nextReminder = rollReminderForward(reminder, { date, odometer });
+
+  function describeNextDue(): string {
+    if (needsReadingToRepeat(reminder, odometer)) return 'Enter the odometer to see when it’s next due';
+    const nextReminder = rollReminderForward(reminder, { date, odometer });
+    if (nextReminder.isDone) return 'Doesn’t repeat';
+    return `Next due: ${describeLimits(nextReminder, vehicle.odometerUnit, formatter)}`;
+  }
+
   return (
     <ListGroup>
       <RowContent
         title={reminder.title}
-        caption={
-          nextReminder.isDone
-            ? 'Doesn’t repeat'
-            : `Next due: ${describeLimits(nextReminder, vehicle.odometerUnit, formatter)}`
-        }
+        caption={describeNextDue()}
         icon={getMaintenanceIcon(reminder.title)}
         color="success"
       />
@@ -46,15 +54,14 @@ function NextDuePreview({
 }
 
 export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>): ReactNode {
-  const { vehicle, reminder } = route.params;
+  const { vehicle, reminder, hasRecentReading } = route.params;
   const services = useServices();
   const { runAction, showSuccess } = useFeedback();
   const { confirmEntryReading } = useOdometerChecks();
   const offerRenewal = useRenewalOffer();
-  // A date reminder needs no reading, and a stale one stored under today's date would skew the forecast.
   const form = useRecordForm(vehicle, {
     title: reminder.title,
-    odometer: reminder.kind === 'date' ? null : vehicle.odometer,
+    odometer: hasRecentReading && reminder.kind !== 'date' ? vehicle.odometer : null,
   });
 
   async function announceCompletion(completion: Completion, document: VehicleDocument | null): Promise<void> {
@@ -67,6 +74,10 @@ export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>): ReactNode {
   }
 
   async function submitCompletion(details: RecordDetails): Promise<FormOutcome> {
+    if (needsReadingToRepeat(reminder, details.odometer ?? vehicle.odometer)) {
+      form.setError('odometer', { message: 'Enter the odometer reading.' }, { shouldFocus: true });
+      return 'cancelled';
+    }
     if (!(await confirmEntryReading(vehicle, details))) return 'cancelled';
     const document = await services.database.read((sql) => findDocumentByReminder(sql, reminder.id));
     const completion = await completeReminder(services, reminder, details);

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Footnote } from '../../components/Footnote';
+import { UNKNOWN_ODOMETER } from '../../domain/odometer';
 import { listPresetReminders, PRESET_DISCLAIMER } from '../../domain/reminders/presets';
 import type { ReminderDetails } from '../../domain/reminders/reminder';
 import { toReminderFields, type ReminderFields } from '../../domain/reminders/reminderForm';
@@ -15,15 +16,24 @@ interface PresetChipsProps {
   vehicle: Vehicle;
 }
 
-/** Chips that fill the reminder form, apart from its notes, with a preset. */
+/** Chips that fill the reminder form with a preset. Notes and due limits that the owner entered are kept. */
 export function PresetChips({ form, vehicle }: PresetChipsProps): ReactNode {
   const formatter = useFormatter();
   const presets = listPresetReminders(vehicle, useToday());
   const [selectedTitle, setSelectedTitle] = useState<string | null>(null);
 
-  function applyPreset(title: string): void {
+  function getPresetFields(title: string | null): ReminderFields {
     const fields = toReminderFields(presets.find((preset) => preset.title === title) ?? {}, formatter);
-    form.reset({ ...fields, notes: form.getValues('notes') }, { keepDefaultValues: true });
+    return vehicle.odometer === UNKNOWN_ODOMETER ? { ...fields, dueOdometer: '' } : fields;
+  }
+
+  function applyPreset(title: string): void {
+    const { dueDate, dueOdometer, notes } = form.getValues();
+    const previousFields = getPresetFields(selectedTitle);
+    const fields = { ...getPresetFields(title), notes };
+    if (dueDate && dueDate !== previousFields.dueDate) fields.dueDate = dueDate;
+    if (dueOdometer && dueOdometer !== previousFields.dueOdometer) fields.dueOdometer = dueOdometer;
+    form.reset(fields, { keepDefaultValues: true });
     setSelectedTitle(title);
   }
 

@@ -8,6 +8,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { screenContentStyles, ScreenScrollView } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { upsertReminder } from '../../db/reminderRepository';
+import { UNKNOWN_ODOMETER } from '../../domain/odometer';
 import { describeRepeat } from '../../domain/reminders/dueDescription';
 import { listPresetReminders, PRESET_DISCLAIMER } from '../../domain/reminders/presets';
 import { createReminder } from '../../domain/reminders/reminder';
@@ -32,6 +33,9 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const [selectedTitles, setSelectedTitles] = useState<string[]>([]);
   const { isRunning: isSaving, runExclusively } = useExclusiveAction();
   const presets = listPresetReminders(vehicle, today);
+  const selectedPresets = presets.filter(({ title }) => selectedTitles.includes(title));
+  const needsReading =
+    vehicle.odometer === UNKNOWN_ODOMETER && selectedPresets.some(({ kind }) => kind !== 'date');
   const countText = formatCount(selectedTitles.length, 'reminder');
 
   function togglePreset(title: string): void {
@@ -43,7 +47,6 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
   }
 
   async function addSelectedPresets(): Promise<void> {
-    const selectedPresets = presets.filter(({ title }) => selectedTitles.includes(title));
     await runAction(async () => {
       await database.write(async (sql) => {
         for (const preset of selectedPresets)
@@ -86,11 +89,18 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
       </ScreenScrollView>
       {selectedTitles.length > 0 && (
         <View style={[screenContentStyles.padding, styles.footer]}>
-          <Button
-            label={`Add ${countText}`}
-            isBusy={isSaving}
-            onPress={() => runExclusively(addSelectedPresets)}
-          />
+          {needsReading ? (
+            <Button
+              label="Enter the odometer first"
+              onPress={() => navigation.navigate('OdometerForm', { vehicle })}
+            />
+          ) : (
+            <Button
+              label={`Add ${countText}`}
+              isBusy={isSaving}
+              onPress={() => runExclusively(addSelectedPresets)}
+            />
+          )}
         </View>
       )}
     </>

@@ -10,6 +10,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DateField } from '../common/DateField';
+import { EntryOdometerField } from '../common/EntryOdometerField';
 import { useCurrencyOptions } from '../common/useCurrencyOptions';
 
 export interface RecordFieldsProps {
@@ -42,15 +43,7 @@ export function RecordDetailFields({ control, vehicle }: RecordFieldsProps): Rea
     <>
       <Columns>
         <DateField control={control} name="date" label="Date" maxDate={today} />
-        <TextField
-          control={control}
-          name="odometer"
-          label="Odometer"
-          placeholder="Optional"
-          suffix={vehicle.odometerUnit}
-          inputMode="numeric"
-          selectTextOnFocus
-        />
+        <EntryOdometerField control={control} name="odometer" vehicle={vehicle} />
       </Columns>
       <Columns>
         <TextField

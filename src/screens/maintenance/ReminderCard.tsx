@@ -20,15 +20,15 @@ import type { Vehicle } from '../../domain/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
-import { useAppNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
 import { DUE_STATE_COLORS, getMaintenanceIcon } from './reminderAppearance';
+import { useOpenMarkDone } from './useOpenMarkDone';
 import { useOpenReminder } from './useOpenReminder';
 
 export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: DueStatus }): ReactNode {
   const { reminder, state } = status;
-  const navigation = useAppNavigation();
+  const openMarkDone = useOpenMarkDone();
   const { database } = useServices();
   const formatter = useFormatter();
   const { runAction } = useFeedback();
@@ -79,7 +79,7 @@ export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: Du
             icon="check"
             variant="raised"
             accessibilityLabel={`Mark done: ${reminder.title}`}
-            onPress={() => navigation.navigate('MarkDone', { vehicle, reminder })}
+            onPress={() => openMarkDone(vehicle, reminder)}
           />
         )}
       </View>

@@ -16,8 +16,8 @@ export function useOpenReminder(): (vehicle: Vehicle, reminder: Reminder) => Pro
     (vehicle, reminder) =>
       runAction(async () => {
         const document = await database.read((sql) => findDocumentByReminder(sql, reminder.id));
-        if (document) navigation.push('DocumentViewer', { documentId: document.id });
-        else navigation.push('ReminderForm', { vehicle, reminder });
+        if (document) navigation.navigate('DocumentViewer', { documentId: document.id });
+        else navigation.navigate('ReminderForm', { vehicle, reminder });
       }, 'That reminder couldn’t be opened.'),
     [database, navigation, runAction],
   );

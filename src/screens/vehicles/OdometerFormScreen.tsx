@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { AppText } from '../../components/AppText';
 import { LargeNumberField } from '../../components/form/LargeNumberField';
 import { odometerSchema } from '../../domain/fieldSchemas';
+import { UNKNOWN_ODOMETER } from '../../domain/odometer';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOdometerChecks } from '../../hooks/useOdometerChecks';
@@ -37,7 +38,11 @@ export function OdometerFormScreen({ route }: ScreenProps<'OdometerForm'>): Reac
         label="Odometer"
         inputMode="numeric"
         autoFocus
-        hint={`${vehicle.nickname} last read ${formatDistance(vehicle.odometer, vehicle.odometerUnit)}.`}
+        hint={
+          vehicle.odometer === UNKNOWN_ODOMETER
+            ? `${vehicle.nickname} has no reading yet.`
+            : `${vehicle.nickname} last read ${formatDistance(vehicle.odometer, vehicle.odometerUnit)}.`
+        }
         unit={
           <AppText variant="subheading" color="textMuted">
             {vehicle.odometerUnit}

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { Tag, TagRow } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatCount, formatList, joinLabels } from '../../domain/text';
 import type { VinCandidate } from '../../domain/vin/findVinCandidates';
 import { SPACING } from '../../theme/metrics';
@@ -66,9 +67,10 @@ function CandidateRow({ candidate, onPress }: { candidate: VinCandidate; onPress
 
 export function VinCandidateList({ candidates, onSelect }: VinCandidateListProps): ReactNode {
   const hasRepairs = candidates.some(({ repairedIndexes }) => repairedIndexes.length > 0);
+  useAnnouncement(`Found ${formatCount(candidates.length, 'possible VIN')}`);
   return (
     <>
-      <AppText color="textMuted" aria-live="polite">
+      <AppText color="textMuted">
         Tap the VIN that matches your label.{hasRepairs && ' Underlined characters were corrected.'}
       </AppText>
       <ListGroup>

@@ -6,6 +6,7 @@ import { CarIllustration } from '../../components/CarIllustration';
 import { Footnote } from '../../components/Footnote';
 import { Icon } from '../../components/Icon';
 import { Tag, TagRow } from '../../components/Tag';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { joinDetails } from '../../domain/text';
 import { FUEL_TYPE_LABELS } from '../../domain/vehicle';
 import type { VinDecode } from '../../domain/vin/decodeVin';
@@ -30,14 +31,16 @@ export function VinSummaryCard({ decode, children }: { decode: VinDecode; childr
   const { vin, modelYear, fuelType, checkDigitOk, isMotorcycle } = decode;
   const isNarrow = useIsNarrowLayout();
   const overline = joinDetails([modelYear?.toString(), fuelType && FUEL_TYPE_LABELS[fuelType]]);
+  const title = formatDecodedVehicle({ ...decode, modelYear: null });
+  useAnnouncement(`Valid VIN, ${title}`);
 
   return (
     <Card>
       <View style={styles.content}>
         <View style={styles.header}>
-          <View accessible aria-live="polite" style={styles.title}>
+          <View accessible style={styles.title}>
             {overline ? <AppText variant="label">{overline}</AppText> : null}
-            <AppText variant="heading">{formatDecodedVehicle({ ...decode, modelYear: null })}</AppText>
+            <AppText variant="heading">{title}</AppText>
           </View>
           {!isNarrow && <VehicleIllustration isMotorcycle={isMotorcycle} />}
         </View>

@@ -1,4 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
+import { Platform } from 'react-native';
 import { FAKE_OUTPUTS } from '../../../../dev/fakes/FakeAudioRoute';
 import type { FakeSystem } from '../../../../dev/fakes/FakeSystem';
 import { activateAudioSession } from '../audioSession';
@@ -41,12 +42,14 @@ it('passes the outputs of a native event to the listener', () => {
   expect(listener).toHaveBeenCalledWith(outputs);
 });
 
-it('activates a mixable session on subscription and on foreground', () => {
+it('activates a mixable session on subscription and on foreground, on iOS only', () => {
   createDeviceAudioRoute().subscribeToOutputs(jest.fn());
 
   (deviceSystem as FakeSystem).emitForeground();
 
-  expect(jest.mocked(activateAudioSession).mock.calls).toEqual([['mixWithOthers'], ['mixWithOthers']]);
+  expect(jest.mocked(activateAudioSession).mock.calls).toEqual(
+    Platform.select({ ios: [['mixWithOthers'], ['mixWithOthers']], android: [] }),
+  );
 });
 
 it('removes the native listener on unsubscription', () => {

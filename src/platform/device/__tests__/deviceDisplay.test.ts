@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
+import { Appearance } from 'react-native';
 import { deviceDisplay } from '../deviceDisplay';
 
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
@@ -23,4 +24,15 @@ it.each([
   await deviceDisplay.setRotationAllowed(isAllowed);
 
   expect(lockAsync).toHaveBeenLastCalledWith(expectedLock);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('sets the native color scheme for the theme preference %s', (preference, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  deviceDisplay.setColorScheme(preference);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });

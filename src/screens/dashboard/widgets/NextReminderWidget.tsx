@@ -21,6 +21,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { SPACING } from '../../../theme/metrics';
 import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../../theme/useScaledWidth';
 import { DUE_STATE_COLORS } from '../../maintenance/reminderAppearance';
+import { useOpenMarkDone } from '../../maintenance/useOpenMarkDone';
 import { WidgetAction } from './WidgetAction';
 import type { WidgetProps } from './widgetProps';
 import { WidgetQueryView } from './WidgetQueryView';
@@ -48,6 +49,7 @@ function NoReminderCard({ vehicle }: WidgetProps): ReactNode {
 function NextReminderCard({ vehicle, status }: WidgetProps & { status: DueStatus }): ReactNode {
   const { reminder, state } = status;
   const navigation = useAppNavigation();
+  const openMarkDone = useOpenMarkDone();
   const formatter = useFormatter();
   const gaugeWidth = useIsNarrowLayout() ? 100 : 114;
   const hasGauge = !useIsSingleColumnLayout();
@@ -85,11 +87,7 @@ function NextReminderCard({ vehicle, status }: WidgetProps & { status: DueStatus
         <AppText variant="caption">{duePoint}</AppText>
       </Touchable>
       <View style={styles.action}>
-        <WidgetAction
-          label="Mark done"
-          icon="check"
-          onPress={() => navigation.navigate('MarkDone', { vehicle, reminder })}
-        />
+        <WidgetAction label="Mark done" icon="check" onPress={() => openMarkDone(vehicle, reminder)} />
       </View>
       {hasGauge && (
         <View style={styles.gauge}>

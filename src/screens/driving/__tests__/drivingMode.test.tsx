@@ -45,7 +45,12 @@ async function openWithVehicle(overrides?: Partial<Vehicle>) {
 }
 
 function getSessionState() {
-  return { ...services.display, areBannersSuppressed: services.notificationScheduler.areBannersSuppressed };
+  const { isKeptAwake, isRotationAllowed } = services.display;
+  return {
+    isKeptAwake,
+    isRotationAllowed,
+    areBannersSuppressed: services.notificationScheduler.areBannersSuppressed,
+  };
 }
 
 describe('the session', () => {
@@ -260,6 +265,14 @@ describe('the checklist', () => {
     await pressButtons('Back', 'Checklist');
 
     expect(screen.getByText('1 of 3 checked')).toBeOnTheScreen();
+  });
+
+  it('saves a started run on Exit', async () => {
+    await checkFirstItem();
+
+    await pressButtons('Back', 'Exit');
+
+    expect(await readTable(services, 'checklistRuns')).toMatchObject([{ isComplete: 0 }]);
   });
 
   it('starts a separate run after Finish', async () => {

@@ -59,6 +59,15 @@ it('offers to clear a search that matches nothing', async () => {
   expect(screen.getByText('Airport')).toBeOnTheScreen();
 });
 
+it('resets the filters when a widget opens the list', async () => {
+  await pressControl('radio', 'Toll');
+  await openTab('Dashboard');
+
+  await pressButton(/^This month/);
+
+  expect(screen.getByText('Airport')).toBeOnTheScreen();
+});
+
 it('shows an edited amount', async () => {
   await pressButton('Airport');
   await fillField('Amount', '572,69');

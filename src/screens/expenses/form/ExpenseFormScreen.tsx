@@ -8,9 +8,9 @@ import { TextField } from '../../../components/form/TextField';
 import { EXPENSE_CATEGORIES } from '../../../domain/expenses/expense';
 import { isUnarchived } from '../../../domain/vehicle';
 import { useAppState, useToday } from '../../../hooks/useAppState';
-import { useFormatter } from '../../../hooks/useFormatter';
 import type { ScreenProps } from '../../../navigation/routes';
 import { DateField } from '../../common/DateField';
+import { EntryOdometerField } from '../../common/EntryOdometerField';
 import { FormScreen } from '../../common/FormScreen';
 import { getCategoryAppearance } from '../categoryAppearance';
 import { CurrencyButton } from './CurrencyButton';
@@ -20,7 +20,6 @@ import { useExpenseForm } from './useExpenseForm';
 
 export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactNode {
   const { expense } = route.params;
-  const { formatNumber } = useFormatter();
   const today = useToday();
   const { form, vehicle, fuelUnit, selectVehicle, submitExpense, confirmAndDeleteExpense } = useExpenseForm(
     route.params,
@@ -59,15 +58,7 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
       />
       <Columns>
         {isFuel && <QuantityField control={control} fuelUnit={fuelUnit} />}
-        <TextField
-          control={control}
-          name="odometer"
-          label="Odometer"
-          placeholder="Optional"
-          suffix={vehicle.odometerUnit}
-          hint={vehicle.odometer > 0 ? `Last reading ${formatNumber(vehicle.odometer)}` : undefined}
-          inputMode="numeric"
-        />
+        <EntryOdometerField control={control} name="odometer" vehicle={vehicle} />
       </Columns>
       {isFuel && !expense?.isSecondaryFuel && (
         <FillSwitches control={control} vehicle={vehicle} fuelUnit={fuelUnit} expenseId={expense?.id} />

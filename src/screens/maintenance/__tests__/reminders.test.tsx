@@ -69,6 +69,32 @@ describe('the reminder form', () => {
     ]);
   });
 
+  it('accepts full-width digits as the repeat', async () => {
+    await pressControl('radio', 'Inspection');
+    await fillField('Repeat (months)', '２４');
+    await pressButton('Save reminder');
+
+    expect(await readTable(services, 'reminders')).toMatchObject([{ repeatMonths: 24 }]);
+  });
+
+  it('keeps a chosen due date when a preset is applied', async () => {
+    await pickDate(services, 'Due date', '2027-06-30');
+    await pressControl('radio', 'Inspection');
+    await pressButton('Save reminder');
+
+    expect(await readTable(services, 'reminders')).toMatchObject([
+      { title: 'Inspection', dueDate: '2027-06-30' },
+    ]);
+  });
+
+  it('replaces the due date of the previous preset', async () => {
+    await pressControl('radio', 'Inspection');
+    await pressControl('radio', 'Brake fluid');
+    await pressButton('Save reminder');
+
+    expect(await readTable(services, 'reminders')).toMatchObject([{ dueDate: '2029-01-08' }]);
+  });
+
   it('asks before a preset is discarded', async () => {
     await pressControl('radio', 'Oil and filter');
     await pressButton('Close');

@@ -40,6 +40,12 @@ it('applies the light theme at once', async () => {
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: PALETTES.light.text });
 });
 
+it('applies the theme to the system’s own views', async () => {
+  await selectOption('Theme', 'Light');
+
+  expect(services.display.colorScheme).toBe('light');
+});
+
 it('credits the vehicle data in About', async () => {
   await pressButton('About Dashkeep');
 

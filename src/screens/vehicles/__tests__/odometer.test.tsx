@@ -69,6 +69,18 @@ it('asks about a new reading that is below the one of an earlier day', async () 
   expect(screen.getByText('The odometer already read 60,000 km before that day.')).toBeOnTheScreen();
 });
 
+it('asks about a back-dated reading that is above a later one', async () => {
+  await launchApp(services);
+  await pressButton('Add fuel');
+  await fillField('Amount', '40');
+  await pickDate(services, 'Date', '2026-11-10');
+
+  await fillField('Odometer', '61300');
+  await pressButton('Save expense');
+
+  expect(screen.getByText('The odometer read only 60,000 km after that day.')).toBeOnTheScreen();
+});
+
 it('asks nothing about a back-dated lower reading', async () => {
   await launchApp(services);
   await pressButton('Add fuel');

@@ -26,6 +26,20 @@ async function scanLabel(text: string | null) {
 }
 
 describe('Decode', () => {
+  it.each([
+    ['1998', '1998'],
+    ['2005', '2028'],
+  ])(
+    'turns the typed year %s into %s when the year code means 1998 or 2028',
+    async (typedYear, expectedYear) => {
+      await fillField('Year', typedYear);
+
+      await decodeInForm('WVWZZZ1JZWW123456');
+
+      expect(screen.getByLabelText('Year')).toHaveDisplayValue(expectedYear);
+    },
+  );
+
   it('shows the result for a valid VIN', async () => {
     await decodeInForm(ACCORD_VIN);
 
