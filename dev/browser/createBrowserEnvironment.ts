@@ -14,6 +14,7 @@ import { BrowserFileStore } from './BrowserFileStore';
 import { BrowserImagePicker, createBrowserDocumentPicker, createDownloadSharer } from './browserFileTransfer';
 import { createBrowserSoundPlayer } from './browserSoundPlayer';
 import { createBrowserPhotoEncoder } from './createBrowserPhotoEncoder';
+import { scrollRowWithWheel } from './scrollRowWithWheel';
 
 /** Replaces the adapters that a browser cannot run. */
 export async function createBrowserEnvironment(deviceAdapters: Adapters): Promise<DevEnvironment> {
@@ -25,6 +26,7 @@ export async function createBrowserEnvironment(deviceAdapters: Adapters): Promis
   notificationScheduler.setPermission('granted');
   // Makes a multiline input grow with its text, as it does on a phone.
   document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+  document.addEventListener('wheel', scrollRowWithWheel, { passive: false });
 
   return {
     adapters: {

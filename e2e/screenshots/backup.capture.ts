@@ -56,7 +56,7 @@ for (const viewport of [
     await page.setViewportSize(viewport);
     await openApp(page);
     await runDevAction(page, 'Fail to open');
-    await captureScreen(page, 'database-error-recovery', [viewport]);
+    await captureScreen(page, 'database-error', [viewport]);
     await pickArchive(page, Buffer.from(buildArchive()));
     await captureScreen(page, 'restore-preview-recovery', [viewport]);
     await tapButton(page, 'Replace my data');

@@ -1,5 +1,5 @@
 import { test, type Page } from '@playwright/test';
-import { getControl, openApp, tapButton } from '../support/app';
+import { getControl, openApp, runDevAction, tapButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { chooseCsvFile, openImportScreen } from '../support/importFile';
 
@@ -71,4 +71,13 @@ test('import of difficult files', async ({ page }) => {
   await chooseCsvFile(page, `${'a very long file name '.repeat(4)}.csv`, EXTREME_FILE);
   await captureScreen(page, 'import-extreme');
   await captureSection(page, 'Worth a look', 'import-extreme-rows');
+});
+
+test('import whose write fails', async ({ page }) => {
+  await chooseCsvFile(page, 'service.csv', 'Date,Description,Cost\n2026-04-03,Inspection,89.00');
+  await runDevAction(page, 'Fail writes');
+  await tapButton(page, 'Import 1 row');
+  await tapButton(page, /^Yes, import/);
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'import-failed');
 });

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import type { QueryState } from '../../hooks/useQuery';
@@ -15,6 +15,13 @@ interface QueryViewProps<Data> {
 
 // Most queries finish sooner, and an indicator would only flicker.
 const INDICATOR_DELAY_MS = 400;
+
+const ERROR_CONTENT = {
+  icon: 'exclamation-triangle',
+  color: 'danger',
+  title: 'Couldn’t load this',
+  message: 'Nothing was changed.',
+} as const;
 
 function DelayedIndicator(): ReactNode {
   const palette = usePalette();
@@ -37,18 +44,16 @@ export function QueryView<Data>({ query, isInline = false, children }: QueryView
   if (query.status === 'loaded') return children(query.data);
   if (query.status === 'loading') return <DelayedIndicator />;
 
-  const ErrorView = isInline ? Banner : EmptyState;
+  const action = { label: 'Retry', onPress: query.retryQuery };
+  if (isInline) return <Banner {...ERROR_CONTENT} action={action} />;
   return (
-    <ErrorView
-      icon="exclamation-triangle"
-      color="danger"
-      title="Couldn’t load this"
-      message="Nothing was changed."
-      action={{ label: 'Retry', onPress: query.retryQuery }}
-    />
+    <ScrollView contentContainerStyle={styles.errorContent}>
+      <EmptyState {...ERROR_CONTENT} action={action} />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  errorContent: { flexGrow: 1 },
   indicator: { flexGrow: 1, padding: SPACING.extraLarge },
 });
