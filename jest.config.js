@@ -38,6 +38,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which on two cores doubles the duration.
+  maxWorkers: '100%',
   // The first test of a suite includes the transformation of lazily loaded React Native modules.
   testTimeout: 120_000,
   projects: [

@@ -101,6 +101,8 @@ export function SortableList<Item>({
         scrollableRef={scrollViewRef}
         customHandle
         dragActivationDelay={0}
+        // The default cancels a drag that moves 5 points within its first frame.
+        dragActivationFailOffset={MIN_TOUCH_SIZE}
         activeItemScale={1.02}
         inactiveItemOpacity={1}
         overDrag="vertical"
