@@ -55,6 +55,7 @@ export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
     repeatMonths: null,
     repeatDistance: null,
     repeatsFromDueDate: false,
+    recurrenceStartDate: null,
     notes: null,
     isDone: false,
     ...overrides,

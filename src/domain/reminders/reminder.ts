@@ -15,12 +15,14 @@ export interface Reminder {
   repeatDistance: number | null;
   /** Whether a repeat counts from the due date, as for a renewal, instead of the completion date. */
   repeatsFromDueDate: boolean;
+  /** The due date that such repeats count from, so that a short month shifts no later one. Null before the first repeat. */
+  recurrenceStartDate: CalendarDate | null;
   notes: string | null;
   isDone: boolean;
 }
 
 /** The properties that the owner enters. */
-export type ReminderDetails = Omit<Reminder, 'id' | 'vehicleId' | 'isDone'>;
+export type ReminderDetails = Omit<Reminder, 'id' | 'vehicleId' | 'recurrenceStartDate' | 'isDone'>;
 
 export function getReminderKind({
   dueDate,
@@ -31,11 +33,18 @@ export function getReminderKind({
 }
 
 export function createReminder(id: string, vehicleId: string, details: ReminderDetails): Reminder {
-  return { ...details, id, vehicleId, isDone: false };
+  return { ...details, id, vehicleId, recurrenceStartDate: null, isDone: false };
 }
 
 /** Applies `details`. A new due date or due odometer reopens a done reminder. */
 export function editReminder(reminder: Reminder, details: ReminderDetails): Reminder {
   const hasSameLimits = details.dueDate === reminder.dueDate && details.dueOdometer === reminder.dueOdometer;
-  return { ...reminder, ...details, isDone: reminder.isDone && hasSameLimits };
+  const hasSameRecurrence =
+    details.dueDate === reminder.dueDate && details.repeatMonths === reminder.repeatMonths;
+  return {
+    ...reminder,
+    ...details,
+    recurrenceStartDate: hasSameRecurrence ? reminder.recurrenceStartDate : null,
+    isDone: reminder.isDone && hasSameLimits,
+  };
 }

@@ -9,6 +9,7 @@ export const MAINTENANCE_TABLES = `
     repeatMonths INTEGER CHECK (repeatMonths > 0),
     repeatDistance REAL CHECK (repeatDistance > 0),
     repeatsFromDueDate INTEGER NOT NULL CHECK (repeatsFromDueDate IN (0, 1)),
+    recurrenceStartDate TEXT CHECK (recurrenceStartDate IS date(recurrenceStartDate)),
     notes TEXT,
     isDone INTEGER NOT NULL CHECK (isDone IN (0, 1)),
     CHECK ((dueDate IS NULL) = (kind = 'odometer')),

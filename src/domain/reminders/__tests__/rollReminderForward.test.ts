@@ -1,4 +1,5 @@
 import { buildReminder } from '../../../../testing/builders';
+import { editReminder } from '../reminder';
 import { rollReminderForward } from '../rollReminderForward';
 
 function rollForward(reminder, date = '2025-03-05') {
@@ -22,6 +23,27 @@ it.each([
     rollForward({ dueDate: '2025-12-31', repeatMonths: 12, repeatsFromDueDate: true }, completionDate)
       .dueDate,
   ).toBe(expected);
+});
+
+describe('a renewal on the 31st that fell due on 28 February', () => {
+  const renewal = rollForward(
+    { dueDate: '2025-08-31', repeatMonths: 6, repeatsFromDueDate: true },
+    '2025-08-20',
+  );
+
+  it('returns to the 31st', () => {
+    expect(rollForward(renewal, '2026-02-20').dueDate).toBe('2026-08-31');
+  });
+
+  it.each([
+    [{ title: 'Insurance' }, '2026-08-31'],
+    [{ dueDate: '2026-03-10' }, '2026-09-10'],
+    [{ repeatMonths: 12 }, '2027-02-28'],
+  ])('after the edit %j is next due on %s', (changes, expected) => {
+    const editedRenewal = editReminder(renewal, { ...renewal, ...changes });
+
+    expect(rollForward(editedRenewal, '2026-02-20').dueDate).toBe(expected);
+  });
 });
 
 it('marks a reminder with no repeat as done', () => {
