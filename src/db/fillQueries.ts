@@ -12,11 +12,11 @@ import type { StoredRow } from './rows';
 
 /** Returns the fills of the vehicle's main fuel in `range`, preceded by those since the last full tank before it. */
 export async function listFills(sql: SqlReader, vehicle: Vehicle, range: DateRange): Promise<PaidFill[]> {
-  const otherQuantityColumn = getQuantityField(vehicle) === 'liters' ? 'kilowattHours' : 'liters';
-  const isMainFuel = `vehicleId = ?1 AND category = 'fuel' AND NOT isSecondaryFuel AND ${otherQuantityColumn} IS NULL`;
+  const quantityColumn = getQuantityField(vehicle);
+  const isMainFuel = `vehicleId = ?1 AND category = 'fuel' AND NOT isSecondaryFuel
+    AND ${quantityColumn} IS coalesce(liters, kilowattHours, kilograms)`;
   const rows = await sql.selectRows<StoredRow<PaidFill>>(
-    `SELECT id, date, odometer, isFullTank, hasMissedFill, amountHundredths, currency,
-       coalesce(liters, kilowattHours) AS quantity
+    `SELECT id, date, odometer, isFullTank, hasMissedFill, amountHundredths, currency, ${quantityColumn} AS quantity
      FROM expenses
      WHERE ${isMainFuel} AND date <= ?3 AND date >= coalesce(
        (SELECT max(date) FROM expenses WHERE ${isMainFuel} AND date < ?2 AND isFullTank AND odometer IS NOT NULL), ?2)

@@ -9,18 +9,19 @@ import { listVehicles } from './vehicleRepository';
 export async function listHistoryEntries(sql: SqlReader, vehicle: Vehicle): Promise<HistoryEntry[]> {
   const rows = await sql.selectRows<StoredRow<HistoryEntry>>(
     `SELECT date, category, title, amountHundredths, coalesce(currency, ?2) AS currency, odometer,
-       liters, kilowattHours, isFullTank, hasMissedFill, isSecondaryFuel, note
+       liters, kilowattHours, kilograms, isFullTank, hasMissedFill, isSecondaryFuel, note
      FROM (
        SELECT rowid AS position, date, category, NULL AS title, amountHundredths, currency, odometer,
-         liters, kilowattHours, isFullTank, hasMissedFill, isSecondaryFuel, note
+         liters, kilowattHours, kilograms, isFullTank, hasMissedFill, isSecondaryFuel, note
        FROM expenses WHERE vehicleId = ?1 AND maintenanceRecordId IS NULL
        UNION ALL
        SELECT record.rowid, record.date, 'service', title, amountHundredths, currency, record.odometer,
-         NULL, NULL, 0, 0, 0, notes
+         NULL, NULL, NULL, 0, 0, 0, notes
        FROM maintenanceRecords AS record LEFT JOIN expenses ON maintenanceRecordId = record.id
        WHERE record.vehicleId = ?1
        UNION ALL
-       SELECT rowid, date, iif(isMissedFill, 'fuel', 'reading'), NULL, NULL, NULL, odometer, NULL, NULL, 0, 0, 0, NULL
+       SELECT rowid, date, iif(isMissedFill, 'fuel', 'reading'), NULL, NULL, NULL, odometer,
+         NULL, NULL, NULL, 0, 0, 0, NULL
        FROM odometerReadings WHERE vehicleId = ?1
      )
      ORDER BY date, position`,

@@ -54,6 +54,7 @@ export function createHistoryCsv(
       `Odometer (${vehicle.odometerUnit})`,
       `Volume (${VOLUME_UNIT_NAMES[volumeUnit]})`,
       'Energy (kWh)',
+      'Fuel weight (kg)',
       'Full tank',
       'Missed fill',
       'Secondary fuel',
@@ -72,6 +73,7 @@ export function createHistoryCsv(
       formatNumberCell(entry.odometer),
       formatNumberCell(entry.liters && convertVolume(entry.liters, 'liter', volumeUnit)),
       formatNumberCell(entry.kilowattHours),
+      formatNumberCell(entry.kilograms),
       ...formatFillFlags(entry),
       formatTextCell(entry.note),
     ]);

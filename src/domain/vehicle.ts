@@ -2,7 +2,7 @@ import type { Timestamp } from './calendarDate';
 import type { CurrencyCode } from './money';
 import type { DistanceUnit } from './units';
 
-export const FUEL_TYPES = ['petrol', 'diesel', 'hybrid', 'electric', 'other'] as const;
+export const FUEL_TYPES = ['petrol', 'diesel', 'hybrid', 'electric', 'cng', 'other'] as const;
 export type FuelType = (typeof FUEL_TYPES)[number];
 
 export const FUEL_TYPE_LABELS: Record<FuelType, string> = {
@@ -10,6 +10,7 @@ export const FUEL_TYPE_LABELS: Record<FuelType, string> = {
   diesel: 'Diesel',
   hybrid: 'Hybrid',
   electric: 'Electric',
+  cng: 'CNG',
   other: 'Other',
 };
 

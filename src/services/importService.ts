@@ -58,7 +58,7 @@ async function insertEntries(
 
   for (const entry of entries) {
     const { date, odometer, category, title, note, amountHundredths, currency } = entry;
-    const { liters, kilowattHours, isFullTank, hasMissedFill, isSecondaryFuel } = entry;
+    const { liters, kilowattHours, kilograms, isFullTank, hasMissedFill, isSecondaryFuel } = entry;
     const common = { id: generateId(), vehicleId, date, odometer };
     const cost = amountHundredths === null ? null : { amountHundredths, currency };
     if (title !== null) {
@@ -66,7 +66,7 @@ async function insertEntries(
       records.push(record);
       if (cost) expenses.push(createRecordExpense(record, cost, { id: generateId(), createdAt }));
     } else if (cost && category !== 'reading') {
-      const fill = { liters, kilowattHours, isFullTank, hasMissedFill, isSecondaryFuel };
+      const fill = { liters, kilowattHours, kilograms, isFullTank, hasMissedFill, isSecondaryFuel };
       expenses.push({ ...common, ...cost, ...fill, category, note, maintenanceRecordId: null, createdAt });
     } else if (odometer !== null) {
       readings.push({ ...common, odometer, isMissedFill: category === 'fuel' && !isSecondaryFuel });

@@ -46,7 +46,7 @@ it('gives the last fill of a page its economy from fills beyond the page', async
   expect((await readPage({}, 1)).entries[0].tankInterval).toMatchObject({ distance: 600, quantity: 36 });
 });
 
-it.each([{ liters: 10, isSecondaryFuel: true }, { kilowattHours: 10 }])(
+it.each([{ liters: 10, isSecondaryFuel: true }, { kilowattHours: 10 }, { kilograms: 10 }])(
   'excludes %j from the economy of the main fuel',
   async (otherFuel) => {
     await seedExpenses([

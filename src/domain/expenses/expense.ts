@@ -22,7 +22,7 @@ export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
   other: 'Other',
 };
 
-/** The limit of one fill, in liters or in kWh. */
+/** The limit of one fill, in liters, kWh or kg. */
 export const MAX_FILL_QUANTITY = 500;
 
 export interface Expense extends Money {
@@ -31,9 +31,10 @@ export interface Expense extends Money {
   date: CalendarDate;
   category: ExpenseCategory;
   odometer: number | null;
-  /** Only a `fuel` expense has `liters` or `kilowattHours`, and never both. */
+  /** Only a `fuel` expense has a quantity, in one of these three fields. */
   liters: number | null;
   kilowattHours: number | null;
+  kilograms: number | null;
   isFullTank: boolean;
   /** Whether a fill between the previous logged one and this one was not logged. */
   hasMissedFill: boolean;
@@ -45,11 +46,12 @@ export interface Expense extends Money {
   createdAt: Timestamp;
 }
 
+export const EMPTY_QUANTITIES = { liters: null, kilowattHours: null, kilograms: null };
+
 /** The values of an expense's optional fields when none is entered. */
 export const EMPTY_EXPENSE_DETAILS = {
   odometer: null,
-  liters: null,
-  kilowattHours: null,
+  ...EMPTY_QUANTITIES,
   isFullTank: false,
   hasMissedFill: false,
   isSecondaryFuel: false,

@@ -8,7 +8,7 @@ import {
   odometerSchema,
 } from '../fieldSchemas';
 import type { Region } from '../region';
-import { EXPENSE_CATEGORIES, MAX_FILL_QUANTITY, type Expense } from './expense';
+import { EMPTY_QUANTITIES, EXPENSE_CATEGORIES, MAX_FILL_QUANTITY, type Expense } from './expense';
 import type { FuelUnit } from './fuelUnit';
 
 export const QUANTITY_FRACTION_DIGITS = 3;
@@ -80,7 +80,7 @@ export function createExpenseSchema({
     .transform(({ amount, quantity, ...fields }, context) => {
       const amountError = findMinorUnitError(amount, fields.currency);
       if (amountError) context.addIssue({ code: 'custom', path: ['amount'], message: amountError });
-      const details = { ...fields, amountHundredths: amount, liters: null, kilowattHours: null };
+      const details = { ...fields, amountHundredths: amount, ...EMPTY_QUANTITIES };
       if (quantity === null) return details;
 
       const fuelUnit = getVehicleFuelUnit(fields.vehicleId);

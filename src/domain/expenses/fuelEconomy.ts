@@ -2,13 +2,14 @@ import { compareByDate, type CalendarDate } from '../calendarDate';
 import { convertDistance, convertVolume, ECONOMY_UNIT_LABELS, type EconomyUnit } from '../units';
 import type { Vehicle } from '../vehicle';
 import type { Expense } from './expense';
+import { getQuantityField, type QuantityField } from './fuelUnit';
 
 export interface Fill extends Pick<Expense, 'id' | 'date' | 'odometer' | 'isFullTank' | 'hasMissedFill'> {
-  /** In liters, or in kWh for an electric vehicle. */
+  /** In liters, kWh or kg, by the vehicle's fuel type. */
   quantity: number | null;
 }
 
-/** A distance in the vehicle's unit, and the liters or kWh used for it. */
+/** A distance in the vehicle's unit, and the liters, kWh or kg used for it. */
 export interface Consumption {
   distance: number;
   quantity: number;
@@ -25,11 +26,10 @@ export interface Economy {
   unitLabel: string;
 }
 
-const ELECTRIC_UNIT_LABELS: Record<EconomyUnit, string> = {
-  litersPer100Km: 'kWh/100 km',
-  kmPerLiter: 'km/kWh',
-  usMpg: 'mi/kWh',
-  ukMpg: 'mi/kWh',
+const UNIT_LABELS: Record<QuantityField, Record<EconomyUnit, string>> = {
+  liters: ECONOMY_UNIT_LABELS,
+  kilowattHours: { litersPer100Km: 'kWh/100 km', kmPerLiter: 'km/kWh', usMpg: 'mi/kWh', ukMpg: 'mi/kWh' },
+  kilograms: { litersPer100Km: 'kg/100 km', kmPerLiter: 'km/kg', usMpg: 'mi/kg', ukMpg: 'mi/kg' },
 };
 
 // Beyond even a plug-in hybrid (0.4 L/100 km): the first or the last odometer of the series was mistyped.
@@ -97,17 +97,15 @@ export function calculateEconomy(
   vehicle: Pick<Vehicle, 'fuelType' | 'odometerUnit'>,
   economyUnit: EconomyUnit,
 ): Economy {
-  const isElectric = vehicle.fuelType === 'electric';
+  const quantityField = getQuantityField(vehicle);
+  const isVolume = quantityField === 'liters';
   const kilometers = convertDistance(distance, vehicle.odometerUnit, 'km');
   const miles = convertDistance(distance, vehicle.odometerUnit, 'mi');
   const values: Record<EconomyUnit, number> = {
     litersPer100Km: (quantity / kilometers) * 100,
     kmPerLiter: kilometers / quantity,
-    usMpg: miles / (isElectric ? quantity : convertVolume(quantity, 'liter', 'usGallon')),
-    ukMpg: miles / (isElectric ? quantity : convertVolume(quantity, 'liter', 'ukGallon')),
+    usMpg: miles / (isVolume ? convertVolume(quantity, 'liter', 'usGallon') : quantity),
+    ukMpg: miles / (isVolume ? convertVolume(quantity, 'liter', 'ukGallon') : quantity),
   };
-  return {
-    value: values[economyUnit],
-    unitLabel: (isElectric ? ELECTRIC_UNIT_LABELS : ECONOMY_UNIT_LABELS)[economyUnit],
-  };
+  return { value: values[economyUnit], unitLabel: UNIT_LABELS[quantityField][economyUnit] };
 }

@@ -1,9 +1,20 @@
 import { convertVolume, VOLUME_UNIT_SYMBOLS, type VolumeUnit } from '../units';
-import type { Vehicle } from '../vehicle';
+import type { FuelType, Vehicle } from '../vehicle';
 import type { Expense } from './expense';
 
+const QUANTITY_FIELDS = ['liters', 'kilowattHours', 'kilograms'] as const;
+
 /** The field of an expense that holds the quantity of a fill. */
-export type QuantityField = 'liters' | 'kilowattHours';
+export type QuantityField = (typeof QUANTITY_FIELDS)[number];
+
+const QUANTITY_FIELDS_BY_FUEL_TYPE: Record<FuelType, QuantityField> = {
+  petrol: 'liters',
+  diesel: 'liters',
+  hybrid: 'liters',
+  electric: 'kilowattHours',
+  cng: 'kilograms',
+  other: 'liters',
+};
 
 /** The unit in which the quantity of a fill is entered and shown. */
 export interface FuelUnit {
@@ -13,17 +24,24 @@ export interface FuelUnit {
   storedQuantityPerUnit: number;
 }
 
+export const KILOWATT_HOUR: FuelUnit = {
+  quantityField: 'kilowattHours',
+  symbol: 'kWh',
+  storedQuantityPerUnit: 1,
+};
+export const KILOGRAM: FuelUnit = { quantityField: 'kilograms', symbol: 'kg', storedQuantityPerUnit: 1 };
+
 /** A stored quantity keeps its field when the vehicle's fuel type differs, as for a plug-in hybrid's charge. */
 export function getQuantityField(
   vehicle: Pick<Vehicle, 'fuelType'>,
   expense?: Pick<Expense, QuantityField>,
 ): QuantityField {
-  if (expense?.liters) return 'liters';
-  return expense?.kilowattHours || vehicle.fuelType === 'electric' ? 'kilowattHours' : 'liters';
+  return QUANTITY_FIELDS.find((field) => expense?.[field]) ?? QUANTITY_FIELDS_BY_FUEL_TYPE[vehicle.fuelType];
 }
 
 export function getFuelUnit(quantityField: QuantityField, volumeUnit: VolumeUnit): FuelUnit {
-  if (quantityField === 'kilowattHours') return { quantityField, symbol: 'kWh', storedQuantityPerUnit: 1 };
+  if (quantityField === 'kilowattHours') return KILOWATT_HOUR;
+  if (quantityField === 'kilograms') return KILOGRAM;
   return {
     quantityField,
     symbol: VOLUME_UNIT_SYMBOLS[volumeUnit],

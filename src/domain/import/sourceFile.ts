@@ -6,6 +6,9 @@ import type { StatedUnits } from './cells/unitNames';
 /** The meaning of a column. */
 export type Field = Exclude<keyof typeof headerSynonyms, 'ignored'> | 'unitPriceCents';
 
+/** The fields that can hold the quantity of a fill, in order of precedence. */
+export const FILL_QUANTITY_FIELDS: Field[] = ['quantity', 'energy', 'weight'];
+
 /** The column index of each field that a table has. */
 export type ColumnMapping = Partial<Record<Field, number>>;
 

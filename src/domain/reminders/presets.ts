@@ -12,7 +12,7 @@ interface Preset {
   isRenewal?: boolean;
 }
 
-const COMBUSTION_FUEL_TYPES: FuelType[] = ['petrol', 'diesel', 'hybrid', 'other'];
+const COMBUSTION_FUEL_TYPES: FuelType[] = ['petrol', 'diesel', 'hybrid', 'cng', 'other'];
 
 const PRESETS: Preset[] = [
   {

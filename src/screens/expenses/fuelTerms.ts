@@ -1,3 +1,4 @@
+import { getQuantityField } from '../../domain/expenses/fuelUnit';
 import type { Vehicle } from '../../domain/vehicle';
 
 const LIQUID_FUEL_TERMS = {
@@ -26,7 +27,22 @@ const ELECTRIC_TERMS: typeof LIQUID_FUEL_TERMS = {
   },
 };
 
+const CNG_TERMS: typeof LIQUID_FUEL_TERMS = {
+  ...LIQUID_FUEL_TERMS,
+  incompleteFillPrompt: 'Add weight and odometer',
+  advice: {
+    needsFirstFullTank: 'Log two full tanks, each with its weight and odometer, to see your economy.',
+    needsSecondFullTank: 'One more full tank, with its weight and odometer, gives you your economy.',
+  },
+};
+
+const TERMS_BY_QUANTITY_FIELD = {
+  liters: LIQUID_FUEL_TERMS,
+  kilowattHours: ELECTRIC_TERMS,
+  kilograms: CNG_TERMS,
+};
+
 /** Returns the wording for filling a tank, or for charging an electric vehicle. */
-export function getFuelTerms({ fuelType }: Vehicle): typeof LIQUID_FUEL_TERMS {
-  return fuelType === 'electric' ? ELECTRIC_TERMS : LIQUID_FUEL_TERMS;
+export function getFuelTerms(vehicle: Vehicle): typeof LIQUID_FUEL_TERMS {
+  return TERMS_BY_QUANTITY_FIELD[getQuantityField(vehicle)];
 }

@@ -37,6 +37,7 @@ async function seedEveryKindOfEntry() {
     note: '=1+1',
   });
   await seedExpense(services, vehicle, { date: '2026-03-02', kilowattHours: 9.5, hasMissedFill: true });
+  await seedExpense(services, vehicle, { date: '2026-03-02', kilograms: 14.25 });
   await seedExpense(services, vehicle, {
     date: '2026-03-03',
     liters: 10,
@@ -68,8 +69,8 @@ it('shares a UTF-8 file with a byte order mark and one row for a record and its 
   });
 
   expect(await shareLines()).toEqual([
-    '\uFEFFDate,Vehicle,Category,Title,Amount,Currency,Odometer (mi),Volume (L),Energy (kWh),Full tank,Missed fill,Secondary fuel,Note',
-    '2027-01-08,"Mum’s / Škoda",Service,"Brake pads",180.50,EUR,50300,,,,,,',
+    '\uFEFFDate,Vehicle,Category,Title,Amount,Currency,Odometer (mi),Volume (L),Energy (kWh),Fuel weight (kg),Full tank,Missed fill,Secondary fuel,Note',
+    '2027-01-08,"Mum’s / Škoda",Service,"Brake pads",180.50,EUR,50300,,,,,,,',
     '',
   ]);
 });

@@ -10,14 +10,15 @@ export const EXPENSE_TABLES = `
     odometer REAL CHECK (odometer >= 0),
     liters REAL CHECK (liters > 0 AND liters <= 500),
     kilowattHours REAL CHECK (kilowattHours > 0 AND kilowattHours <= 500),
+    kilograms REAL CHECK (kilograms > 0 AND kilograms <= 500),
     isFullTank INTEGER NOT NULL CHECK (isFullTank IN (0, 1)),
     hasMissedFill INTEGER NOT NULL CHECK (hasMissedFill IN (0, 1)),
     isSecondaryFuel INTEGER NOT NULL CHECK (isSecondaryFuel IN (0, 1)),
     note TEXT,
     maintenanceRecordId TEXT UNIQUE REFERENCES maintenanceRecords (id) ON DELETE CASCADE,
     createdAt TEXT NOT NULL,
-    CHECK (liters IS NULL OR kilowattHours IS NULL),
-    CHECK (category = 'fuel' OR coalesce(liters, kilowattHours) IS NULL)
+    CHECK ((liters IS NOT NULL) + (kilowattHours IS NOT NULL) + (kilograms IS NOT NULL) <= 1),
+    CHECK (category = 'fuel' OR coalesce(liters, kilowattHours, kilograms) IS NULL)
   ) STRICT;
   CREATE INDEX expensesByVehicle ON expenses (vehicleId, date, odometer);
   CREATE INDEX expensesByCategory ON expenses (vehicleId, category, date);

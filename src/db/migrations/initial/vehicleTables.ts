@@ -8,7 +8,7 @@ export const VEHICLE_TABLES = `
     year INTEGER,
     plate TEXT,
     color TEXT NOT NULL CHECK (color IN ('amber', 'blue', 'red', 'green', 'silver', 'white', 'black')),
-    fuelType TEXT NOT NULL CHECK (fuelType IN ('petrol', 'diesel', 'hybrid', 'electric', 'other')),
+    fuelType TEXT NOT NULL CHECK (fuelType IN ('petrol', 'diesel', 'hybrid', 'electric', 'cng', 'other')),
     odometer REAL NOT NULL CHECK (odometer >= 0),
     odometerUnit TEXT NOT NULL CHECK (odometerUnit IN ('km', 'mi')),
     currency TEXT NOT NULL CHECK (currency GLOB '[A-Z][A-Z][A-Z]'),

@@ -101,16 +101,21 @@ it('averages total distance against total volume', () => {
 });
 
 it.each([
-  ['litersPer100Km', 'km', 20, 'kWh/100 km'],
-  ['ukMpg', 'mi', 5, 'mi/kWh'],
-])('gives an electric vehicle the counterpart of %s', (economyUnit, odometerUnit, value, unitLabel) => {
-  const vehicle = buildVehicle({ fuelType: 'electric', odometerUnit });
+  ['electric', 'litersPer100Km', 'km', 20, 'kWh/100 km'],
+  ['electric', 'ukMpg', 'mi', 5, 'mi/kWh'],
+  ['cng', 'litersPer100Km', 'km', 20, 'kg/100 km'],
+  ['cng', 'usMpg', 'mi', 5, 'mi/kg'],
+])(
+  'gives the fuel type %s its counterpart of %s',
+  (fuelType, economyUnit, odometerUnit, value, unitLabel) => {
+    const vehicle = buildVehicle({ fuelType, odometerUnit });
 
-  expect(calculateEconomy({ distance: 200, quantity: 40 }, vehicle, economyUnit)).toEqual({
-    value,
-    unitLabel,
-  });
-});
+    expect(calculateEconomy({ distance: 200, quantity: 40 }, vehicle, economyUnit)).toEqual({
+      value,
+      unitLabel,
+    });
+  },
+);
 
 it('gives an owner who never fills up a long-run estimate', () => {
   const fills = [1000, 1300, 1600, 1900, 2200].map((odometer) => buildPartialFill(odometer, 20));

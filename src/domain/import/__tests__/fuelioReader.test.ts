@@ -3,11 +3,11 @@ import { previewLines } from '../../../../testing/importFiles';
 const LOG_HEADER =
   'Data,Odo (mi),Fuel (litres),Full,Price (optional),Notes (optional),Missed,TankNumber,VolumePrice,ExcludeDistance';
 
-function previewFuelio({ log = [] as string[], costs = [] as string[], tankType = 200 }) {
+function previewFuelio({ log = [] as string[], costs = [] as string[], tankType = 200, fuelUnit = 2 }) {
   return previewLines([
     '"## Vehicle"',
     'Name,DistUnit,FuelUnit,VIN,Make,Model,Year,Tank1Type,FuelUnitTank2',
-    `Van,1,2,unknown,Ford,Transit,2018,${tankType},0`,
+    `Van,1,${fuelUnit},unknown,Ford,Transit,2018,${tankType},0`,
     '"## Log"',
     LOG_HEADER,
     ...log,
@@ -81,6 +81,12 @@ it('reads the fills of an electric vehicle as kWh', () => {
   const { plans } = previewFuelio({ log: ['2026-03-10,50000,42,1,12,,0,1,0,0'], tankType: 600 });
 
   expect(plans[0].entries).toMatchObject([{ kilowattHours: 42, liters: null }]);
+});
+
+it('reads a tank in kilograms as a CNG vehicle', () => {
+  const { plans } = previewFuelio({ log: ['2026-03-10,50000,14,1,20,,0,1,0,0'], tankType: 500, fuelUnit: 4 });
+
+  expect(plans).toMatchObject([{ target: { fuelType: 'cng' }, entries: [{ kilograms: 14, liters: null }] }]);
 });
 
 it('maps built-in cost types by id and the owner’s own by name', () => {

@@ -74,6 +74,18 @@ it.each([
     [{ kilowattHours: 45.5, liters: null, isFullTank: false }],
   ],
   [
+    'Spritmonitor with CNG and petrol',
+    [
+      'Date;Odometer;Trip;Quantity;Total price;Currency;Type;Fuel',
+      '13.03.2026;50000;300;14,2;18,65;EUR;1;13',
+      '14.03.2026;50100;100;9,5;16,20;EUR;1;7',
+    ],
+    [
+      { kilograms: 14.2, liters: null },
+      { kilograms: null, liters: 9.5 },
+    ],
+  ],
+  [
     'LubeLogger fuel',
     [
       'Date,Odometer,FuelConsumed,Cost,FuelEconomy,IsFillToFull,MissedFuelUp',

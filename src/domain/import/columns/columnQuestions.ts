@@ -19,6 +19,7 @@ export const FIELD_LABELS: Partial<Record<Field, string>> = {
   unitPriceCents: 'Unit price in pence or cents',
   quantity: 'Fuel quantity',
   energy: 'Energy in kWh',
+  weight: 'Fuel weight in kg',
   odometer: 'Odometer',
   tripDistance: 'Trip distance',
   fullTank: 'Full tank',
@@ -49,7 +50,7 @@ function isNonZeroNumber(cell: string): boolean {
 const ESSENTIAL_FIELDS: EssentialField[] = [
   { field: 'date', substitutes: ['day'], fitsCell: isDateCell },
   { field: 'total', substitutes: [], fitsCell: isNonZeroNumber },
-  { field: 'quantity', substitutes: ['energy'], fitsCell: isNonZeroNumber },
+  { field: 'quantity', substitutes: ['energy', 'weight'], fitsCell: isNonZeroNumber },
   { field: 'odometer', substitutes: ['tripDistance'], fitsCell: isNonZeroNumber },
 ];
 

@@ -1,6 +1,13 @@
 import { parseFlag } from '../cells/codeCells';
 import { parseLargeNumber, parseSmallNumber } from '../cells/numberCells';
-import { getCell, hasAnyField, listColumnCells, type Field, type SourceTable } from '../sourceFile';
+import {
+  FILL_QUANTITY_FIELDS,
+  getCell,
+  hasAnyField,
+  listColumnCells,
+  type Field,
+  type SourceTable,
+} from '../sourceFile';
 import type { AmbiguousName } from './headerNames';
 
 type Table = Pick<SourceTable, 'headers' | 'records' | 'columns'>;
@@ -44,7 +51,7 @@ function listPricedFills(
   return records
     .map(({ cells }) => ({
       price: parseSmallNumber(getCell(cells, priceIndex)) ?? 0,
-      quantity: parseSmallNumber(getCell(cells, columns.quantity ?? columns.energy)) ?? 0,
+      quantity: parseSmallNumber(getCell(cells, columns.quantity ?? columns.energy ?? columns.weight)) ?? 0,
       total: parseLargeNumber(getCell(cells, columns.total)) ?? 0,
     }))
     .filter(({ price, quantity }) => price > 0 && quantity > 0);
@@ -53,7 +60,7 @@ function listPricedFills(
 /** The price of fuel changes slowly, so it is the steadier of the column and the column divided by the quantity. */
 function classifyPrice(table: Table, columnIndex: number): Field[] {
   if (hasAnyField(table.columns, ['total'])) return ['unitPrice'];
-  if (hasAnyField(table.columns, ['unitPrice']) || !hasAnyField(table.columns, ['quantity', 'energy']))
+  if (hasAnyField(table.columns, ['unitPrice']) || !hasAnyField(table.columns, FILL_QUANTITY_FIELDS))
     return ['total'];
 
   const fills = listPricedFills(table, columnIndex);
@@ -94,7 +101,7 @@ function classifyMileage({ records, columns }: Table, columnIndex: number): Fiel
 }
 
 function classifyAmount({ columns }: Table): Field[] {
-  if (hasAnyField(columns, ['quantity', 'energy'])) return ['total'];
+  if (hasAnyField(columns, FILL_QUANTITY_FIELDS)) return ['total'];
   if (hasAnyField(columns, ['total'])) return hasAnyField(columns, ['unitPrice']) ? ['quantity'] : [];
   return hasAnyField(columns, ['category', 'title']) ? ['total'] : ['total', 'quantity'];
 }

@@ -1,6 +1,6 @@
 import { getOtherSeparator, parseNumberCell, type DecimalSeparator } from '../cells/numberCells';
 import type { ImportAnswers, Question } from '../importAnswers';
-import { listFieldCells, type Field, type SourceTable } from '../sourceFile';
+import { FILL_QUANTITY_FIELDS, listFieldCells, type Field, type SourceTable } from '../sourceFile';
 
 export const DECIMAL_SEPARATORS = ['.', ','] as const;
 export const DECIMAL_SEPARATOR_LABELS: Record<DecimalSeparator, string> = {
@@ -56,7 +56,7 @@ export function detectDecimalSeparators(
 ): { separators: DecimalSeparators; questions: Question[] } {
   const totals = collectEvidence(tables, ['total']);
   const unitPrices = collectEvidence(tables, ['unitPrice', 'unitPriceCents']);
-  const quantities = collectEvidence(tables, ['quantity', 'energy']);
+  const quantities = collectEvidence(tables, FILL_QUANTITY_FIELDS);
   const odometers = collectEvidence(tables, ['odometer']);
   const fileSeparator =
     findOnlySeparator([

@@ -1,3 +1,4 @@
+import { getFuelUnit, KILOGRAM, KILOWATT_HOUR, type FuelUnit } from '../../expenses/fuelUnit';
 import type { CurrencyCode } from '../../money';
 import type { Settings } from '../../settings';
 import type { DistanceUnit } from '../../units';
@@ -51,6 +52,7 @@ export function resolveUnits(
   { vehicle, settings }: { vehicle: Vehicle | undefined; settings: Settings },
 ): ImportUnits {
   const hasGallons = rows.some(({ quantityUnit }) => quantityUnit === 'gallon');
+  const hasKilograms = rows.some(({ quantityUnit }) => quantityUnit === 'kilogram');
   const distanceUnit = createSetting(
     rows.filter(({ odometer }) => odometer !== null),
     (row) => row.distanceUnit,
@@ -64,6 +66,8 @@ export function resolveUnits(
     if (hasGallons)
       return settings.volumeUnit === 'ukGallon' || settings.economyUnit === 'ukMpg' ? 'ukGallon' : 'usGallon';
     if (vehicle?.fuelType === 'electric') return 'kilowattHour';
+    // Beside rows in kilograms, the rows with no unit are the second fuel.
+    if (vehicle?.fuelType === 'cng' && !hasKilograms) return 'kilogram';
     return distanceUnit.unit === 'km' && settings.distanceUnit === 'mi' ? 'liter' : settings.volumeUnit;
   }
 
@@ -80,4 +84,10 @@ export function resolveUnits(
       { answer: answers.currency, defaultUnit: vehicle?.currency ?? settings.currency },
     ),
   };
+}
+
+export function getRowFuelUnit(row: ImportRow, units: ImportUnits): FuelUnit {
+  const unit = units.quantityUnit.getRowUnit(row);
+  if (unit === 'kilowattHour') return KILOWATT_HOUR;
+  return unit === 'kilogram' ? KILOGRAM : getFuelUnit('liters', unit);
 }

@@ -2,7 +2,7 @@ import { getYear, type CalendarDate } from '../../calendarDate';
 import { MAX_NAME_LENGTH } from '../../fieldSchemas';
 import type { HistoryEntry } from '../../historyEntry';
 import type { Settings } from '../../settings';
-import { findActiveVehicle, type Vehicle, type VehicleColor } from '../../vehicle';
+import { findActiveVehicle, type FuelType, type Vehicle, type VehicleColor } from '../../vehicle';
 import { createVehicleSchema, type VehicleDetails, type VehicleFields } from '../../vehicleForm';
 import { truncateText, type ImportRow } from '../rows/importRow';
 import { findDuplicates } from './duplicates';
@@ -75,13 +75,17 @@ interface NewVehicleOptions {
   today: CalendarDate;
 }
 
+function inferFuelType(rows: ImportRow[], units: ImportUnits): FuelType {
+  const quantityUnits = rows.filter(({ quantity }) => quantity !== null).map(units.quantityUnit.getRowUnit);
+  const mainUnit = findMostFrequent(quantityUnits);
+  if (mainUnit === 'kilogram') return 'cng';
+  return mainUnit === 'kilowattHour' && new Set(quantityUnits).size === 1 ? 'electric' : 'petrol';
+}
+
 export function createVehicleDetails(
   { name, rows }: SourceVehicle,
   { vehicleFields = {}, units, color, today }: NewVehicleOptions,
 ): VehicleDetails {
-  const quantityUnits = new Set(
-    rows.filter(({ quantity }) => quantity !== null).map(units.quantityUnit.getRowUnit),
-  );
   const defaultFields: VehicleFields = {
     nickname: truncateText(name || 'My car', MAX_NAME_LENGTH),
     vin: '',
@@ -91,7 +95,7 @@ export function createVehicleDetails(
     plate: '',
     odometer: '',
     color,
-    fuelType: quantityUnits.size === 1 && quantityUnits.has('kilowattHour') ? 'electric' : 'petrol',
+    fuelType: inferFuelType(rows, units),
     odometerUnit: findMostFrequent(rows.map(units.distanceUnit.getRowUnit)) ?? units.distanceUnit.unit,
     currency: findMostFrequent(rows.map(units.currency.getRowUnit)) ?? units.currency.unit,
   };

@@ -1,14 +1,14 @@
-import { MAX_FILL_QUANTITY } from '../../expenses/expense';
+import { EMPTY_QUANTITIES, MAX_FILL_QUANTITY } from '../../expenses/expense';
 import type { HistoryEntry } from '../../historyEntry';
 import { getCurrencyFractionDigits } from '../../money';
 import { isImplausibleJump } from '../../odometer';
-import { convertDistance, convertVolume, type DistanceUnit } from '../../units';
+import { convertDistance, type DistanceUnit } from '../../units';
 import type { Vehicle } from '../../vehicle';
 import type { VehicleDetails } from '../../vehicleForm';
 import type { ImportRow, PlannedEntry, SkippedRow } from '../rows/importRow';
 import { findDuplicates } from './duplicates';
 import { markMissedFills, markSecondaryFuels, sortOldestFirst } from './fillSequence';
-import type { ImportUnits } from './importUnits';
+import { getRowFuelUnit, type ImportUnits } from './importUnits';
 import { listSuspectReadings } from './suspectOdometers';
 
 type EntryWithOdometer = PlannedEntry & { odometer: number };
@@ -43,11 +43,8 @@ function convertOdometer(odometer: number, sourceUnit: DistanceUnit, targetUnit:
 function convertRow(row: ImportRow, units: ImportUnits, odometerUnit: DistanceUnit): PlannedEntry {
   const currency = units.currency.getRowUnit(row);
   const amountStep = getCurrencyFractionDigits(currency) === 0 ? 100 : 1;
-  const quantityUnit = units.quantityUnit.getRowUnit(row);
-  // The app has no unit of mass, so kilograms of gas keep their number.
-  const isVolume = quantityUnit !== 'kilowattHour' && quantityUnit !== 'kilogram';
-  const quantity =
-    row.quantity && isVolume ? convertVolume(row.quantity, quantityUnit, 'liter') : row.quantity;
+  const { quantityField, storedQuantityPerUnit } = getRowFuelUnit(row, units);
+  const quantity = row.quantity && row.quantity * storedQuantityPerUnit;
   const isTooLarge = quantity !== null && quantity > MAX_FILL_QUANTITY;
   return {
     ...row,
@@ -55,8 +52,8 @@ function convertRow(row: ImportRow, units: ImportUnits, odometerUnit: DistanceUn
     amountHundredths:
       row.amountHundredths && Math.max(1, Math.round(row.amountHundredths / amountStep)) * amountStep,
     odometer: row.odometer && convertOdometer(row.odometer, units.distanceUnit.getRowUnit(row), odometerUnit),
-    liters: isTooLarge || quantityUnit === 'kilowattHour' ? null : quantity,
-    kilowattHours: isTooLarge || quantityUnit !== 'kilowattHour' ? null : quantity,
+    ...EMPTY_QUANTITIES,
+    [quantityField]: isTooLarge ? null : quantity,
     warnings: isTooLarge
       ? [...row.warnings, `The fuel quantity ${row.quantity} is more than a tank holds, so it is left out.`]
       : row.warnings,

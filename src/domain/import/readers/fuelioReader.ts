@@ -90,22 +90,23 @@ function readVehicle(sections: Section[]): FuelioVehicle {
   const fuelTypes = ['Tank1Type', 'Tank2Type'].map(
     (name) => FUEL_TYPES[Math.floor(readNumber(record, name) / 100)],
   );
+  const tankUnits = ['FuelUnit', 'FuelUnitTank2'].map((name, tankIndex) =>
+    fuelTypes[tankIndex] === 'electric' ? 'kilowattHour' : QUANTITY_UNITS[readNumber(record, name)],
+  );
   const odometerHeader = getCell(sections.find(isLogSection)?.headers ?? [], LOG_COLUMNS.odometer);
   return {
     recordDefaults: {
       vehicleName: readText(record, 'Name'),
       distanceUnit: DISTANCE_UNITS[readNumber(record, 'DistUnit')] ?? findUnits(odometerHeader).distanceUnit,
     },
-    tankUnits: ['FuelUnit', 'FuelUnitTank2'].map((name, tankIndex) =>
-      fuelTypes[tankIndex] === 'electric' ? 'kilowattHour' : QUANTITY_UNITS[readNumber(record, name)],
-    ),
+    tankUnits,
     vehicleFields: {
       make: readText(record, 'Make'),
       model: readText(record, 'Model'),
       year: toCode(readText(record, 'Year')),
       plate: readText(record, 'Plate'),
       vin: readText(record, 'VIN'),
-      fuelType: fuelTypes[0],
+      fuelType: tankUnits[0] === 'kilogram' ? 'cng' : fuelTypes[0],
     },
   };
 }

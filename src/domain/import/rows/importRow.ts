@@ -1,4 +1,5 @@
 import type valueSynonyms from '../../../data/import/valueSynonyms.json';
+import type { QuantityField } from '../../expenses/fuelUnit';
 import type { HistoryEntry } from '../../historyEntry';
 import type { StatedUnits } from '../cells/unitNames';
 
@@ -9,7 +10,7 @@ export interface RowNotice {
 }
 
 /** A record of any format, in the units of the file. */
-export interface ImportRow extends Omit<HistoryEntry, 'currency' | 'liters' | 'kilowattHours'>, StatedUnits {
+export interface ImportRow extends Omit<HistoryEntry, 'currency' | QuantityField>, StatedUnits {
   lineNumber: number;
   /** An empty string when the file names no vehicle. */
   vehicleName: string;

@@ -1,7 +1,13 @@
 import valueSynonyms from '../../../data/import/valueSynonyms.json';
 import type { ExpenseCategory } from '../../expenses/expense';
 import { createKeywordMatcher, indexSynonyms, splitWords, toKey } from '../cells/words';
-import { getCell, hasAnyField, type FieldReader, type SourceTable } from '../sourceFile';
+import {
+  FILL_QUANTITY_FIELDS,
+  getCell,
+  hasAnyField,
+  type FieldReader,
+  type SourceTable,
+} from '../sourceFile';
 import type { ImportRow } from './importRow';
 
 const ROW_TYPES_BY_KEY = indexSynonyms(valueSynonyms.rowTypes);
@@ -19,7 +25,11 @@ export function findTableCategory({ columns, headers }: SourceTable): ExpenseCat
   const hasFuelTotal = splitWords(getCell(headers, columns.total)).some((word) => FUEL_WORDS.has(word));
   const hasFuelPrice =
     hasAnyField(columns, ['unitPrice', 'unitPriceCents']) && !hasAnyField(columns, ['title']);
-  if (hasFuelTotal || hasFuelPrice || hasAnyField(columns, ['quantity', 'energy', 'fullTank', 'partialFill']))
+  if (
+    hasFuelTotal ||
+    hasFuelPrice ||
+    hasAnyField(columns, [...FILL_QUANTITY_FIELDS, 'fullTank', 'partialFill'])
+  )
     return 'fuel';
   return hasAnyField(columns, ['odometer']) && hasAnyField(columns, ['title']) ? 'service' : undefined;
 }

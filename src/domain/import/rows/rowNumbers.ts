@@ -8,7 +8,7 @@ import {
   type DecimalSeparator,
 } from '../cells/numberCells';
 import type { DecimalSeparators } from '../columns/decimalSeparators';
-import type { FieldReader } from '../sourceFile';
+import { FILL_QUANTITY_FIELDS, type Field, type FieldReader } from '../sourceFile';
 import { quoteCell, type ImportRow } from './importRow';
 
 interface RowNumbers extends Pick<ImportRow, 'amountHundredths' | 'odometer' | 'quantity' | 'warnings'> {
@@ -64,7 +64,8 @@ export function readRowNumbers(
   };
 }
 
-/** Returns the field that holds the record's quantity, in a table that can have both liters and kWh. */
-export function selectQuantityField(readCell: FieldReader): 'quantity' | 'energy' {
-  return readCell('energy') && !parseSmallNumber(readCell('quantity')) ? 'energy' : 'quantity';
+/** Returns the field that holds the record's quantity, in a table that can have a column for each unit. */
+export function selectQuantityField(readCell: FieldReader): Field {
+  const filledFields = FILL_QUANTITY_FIELDS.filter(readCell);
+  return filledFields.find((field) => parseSmallNumber(readCell(field))) ?? filledFields[0] ?? 'quantity';
 }

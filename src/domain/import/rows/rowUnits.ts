@@ -1,4 +1,4 @@
-import { findUnits, type StatedUnits } from '../cells/unitNames';
+import { findUnits, type QuantityUnit, type StatedUnits } from '../cells/unitNames';
 import { getCell, type Field, type FieldReader, type SourceRecord, type SourceTable } from '../sourceFile';
 import type { ImportRow } from './importRow';
 import { selectQuantityField } from './rowNumbers';
@@ -27,6 +27,18 @@ const HEADER_FIELDS: Field[] = [
   'unitPriceCents',
 ];
 
+/** Returns the unit that the fuel or the quantity's column implies, as in a table with two fuels. */
+function findImpliedQuantityUnit(
+  readCell: FieldReader,
+  fuelKind: ImportRow['fuelKind'],
+): QuantityUnit | undefined {
+  const quantityField = selectQuantityField(readCell);
+  if (fuelKind === 'electricity' || quantityField === 'energy') return 'kilowattHour';
+  // Some countries sell CNG by volume, so its name must state the unit.
+  const isWeighedGas = fuelKind === 'cng' && findUnits(readCell('fuelName')).quantityUnit === 'kilogram';
+  return isWeighedGas || quantityField === 'weight' ? 'kilogram' : undefined;
+}
+
 /** Returns a function that finds a record's units: from its reader, else in its cells, else in the headers. */
 export function createUnitReader({ headers, columns }: SourceTable): UnitReader {
   const headerText = HEADER_FIELDS.map((field) => getCell(headers, columns[field])).join(' ');
@@ -34,13 +46,14 @@ export function createUnitReader({ headers, columns }: SourceTable): UnitReader 
 
   return (record, readCell, fuelKind) => {
     const cellUnits = findUnits(CELL_FIELDS.map(readCell).join(' '));
-    const isCharge = fuelKind === 'electricity' || selectQuantityField(readCell) === 'energy';
     return {
       currency: cellUnits.currency ?? headerUnits.currency,
       distanceUnit: record.distanceUnit ?? cellUnits.distanceUnit ?? headerUnits.distanceUnit,
-      quantityUnit: isCharge
-        ? 'kilowattHour'
-        : (record.quantityUnit ?? cellUnits.quantityUnit ?? headerUnits.quantityUnit),
+      quantityUnit:
+        findImpliedQuantityUnit(readCell, fuelKind) ??
+        record.quantityUnit ??
+        cellUnits.quantityUnit ??
+        headerUnits.quantityUnit,
     };
   };
 }

@@ -106,6 +106,19 @@ it('logs Charging in kWh for an electric vehicle', async () => {
   expect(screen.getByRole('button', { name: 'Charging, 15.00, Today · 42.0 kWh' })).toBeOnTheScreen();
 });
 
+it('shows the economy of a CNG vehicle in kilograms', async () => {
+  await launchWithFills([{ odometer: 45_000, kilograms: 15, isFullTank: true }], { fuelType: 'cng' });
+
+  await pressButton('Add fuel');
+  await fillField('Amount', '20');
+  await fillField('Weight', '14');
+  await fillField('Odometer', '45350');
+  await pressButton('Save expense');
+
+  await openTab('Expenses');
+  expect(screen.getByRole('button', { name: /14\.0 kg.*4\.0 kg\/100 km/ })).toBeOnTheScreen();
+});
+
 it('keeps 10.65 gal unchanged when the fill is opened and saved ten times', async () => {
   await seedSettings(services, { volumeUnit: 'usGallon' });
   await launchWithFills([{ liters: convertVolume(10.65, 'usGallon', 'liter') }]);

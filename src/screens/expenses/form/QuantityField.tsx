@@ -9,7 +9,13 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useRuntime';
 import type { ExpenseControl } from './useExpenseForm';
 
-/** The volume or energy of a fill, with the resulting unit price as its hint. */
+const LABELS: Record<FuelUnit['quantityField'], string> = {
+  liters: 'Volume',
+  kilowattHours: 'Energy',
+  kilograms: 'Weight',
+};
+
+/** The quantity of a fill, with the resulting unit price as its hint. */
 export function QuantityField({
   control,
   fuelUnit,
@@ -34,7 +40,7 @@ export function QuantityField({
     <TextField
       control={control}
       name="quantity"
-      label={fuelUnit.quantityField === 'liters' ? 'Volume' : 'Energy'}
+      label={LABELS[fuelUnit.quantityField]}
       placeholder="Optional"
       suffix={fuelUnit.symbol}
       hint={unitPrice ? `${unitPrice} ${currency} per ${fuelUnit.symbol}` : undefined}

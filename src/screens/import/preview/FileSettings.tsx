@@ -25,7 +25,7 @@ import type { CorrectionProps } from './correctionProps';
 const QUANTITY_UNIT_OPTIONS: Option<QuantityUnit>[] = [
   ...createOptions(VOLUME_UNITS, VOLUME_UNIT_LABELS),
   { value: 'kilowattHour', label: 'kWh' },
-  { value: 'kilogram', label: 'Kilograms', caption: 'Kept as the same number of liters' },
+  { value: 'kilogram', label: 'Kilograms' },
 ];
 
 /** Returns the row of each unit that has `status`. */
@@ -104,8 +104,9 @@ export function AssumedSettings(props: CorrectionProps): ReactNode {
 export function DetectedSettings(props: CorrectionProps): ReactNode {
   const { preview, answers, onChange } = props;
   const unitRows = useUnitRows(props, 'stated');
-  const hasKilograms = preview.rows.some(
-    (row) => row.quantity !== null && preview.units.quantityUnit.getRowUnit(row) === 'kilogram',
+  const needsCngFuelType = preview.plans.some(
+    ({ target, newEntries }) =>
+      target.fuelType !== 'cng' && newEntries.some(({ kilograms }) => kilograms !== null),
   );
   return (
     <>
@@ -135,8 +136,8 @@ export function DetectedSettings(props: CorrectionProps): ReactNode {
           )}
         </ListGroup>
       )}
-      {hasKilograms && (
-        <Footnote text="Dashkeep has no unit for gas by weight, so each kilogram counts as a liter." />
+      {needsCngFuelType && (
+        <Footnote text="To see your economy in kilograms, set the vehicle’s fuel type to CNG." />
       )}
     </>
   );

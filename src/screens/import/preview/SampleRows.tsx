@@ -2,31 +2,22 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '../../../components/ListGroup';
 import { RowContent } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
-import type { QuantityUnit } from '../../../domain/import/cells/unitNames';
 import type { ImportPreview } from '../../../domain/import/importPreview';
-import type { ImportUnits } from '../../../domain/import/plan/importUnits';
+import { getRowFuelUnit, type ImportUnits } from '../../../domain/import/plan/importUnits';
 import type { ImportRow } from '../../../domain/import/rows/importRow';
 import { joinDetails } from '../../../domain/text';
-import { VOLUME_UNIT_SYMBOLS } from '../../../domain/units';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { getCategoryAppearance } from '../../expenses/categoryAppearance';
 
 const SAMPLE_COUNT_PER_KIND = 3;
-const QUANTITY_UNIT_SYMBOLS: Record<QuantityUnit, string> = {
-  ...VOLUME_UNIT_SYMBOLS,
-  kilowattHour: 'kWh',
-  kilogram: 'kg',
-};
 const READING_APPEARANCE = { label: 'Odometer reading', icon: 'tachometer-alt', color: 'textMuted' } as const;
 
 function SampleRow({ row, units }: { row: ImportRow; units: ImportUnits }): ReactNode {
   const { formatAmount, formatDate, formatDistance, formatNumber } = useFormatter();
   const { category, amountHundredths, odometer, quantity } = row;
-  const quantityUnit = units.quantityUnit.getRowUnit(row);
+  const fuelUnit = getRowFuelUnit(row, units);
   const { label, icon, color } =
-    category === 'reading'
-      ? READING_APPEARANCE
-      : getCategoryAppearance(category, quantityUnit === 'kilowattHour' ? 'kilowattHours' : 'liters');
+    category === 'reading' ? READING_APPEARANCE : getCategoryAppearance(category, fuelUnit.quantityField);
   return (
     <RowContent
       icon={icon}
@@ -34,7 +25,7 @@ function SampleRow({ row, units }: { row: ImportRow; units: ImportUnits }): Reac
       title={row.title ?? row.note ?? label}
       caption={joinDetails([
         formatDate(row.date),
-        quantity !== null && `${formatNumber(quantity, 1)} ${QUANTITY_UNIT_SYMBOLS[quantityUnit]}`,
+        quantity !== null && `${formatNumber(quantity, 1)} ${fuelUnit.symbol}`,
         odometer !== null && formatDistance(odometer, units.distanceUnit.getRowUnit(row)),
       ])}
       amount={
