@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import initSqlJs from 'sql.js';
 import type { FakeDevice } from '../dev/fakes/FakeDevice';
 import { App } from '../src/App';
 import type { Adapters } from '../src/platform/adapters';
@@ -8,6 +9,9 @@ type Name = string | RegExp;
 
 // FlashList and the navigator defer work by a few frames.
 const DEFERRED_WORK_DURATION_MS = 50;
+
+// SQLite's WebAssembly module loads once, in real time, which a timeout on fake timers does not wait for.
+beforeAll(() => initSqlJs());
 
 afterEach(() => {
   jest.useRealTimers();
