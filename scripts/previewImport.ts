@@ -1,14 +1,14 @@
 // Prints the default import preview of a CSV file as JSON. Usage: npx tsx scripts/previewImport.ts FILE
 import { readFileSync, statSync } from 'node:fs';
-import { toCalendarDate } from '../src/domain/calendarDate';
-import { createFormatter } from '../src/domain/formatter';
-import { assertFileSize } from '../src/domain/import/importError';
-import { createImportPreview, type ImportPreview } from '../src/domain/import/importPreview';
-import { summarizeRows } from '../src/domain/import/importSummary';
-import { listPreviewNotices } from '../src/domain/import/previewNotices';
-import { readSourceFile } from '../src/domain/import/readSourceFile';
-import type { Region } from '../src/domain/region';
-import { getDefaultSettings } from '../src/domain/settings';
+import { toCalendarDate } from '../src/domain/common/calendarDate';
+import { createFormatter } from '../src/domain/common/formatter';
+import type { Region } from '../src/domain/common/region';
+import { getDefaultSettings } from '../src/domain/settings/settings';
+import { assertFileSize } from '../src/importer/importError';
+import { createImportPreview, type ImportPreview } from '../src/importer/importPreview';
+import { summarizeRows } from '../src/importer/importSummary';
+import { listPreviewNotices } from '../src/importer/previewNotices';
+import { readSourceFile } from '../src/importer/readSourceFile';
 
 const TODAY = toCalendarDate(new Date());
 /** The preview is that of a fresh install in this region, which has metric units. */

@@ -1,12 +1,12 @@
 import { strToU8, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 import type { FakeDevice } from '../dev/fakes/FakeDevice';
+import { readSnapshot } from '../src/db/backup/snapshot';
 import { insertRows } from '../src/db/rows';
-import { readSnapshot } from '../src/db/snapshot';
-import type { Vehicle } from '../src/domain/vehicle';
-import { exportArchive } from '../src/services/archive/exportArchive';
-import { restoreArchive } from '../src/services/archive/restoreArchive';
-import { pickAndStageArchive } from '../src/services/archive/stageArchive';
+import type { Vehicle } from '../src/domain/vehicles/vehicle';
+import { exportArchive } from '../src/services/backup/exportArchive';
+import { restoreArchive } from '../src/services/backup/restoreArchive';
+import { pickAndStageArchive } from '../src/services/backup/stageArchive';
 import type { Services } from '../src/services/services';
 import schema1Records from './schema1Records.json';
 import { createTestServices, seedVehicle, type TestServices } from './seeds';

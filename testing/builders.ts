@@ -1,8 +1,8 @@
+import type { Region } from '../src/domain/common/region';
 import { EMPTY_EXPENSE_DETAILS, type Expense } from '../src/domain/expenses/expense';
-import type { RecordWithCost } from '../src/domain/maintenanceRecord';
-import type { Region } from '../src/domain/region';
-import { getReminderKind, type Reminder } from '../src/domain/reminders/reminder';
-import type { Vehicle } from '../src/domain/vehicle';
+import { getReminderKind, type Reminder } from '../src/domain/maintenance/reminder';
+import type { RecordWithCost } from '../src/domain/maintenance/serviceRecord';
+import type { Vehicle } from '../src/domain/vehicles/vehicle';
 
 /** The date of a `FakeDevice` that is created without an argument. */
 export const TODAY = '2027-01-08';

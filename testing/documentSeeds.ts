@@ -1,5 +1,5 @@
 import type { DocumentDetails } from '../src/domain/documents/documentForm';
-import type { Vehicle } from '../src/domain/vehicle';
+import type { Vehicle } from '../src/domain/vehicles/vehicle';
 import { addDocument } from '../src/services/documents/documentService';
 import type { Services } from '../src/services/services';
 

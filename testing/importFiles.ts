@@ -1,10 +1,10 @@
-import { listVehicleHistories } from '../src/db/historyQuery';
-import { getSettings } from '../src/db/settingsRepository';
-import type { ImportAnswers } from '../src/domain/import/importAnswers';
-import { createImportPreview } from '../src/domain/import/importPreview';
-import { readSourceFile } from '../src/domain/import/readSourceFile';
-import { getDefaultSettings } from '../src/domain/settings';
-import { importPlans } from '../src/services/importService';
+import { listVehicleHistories } from '../src/db/history/historyQuery';
+import { getSettings } from '../src/db/settings/settingsRepository';
+import { getDefaultSettings } from '../src/domain/settings/settings';
+import type { ImportAnswers } from '../src/importer/importAnswers';
+import { createImportPreview } from '../src/importer/importPreview';
+import { readSourceFile } from '../src/importer/readSourceFile';
+import { importPlans } from '../src/services/import/importService';
 import { TODAY } from './builders';
 import type { TestServices } from './seeds';
 

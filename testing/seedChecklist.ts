@@ -1,4 +1,4 @@
-import { upsertChecklistItem } from '../src/db/checklistRepository';
+import { upsertChecklistItem } from '../src/db/checklist/checklistRepository';
 import type { Services } from '../src/services/services';
 
 export function seedChecklist({ database, generateId }: Services) {

@@ -1,16 +1,16 @@
 import { FakeDevice } from '../dev/fakes/FakeDevice';
-import { upsertReminder } from '../src/db/reminderRepository';
-import { updateSettings } from '../src/db/settingsRepository';
+import { upsertReminder } from '../src/db/maintenance/reminderRepository';
+import { updateSettings } from '../src/db/settings/settingsRepository';
 import type { Expense } from '../src/domain/expenses/expense';
-import type { RecordWithCost } from '../src/domain/maintenanceRecord';
-import type { Reminder } from '../src/domain/reminders/reminder';
-import type { Settings } from '../src/domain/settings';
-import type { Vehicle } from '../src/domain/vehicle';
-import { saveMaintenanceRecord } from '../src/services/maintenanceService';
-import { saveExpense } from '../src/services/saveExpense';
+import type { Reminder } from '../src/domain/maintenance/reminder';
+import type { RecordWithCost } from '../src/domain/maintenance/serviceRecord';
+import type { Settings } from '../src/domain/settings/settings';
+import type { Vehicle } from '../src/domain/vehicles/vehicle';
+import { saveExpense } from '../src/services/expenses/expenseService';
+import { saveMaintenanceRecord } from '../src/services/maintenance/serviceRecordService';
 import type { Services } from '../src/services/services';
 import { startServices } from '../src/services/startServices';
-import { addVehicle } from '../src/services/vehicleService';
+import { addVehicle } from '../src/services/vehicles/vehicleService';
 import { buildExpense, buildRecord, buildReminder, buildVehicle } from './builders';
 
 /** Services whose adapters are the fakes of one `FakeDevice`. */

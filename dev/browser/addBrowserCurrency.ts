@@ -1,4 +1,4 @@
-import type { Region } from '../../src/domain/region';
+import type { Region } from '../../src/domain/common/region';
 
 const CURRENCIES_BY_COUNTRY_CODE: Record<string, string> = {
   AU: 'AUD',

@@ -1,6 +1,6 @@
-import { updateSettings } from '../../src/db/settingsRepository';
-import { listVehicles } from '../../src/db/vehicleRepository';
-import { THEME_PREFERENCES } from '../../src/domain/settings';
+import { updateSettings } from '../../src/db/settings/settingsRepository';
+import { listVehicles } from '../../src/db/vehicles/vehicleRepository';
+import { THEME_PREFERENCES } from '../../src/domain/settings/settings';
 import type { Adapters } from '../../src/platform/adapters';
 import { loadDataset } from '../demo/loadDataset';
 import type { FakeClock } from '../fakes/FakeClock';

@@ -2,10 +2,10 @@ import {
   listChecklistItems,
   replaceChecklistRun,
   upsertChecklistItem,
-} from '../../src/db/checklistRepository';
-import { insertAudioDevices, updateSoundSettings } from '../../src/db/soundRepository';
-import { addDays, toCalendarDate, toLocalInstant } from '../../src/domain/calendarDate';
-import { SUGGESTED_LABELS } from '../../src/domain/checklist';
+} from '../../src/db/checklist/checklistRepository';
+import { insertAudioDevices, updateSoundSettings } from '../../src/db/sound/soundRepository';
+import { SUGGESTED_LABELS } from '../../src/domain/checklist/checklist';
+import { addDays, toCalendarDate, toLocalInstant } from '../../src/domain/common/calendarDate';
 import type { Services } from '../../src/services/services';
 import { FAKE_OUTPUTS } from '../fakes/FakeAudioRoute';
 import type { DatasetName } from './loadDataset';

@@ -1,15 +1,15 @@
-import { insertExpenses } from '../../src/db/expenseRepository';
-import { upsertReminder } from '../../src/db/reminderRepository';
-import { addDays, toCalendarDate } from '../../src/domain/calendarDate';
+import { insertExpenses } from '../../src/db/expenses/expenseRepository';
+import { upsertReminder } from '../../src/db/maintenance/reminderRepository';
+import { addDays, toCalendarDate } from '../../src/domain/common/calendarDate';
+import { toHundredths } from '../../src/domain/common/money';
 import { EMPTY_EXPENSE_DETAILS, type Expense, type ExpenseCategory } from '../../src/domain/expenses/expense';
-import { getQuantityField } from '../../src/domain/expenses/fuelUnit';
-import { toHundredths } from '../../src/domain/money';
-import { createReminder, getReminderKind, type ReminderDetails } from '../../src/domain/reminders/reminder';
-import type { Vehicle } from '../../src/domain/vehicle';
-import type { VehicleDetails } from '../../src/domain/vehicleForm';
-import { saveMaintenanceRecord } from '../../src/services/maintenanceService';
+import { getQuantityField } from '../../src/domain/fuel/fuelUnit';
+import { createReminder, getReminderKind, type ReminderDetails } from '../../src/domain/maintenance/reminder';
+import type { Vehicle } from '../../src/domain/vehicles/vehicle';
+import type { VehicleDetails } from '../../src/domain/vehicles/vehicleForm';
+import { saveMaintenanceRecord } from '../../src/services/maintenance/serviceRecordService';
 import type { Services } from '../../src/services/services';
-import { addVehicle } from '../../src/services/vehicleService';
+import { addVehicle } from '../../src/services/vehicles/vehicleService';
 
 /** A vehicle's usage, relative to the current date and odometer. */
 export interface VehicleProfile {

@@ -1,4 +1,4 @@
-import { addDays, toCalendarDate } from '../../src/domain/calendarDate';
+import { addDays, toCalendarDate } from '../../src/domain/common/calendarDate';
 import type { DocumentType } from '../../src/domain/documents/document';
 import type { DocumentDetails } from '../../src/domain/documents/documentForm';
 import { addDocument } from '../../src/services/documents/documentService';

@@ -1,5 +1,5 @@
-import { MAX_AMOUNT } from '../../src/domain/money';
-import { VEHICLE_COLORS } from '../../src/domain/vehicle';
+import { MAX_AMOUNT } from '../../src/domain/common/money';
+import { VEHICLE_COLORS } from '../../src/domain/vehicles/vehicle';
 import type { VehicleProfile } from './addVehicleHistory';
 
 const VEHICLE_COUNT = 10;

@@ -1,4 +1,4 @@
-import { updateSettings } from '../../src/db/settingsRepository';
+import { updateSettings } from '../../src/db/settings/settingsRepository';
 import type { Services } from '../../src/services/services';
 import { addDrivingHistory } from './addDrivingHistory';
 import { addVehicleHistory } from './addVehicleHistory';

@@ -1,4 +1,4 @@
-import type { Region } from '../../src/domain/region';
+import type { Region } from '../../src/domain/common/region';
 import type { Adapters } from '../../src/platform/adapters';
 import { FakeAudioRoute } from './FakeAudioRoute';
 import { FakeBackupExclusion } from './FakeBackupExclusion';

@@ -1,4 +1,4 @@
-import type { ThemePreference } from '../../src/domain/settings';
+import type { ThemePreference } from '../../src/domain/settings/settings';
 import type { Display } from '../../src/platform/display';
 
 export class FakeDisplay implements Display {

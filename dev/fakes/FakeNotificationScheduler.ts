@@ -1,4 +1,4 @@
-import type { ReminderNotification } from '../../src/domain/reminders/notificationPlan';
+import type { ReminderNotification } from '../../src/domain/notifications/notificationPlan';
 import type { NotificationPermission, NotificationScheduler } from '../../src/platform/notificationScheduler';
 
 export class FakeNotificationScheduler implements NotificationScheduler {

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../src/domain/calendarDate';
+import type { CalendarDate } from '../../src/domain/common/calendarDate';
 import type { DocumentPicker, PickedFile } from '../../src/platform/documentPicker';
 import type { ImagePicker, ImagePickResult, ImageSource, PickedImage } from '../../src/platform/imagePicker';
 import type { FakeFileStore } from './FakeFileStore';

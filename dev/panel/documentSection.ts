@@ -1,7 +1,7 @@
-import { listDocuments } from '../../src/db/documentRepository';
+import { listDocuments } from '../../src/db/documents/documentRepository';
 import { insertRows } from '../../src/db/rows';
-import { getSettings } from '../../src/db/settingsRepository';
-import { PHOTO_DIRECTORY } from '../../src/domain/storedFiles';
+import { getSettings } from '../../src/db/settings/settingsRepository';
+import { PHOTO_DIRECTORY } from '../../src/domain/common/storedFiles';
 import type { Adapters } from '../../src/platform/adapters';
 import type { Services } from '../../src/services/services';
 import { runWithServices } from '../runWithServices';

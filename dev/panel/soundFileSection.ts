@@ -1,4 +1,4 @@
-import { SOUND_DIRECTORY } from '../../src/domain/storedFiles';
+import { SOUND_DIRECTORY } from '../../src/domain/common/storedFiles';
 import type { FileStore } from '../../src/platform/fileStore';
 import type { PanelSection } from './panelSections';
 

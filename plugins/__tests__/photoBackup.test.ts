@@ -4,7 +4,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expo as appConfig } from '../../app.json';
-import { PHOTO_DIRECTORY } from '../../src/domain/storedFiles';
+import { PHOTO_DIRECTORY } from '../../src/domain/common/storedFiles';
 import withPhotoBackupRules from '../withPhotoBackupRules';
 
 // An `include` rule would remove every other file, such as the database, from the backup.

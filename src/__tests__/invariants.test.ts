@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { runSteps, stepsArbitrary } from '../../testing/userOperations';
-import { listMonthTotals } from '../db/expenseQueries';
+import { listMonthTotals } from '../db/expenses/expenseQueries';
 
 function assertAfterEachStep(checkInvariant, { numRuns = 25, initialReminderCount = 0 } = {}) {
   return fc.assert(

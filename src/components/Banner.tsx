@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinLabels } from '../domain/text';
+import { joinLabels } from '../domain/common/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { getTint } from '../theme/palettes';
 import { useFillPalette } from '../theme/theme';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
-import type { VehicleColor } from '../domain/vehicle';
+import type { VehicleColor } from '../domain/vehicles/vehicle';
 import { VEHICLE_PAINT_COLORS } from '../theme/palettes';
 
 const BODY_PATH =

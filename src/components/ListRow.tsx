@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinLabels } from '../domain/text';
+import { joinLabels } from '../domain/common/text';
 import { SPACING } from '../theme/metrics';
 import type { ColorName } from '../theme/palettes';
 import { useIsSingleColumnLayout } from '../theme/useScaledWidth';

@@ -1,4 +1,4 @@
-import { createTaskQueue } from '../domain/taskQueue';
+import { createTaskQueue } from '../lib/taskQueue';
 import type { SqlConnection } from '../platform/sqlConnection';
 
 export type SqlReader = Pick<SqlConnection, 'selectRows'>;

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { CalendarDate } from '../domain/calendarDate';
-import type { Settings } from '../domain/settings';
-import { findActiveVehicle, isUnarchived, type Vehicle } from '../domain/vehicle';
+import type { CalendarDate } from '../domain/common/calendarDate';
+import type { Settings } from '../domain/settings/settings';
+import { findActiveVehicle, isUnarchived, type Vehicle } from '../domain/vehicles/vehicle';
 import type { AppState } from '../store/appStore';
 import { useRuntime } from './useRuntime';
 

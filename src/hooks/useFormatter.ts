@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { createFormatter, type Formatter } from '../domain/formatter';
+import { createFormatter, type Formatter } from '../domain/common/formatter';
 import { useToday } from './useAppState';
 import { useServices } from './useRuntime';
 

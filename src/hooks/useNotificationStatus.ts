@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { updateSettings } from '../db/settingsRepository';
+import { updateSettings } from '../db/settings/settingsRepository';
 import { useSettings } from './useAppState';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';

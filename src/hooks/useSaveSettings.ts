@@ -1,5 +1,5 @@
-import { updateSettings } from '../db/settingsRepository';
-import type { Settings } from '../domain/settings';
+import { updateSettings } from '../db/settings/settingsRepository';
+import type { Settings } from '../domain/settings/settings';
 import { useFeedback } from './useFeedback';
 import { useServices } from './useRuntime';
 

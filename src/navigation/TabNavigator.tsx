@@ -4,7 +4,7 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { MaintenanceScreen } from '../screens/maintenance/MaintenanceScreen';
-import { useNotificationTaps } from '../screens/maintenance/useNotificationTaps';
+import { useNotificationTaps } from '../screens/notifications/useNotificationTaps';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 import { useFormRecovery } from './useFormRecovery';

@@ -1,17 +1,17 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import type { CalendarDate } from '../domain/calendarDate';
-import type { ChecklistItem } from '../domain/checklist';
+import type { ChecklistItem } from '../domain/checklist/checklist';
+import type { CalendarDate } from '../domain/common/calendarDate';
+import type { Widget } from '../domain/dashboard/widgets';
 import type { VehicleDocument } from '../domain/documents/document';
 import type { DocumentFields } from '../domain/documents/documentForm';
 import type { Expense, ExpenseCategory } from '../domain/expenses/expense';
 import type { ReportPeriod } from '../domain/expenses/reportPeriod';
-import type { RecordWithCost } from '../domain/maintenanceRecord';
-import type { Reminder } from '../domain/reminders/reminder';
-import type { Vehicle } from '../domain/vehicle';
-import type { VehicleFields } from '../domain/vehicleForm';
+import type { Reminder } from '../domain/maintenance/reminder';
+import type { RecordWithCost } from '../domain/maintenance/serviceRecord';
+import type { Vehicle } from '../domain/vehicles/vehicle';
+import type { VehicleFields } from '../domain/vehicles/vehicleForm';
 import type { VinDecode } from '../domain/vin/decodeVin';
-import type { Widget } from '../domain/widgets';
 import type { PhotoFailure } from '../services/documents/documentDraft';
 
 export type ExpensesSegment = 'list' | 'summary' | 'fuel';

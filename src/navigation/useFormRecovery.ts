@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useServices } from '../hooks/useRuntime';
 import { recoverDocumentForm } from '../services/documents/documentDraft';
-import { recoverVehicleForm } from '../services/scanVin';
+import { recoverVehicleForm } from '../services/vin/scanVin';
 import { useAppNavigation } from './routes';
 
 /** Reopens the form that was waiting for a photo when Android ended the app. */

@@ -1,4 +1,4 @@
-import type { Region } from '../domain/region';
+import type { Region } from '../domain/common/region';
 import type { AudioRoute } from './audioRoute';
 import type { BackupExclusion } from './backupExclusion';
 import type { ChatClient } from './chatClient';

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { CalendarDate } from '../domain/calendarDate';
+import type { CalendarDate } from '../domain/common/calendarDate';
 
 export interface DatePickerOptions {
   date: CalendarDate;

@@ -1,4 +1,4 @@
-import type { ThemePreference } from '../domain/settings';
+import type { ThemePreference } from '../domain/settings/settings';
 
 export interface Display {
   /** Applies to the system's own views, such as date dialogs and share sheets. */

@@ -1,4 +1,4 @@
-import type { ReminderNotification } from '../domain/reminders/notificationPlan';
+import type { ReminderNotification } from '../domain/notifications/notificationPlan';
 
 /** `requestable` means not granted, while the system can still show its prompt. */
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';

@@ -1,12 +1,12 @@
-import { failPendingMessages } from '../db/chatMessageRepository';
+import { failPendingMessages } from '../db/chat/chatMessageRepository';
 import { openDatabase } from '../db/openDatabase';
-import { initializeSettings } from '../db/settingsRepository';
-import { getDefaultSettings } from '../domain/settings';
+import { initializeSettings } from '../db/settings/settingsRepository';
+import { getDefaultSettings } from '../domain/settings/settings';
 import type { Adapters } from '../platform/adapters';
-import { rollBackDatabaseReplacement } from './databaseFiles';
-import { excludePhotosFromBackup } from './documents/photoFiles';
+import { excludePhotosFromBackup } from './attachments/photoFiles';
+import { rollBackDatabaseReplacement } from './backup/databaseFiles';
+import { deleteLeftoverFiles } from './common/storedFiles';
 import type { Services } from './services';
-import { deleteLeftoverFiles } from './storedFiles';
 
 /** Opens the database and runs the tasks that must precede the first screen. */
 export async function startServices(adapters: Adapters): Promise<Services> {

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { getSettings } from '../db/settingsRepository';
-import { listVehicles } from '../db/vehicleRepository';
-import { toCalendarDate, type CalendarDate } from '../domain/calendarDate';
-import type { Settings } from '../domain/settings';
-import type { Vehicle } from '../domain/vehicle';
+import { getSettings } from '../db/settings/settingsRepository';
+import { listVehicles } from '../db/vehicles/vehicleRepository';
+import { toCalendarDate, type CalendarDate } from '../domain/common/calendarDate';
+import type { Settings } from '../domain/settings/settings';
+import type { Vehicle } from '../domain/vehicles/vehicle';
 import type { Services } from '../services/services';
 
 /** The data that nearly every screen shows. */

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { hasOpenReminder } from '../db/reminderRepository';
-import { createTaskQueue } from '../domain/taskQueue';
+import { hasOpenReminder } from '../db/maintenance/reminderRepository';
+import { createTaskQueue } from '../lib/taskQueue';
 import type { NotificationPermission } from '../platform/notificationScheduler';
-import { reconcileNotifications } from '../services/reconcileNotifications';
+import { reconcileNotifications } from '../services/notifications/reconcileNotifications';
 import type { Services } from '../services/services';
 
 interface NotificationState {

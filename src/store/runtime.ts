@@ -1,4 +1,4 @@
-import { addDays, toCalendarDate, toLocalInstant } from '../domain/calendarDate';
+import { addDays, toCalendarDate, toLocalInstant } from '../domain/common/calendarDate';
 import type { Adapters } from '../platform/adapters';
 import type { Services } from '../services/services';
 import { startServices } from '../services/startServices';

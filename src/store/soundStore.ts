@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getSoundSettings } from '../db/soundRepository';
+import { getSoundSettings } from '../db/sound/soundRepository';
 import {
   DEFAULT_SOUND_ID,
   getSelectedSoundId,

@@ -1,4 +1,4 @@
-import { getSoundSettings, insertAudioDevices, listAudioDevices } from '../db/soundRepository';
+import { getSoundSettings, insertAudioDevices, listAudioDevices } from '../db/sound/soundRepository';
 import { listMediaDeviceNames, matchesDeviceSelection, type AudioOutput } from '../domain/sound/audioOutputs';
 import { createConnectionTracker } from '../domain/sound/connectionTracker';
 import type { Services } from '../services/services';

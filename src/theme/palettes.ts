@@ -1,4 +1,4 @@
-import type { VehicleColor } from '../domain/vehicle';
+import type { VehicleColor } from '../domain/vehicles/vehicle';
 
 const DARK_PALETTE = {
   background: '#0D1527',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { G, Rect } from 'react-native-svg';
-import { createChartScale } from '../../domain/chartScale';
+import { createChartScale } from '../../domain/common/chartScale';
 import type { ColorName } from '../../theme/palettes';
 import { useFillPalette } from '../../theme/theme';
 import { ChartFrame, type ChartColumn, type ChartGeometry, type ChartProps } from './ChartFrame';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
-import type { ChartScale } from '../../domain/chartScale';
+import type { ChartScale } from '../../domain/common/chartScale';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook, usePalette } from '../../theme/theme';
 import { FONT_FAMILIES } from '../../theme/typography';

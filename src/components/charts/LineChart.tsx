@@ -1,6 +1,6 @@
 import { useId, type ReactNode } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { createChartScale } from '../../domain/chartScale';
+import { createChartScale } from '../../domain/common/chartScale';
 import { useFillPalette } from '../../theme/theme';
 import { ChartFrame, type ChartColumn, type ChartGeometry, type ChartProps } from './ChartFrame';
 

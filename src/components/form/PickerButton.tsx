@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { joinLabels } from '../../domain/text';
+import { joinLabels } from '../../domain/common/text';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { MAX_NAME_LENGTH } from '../../domain/fieldSchemas';
+import { MAX_NAME_LENGTH } from '../../domain/common/fieldSchemas';
 import { TextBox } from './TextBox';
 
 interface SearchFieldProps {

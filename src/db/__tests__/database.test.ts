@@ -1,9 +1,9 @@
 import { openInMemoryConnection } from '../../../dev/fakes/openInMemoryConnection';
 import { buildExpense, buildVehicle } from '../../../testing/builders';
 import { createTestServices, readTable, seedExpense, seedVehicle } from '../../../testing/seeds';
-import { insertExpenses } from '../expenseRepository';
+import { insertExpenses } from '../expenses/expenseRepository';
 import { NewerDatabaseError, openDatabase } from '../openDatabase';
-import { insertVehicle } from '../vehicleRepository';
+import { insertVehicle } from '../vehicles/vehicleRepository';
 
 async function openConnectionWith(script) {
   const connection = { ...(await openInMemoryConnection()), close: async () => undefined };

@@ -1,4 +1,4 @@
-import type { Vehicle } from '../vehicle';
+import type { Vehicle } from '../vehicles/vehicle';
 import type { AiConsent, ChatMessage } from './chat';
 import {
   chatRequestSchema,

@@ -1,4 +1,4 @@
-import type { Timestamp } from '../calendarDate';
+import type { Timestamp } from '../common/calendarDate';
 
 export interface AiConsent {
   isGranted: boolean;

@@ -1,6 +1,6 @@
 // The contract of POST /chat. The app and the server both import it.
 import { z } from 'zod';
-import { DISTANCE_UNITS } from '../units';
+import { DISTANCE_UNITS } from '../common/units';
 
 /** In Unicode code points, the unit in which zod measures a string. */
 export const MAX_MESSAGE_LENGTH = 2000;

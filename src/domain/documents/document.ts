@@ -1,4 +1,4 @@
-import type { CalendarDate, Timestamp } from '../calendarDate';
+import type { CalendarDate, Timestamp } from '../common/calendarDate';
 
 export const DOCUMENT_TYPES = ['registration', 'insurance', 'license', 'inspection', 'other'] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];

@@ -4,9 +4,9 @@ import {
   getYear,
   toCalendarMonth,
   type CalendarDate,
-} from '../calendarDate';
-import type { Formatter } from '../formatter';
-import { getDateDueState, type DueState } from '../reminders/dueStatus';
+} from '../common/calendarDate';
+import type { Formatter } from '../common/formatter';
+import { getDateDueState, type DueState } from '../maintenance/dueStatus';
 
 const SUGGESTED_RENEWAL_MONTHS = 12;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createNameSchema } from '../fieldSchemas';
+import { createNameSchema } from '../common/fieldSchemas';
 import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES, type DocumentType, type VehicleDocument } from './document';
 
 export interface DocumentDetails extends Pick<VehicleDocument, 'title' | 'type' | 'expiryDate'> {

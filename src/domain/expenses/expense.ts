@@ -1,5 +1,5 @@
-import type { CalendarDate, Timestamp } from '../calendarDate';
-import type { Money } from '../money';
+import type { CalendarDate, Timestamp } from '../common/calendarDate';
+import type { Money } from '../common/money';
 
 export const EXPENSE_CATEGORIES = [
   'fuel',

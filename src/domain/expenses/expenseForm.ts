@@ -6,10 +6,10 @@ import {
   findMinorUnitError,
   noteSchema,
   odometerSchema,
-} from '../fieldSchemas';
-import type { Region } from '../region';
+} from '../common/fieldSchemas';
+import type { Region } from '../common/region';
+import type { FuelUnit } from '../fuel/fuelUnit';
 import { EMPTY_QUANTITIES, EXPENSE_CATEGORIES, MAX_FILL_QUANTITY, type Expense } from './expense';
-import type { FuelUnit } from './fuelUnit';
 
 export const QUANTITY_FRACTION_DIGITS = 3;
 

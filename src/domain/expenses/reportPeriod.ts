@@ -6,7 +6,7 @@ import {
   MAX_DATE,
   type CalendarDate,
   type DateRange,
-} from '../calendarDate';
+} from '../common/calendarDate';
 
 export const REPORT_PERIODS = ['sixMonths', 'twelveMonths', 'thisYear', 'lastYear', 'allTime'] as const;
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];

@@ -1,5 +1,5 @@
-import { listMonths, toCalendarMonth, type CalendarDate, type CalendarMonth } from '../calendarDate';
-import { sumCurrency, type CurrencyCode, type Money } from '../money';
+import { listMonths, toCalendarMonth, type CalendarDate, type CalendarMonth } from '../common/calendarDate';
+import { sumCurrency, type CurrencyCode, type Money } from '../common/money';
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from './expense';
 import { getPeriodRange, type ReportPeriod } from './reportPeriod';
 

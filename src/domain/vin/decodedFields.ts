@@ -1,4 +1,4 @@
-import type { VehicleFields } from '../vehicleForm';
+import type { VehicleFields } from '../vehicles/vehicleForm';
 import type { VinDecode } from './decodeVin';
 import { hasSameYearCode } from './modelYear';
 

@@ -1,4 +1,4 @@
-import { formatList } from '../text';
+import { formatList } from '../common/text';
 
 export const VIN_LENGTH = 17;
 /** In the order of ISO 3780, which the country ranges follow. */

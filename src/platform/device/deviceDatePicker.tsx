@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { toCalendarDate, toLocalInstant, type CalendarDate } from '../../domain/calendarDate';
+import { toCalendarDate, toLocalInstant, type CalendarDate } from '../../domain/common/calendarDate';
 import type { CalendarProps, DatePicker, DatePickerOptions } from '../datePicker';
 
 // Noon exists on every date; midnight is skipped by some daylight saving transitions.

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { ReminderNotification } from '../../domain/reminders/notificationPlan';
+import type { ReminderNotification } from '../../domain/notifications/notificationPlan';
 import type { NotificationPermission, NotificationScheduler } from '../notificationScheduler';
 
 const CHANNEL_ID = 'reminders';

@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { findReducedSize } from '../../domain/documents/photoSize';
+import { findReducedSize } from '../../domain/attachments/photoSize';
 import type { PhotoEncoder } from '../photoEncoder';
 
 const JPEG_QUALITY = 0.8;

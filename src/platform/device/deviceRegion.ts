@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { CURRENCIES } from '../../domain/money';
-import type { Region } from '../../domain/region';
+import { CURRENCIES } from '../../domain/common/money';
+import type { Region } from '../../domain/common/region';
 
 /** A locale without a region has null or placeholder values; those default to the United States. */
 export function getDeviceRegion(): Region {

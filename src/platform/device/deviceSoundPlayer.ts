@@ -8,7 +8,7 @@ import marimba from '../../../assets/sounds/marimba.wav';
 import sunrise from '../../../assets/sounds/sunrise.wav';
 import welcome from '../../../assets/sounds/welcome.wav';
 import type { BuiltinSoundId } from '../../domain/sound/soundSettings';
-import { createTaskQueue } from '../../domain/taskQueue';
+import { createTaskQueue } from '../../lib/taskQueue';
 import type { PlaybackOptions, PlaybackOutcome, SoundPlayer, SoundSource } from '../soundPlayer';
 import { restartAudioSession } from './audioSession';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Overlay } from '../../components/overlay/Overlay';
 import { TaskProgress } from '../../components/TaskProgress';
-import { toCalendarDate } from '../../domain/calendarDate';
-import { createFormatter } from '../../domain/formatter';
+import { toCalendarDate } from '../../domain/common/calendarDate';
+import { createFormatter } from '../../domain/common/formatter';
 import type { Adapters } from '../../platform/adapters';
 import {
   discardStagedFiles,
   pickAndStageArchive,
   type StagedArchive,
-} from '../../services/archive/stageArchive';
+} from '../../services/backup/stageArchive';
 import { RestorePreview } from './RestorePreview';
 import { TaskFailure } from './TaskFailure';
 import { useArchiveTask } from './useArchiveTask';

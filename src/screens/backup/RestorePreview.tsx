@@ -11,11 +11,11 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Tag } from '../../components/Tag';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { toCalendarDate } from '../../domain/calendarDate';
-import type { Formatter } from '../../domain/formatter';
-import { formatCount } from '../../domain/text';
-import type { Vehicle } from '../../domain/vehicle';
-import type { StagedArchive } from '../../services/archive/stageArchive';
+import { toCalendarDate } from '../../domain/common/calendarDate';
+import type { Formatter } from '../../domain/common/formatter';
+import { formatCount } from '../../domain/common/text';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
+import type { StagedArchive } from '../../services/backup/stageArchive';
 import { SPACING } from '../../theme/metrics';
 
 const TITLE = 'Restore this export?';

@@ -3,7 +3,7 @@ import { ListRow } from '../../components/ListRow';
 import { Overlay } from '../../components/overlay/Overlay';
 import { TaskProgress } from '../../components/TaskProgress';
 import type { Adapters } from '../../platform/adapters';
-import { shareRawFiles } from '../../services/archive/unreadableDatabase';
+import { shareRawFiles } from '../../services/backup/unreadableDatabase';
 import { TaskFailure } from './TaskFailure';
 import { useArchiveTask } from './useArchiveTask';
 

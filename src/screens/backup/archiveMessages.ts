@@ -1,12 +1,12 @@
-import type { RecordCounts } from '../../db/snapshot';
-import { ArchiveError, type ArchiveProblem } from '../../domain/archive/archiveError';
+import type { RecordCounts } from '../../db/backup/snapshot';
+import { ArchiveError, type ArchiveProblem } from '../../domain/backup/archiveError';
 import {
   MAX_FILE_COUNT,
   MAX_FILE_SIZE,
   MAX_RECORDS_SIZE,
   MAX_TOTAL_SIZE,
-} from '../../domain/archive/archiveLimits';
-import { formatCount } from '../../domain/text';
+} from '../../domain/backup/archiveLimits';
+import { formatCount } from '../../domain/common/text';
 
 /** Returns `12 KB`, `340 MB` or, for a whole number of gigabytes, `4 GB`. */
 export function formatFileSize(byteCount: number): string {

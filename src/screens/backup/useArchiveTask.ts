@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
+import type { TaskMonitor } from '../../lib/taskMonitor';
 import type { System } from '../../platform/system';
-import type { TaskMonitor } from '../../services/archive/taskMonitor';
 
 type TaskState<Result> =
   | { status: 'idle' }

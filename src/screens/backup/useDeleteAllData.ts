@@ -1,11 +1,11 @@
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import { useToast } from '../../components/overlay/ToastProvider';
-import { countRecords } from '../../db/snapshot';
-import { formatList } from '../../domain/text';
+import { countRecords } from '../../db/backup/snapshot';
+import { formatList } from '../../domain/common/text';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
-import { deleteAllData } from '../../services/deleteAllData';
+import { deleteAllData } from '../../services/backup/deleteAllData';
 import { describeCounts } from './archiveMessages';
 
 /** Returns a function that deletes all data after a confirmation, which also offers `onExport` instead. */

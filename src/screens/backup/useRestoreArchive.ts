@@ -1,8 +1,8 @@
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
-import { restoreArchive } from '../../services/archive/restoreArchive';
-import type { StagedArchive } from '../../services/archive/stageArchive';
+import { restoreArchive } from '../../services/backup/restoreArchive';
+import type { StagedArchive } from '../../services/backup/stageArchive';
 
 /** Returns a function that replaces all data with an archive's, and opens the Dashboard. */
 export function useRestoreArchive(): (archive: StagedArchive) => Promise<void> {

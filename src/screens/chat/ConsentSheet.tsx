@@ -7,7 +7,7 @@ import { RowContent } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { MAX_CONTEXT_MESSAGE_COUNT } from '../../domain/chat/chatApi';
 import { useServices } from '../../hooks/useRuntime';
-import { grantConsent } from '../../services/aiConsentService';
+import { grantConsent } from '../../services/chat/aiConsentService';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';

@@ -5,8 +5,8 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { toCalendarDate, type CalendarDate } from '../../domain/calendarDate';
 import type { ChatMessage } from '../../domain/chat/chat';
+import { toCalendarDate, type CalendarDate } from '../../domain/common/calendarDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { MessageRow } from './MessageRow';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { IconName } from '../../components/Icon';
 import { SwitchRow } from '../../components/SwitchRow';
-import { joinLabels } from '../../domain/text';
-import { formatVehicleModel } from '../../domain/vehicle';
+import { joinLabels } from '../../domain/common/text';
+import { formatVehicleModel } from '../../domain/vehicles/vehicle';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 

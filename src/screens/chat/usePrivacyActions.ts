@@ -1,10 +1,10 @@
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import { countChatMessages } from '../../db/chatMessageRepository';
-import { formatCount } from '../../domain/text';
+import { countChatMessages } from '../../db/chat/chatMessageRepository';
+import { formatCount } from '../../domain/common/text';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
-import { revokeConsent } from '../../services/aiConsentService';
-import { deleteChatHistory } from '../../services/chatService';
+import { revokeConsent } from '../../services/chat/aiConsentService';
+import { deleteChatHistory } from '../../services/chat/chatService';
 
 interface PrivacyActions {
   /** Revokes at once, then offers to delete the history. */

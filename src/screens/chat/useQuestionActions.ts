@@ -1,10 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
-import { failPendingMessages } from '../../db/chatMessageRepository';
+import { failPendingMessages } from '../../db/chat/chatMessageRepository';
 import type { ChatMessage } from '../../domain/chat/chat';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import type { ChatResult } from '../../platform/chatClient';
-import { retryQuestion, sendQuestion } from '../../services/chatService';
+import { retryQuestion, sendQuestion } from '../../services/chat/chatService';
 import { describeChatFailure } from './failureMessages';
 
 interface QuestionActions {

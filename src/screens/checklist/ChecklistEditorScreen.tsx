@@ -11,13 +11,17 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SortableList } from '../../components/SortableList';
 import { Touchable } from '../../components/Touchable';
-import { deleteChecklistItem, listChecklistItems, reorderChecklistItems } from '../../db/checklistRepository';
-import { listUnusedSuggestions, type ChecklistItem } from '../../domain/checklist';
+import {
+  deleteChecklistItem,
+  listChecklistItems,
+  reorderChecklistItems,
+} from '../../db/checklist/checklistRepository';
+import { listUnusedSuggestions, type ChecklistItem } from '../../domain/checklist/checklist';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { addSuggestedItems } from '../../services/addSuggestedItems';
+import { addSuggestedItems } from '../../services/checklist/checklistService';
 import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
 import { StackHeader } from '../common/StackHeader';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
-import { upsertChecklistItem } from '../../db/checklistRepository';
-import { checklistItemSchema } from '../../domain/checklist';
-import { MAX_NAME_LENGTH } from '../../domain/fieldSchemas';
+import { upsertChecklistItem } from '../../db/checklist/checklistRepository';
+import { checklistItemSchema } from '../../domain/checklist/checklist';
+import { MAX_NAME_LENGTH } from '../../domain/common/fieldSchemas';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';

@@ -4,7 +4,7 @@ import { IconButton } from '../../components/IconButton';
 import type { Option } from '../../components/option';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { describeProgress, getProgress, isRunComplete } from '../../domain/checklist';
+import { describeProgress, getProgress, isRunComplete } from '../../domain/checklist/checklist';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ScreenScrollView } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
-import { describeProgress, getProgress, isRunComplete } from '../../domain/checklist';
+import { describeProgress, getProgress, isRunComplete } from '../../domain/checklist/checklist';
 import { SPACING } from '../../theme/metrics';
 import { useIsSingleColumnLayout } from '../../theme/useScaledWidth';
 import { RunItemContent } from './RunItemContent';

@@ -5,11 +5,11 @@ import { ListGroup } from '../../components/ListGroup';
 import { RowContent } from '../../components/ListRow';
 import { ScreenScrollView } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SUGGESTED_LABELS } from '../../domain/checklist';
+import { SUGGESTED_LABELS } from '../../domain/checklist/checklist';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
-import { addSuggestedItems } from '../../services/addSuggestedItems';
+import { addSuggestedItems } from '../../services/checklist/checklistService';
 
 export function SuggestedListButton(): ReactNode {
   const services = useServices();

@@ -7,15 +7,15 @@ import { ListRow, type RowContentProps } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { ScreenScrollView } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
-import { listChecklistRunItems, listChecklistRuns } from '../../db/checklistRepository';
-import { toCalendarDate, toCalendarMonth } from '../../domain/calendarDate';
+import { listChecklistRunItems, listChecklistRuns } from '../../db/checklist/checklistRepository';
 import {
   formatProgress,
   isRunComplete,
   type ChecklistRunItem,
   type ChecklistRunSummary,
-} from '../../domain/checklist';
-import { joinDetails, joinLabels } from '../../domain/text';
+} from '../../domain/checklist/checklist';
+import { toCalendarDate, toCalendarMonth } from '../../domain/common/calendarDate';
+import { joinDetails, joinLabels } from '../../domain/common/text';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePageLimit } from '../../hooks/usePageLimit';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CARD_PADDING } from '../../components/Card';
 import { CheckIndicator } from '../../components/CheckRow';
-import type { ChecklistRunItem } from '../../domain/checklist';
+import type { ChecklistRunItem } from '../../domain/checklist/checklist';
 
 /** A checkbox and its whole label. It handles no input. */
 export function RunItemContent({ item }: { item: ChecklistRunItem }): ReactNode {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { listChecklistItems, replaceChecklistRun } from '../../db/checklistRepository';
-import type { Timestamp } from '../../domain/calendarDate';
-import type { ChecklistItem, ChecklistRunItem } from '../../domain/checklist';
+import { listChecklistItems, replaceChecklistRun } from '../../db/checklist/checklistRepository';
+import type { ChecklistItem, ChecklistRunItem } from '../../domain/checklist/checklist';
+import type { Timestamp } from '../../domain/common/calendarDate';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import { useQuery, type QueryState } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';

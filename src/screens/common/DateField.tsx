@@ -7,7 +7,7 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { PickerButton } from '../../components/form/PickerButton';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/overlay/Sheet';
-import type { CalendarDate } from '../../domain/calendarDate';
+import type { CalendarDate } from '../../domain/common/calendarDate';
 import { useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';

@@ -1,6 +1,6 @@
 import type { Option } from '../../components/option';
-import { listRecentCurrencies } from '../../db/expenseQueries';
-import { CURRENCIES, type CurrencyCode } from '../../domain/money';
+import { listRecentCurrencies } from '../../db/expenses/expenseQueries';
+import { CURRENCIES, type CurrencyCode } from '../../domain/common/money';
 import { useAppState } from '../../hooks/useAppState';
 import { useQuery } from '../../hooks/useQuery';
 

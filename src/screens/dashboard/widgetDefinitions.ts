@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { IconAppearance } from '../../components/IconBadge';
-import type { WidgetType } from '../../domain/widgets';
+import type { WidgetType } from '../../domain/dashboard/widgets';
 import { ChecklistWidget } from './widgets/ChecklistWidget';
 import { DocumentsWidget } from './widgets/DocumentsWidget';
 import { DrivingModeWidget } from './widgets/DrivingModeWidget';

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { useDialogs } from '../../components/overlay/DialogProvider';
@@ -7,8 +7,8 @@ import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
+import { sharePhoto } from '../../services/attachments/photoFiles';
 import { deleteDocument } from '../../services/documents/documentService';
-import { sharePhoto } from '../../services/documents/photoFiles';
 
 interface DocumentActionsProps {
   document: VehicleDocument;

@@ -7,7 +7,7 @@ import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES, type DocumentType } from '../../d
 import { suggestTitle } from '../../domain/documents/documentForm';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
-import { isStorageFull } from '../../services/documents/photoFiles';
+import { isStorageFull } from '../../services/attachments/photoFiles';
 import { DateField } from '../common/DateField';
 import { FormScreen } from '../common/FormScreen';
 import { DOCUMENT_TYPE_APPEARANCES } from './documentAppearance';

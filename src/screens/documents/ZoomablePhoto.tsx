@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { IconButton } from '../../components/IconButton';
-import type { Size } from '../../domain/documents/photoSize';
+import type { Size } from '../../domain/attachments/photoSize';
 import { SPACING } from '../../theme/metrics';
 import { PHOTO_BACKDROP_COLOR } from '../../theme/palettes';
 import { Photo, type PhotoSource } from './Photo';

@@ -1,7 +1,7 @@
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import type { VehicleDocument } from '../../domain/documents/document';
 import { suggestRenewalDate } from '../../domain/documents/documentExpiry';
-import type { Vehicle } from '../../domain/vehicle';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useAppNavigation } from '../../navigation/routes';
 

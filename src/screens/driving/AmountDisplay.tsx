@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CurrencyCode } from '../../domain/money';
+import type { CurrencyCode } from '../../domain/common/money';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { DrivingText } from './DrivingText';

@@ -9,9 +9,9 @@ import {
   SUGGESTED_LABELS,
   type ChecklistProgress,
   type ChecklistRunItem,
-} from '../../domain/checklist';
+} from '../../domain/checklist/checklist';
 import { useServices } from '../../hooks/useRuntime';
-import { addSuggestedItems } from '../../services/addSuggestedItems';
+import { addSuggestedItems } from '../../services/checklist/checklistService';
 import { SPACING } from '../../theme/metrics';
 import type { ChecklistRunDraft } from '../checklist/useChecklistRun';
 import { DrivingButton } from './DrivingButton';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Icon } from '../../components/Icon';
 import type { IconAppearance } from '../../components/IconBadge';
-import { joinLabels } from '../../domain/text';
+import { joinLabels } from '../../domain/common/text';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useRuntime';
 import { SPACING } from '../../theme/metrics';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { IconBadge, type IconAppearance } from '../../components/IconBadge';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { joinLabels } from '../../domain/text';
+import { joinLabels } from '../../domain/common/text';
 import { SPACING } from '../../theme/metrics';
 import { ActionRow, type ActionRowProps } from './DrivingButton';
 import { DrivingLayoutContext } from './drivingLayout';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { listAudioDevices } from '../../db/soundRepository';
+import { listAudioDevices } from '../../db/sound/soundRepository';
 import { matchesDeviceSelection } from '../../domain/sound/audioOutputs';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { getQuantityField } from '../../domain/expenses/fuelUnit';
-import { getCurrencyFractionDigits } from '../../domain/money';
-import type { Vehicle } from '../../domain/vehicle';
+import { getCurrencyFractionDigits } from '../../domain/common/money';
+import { getQuantityField } from '../../domain/fuel/fuelUnit';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getCategoryAppearance } from '../expenses/categoryAppearance';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import type { SqlReader } from '../../db/database';
-import { getSoundSettings } from '../../db/soundRepository';
+import { getSoundSettings } from '../../db/sound/soundRepository';
 import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 

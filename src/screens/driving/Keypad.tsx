@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import type { KeypadKey } from '../../domain/amountKeypad';
+import type { KeypadKey } from '../../domain/driving/amountKeypad';
 import { useServices } from '../../hooks/useRuntime';
 import { DrivingButton } from './DrivingButton';
 import { DrivingLayoutContext } from './drivingLayout';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { deleteExpense } from '../../db/expenseRepository';
-import { applyKey, type KeypadKey } from '../../domain/amountKeypad';
+import { deleteExpense } from '../../db/expenses/expenseRepository';
+import { createAmountSchema } from '../../domain/common/fieldSchemas';
+import { getCurrencyFractionDigits } from '../../domain/common/money';
+import { applyKey, type KeypadKey } from '../../domain/driving/amountKeypad';
 import type { Expense } from '../../domain/expenses/expense';
-import { createAmountSchema } from '../../domain/fieldSchemas';
-import { getCurrencyFractionDigits } from '../../domain/money';
-import type { Vehicle } from '../../domain/vehicle';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useRuntime';
-import { saveExpense } from '../../services/saveExpense';
+import { saveExpense } from '../../services/expenses/expenseService';
 import { useDrivingAction } from './useDrivingAction';
 
 interface FuelEntry {

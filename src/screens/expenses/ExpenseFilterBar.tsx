@@ -5,8 +5,8 @@ import { SearchField } from '../../components/form/SearchField';
 import { IconButton } from '../../components/IconButton';
 import type { Option } from '../../components/option';
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../../domain/expenses/expense';
-import { getQuantityField } from '../../domain/expenses/fuelUnit';
-import type { Vehicle } from '../../domain/vehicle';
+import { getQuantityField } from '../../domain/fuel/fuelUnit';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { SPACING } from '../../theme/metrics';
 import { getCategoryAppearance } from './categoryAppearance';
 

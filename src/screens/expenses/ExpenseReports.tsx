@@ -4,9 +4,9 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { createOptions } from '../../components/option';
 import { ScreenScrollView } from '../../components/Screen';
 import { getPeriodLabels, REPORT_PERIODS, type ReportPeriod } from '../../domain/expenses/reportPeriod';
-import type { Vehicle } from '../../domain/vehicle';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday, useUnarchivedVehicles } from '../../hooks/useAppState';
-import { FuelStatistics } from './FuelStatistics';
+import { FuelStatistics } from '../fuel/FuelStatistics';
 import { SpendingReport } from './SpendingReport';
 
 interface ExpenseReportsProps {

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
-import type { ExpenseEntry } from '../../db/expenseQueries';
-import { findRecordWithCost } from '../../db/maintenanceRecordRepository';
-import { findDisplayQuantity, getFuelUnit, getQuantityField } from '../../domain/expenses/fuelUnit';
-import { joinDetails } from '../../domain/text';
+import type { ExpenseEntry } from '../../db/expenses/expenseQueries';
+import { findRecordWithCost } from '../../db/maintenance/serviceRecordRepository';
+import { joinDetails } from '../../domain/common/text';
+import { findDisplayQuantity, getFuelUnit, getQuantityField } from '../../domain/fuel/fuelUnit';
 import { useSettings } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
+import { getFuelTerms } from '../fuel/fuelTerms';
+import { useEconomyFormatter } from '../fuel/useEconomyFormatter';
 import { getCategoryAppearance } from './categoryAppearance';
-import { getFuelTerms } from './fuelTerms';
-import { useEconomyFormatter } from './useEconomyFormatter';
 
 export function ExpenseRow({
   entry,

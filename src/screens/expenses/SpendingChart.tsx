@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { BarChart } from '../../components/charts/BarChart';
+import { joinLabels } from '../../domain/common/text';
 import type { SpendingSummary } from '../../domain/expenses/spendingSummary';
-import { joinLabels } from '../../domain/text';
 import { useFormatter } from '../../hooks/useFormatter';
 
 /** Spending by month or year, stacked by category. */

@@ -5,12 +5,16 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { Figure } from '../../components/Figure';
 import { SectionHeader } from '../../components/SectionHeader';
-import { findDistanceSpending, listMonthTotals, type DistanceSpending } from '../../db/expenseQueries';
+import {
+  findDistanceSpending,
+  listMonthTotals,
+  type DistanceSpending,
+} from '../../db/expenses/expenseQueries';
+import { sumByCurrency, sumCurrency, type CurrencyCode } from '../../domain/common/money';
+import { joinDetails } from '../../domain/common/text';
 import { getPeriodRange, type ReportPeriod } from '../../domain/expenses/reportPeriod';
 import { summarizeSpending, type MonthTotal } from '../../domain/expenses/spendingSummary';
-import { sumByCurrency, sumCurrency, type CurrencyCode } from '../../domain/money';
-import { joinDetails } from '../../domain/text';
-import type { Vehicle } from '../../domain/vehicle';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useSettings, useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useQuery } from '../../hooks/useQuery';

@@ -1,7 +1,7 @@
 import type { IconName } from '../../components/Icon';
 import type { IconAppearance } from '../../components/IconBadge';
 import { EXPENSE_CATEGORY_LABELS, type ExpenseCategory } from '../../domain/expenses/expense';
-import type { QuantityField } from '../../domain/expenses/fuelUnit';
+import type { QuantityField } from '../../domain/fuel/fuelUnit';
 
 const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = {
   fuel: 'gas-pump',

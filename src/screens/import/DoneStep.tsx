@@ -3,8 +3,8 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { countNewEntries, type VehiclePlan } from '../../domain/import/plan/vehiclePlan';
-import { formatCount, formatList } from '../../domain/text';
+import { formatCount, formatList } from '../../domain/common/text';
+import { countNewEntries, type VehiclePlan } from '../../importer/plan/vehiclePlan';
 import { useAppNavigation } from '../../navigation/routes';
 import { StackHeader } from '../common/StackHeader';
 

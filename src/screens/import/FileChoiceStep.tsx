@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { RowContent } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { MAX_FILE_MEGABYTES } from '../../domain/import/importError';
+import { MAX_FILE_MEGABYTES } from '../../importer/importError';
 import { StackHeader } from '../common/StackHeader';
 import type { ReadFailure } from './useImportFlow';
 

@@ -5,7 +5,7 @@ import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import type { ImportAnswers, Question } from '../../domain/import/importAnswers';
+import type { ImportAnswers, Question } from '../../importer/importAnswers';
 
 interface QuestionCardProps {
   question: Question;

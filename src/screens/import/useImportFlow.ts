@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import type { ImportAnswers } from '../../domain/import/importAnswers';
-import { ImportError, type ImportErrorCode } from '../../domain/import/importError';
-import type { ImportPreview } from '../../domain/import/importPreview';
-import type { VehiclePlan } from '../../domain/import/plan/vehiclePlan';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useRuntime';
-import { importPlans, pickSourceFile, type PickedSourceFile } from '../../services/importService';
+import type { ImportAnswers } from '../../importer/importAnswers';
+import { ImportError, type ImportErrorCode } from '../../importer/importError';
+import type { ImportPreview } from '../../importer/importPreview';
+import type { VehiclePlan } from '../../importer/plan/vehiclePlan';
+import { importPlans, pickSourceFile, type PickedSourceFile } from '../../services/import/importService';
 import { useUnitConfirmation } from './useUnitConfirmation';
 
 export type ReadFailure = ImportErrorCode | 'unreadable';

@@ -1,8 +1,8 @@
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import type { QuantityUnit } from '../../domain/import/cells/unitNames';
-import type { ImportUnits } from '../../domain/import/plan/importUnits';
-import { formatList } from '../../domain/text';
-import { DISTANCE_UNIT_LABELS, VOLUME_UNIT_LABELS } from '../../domain/units';
+import { formatList } from '../../domain/common/text';
+import { DISTANCE_UNIT_LABELS, VOLUME_UNIT_LABELS } from '../../domain/common/units';
+import type { QuantityUnit } from '../../importer/cells/unitNames';
+import type { ImportUnits } from '../../importer/plan/importUnits';
 
 const QUANTITY_UNIT_NAMES: Record<QuantityUnit, string> = {
   ...VOLUME_UNIT_LABELS,

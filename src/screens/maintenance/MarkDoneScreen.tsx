@@ -2,22 +2,26 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ListGroup } from '../../components/ListGroup';
 import { RowContent } from '../../components/ListRow';
-import { findDocumentByReminder } from '../../db/documentRepository';
+import { findDocumentByReminder } from '../../db/documents/documentRepository';
+import { odometerSchema } from '../../domain/common/fieldSchemas';
 import type { VehicleDocument } from '../../domain/documents/document';
-import { odometerSchema } from '../../domain/fieldSchemas';
-import type { RecordDetails } from '../../domain/maintenanceRecord';
-import { UNKNOWN_ODOMETER } from '../../domain/odometer';
-import { describeLimits } from '../../domain/reminders/dueDescription';
-import type { Reminder } from '../../domain/reminders/reminder';
-import { rollReminderForward } from '../../domain/reminders/rollReminderForward';
+import { describeLimits } from '../../domain/maintenance/dueDescription';
+import type { Reminder } from '../../domain/maintenance/reminder';
+import { rollReminderForward } from '../../domain/maintenance/rollReminderForward';
+import type { RecordDetails } from '../../domain/maintenance/serviceRecord';
+import { UNKNOWN_ODOMETER } from '../../domain/odometer/odometer';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useOdometerChecks } from '../../hooks/useOdometerChecks';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
-import { completeReminder, undoCompletion, type Completion } from '../../services/maintenanceService';
+import {
+  completeReminder,
+  undoCompletion,
+  type Completion,
+} from '../../services/maintenance/serviceRecordService';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { useRenewalOffer } from '../documents/useRenewalOffer';
+import { useOdometerChecks } from '../odometer/useOdometerChecks';
 import { RecordDetailFields, useRecordForm, type RecordFieldsProps } from './RecordDetailFields';
 import { getMaintenanceIcon } from './reminderAppearance';
 

@@ -3,15 +3,19 @@ import type { Control, UseFormReturn } from 'react-hook-form';
 import { Columns } from '../../components/Columns';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
-import { createRecordSchema, type RecordDetails, type RecordFields } from '../../domain/maintenanceRecord';
-import type { Vehicle } from '../../domain/vehicle';
+import {
+  createRecordSchema,
+  type RecordDetails,
+  type RecordFields,
+} from '../../domain/maintenance/serviceRecord';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DateField } from '../common/DateField';
-import { EntryOdometerField } from '../common/EntryOdometerField';
 import { useCurrencyOptions } from '../common/useCurrencyOptions';
+import { EntryOdometerField } from '../odometer/EntryOdometerField';
 
 export interface RecordFieldsProps {
   control: Control<RecordFields, unknown, RecordDetails>;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import { deleteMaintenanceRecord } from '../../db/maintenanceRecordRepository';
-import type { RecordDetails, RecordWithCost } from '../../domain/maintenanceRecord';
+import { deleteMaintenanceRecord } from '../../db/maintenance/serviceRecordRepository';
+import type { RecordDetails, RecordWithCost } from '../../domain/maintenance/serviceRecord';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useOdometerChecks } from '../../hooks/useOdometerChecks';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
-import { saveMaintenanceRecord } from '../../services/maintenanceService';
+import { saveMaintenanceRecord } from '../../services/maintenance/serviceRecordService';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
+import { useOdometerChecks } from '../odometer/useOdometerChecks';
 import { RecordDetailFields, useRecordForm } from './RecordDetailFields';
 
 export function RecordFormScreen({ route }: ScreenProps<'RecordForm'>): ReactNode {

@@ -6,17 +6,17 @@ import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
-import { upsertReminder } from '../../db/reminderRepository';
+import { upsertReminder } from '../../db/maintenance/reminderRepository';
+import { joinLabels } from '../../domain/common/text';
 import {
   describeDuePoint,
   describeEstimate,
   describeLimits,
   describeRemainder,
   getElapsedFraction,
-} from '../../domain/reminders/dueDescription';
-import { DUE_STATE_LABELS, type DueStatus } from '../../domain/reminders/dueStatus';
-import { joinLabels } from '../../domain/text';
-import type { Vehicle } from '../../domain/vehicle';
+} from '../../domain/maintenance/dueDescription';
+import { DUE_STATE_LABELS, type DueStatus } from '../../domain/maintenance/dueStatus';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import { deleteReminderRow, upsertReminder } from '../../db/reminderRepository';
+import { deleteReminderRow, upsertReminder } from '../../db/maintenance/reminderRepository';
 import {
   createReminder,
   editReminder,
   type Reminder,
   type ReminderDetails,
-} from '../../domain/reminders/reminder';
-import { reminderSchema, toReminderFields } from '../../domain/reminders/reminderForm';
+} from '../../domain/maintenance/reminder';
+import { reminderSchema, toReminderFields } from '../../domain/maintenance/reminderForm';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
-import { PresetChips } from './PresetChips';
+import { PresetChips } from '../plan/PresetChips';
 import { ReminderLimitFields } from './ReminderLimitFields';
 
 export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): ReactNode {

@@ -4,16 +4,16 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader';
-import { listDueStatuses } from '../../db/reminderRepository';
-import { DUE_STATE_LABELS, type DueStatus } from '../../domain/reminders/dueStatus';
-import type { Vehicle } from '../../domain/vehicle';
+import { listDueStatuses } from '../../db/maintenance/reminderRepository';
+import { DUE_STATE_LABELS, type DueStatus } from '../../domain/maintenance/dueStatus';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useNotificationStatus } from '../../hooks/useNotificationStatus';
 import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
-import { PresetPicker } from './PresetPicker';
+import { PresetPicker } from '../plan/PresetPicker';
 import { ReminderCard } from './ReminderCard';
 
 function NotificationsOffBanner(): ReactNode {

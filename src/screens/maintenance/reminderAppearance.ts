@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/Icon';
-import type { DueState } from '../../domain/reminders/dueStatus';
+import type { DueState } from '../../domain/maintenance/dueStatus';
 import type { ColorName } from '../../theme/palettes';
 
 export const DUE_STATE_COLORS: Record<DueState, ColorName> = {

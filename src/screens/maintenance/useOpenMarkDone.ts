@@ -1,7 +1,7 @@
-import { findLastReadingDate } from '../../db/odometerRepository';
-import { countDaysBetween } from '../../domain/calendarDate';
-import type { Reminder } from '../../domain/reminders/reminder';
-import type { Vehicle } from '../../domain/vehicle';
+import { findLastReadingDate } from '../../db/odometer/odometerRepository';
+import { countDaysBetween } from '../../domain/common/calendarDate';
+import type { Reminder } from '../../domain/maintenance/reminder';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { findDocumentByReminder } from '../../db/documentRepository';
-import type { Reminder } from '../../domain/reminders/reminder';
-import type { Vehicle } from '../../domain/vehicle';
+import { findDocumentByReminder } from '../../db/documents/documentRepository';
+import type { Reminder } from '../../domain/maintenance/reminder';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';

@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { createOptions } from '../../components/option';
 import { SelectRow } from '../../components/SelectRow';
 import { SwitchRow } from '../../components/SwitchRow';
-import { THEME_PREFERENCES } from '../../domain/settings';
+import { THEME_PREFERENCES } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useNotificationStatus } from '../../hooks/useNotificationStatus';

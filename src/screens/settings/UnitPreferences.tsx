@@ -3,7 +3,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { createOptions } from '../../components/option';
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import { SelectRow } from '../../components/SelectRow';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/common/text';
 import {
   DISTANCE_UNIT_LABELS,
   DISTANCE_UNITS,
@@ -12,12 +12,12 @@ import {
   VOLUME_UNIT_LABELS,
   VOLUME_UNITS,
   type DistanceUnit,
-} from '../../domain/units';
+} from '../../domain/common/units';
 import { useAppState, useSettings } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
-import { convertAllVehicles } from '../../services/vehicleService';
+import { convertAllVehicles } from '../../services/vehicles/vehicleService';
 import { useCurrencyOptions } from '../common/useCurrencyOptions';
 
 export function UnitPreferences(): ReactNode {

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { SqlReader } from '../../db/database';
-import { getSoundSettings, listAudioDevices, updateSoundSettings } from '../../db/soundRepository';
+import { getSoundSettings, listAudioDevices, updateSoundSettings } from '../../db/sound/soundRepository';
 import type { AudioDevice } from '../../domain/sound/audioOutputs';
 import type { SoundSettings } from '../../domain/sound/soundSettings';
 import { useFeedback } from '../../hooks/useFeedback';

@@ -9,7 +9,7 @@ import { Sheet } from '../../components/overlay/Sheet';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
-import { shareSelectedSound } from '../../services/soundFileService';
+import { shareSelectedSound } from '../../services/sound/soundFileService';
 import { SPACING } from '../../theme/metrics';
 
 const TITLE = 'Play when Dashkeep is closed';

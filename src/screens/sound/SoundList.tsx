@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { updateSoundSettings } from '../../db/soundRepository';
+import { updateSoundSettings } from '../../db/sound/soundRepository';
+import { joinDetails } from '../../domain/common/text';
 import { MAX_SOUND_MEGABYTES, MAX_SOUND_SECONDS } from '../../domain/sound/soundImport';
 import {
   BUILTIN_SOUND_IDS,
@@ -12,7 +13,6 @@ import {
   type SoundId,
   type SoundSettings,
 } from '../../domain/sound/soundSettings';
-import { joinDetails } from '../../domain/text';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { SoundSettings } from '../../domain/sound/soundSettings';
 import { useServices } from '../../hooks/useRuntime';
-import { findSoundDuration } from '../../services/soundFileService';
+import { findSoundDuration } from '../../services/sound/soundFileService';
 import { useSoundState } from './useSoundState';
 
 export interface CustomSound {

@@ -1,11 +1,11 @@
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import type { Formatter } from '../../domain/formatter';
+import type { Formatter } from '../../domain/common/formatter';
 import { MAX_SOUND_MEGABYTES, MAX_SOUND_SECONDS, type SoundRejection } from '../../domain/sound/soundImport';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
-import { deleteCustomSound, importCustomSound, SOUND_MIME_TYPE } from '../../services/soundFileService';
+import { deleteCustomSound, importCustomSound, SOUND_MIME_TYPE } from '../../services/sound/soundFileService';
 
 interface SoundFileActions {
   isImporting: boolean;

@@ -5,8 +5,8 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { NewerDatabaseError } from '../../db/openDatabase';
 import type { Adapters } from '../../platform/adapters';
-import type { StagedArchive } from '../../services/archive/stageArchive';
-import { replaceUnreadableDatabase } from '../../services/archive/unreadableDatabase';
+import type { StagedArchive } from '../../services/backup/stageArchive';
+import { replaceUnreadableDatabase } from '../../services/backup/unreadableDatabase';
 import { RestoreFlow } from '../backup/RestoreFlow';
 import { ShareRawFilesRow } from '../backup/ShareRawFilesRow';
 

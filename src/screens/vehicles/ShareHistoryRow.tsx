@@ -1,12 +1,12 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/overlay/ToastProvider';
-import type { Vehicle } from '../../domain/vehicle';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useSettings } from '../../hooks/useAppState';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
-import { shareHistory } from '../../services/shareHistory';
+import { shareHistory } from '../../services/history/shareHistory';
 
 export function ShareHistoryRow({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const services = useServices();

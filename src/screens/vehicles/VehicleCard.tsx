@@ -6,7 +6,7 @@ import { CarIllustration } from '../../components/CarIllustration';
 import { Figure } from '../../components/Figure';
 import { RadialFill } from '../../components/GradientFill';
 import { Tag, TagRow, type TagProps } from '../../components/Tag';
-import { formatVehicleModel, FUEL_TYPE_LABELS, type Vehicle } from '../../domain/vehicle';
+import { formatVehicleModel, FUEL_TYPE_LABELS, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { VEHICLE_PAINT_COLORS } from '../../theme/palettes';

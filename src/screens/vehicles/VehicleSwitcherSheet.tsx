@@ -4,7 +4,7 @@ import { CheckRow } from '../../components/CheckRow';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
-import { formatVehicleModel } from '../../domain/vehicle';
+import { formatVehicleModel } from '../../domain/vehicles/vehicle';
 import { useActiveVehicle, useUnarchivedVehicles } from '../../hooks/useAppState';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { useAppNavigation } from '../../navigation/routes';

@@ -1,10 +1,10 @@
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import { countVehicleRows } from '../../db/vehicleRepository';
-import { formatCount, formatList } from '../../domain/text';
-import type { Vehicle } from '../../domain/vehicle';
+import { countVehicleRows } from '../../db/vehicles/vehicleRepository';
+import { formatCount, formatList } from '../../domain/common/text';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
-import { deleteVehicle } from '../../services/deleteVehicle';
+import { deleteVehicle } from '../../services/vehicles/deleteVehicle';
 
 /** Returns a function that deletes a vehicle after a confirmation that shows the affected counts. */
 export function useDeleteVehicle(onDeleted?: () => void): (vehicle: Vehicle) => Promise<void> {

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import type { TagProps } from '../../components/Tag';
-import { listDueStatusesByVehicle } from '../../db/reminderRepository';
-import { DUE_STATE_LABELS, type DueStatus } from '../../domain/reminders/dueStatus';
+import { listDueStatusesByVehicle } from '../../db/maintenance/reminderRepository';
+import { DUE_STATE_LABELS, type DueStatus } from '../../domain/maintenance/dueStatus';
 import { useToday } from '../../hooks/useAppState';
 import { useQuery } from '../../hooks/useQuery';
 import { DUE_STATE_COLORS } from '../maintenance/reminderAppearance';

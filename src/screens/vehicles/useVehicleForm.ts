@@ -1,17 +1,21 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import { getYear } from '../../domain/calendarDate';
-import { convertDistance, DISTANCE_UNIT_LABELS, type DistanceUnit } from '../../domain/units';
-import { VEHICLE_COLORS, type Vehicle } from '../../domain/vehicle';
-import { createVehicleSchema, type VehicleDetails, type VehicleFields } from '../../domain/vehicleForm';
+import { getYear } from '../../domain/common/calendarDate';
+import { convertDistance, DISTANCE_UNIT_LABELS, type DistanceUnit } from '../../domain/common/units';
+import { VEHICLE_COLORS, type Vehicle } from '../../domain/vehicles/vehicle';
+import {
+  createVehicleSchema,
+  type VehicleDetails,
+  type VehicleFields,
+} from '../../domain/vehicles/vehicleForm';
 import { useSettings, useToday, useUnarchivedVehicles } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useOdometerChecks } from '../../hooks/useOdometerChecks';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { addVehicle, editVehicle } from '../../services/vehicleService';
+import { addVehicle, editVehicle } from '../../services/vehicles/vehicleService';
 import type { FormOutcome } from '../common/FormScreen';
+import { useOdometerChecks } from '../odometer/useOdometerChecks';
 
 interface VehicleForm {
   form: UseFormReturn<VehicleFields, unknown, VehicleDetails>;

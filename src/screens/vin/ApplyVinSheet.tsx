@@ -4,7 +4,7 @@ import { CarIllustration } from '../../components/CarIllustration';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
-import { formatVehicleModel, type Vehicle } from '../../domain/vehicle';
+import { formatVehicleModel, type Vehicle } from '../../domain/vehicles/vehicle';
 
 interface ApplyVinSheetProps {
   vehicles: Vehicle[];

@@ -5,7 +5,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import { SectionHeader } from '../../components/SectionHeader';
-import { deleteRecentVins, listRecentVins } from '../../db/vinRepository';
+import { deleteRecentVins, listRecentVins } from '../../db/vin/vinRepository';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';

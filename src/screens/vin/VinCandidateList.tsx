@@ -7,7 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { Tag, TagRow } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { formatCount, formatList, joinLabels } from '../../domain/text';
+import { formatCount, formatList, joinLabels } from '../../domain/common/text';
 import type { VinCandidate } from '../../domain/vin/findVinCandidates';
 import { SPACING } from '../../theme/metrics';
 import { MAX_DISPLAY_FONT_SCALE } from '../../theme/typography';

@@ -5,7 +5,7 @@ import { FieldMessage } from '../../components/form/FieldFrame';
 import { TextBox } from '../../components/form/TextBox';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import type { Vehicle } from '../../domain/vehicle';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { findVinError, isIncompleteVin, normalizeVin } from '../../domain/vin/vinFormat';
 import { useUnarchivedVehicles } from '../../hooks/useAppState';
 import type { ScreenProps } from '../../navigation/routes';

@@ -4,11 +4,11 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
 import { Sheet } from '../../components/overlay/Sheet';
-import type { VehicleDraft } from '../../domain/vehicleForm';
+import type { VehicleDraft } from '../../domain/vehicles/vehicleForm';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import type { ImageSource } from '../../platform/imagePicker';
-import { scanVin, type VinScanFailure, type VinScanResult } from '../../services/scanVin';
+import { scanVin, type VinScanFailure, type VinScanResult } from '../../services/vin/scanVin';
 import { VinCandidateList } from './VinCandidateList';
 import { VIN_LOCATION_HINT } from './vinPresentation';
 

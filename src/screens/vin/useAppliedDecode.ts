@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import type { VehicleDetails, VehicleFields } from '../../domain/vehicleForm';
+import type { VehicleDetails, VehicleFields } from '../../domain/vehicles/vehicleForm';
 import { applyDecode } from '../../domain/vin/decodedFields';
 import type { VinDecode } from '../../domain/vin/decodeVin';
 

@@ -1,5 +1,5 @@
-import { upsertRecentVin } from '../../db/vinRepository';
-import { getYear } from '../../domain/calendarDate';
+import { upsertRecentVin } from '../../db/vin/vinRepository';
+import { getYear } from '../../domain/common/calendarDate';
 import { decodeVin, type VinDecode } from '../../domain/vin/decodeVin';
 import { useToday } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';

@@ -1,5 +1,5 @@
 import { Platform, type TextInputProps } from 'react-native';
-import { formatVehicleModel } from '../../domain/vehicle';
+import { formatVehicleModel } from '../../domain/vehicles/vehicle';
 import type { VinDecode } from '../../domain/vin/decodeVin';
 import { normalizeVin, VIN_LENGTH } from '../../domain/vin/vinFormat';
 import { MAX_DISPLAY_FONT_SCALE } from '../../theme/typography';

@@ -1,16 +1,16 @@
-import { getDocument } from '../../db/documentRepository';
-import { getVehicle } from '../../db/vehicleRepository';
+import { getDocument } from '../../db/documents/documentRepository';
+import { getVehicle } from '../../db/vehicles/vehicleRepository';
 import type { VehicleDocument } from '../../domain/documents/document';
 import {
   documentDraftSchema,
   type DocumentDraft,
   type DocumentFields,
 } from '../../domain/documents/documentForm';
-import type { Vehicle } from '../../domain/vehicle';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { PICKED_IMAGE_DIRECTORY, type ImageSource } from '../../platform/imagePicker';
-import { runWithDraft, takeDraft } from '../formDraft';
+import { isStorageFull } from '../attachments/photoFiles';
+import { runWithDraft, takeDraft } from '../common/formDraft';
 import type { Services } from '../services';
-import { isStorageFull } from './photoFiles';
 
 /** The subdirectory of the cache directory for the photo and the fields of an unsaved form. */
 const DRAFT_DIRECTORY = 'documentDraft';

@@ -1,11 +1,11 @@
 import type { SqlWriter } from '../../db/database';
-import { deleteDocumentRow, getDocument, upsertDocument } from '../../db/documentRepository';
-import { deleteReminderRow, findReminder, upsertReminder } from '../../db/reminderRepository';
+import { deleteDocumentRow, getDocument, upsertDocument } from '../../db/documents/documentRepository';
+import { deleteReminderRow, findReminder, upsertReminder } from '../../db/maintenance/reminderRepository';
 import type { VehicleDocument } from '../../domain/documents/document';
 import type { DocumentDetails } from '../../domain/documents/documentForm';
-import { createReminder, type ReminderDetails } from '../../domain/reminders/reminder';
+import { createReminder, type ReminderDetails } from '../../domain/maintenance/reminder';
+import { deletePhoto, storePhoto } from '../attachments/photoFiles';
 import type { Services } from '../services';
-import { deletePhoto, storePhoto } from './photoFiles';
 
 const EXPIRY_REMINDER_DETAILS: Omit<ReminderDetails, 'title' | 'dueDate'> = {
   kind: 'date',

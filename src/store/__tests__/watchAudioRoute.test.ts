@@ -1,7 +1,11 @@
 import { FAKE_OUTPUTS } from '../../../dev/fakes/FakeAudioRoute';
 import { flushPromises } from '../../../testing/flushPromises';
 import { createTestServices, readTable, type TestServices } from '../../../testing/seeds';
-import { insertAudioDevices, updateDeviceSelection, updateSoundSettings } from '../../db/soundRepository';
+import {
+  insertAudioDevices,
+  updateDeviceSelection,
+  updateSoundSettings,
+} from '../../db/sound/soundRepository';
 import type { AudioOutput } from '../../domain/sound/audioOutputs';
 import { createSoundStore } from '../soundStore';
 import { watchAudioRoute } from '../watchAudioRoute';

@@ -1,6 +1,6 @@
 import { FakeDevice } from '../../../../dev/fakes/FakeDevice';
 import { TODAY } from '../../../../testing/builders';
-import { createFormatter } from '../../formatter';
+import { createFormatter } from '../../common/formatter';
 import { describeExpiry, suggestRenewalDate, summarizeExpiries } from '../documentExpiry';
 
 const formatter = createFormatter(new FakeDevice().region, TODAY);

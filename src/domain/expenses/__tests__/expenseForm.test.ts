@@ -1,6 +1,6 @@
 import { buildExpense, TODAY, US_REGION } from '../../../../testing/builders';
+import { getFuelUnit } from '../../fuel/fuelUnit';
 import { createExpenseSchema } from '../expenseForm';
-import { getFuelUnit } from '../fuelUnit';
 
 const FIELDS = {
   vehicleId: 'vehicle-1',

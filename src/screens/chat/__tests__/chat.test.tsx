@@ -3,8 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import { advanceTime, fillField, launchApp, pressButton, pressControl } from '../../../../testing/appDriver';
 import { createTestServices, readTable, seedVehicle, type TestServices } from '../../../../testing/seeds';
 import type { Adapters } from '../../../platform/adapters';
-import { grantConsent } from '../../../services/aiConsentService';
-import { sendQuestion } from '../../../services/chatService';
+import { grantConsent } from '../../../services/chat/aiConsentService';
+import { sendQuestion } from '../../../services/chat/chatService';
 
 const QUESTION = 'Which oil?';
 const REPLY = 'Use 0W-20.';

@@ -10,8 +10,8 @@ import {
 } from '../../../../testing/appDriver';
 import { seedChecklist } from '../../../../testing/seedChecklist';
 import { createTestServices, readTable, seedVehicle, type TestServices } from '../../../../testing/seeds';
-import { listChecklistItems } from '../../../db/checklistRepository';
-import { SUGGESTED_LABELS } from '../../../domain/checklist';
+import { listChecklistItems } from '../../../db/checklist/checklistRepository';
+import { SUGGESTED_LABELS } from '../../../domain/checklist/checklist';
 
 let services: TestServices;
 

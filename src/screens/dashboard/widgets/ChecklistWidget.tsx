@@ -1,8 +1,8 @@
 import { useCallback, type ReactNode } from 'react';
-import { findLastChecklistRun } from '../../../db/checklistRepository';
-import { toCalendarDate } from '../../../domain/calendarDate';
-import { formatProgress, isRunComplete, type ChecklistRunSummary } from '../../../domain/checklist';
-import { joinDetails } from '../../../domain/text';
+import { findLastChecklistRun } from '../../../db/checklist/checklistRepository';
+import { formatProgress, isRunComplete, type ChecklistRunSummary } from '../../../domain/checklist/checklist';
+import { toCalendarDate } from '../../../domain/common/calendarDate';
+import { joinDetails } from '../../../domain/common/text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';

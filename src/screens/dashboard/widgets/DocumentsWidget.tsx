@@ -1,7 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
-import { listDocuments } from '../../../db/documentRepository';
+import { listDocuments } from '../../../db/documents/documentRepository';
+import { formatCount } from '../../../domain/common/text';
 import { summarizeExpiries } from '../../../domain/documents/documentExpiry';
-import { formatCount } from '../../../domain/text';
 import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';

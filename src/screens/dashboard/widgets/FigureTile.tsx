@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Card, CARD_PADDING } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
 import { Touchable } from '../../../components/Touchable';
-import { joinLabels } from '../../../domain/text';
+import { joinLabels } from '../../../domain/common/text';
 import { SPACING } from '../../../theme/metrics';
 import { getTint } from '../../../theme/palettes';
 import { usePalette } from '../../../theme/theme';

@@ -1,10 +1,10 @@
 import { useCallback, type ReactNode } from 'react';
-import { listMonthTotals } from '../../../db/expenseQueries';
-import { toCalendarMonth } from '../../../domain/calendarDate';
+import { listMonthTotals } from '../../../db/expenses/expenseQueries';
+import { toCalendarMonth } from '../../../domain/common/calendarDate';
+import { sumByCurrency, sumCurrency } from '../../../domain/common/money';
+import { formatList } from '../../../domain/common/text';
 import { getRecentMonthsRange } from '../../../domain/expenses/reportPeriod';
 import type { MonthTotal } from '../../../domain/expenses/spendingSummary';
-import { sumByCurrency, sumCurrency } from '../../../domain/money';
-import { formatList } from '../../../domain/text';
 import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';

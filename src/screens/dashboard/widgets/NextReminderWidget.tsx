@@ -5,15 +5,15 @@ import { Card, CARD_PADDING } from '../../../components/Card';
 import { ArcGauge } from '../../../components/charts/ArcGauge';
 import { Tag, TagRow } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
-import { listDueStatuses } from '../../../db/reminderRepository';
+import { listDueStatuses } from '../../../db/maintenance/reminderRepository';
+import { capitalizeText, joinDetails, joinLabels } from '../../../domain/common/text';
 import {
   describeDuePoint,
   describeEstimate,
   describeRemainder,
   getElapsedFraction,
-} from '../../../domain/reminders/dueDescription';
-import { DUE_STATE_LABELS, type DueStatus } from '../../../domain/reminders/dueStatus';
-import { capitalizeText, joinDetails, joinLabels } from '../../../domain/text';
+} from '../../../domain/maintenance/dueDescription';
+import { DUE_STATE_LABELS, type DueStatus } from '../../../domain/maintenance/dueStatus';
 import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';

@@ -1,5 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
-import { getOdometerSummary, type OdometerSummary } from '../../../db/odometerSummaryQuery';
+import { getOdometerSummary, type OdometerSummary } from '../../../db/odometer/odometerSummaryQuery';
 import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';

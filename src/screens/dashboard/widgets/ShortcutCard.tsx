@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconBadge, type IconAppearance } from '../../../components/IconBadge';
 import { Touchable } from '../../../components/Touchable';
-import { joinLabels } from '../../../domain/text';
+import { joinLabels } from '../../../domain/common/text';
 import { SPACING } from '../../../theme/metrics';
 import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../../theme/useScaledWidth';
 

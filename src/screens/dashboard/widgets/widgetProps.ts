@@ -1,4 +1,4 @@
-import type { Vehicle } from '../../../domain/vehicle';
+import type { Vehicle } from '../../../domain/vehicles/vehicle';
 
 export interface WidgetProps {
   vehicle: Vehicle;

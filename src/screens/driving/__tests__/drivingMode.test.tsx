@@ -18,7 +18,7 @@ import {
   seedVehicle,
   type TestServices,
 } from '../../../../testing/seeds';
-import type { Vehicle } from '../../../domain/vehicle';
+import type { Vehicle } from '../../../domain/vehicles/vehicle';
 
 const ACTIVE_SESSION = { isKeptAwake: true, isRotationAllowed: true, areBannersSuppressed: true };
 const RELEASED_SESSION = { isKeptAwake: false, isRotationAllowed: false, areBannersSuppressed: false };

@@ -2,15 +2,15 @@ import { useCallback, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SwitchField } from '../../../components/form/SwitchField';
 import { ListGroup } from '../../../components/ListGroup';
-import { listFills } from '../../../db/fillQueries';
+import { listFills } from '../../../db/fuel/fillQueries';
+import { odometerSchema } from '../../../domain/common/fieldSchemas';
 import { quantitySchema } from '../../../domain/expenses/expenseForm';
-import { listTankIntervals, type Fill, type TankInterval } from '../../../domain/expenses/fuelEconomy';
-import { getQuantityField, type FuelUnit } from '../../../domain/expenses/fuelUnit';
-import { odometerSchema } from '../../../domain/fieldSchemas';
-import type { Vehicle } from '../../../domain/vehicle';
+import { listTankIntervals, type Fill, type TankInterval } from '../../../domain/fuel/fuelEconomy';
+import { getQuantityField, type FuelUnit } from '../../../domain/fuel/fuelUnit';
+import type { Vehicle } from '../../../domain/vehicles/vehicle';
 import { useQuery } from '../../../hooks/useQuery';
-import { getFuelTerms } from '../fuelTerms';
-import { useEconomyFormatter } from '../useEconomyFormatter';
+import { getFuelTerms } from '../../fuel/fuelTerms';
+import { useEconomyFormatter } from '../../fuel/useEconomyFormatter';
 import type { ExpenseControl } from './useExpenseForm';
 
 interface FillSwitchesProps {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { TextField } from '../../../components/form/TextField';
+import { createAmountSchema } from '../../../domain/common/fieldSchemas';
+import { getCurrencyFractionDigits } from '../../../domain/common/money';
 import { quantitySchema } from '../../../domain/expenses/expenseForm';
-import type { FuelUnit } from '../../../domain/expenses/fuelUnit';
-import { createAmountSchema } from '../../../domain/fieldSchemas';
-import { getCurrencyFractionDigits } from '../../../domain/money';
+import type { FuelUnit } from '../../../domain/fuel/fuelUnit';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useRuntime';
 import type { ExpenseControl } from './useExpenseForm';

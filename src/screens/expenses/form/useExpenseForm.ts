@@ -1,6 +1,6 @@
 import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useDialogs } from '../../../components/overlay/DialogProvider';
-import { deleteExpense } from '../../../db/expenseRepository';
+import { deleteExpense } from '../../../db/expenses/expenseRepository';
 import type { Expense } from '../../../domain/expenses/expense';
 import {
   createExpenseSchema,
@@ -13,17 +13,17 @@ import {
   getFuelUnit,
   getQuantityField,
   type FuelUnit,
-} from '../../../domain/expenses/fuelUnit';
-import type { Vehicle } from '../../../domain/vehicle';
+} from '../../../domain/fuel/fuelUnit';
+import type { Vehicle } from '../../../domain/vehicles/vehicle';
 import { useAppState, useSettings, useToday } from '../../../hooks/useAppState';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useOdometerChecks } from '../../../hooks/useOdometerChecks';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import type { StackParams } from '../../../navigation/routes';
-import { saveExpense } from '../../../services/saveExpense';
+import { saveExpense } from '../../../services/expenses/expenseService';
 import type { FormOutcome } from '../../common/FormScreen';
+import { useOdometerChecks } from '../../odometer/useOdometerChecks';
 
 export type ExpenseControl = Control<ExpenseFields, unknown, ExpenseDetails>;
 

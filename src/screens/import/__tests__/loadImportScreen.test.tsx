@@ -7,9 +7,9 @@ jest.mock('papaparse', () => {
   mockLoadedModules.push('papaparse');
   return jest.requireActual('papaparse');
 });
-jest.mock('../../../data/import/headerSynonyms.json', () => {
+jest.mock('../../../importer/data/headerSynonyms.json', () => {
   mockLoadedModules.push('headerSynonyms');
-  return jest.requireActual('../../../data/import/headerSynonyms.json');
+  return jest.requireActual('../../../importer/data/headerSynonyms.json');
 });
 
 it('loads the importer and papaparse only when the Import screen opens', async () => {

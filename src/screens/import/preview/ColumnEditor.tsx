@@ -4,8 +4,8 @@ import { ListGroup } from '../../../components/ListGroup';
 import { getRowLabel, RowContent } from '../../../components/ListRow';
 import { SelectRow } from '../../../components/SelectRow';
 import { Touchable } from '../../../components/Touchable';
-import { describeColumn, FIELD_LABELS } from '../../../domain/import/columns/columnQuestions';
-import type { Field, SourceTable } from '../../../domain/import/sourceFile';
+import { describeColumn, FIELD_LABELS } from '../../../importer/columns/columnQuestions';
+import type { Field, SourceTable } from '../../../importer/sourceFile';
 
 interface ColumnEditorProps {
   table: SourceTable;

@@ -5,20 +5,17 @@ import { createOptions, type Option } from '../../../components/option';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SelectRow } from '../../../components/SelectRow';
 import { Tag } from '../../../components/Tag';
-import { EXPENSE_CATEGORIES, EXPENSE_CATEGORY_LABELS } from '../../../domain/expenses/expense';
-import { DATE_ORDERS } from '../../../domain/import/cells/dateCells';
-import type { QuantityUnit } from '../../../domain/import/cells/unitNames';
-import { DATE_ORDER_LABELS } from '../../../domain/import/columns/dateOrder';
-import {
-  DECIMAL_SEPARATOR_LABELS,
-  DECIMAL_SEPARATORS,
-} from '../../../domain/import/columns/decimalSeparators';
 import {
   DISTANCE_UNIT_LABELS,
   DISTANCE_UNITS,
   VOLUME_UNIT_LABELS,
   VOLUME_UNITS,
-} from '../../../domain/units';
+} from '../../../domain/common/units';
+import { EXPENSE_CATEGORIES, EXPENSE_CATEGORY_LABELS } from '../../../domain/expenses/expense';
+import { DATE_ORDERS } from '../../../importer/cells/dateCells';
+import type { QuantityUnit } from '../../../importer/cells/unitNames';
+import { DATE_ORDER_LABELS } from '../../../importer/columns/dateOrder';
+import { DECIMAL_SEPARATOR_LABELS, DECIMAL_SEPARATORS } from '../../../importer/columns/decimalSeparators';
 import { useCurrencyOptions } from '../../common/useCurrencyOptions';
 import type { CorrectionProps } from './correctionProps';
 

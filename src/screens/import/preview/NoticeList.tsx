@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { listPreviewNotices } from '../../../domain/import/previewNotices';
-import { formatCount } from '../../../domain/text';
+import { formatCount } from '../../../domain/common/text';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { listPreviewNotices } from '../../../importer/previewNotices';
 import type { CorrectionProps } from './correctionProps';
 import { NoticeRow } from './NoticeRow';
 

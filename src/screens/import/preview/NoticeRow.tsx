@@ -5,8 +5,8 @@ import type { IconAppearance } from '../../../components/IconBadge';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow, RowContent } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlay/Sheet';
-import type { RowNotice } from '../../../domain/import/rows/importRow';
 import { usePageLimit } from '../../../hooks/usePageLimit';
+import type { RowNotice } from '../../../importer/rows/importRow';
 
 interface NoticeRowProps extends IconAppearance {
   title: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
-import { assignColumn } from '../../../domain/import/importAnswers';
-import { formatCount } from '../../../domain/text';
+import { formatCount } from '../../../domain/common/text';
+import { assignColumn } from '../../../importer/importAnswers';
 import { ColumnEditor } from './ColumnEditor';
 import type { CorrectionProps } from './correctionProps';
 import { AssumedSettings, DetectedSettings } from './FileSettings';

@@ -6,13 +6,13 @@ import { Figure } from '../../../components/Figure';
 import { RowContent } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Tag } from '../../../components/Tag';
-import type { HistoryEntry } from '../../../domain/historyEntry';
-import type { ImportPreview } from '../../../domain/import/importPreview';
-import { summarizeRows } from '../../../domain/import/importSummary';
-import { sumByCurrency } from '../../../domain/money';
-import { formatCount, joinDetails } from '../../../domain/text';
+import { sumByCurrency } from '../../../domain/common/money';
+import { formatCount, joinDetails } from '../../../domain/common/text';
+import type { HistoryEntry } from '../../../domain/history/historyEntry';
 import { useSettings } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
+import type { ImportPreview } from '../../../importer/importPreview';
+import { summarizeRows } from '../../../importer/importSummary';
 import { SPACING } from '../../../theme/metrics';
 import { getCategoryAppearance } from '../../expenses/categoryAppearance';
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '../../../components/ListGroup';
 import { RowContent } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
-import type { ImportPreview } from '../../../domain/import/importPreview';
-import { getRowFuelUnit, type ImportUnits } from '../../../domain/import/plan/importUnits';
-import type { ImportRow } from '../../../domain/import/rows/importRow';
-import { joinDetails } from '../../../domain/text';
+import { joinDetails } from '../../../domain/common/text';
 import { useFormatter } from '../../../hooks/useFormatter';
+import type { ImportPreview } from '../../../importer/importPreview';
+import { getRowFuelUnit, type ImportUnits } from '../../../importer/plan/importUnits';
+import type { ImportRow } from '../../../importer/rows/importRow';
 import { getCategoryAppearance } from '../../expenses/categoryAppearance';
 
 const SAMPLE_COUNT_PER_KIND = 3;

@@ -1,5 +1,5 @@
-import type { ImportAnswers } from '../../../domain/import/importAnswers';
-import type { ImportPreview } from '../../../domain/import/importPreview';
+import type { ImportAnswers } from '../../../importer/importAnswers';
+import type { ImportPreview } from '../../../importer/importPreview';
 
 /** The props of each part of the preview that the owner can correct. */
 export interface CorrectionProps {

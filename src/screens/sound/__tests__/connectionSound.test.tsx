@@ -4,7 +4,7 @@ import { FAKE_OUTPUTS } from '../../../../dev/fakes/FakeAudioRoute';
 import { createFakeAudio } from '../../../../dev/fakes/FakeSoundPlayer';
 import { launchApp, pressButton, pressControl, runInApp } from '../../../../testing/appDriver';
 import { createTestServices, type TestServices } from '../../../../testing/seeds';
-import { updateSoundSettings } from '../../../db/soundRepository';
+import { updateSoundSettings } from '../../../db/sound/soundRepository';
 
 let services: TestServices;
 

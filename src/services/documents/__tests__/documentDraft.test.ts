@@ -2,7 +2,7 @@ import { toFakeJpeg } from '../../../../dev/fakes/FakePhotoEncoder';
 import { seedDocument } from '../../../../testing/documentSeeds';
 import { createTestServices, seedVehicle, type TestServices } from '../../../../testing/seeds';
 import type { DocumentDraft } from '../../../domain/documents/documentForm';
-import type { Vehicle } from '../../../domain/vehicle';
+import type { Vehicle } from '../../../domain/vehicles/vehicle';
 import { pickDocumentPhoto, recoverDocumentForm } from '../documentDraft';
 
 const IMAGE_BYTES = Uint8Array.of(7, 7, 7);

@@ -1,8 +1,8 @@
 import { seedDocument } from '../../../../testing/documentSeeds';
 import { createTestServices, readTable, seedVehicle, type TestServices } from '../../../../testing/seeds';
-import { PHOTO_DIRECTORY } from '../../../domain/storedFiles';
-import { deleteVehicle } from '../../deleteVehicle';
+import { PHOTO_DIRECTORY } from '../../../domain/common/storedFiles';
 import { startServices } from '../../startServices';
+import { deleteVehicle } from '../../vehicles/deleteVehicle';
 import { addDocument, deleteDocument, editDocument } from '../documentService';
 
 async function createFixture() {

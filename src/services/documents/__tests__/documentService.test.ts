@@ -1,11 +1,11 @@
 import { seedDocument, SEEDED_PHOTO_BYTES } from '../../../../testing/documentSeeds';
 import { createTestServices, readTable, seedVehicle, type TestServices } from '../../../../testing/seeds';
 import type { DocumentDetails } from '../../../domain/documents/documentForm';
-import type { Vehicle } from '../../../domain/vehicle';
-import { deleteVehicle } from '../../deleteVehicle';
-import { reconcileNotifications } from '../../reconcileNotifications';
+import type { Vehicle } from '../../../domain/vehicles/vehicle';
+import { sharePhoto } from '../../attachments/photoFiles';
+import { reconcileNotifications } from '../../notifications/reconcileNotifications';
+import { deleteVehicle } from '../../vehicles/deleteVehicle';
 import { deleteDocument, editDocument } from '../documentService';
-import { sharePhoto } from '../photoFiles';
 
 const SEEDED_DETAILS: DocumentDetails = {
   title: 'Policy',

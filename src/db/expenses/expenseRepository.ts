@@ -1,0 +1,33 @@
+import type { Expense } from '../../domain/expenses/expense';
+import type { SqlReader, SqlWriter } from '../database';
+import { insertRows, selectRow, upsertRow, type StoredRow } from '../rows';
+
+export function toExpense(row: StoredRow<Expense>): Expense {
+  return {
+    ...row,
+    isFullTank: Boolean(row.isFullTank),
+    hasMissedFill: Boolean(row.hasMissedFill),
+    isSecondaryFuel: Boolean(row.isSecondaryFuel),
+  };
+}
+
+export function upsertExpense(sql: SqlWriter, expense: Expense): Promise<void> {
+  return upsertRow(sql, 'expenses', expense);
+}
+
+export function insertExpenses(sql: SqlWriter, expenses: Expense[]): Promise<void> {
+  return insertRows(sql, 'expenses', expenses);
+}
+
+export function deleteExpense(sql: SqlWriter, expenseId: string): Promise<void> {
+  return sql.runStatement('DELETE FROM expenses WHERE id = ?', [expenseId]);
+}
+
+export async function findRecordExpense(sql: SqlReader, recordId: string): Promise<Expense | null> {
+  const row = await selectRow<StoredRow<Expense>>(
+    sql,
+    'SELECT * FROM expenses WHERE maintenanceRecordId = ?',
+    [recordId],
+  );
+  return row && toExpense(row);
+}

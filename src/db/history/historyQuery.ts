@@ -1,0 +1,43 @@
+import type { HistoryEntry } from '../../domain/history/historyEntry';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
+import type { VehicleHistory } from '../../importer/plan/targetVehicle';
+import type { SqlReader } from '../database';
+import type { StoredRow } from '../rows';
+import { listVehicles } from '../vehicles/vehicleRepository';
+
+/** Returns all expenses, maintenance records and odometer readings of the vehicle, oldest first. */
+export async function listHistoryEntries(sql: SqlReader, vehicle: Vehicle): Promise<HistoryEntry[]> {
+  const rows = await sql.selectRows<StoredRow<HistoryEntry>>(
+    `SELECT date, category, title, amountHundredths, coalesce(currency, ?2) AS currency, odometer,
+       liters, kilowattHours, kilograms, isFullTank, hasMissedFill, isSecondaryFuel, note
+     FROM (
+       SELECT rowid AS position, date, category, NULL AS title, amountHundredths, currency, odometer,
+         liters, kilowattHours, kilograms, isFullTank, hasMissedFill, isSecondaryFuel, note
+       FROM expenses WHERE vehicleId = ?1 AND maintenanceRecordId IS NULL
+       UNION ALL
+       SELECT record.rowid, record.date, 'service', title, amountHundredths, currency, record.odometer,
+         NULL, NULL, NULL, 0, 0, 0, notes
+       FROM maintenanceRecords AS record LEFT JOIN expenses ON maintenanceRecordId = record.id
+       WHERE record.vehicleId = ?1
+       UNION ALL
+       SELECT rowid, date, iif(isMissedFill, 'fuel', 'reading'), NULL, NULL, NULL, odometer,
+         NULL, NULL, NULL, 0, 0, 0, NULL
+       FROM odometerReadings WHERE vehicleId = ?1
+     )
+     ORDER BY date, position`,
+    [vehicle.id, vehicle.currency],
+  );
+  return rows.map((row) => ({
+    ...row,
+    isFullTank: Boolean(row.isFullTank),
+    hasMissedFill: Boolean(row.hasMissedFill),
+    isSecondaryFuel: Boolean(row.isSecondaryFuel),
+  }));
+}
+
+export async function listVehicleHistories(sql: SqlReader): Promise<VehicleHistory[]> {
+  const histories: VehicleHistory[] = [];
+  for (const vehicle of await listVehicles(sql))
+    histories.push({ vehicle, entries: await listHistoryEntries(sql, vehicle) });
+  return histories;
+}

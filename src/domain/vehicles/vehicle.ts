@@ -1,0 +1,51 @@
+import type { Timestamp } from '../common/calendarDate';
+import type { CurrencyCode } from '../common/money';
+import type { DistanceUnit } from '../common/units';
+
+export const FUEL_TYPES = ['petrol', 'diesel', 'hybrid', 'electric', 'cng', 'other'] as const;
+export type FuelType = (typeof FUEL_TYPES)[number];
+
+export const FUEL_TYPE_LABELS: Record<FuelType, string> = {
+  petrol: 'Petrol',
+  diesel: 'Diesel',
+  hybrid: 'Hybrid',
+  electric: 'Electric',
+  cng: 'CNG',
+  other: 'Other',
+};
+
+export const VEHICLE_COLORS = ['amber', 'blue', 'red', 'green', 'silver', 'white', 'black'] as const;
+export type VehicleColor = (typeof VEHICLE_COLORS)[number];
+
+export interface Vehicle {
+  id: string;
+  nickname: string;
+  vin: string | null;
+  make: string | null;
+  model: string | null;
+  year: number | null;
+  plate: string | null;
+  color: VehicleColor;
+  fuelType: FuelType;
+  /** The current reading. Every distance stored for this vehicle is in `odometerUnit`. */
+  odometer: number;
+  odometerUnit: DistanceUnit;
+  currency: CurrencyCode;
+  createdAt: Timestamp;
+  archivedAt: Timestamp | null;
+}
+
+/** Returns `2019 Honda Civic`, or an empty string when no part is known. */
+export function formatVehicleModel({ year, make, model }: Pick<Vehicle, 'year' | 'make' | 'model'>): string {
+  return [year, make, model].filter(Boolean).join(' ');
+}
+
+export function isUnarchived(vehicle: Vehicle): boolean {
+  return vehicle.archivedAt === null;
+}
+
+/** Returns the selected vehicle, or the first one when the selection was archived or deleted. */
+export function findActiveVehicle(vehicles: Vehicle[], activeVehicleId: string | null): Vehicle | null {
+  const candidates = vehicles.filter(isUnarchived);
+  return candidates.find(({ id }) => id === activeVehicleId) ?? candidates[0] ?? null;
+}

@@ -1,0 +1,44 @@
+import type { QuantityField } from '../../domain/fuel/fuelUnit';
+import type { HistoryEntry } from '../../domain/history/historyEntry';
+import type { StatedUnits } from '../cells/unitNames';
+import type valueSynonyms from '../data/valueSynonyms.json';
+
+/** A remark for the owner about one line of the file. */
+export interface RowNotice {
+  lineNumber: number;
+  reason: string;
+}
+
+/** A record of any format, in the units of the file. */
+export interface ImportRow extends Omit<HistoryEntry, 'currency' | QuantityField>, StatedUnits {
+  lineNumber: number;
+  /** An empty string when the file names no vehicle. */
+  vehicleName: string;
+  quantity: number | null;
+  /** Undefined for petrol, diesel and unnamed fuels. */
+  fuelKind: keyof typeof valueSynonyms.fuelKinds | undefined;
+  /** Whether nothing in the record indicates its `category`. */
+  hasDefaultCategory: boolean;
+  /** Describes each value that was omitted or changed. */
+  warnings: string[];
+}
+
+export interface SkippedRow extends RowNotice {
+  vehicleName: string;
+  /** Whether the record has a fuel quantity, which the economy of its interval now lacks. */
+  isFill: boolean;
+}
+
+/** A row in the units that the app stores. */
+export type PlannedEntry = HistoryEntry & Pick<ImportRow, 'lineNumber' | 'warnings'>;
+
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  // The cut must not leave half of a surrogate pair.
+  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+/** Returns the text of a cell for use in a `RowNotice`. */
+export function quoteCell(cell: string): string {
+  return `“${truncateText(cell, 40)}”`;
+}

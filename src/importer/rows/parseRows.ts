@@ -1,0 +1,108 @@
+import type { CalendarDate } from '../../domain/common/calendarDate';
+import { EXPENSE_CATEGORY_LABELS, type ExpenseCategory } from '../../domain/expenses/expense';
+import { unescapeFormula } from '../../domain/history/csvFormula';
+import { toCode } from '../cells/codeCells';
+import { parseDateCell, type DateOrder } from '../cells/dateCells';
+import { parseSmallNumber } from '../cells/numberCells';
+import { createKeywordMatcher } from '../cells/words';
+import type { DecimalSeparators } from '../columns/decimalSeparators';
+import valueSynonyms from '../data/valueSynonyms.json';
+import { getCell, type Field, type FieldReader, type SourceRecord, type SourceTable } from '../sourceFile';
+import { hasFullTankMarks, NO_FILL_FLAGS, readFillFlags } from './fillFlags';
+import { quoteCell, type ImportRow, type SkippedRow } from './importRow';
+import { findRowCategory, findTableCategory } from './rowCategory';
+import { readRowNumbers, selectQuantityField } from './rowNumbers';
+import { readDescription, readRowText } from './rowText';
+import { createUnitReader } from './rowUnits';
+
+interface ParseOptions {
+  dateOrder: DateOrder;
+  maxDate: CalendarDate;
+  separators: DecimalSeparators;
+  defaultCategory: ExpenseCategory;
+  /** Dashkeep's own files distinguish a plain service expense from a maintenance record by the title. */
+  isOwnFormat: boolean;
+}
+
+const matchFuelKind = createKeywordMatcher(valueSynonyms.fuelKinds);
+
+function readDateText(readCell: FieldReader): string {
+  return (
+    readCell('date') ||
+    (['year', 'month', 'day'] as const)
+      .map((field) => toCode(readCell(field)))
+      .filter(Boolean)
+      .join('-')
+  );
+}
+
+/** Returns one row, or the reason to skip it, for each record of `table`. */
+export function parseRows(table: SourceTable, options: ParseOptions): (ImportRow | SkippedRow)[] {
+  const tableCategory = findTableCategory(table);
+  const isBlankPartial = hasFullTankMarks(table);
+  const readUnits = createUnitReader(table);
+
+  function parseRecord(record: SourceRecord): ImportRow | SkippedRow {
+    const readCell = (field: Field): string => getCell(record.cells, table.columns[field]);
+    const origin = {
+      lineNumber: record.lineNumber,
+      vehicleName: unescapeFormula(readCell('vehicle')) || (record.vehicleName ?? ''),
+    };
+
+    function skipRecord(reason: string): SkippedRow {
+      return {
+        ...origin,
+        reason,
+        isFill: Boolean(parseSmallNumber(readCell(selectQuantityField(readCell)))),
+      };
+    }
+
+    if (record.skipReason) return skipRecord(record.skipReason);
+    const dateText = readDateText(readCell);
+    const date = parseDateCell(dateText, readCell('date') ? options.dateOrder : 'yearFirst');
+    if (!date) return skipRecord(dateText ? `${quoteCell(dateText)} isn’t a date.` : 'It has no date.');
+    if (date > options.maxDate) return skipRecord(`The date ${quoteCell(dateText)} is in the future.`);
+
+    const numbers = readRowNumbers(readCell, options.separators);
+    if ('skipReason' in numbers) return skipRecord(numbers.skipReason);
+    const { amountHundredths, odometer, quantity } = numbers;
+
+    const namedCategory = record.category ?? findRowCategory(readCell, numbers, tableCategory);
+    if (namedCategory === 'income') return skipRecord('It is income, not spending.');
+    const description = readDescription(readCell, namedCategory ?? options.defaultCategory);
+    const hasOnlyOdometer = amountHundredths === null && !namedCategory && !description && !readCell('note');
+    const category = hasOnlyOdometer ? 'reading' : (namedCategory ?? options.defaultCategory);
+    const isFill = category === 'fuel';
+    const isEmpty =
+      odometer === null &&
+      (category === 'reading' || (isFill && amountHundredths === null && quantity === null));
+    if (isEmpty) return skipRecord('It has no price and no odometer.');
+
+    // An expense must have an amount, so any other row without one is kept as a record without cost.
+    const isServiceRecord = category === 'service' && (description !== '' || !options.isOwnFormat);
+    const isRecord = !isFill && category !== 'reading' && (isServiceRecord || amountHundredths === null);
+    const text = readRowText(readCell, {
+      description,
+      defaultTitle: isRecord ? EXPENSE_CATEGORY_LABELS[category] : null,
+    });
+    const flags = isFill ? readFillFlags(record, readCell, isBlankPartial) : NO_FILL_FLAGS;
+    const fuelKind = isFill ? matchFuelKind(readCell('fuelName') || readCell('category')) : undefined;
+
+    return {
+      ...origin,
+      ...text,
+      ...flags,
+      ...readUnits(record, readCell, fuelKind),
+      date,
+      category: isRecord ? 'service' : category,
+      hasDefaultCategory: !namedCategory && amountHundredths !== null,
+      amountHundredths,
+      odometer,
+      quantity: isFill ? (quantity ?? numbers.impliedQuantity) : null,
+      fuelKind,
+      warnings: [...numbers.warnings, ...flags.warnings, ...text.warnings],
+    };
+  }
+
+  return table.records.map(parseRecord);
+}

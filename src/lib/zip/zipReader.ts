@@ -1,0 +1,160 @@
+// Reads a ZIP file through its central directory. Offsets follow PKWARE's APPNOTE.TXT, section 4.3.
+// fflate's `unzipSync` needs the whole file in memory, and its streaming `Unzip` ends a stored entry at the
+// first four bytes that equal the data descriptor's signature.
+import { inflateSync, strFromU8 } from 'fflate';
+import { ArchiveError } from '../../domain/backup/archiveError';
+import { assertWithinLimit, MAX_FILE_SIZE } from '../../domain/backup/archiveLimits';
+import type { Digest } from '../../domain/backup/manifest';
+import type { RandomAccessReader } from '../../platform/fileStore';
+
+const LOCAL_HEADER = { signature: 0x04034b50, size: 30 };
+const DIRECTORY_HEADER = { signature: 0x02014b50, size: 46 };
+const END_RECORD = { signature: 0x06054b50, size: 22 };
+const ZIP64_END_RECORD = { signature: 0x06064b50, size: 56 };
+const ZIP64_LOCATOR = { signature: 0x07064b50, size: 20 };
+
+const MAX_COMMENT_SIZE = 0xffff;
+/** In a 32-bit field, it means that the value is in a ZIP64 structure. Some tools use it at any size. */
+const ZIP64_MARKER = 0xffffffff;
+const ZIP64_EXTRA_FIELD_ID = 1;
+const ENCRYPTED_FLAG = 1;
+const STORE_METHOD = 0;
+const DEFLATE_METHOD = 8;
+
+export interface ZipEntry extends Digest {
+  path: string;
+  isEncrypted: boolean;
+  method: number;
+  compressedSize: number;
+  headerOffset: number;
+}
+
+/** Returns the unsigned little-endian integer of `byteCount` bytes at `offset`. */
+function readInteger(bytes: Uint8Array, offset: number, byteCount: 2 | 4 | 8): number {
+  const field = bytes.subarray(offset, offset + byteCount);
+  if (field.length < byteCount) throw new ArchiveError('corrupt', `The field at ${offset} is out of range`);
+  return field.reduceRight((value, byte) => value * 256 + byte, 0);
+}
+
+function readRange(reader: RandomAccessReader, offset: number, length: number): Uint8Array {
+  if (offset < 0 || offset + length > reader.size) {
+    throw new ArchiveError('corrupt', `${length} bytes at ${offset} exceed the file size ${reader.size}`);
+  }
+  return reader.readBytes(offset, length);
+}
+
+function assertSignature(record: Uint8Array, signature: number): void {
+  if (readInteger(record, 0, 4) !== signature) {
+    throw new ArchiveError('corrupt', `A record lacks the signature 0x${signature.toString(16)}`);
+  }
+}
+
+function readRecord(
+  reader: RandomAccessReader,
+  offset: number,
+  { signature, size }: typeof END_RECORD,
+): Uint8Array {
+  const record = readRange(reader, offset, size);
+  assertSignature(record, signature);
+  return record;
+}
+
+function findEndRecordOffset(reader: RandomAccessReader): number {
+  const tailOffset = Math.max(0, reader.size - END_RECORD.size - MAX_COMMENT_SIZE);
+  const tail = readRange(reader, tailOffset, reader.size - tailOffset);
+  for (let index = tail.length - END_RECORD.size; index >= 0; index -= 1) {
+    if (readInteger(tail, index, 4) === END_RECORD.signature) return tailOffset + index;
+  }
+  const isZipPrefix =
+    reader.size < 4 || readInteger(readRange(reader, 0, 4), 0, 4) === LOCAL_HEADER.signature;
+  throw new ArchiveError(
+    isZipPrefix ? 'truncated' : 'notZip',
+    'The end of central directory record is missing',
+  );
+}
+
+function locateDirectory(reader: RandomAccessReader): { size: number; offset: number } {
+  const endOffset = findEndRecordOffset(reader);
+  const endRecord = readRecord(reader, endOffset, END_RECORD);
+  const size = readInteger(endRecord, 12, 4);
+  const offset = readInteger(endRecord, 16, 4);
+  if (size !== ZIP64_MARKER && offset !== ZIP64_MARKER) return { size, offset };
+
+  const locator = readRecord(reader, endOffset - ZIP64_LOCATOR.size, ZIP64_LOCATOR);
+  const zip64Record = readRecord(reader, readInteger(locator, 8, 8), ZIP64_END_RECORD);
+  return { size: readInteger(zip64Record, 40, 8), offset: readInteger(zip64Record, 48, 8) };
+}
+
+function findZip64ValuesOffset(extraFields: Uint8Array): number {
+  let offset = 0;
+  while (readInteger(extraFields, offset, 2) !== ZIP64_EXTRA_FIELD_ID) {
+    offset += 4 + readInteger(extraFields, offset + 2, 2);
+  }
+  return offset + 4;
+}
+
+/** The ZIP64 extra field holds only the marked values, in this order. */
+function resolveZip64Values(entry: ZipEntry, extraFields: Uint8Array): ZipEntry {
+  const resolvedEntry = { ...entry };
+  const markedKeys = (['size', 'compressedSize', 'headerOffset'] as const).filter(
+    (key) => entry[key] === ZIP64_MARKER,
+  );
+  markedKeys.forEach((key, index) => {
+    resolvedEntry[key] = readInteger(extraFields, findZip64ValuesOffset(extraFields) + index * 8, 8);
+  });
+  return resolvedEntry;
+}
+
+function parseDirectoryHeader(header: Uint8Array): { entry: ZipEntry; headerSize: number } {
+  assertSignature(header, DIRECTORY_HEADER.signature);
+  const nameEnd = DIRECTORY_HEADER.size + readInteger(header, 28, 2);
+  const extraFieldsEnd = nameEnd + readInteger(header, 30, 2);
+  const entry: ZipEntry = {
+    // Some Windows tools write backslashes.
+    path: strFromU8(header.subarray(DIRECTORY_HEADER.size, nameEnd)).replaceAll('\\', '/'),
+    isEncrypted: (readInteger(header, 8, 2) & ENCRYPTED_FLAG) !== 0,
+    method: readInteger(header, 10, 2),
+    crc32: readInteger(header, 16, 4),
+    compressedSize: readInteger(header, 20, 4),
+    size: readInteger(header, 24, 4),
+    headerOffset: readInteger(header, 42, 4),
+  };
+  return {
+    entry: resolveZip64Values(entry, header.subarray(nameEnd, extraFieldsEnd)),
+    headerSize: extraFieldsEnd + readInteger(header, 32, 2),
+  };
+}
+
+export function listZipEntries(reader: RandomAccessReader): ZipEntry[] {
+  const { size, offset } = locateDirectory(reader);
+  assertWithinLimit('The size of the central directory', size, MAX_FILE_SIZE);
+  const entries: ZipEntry[] = [];
+  let remainingHeaders = readRange(reader, offset, size);
+  while (remainingHeaders.length > 0) {
+    const { entry, headerSize } = parseDirectoryHeader(remainingHeaders);
+    entries.push(entry);
+    remainingHeaders = remainingHeaders.subarray(headerSize);
+  }
+  return entries;
+}
+
+/** Returns the uncompressed content, without verifying its checksum. */
+export function readZipEntry(reader: RandomAccessReader, entry: ZipEntry, maxSize: number): Uint8Array {
+  const { path, method, size, compressedSize, headerOffset } = entry;
+  if (entry.isEncrypted) throw new ArchiveError('encrypted', `${path} is encrypted`);
+  if (method !== STORE_METHOD && method !== DEFLATE_METHOD) {
+    throw new ArchiveError('unsupportedCompression', `${path} has the compression method ${method}`);
+  }
+  assertWithinLimit(`The size of ${path}`, Math.max(size, compressedSize), maxSize);
+
+  const header = readRecord(reader, headerOffset, LOCAL_HEADER);
+  const headerSize = LOCAL_HEADER.size + readInteger(header, 26, 2) + readInteger(header, 28, 2);
+  const data = readRange(reader, headerOffset + headerSize, compressedSize);
+  if (method === STORE_METHOD) return data;
+  try {
+    // The fixed output buffer bounds the memory of an entry that understates its size.
+    return inflateSync(data, { out: new Uint8Array(size) });
+  } catch (cause) {
+    throw new ArchiveError('corrupt', `${path} is not a valid DEFLATE stream`, { cause });
+  }
+}

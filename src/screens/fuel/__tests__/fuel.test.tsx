@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, launchApp, openTab, pressButton, pressControl } from '../../../../testing/appDriver';
+import {
+  createTestServices,
+  readTable,
+  seedExpense,
+  seedSettings,
+  seedVehicle,
+} from '../../../../testing/seeds';
+import { convertVolume } from '../../../domain/common/units';
+
+const FIRST_FILL = {
+  date: '2027-01-01',
+  odometer: 44_000,
+  liters: 40,
+  amountHundredths: 8000,
+  isFullTank: true,
+};
+const SECOND_FILL = { odometer: 44_500, liters: 32, amountHundredths: 6400, isFullTank: true };
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function launchWithFills(fills, vehicleOverrides) {
+  const vehicle = await seedVehicle(services, vehicleOverrides);
+  for (const fill of fills) await seedExpense(services, vehicle, fill);
+  await launchApp(services);
+}
+
+async function openFuelSegment() {
+  await openTab('Expenses');
+  // On the list, Fuel is also a category filter.
+  await pressControl('radio', 'Summary');
+  await pressControl('radio', 'Fuel');
+}
+
+it('shows the economy of a fill while it is typed', async () => {
+  await launchWithFills([FIRST_FILL]);
+  await pressButton('Add fuel');
+
+  await fillField('Volume', '32');
+  await fillField('Odometer', '44500');
+
+  expect(screen.getByText('This tank: 6.4 L/100 km')).toBeOnTheScreen();
+});
+
+it('stores the full-tank and missed-fill flags', async () => {
+  await launchWithFills([]);
+  await pressButton('Add fuel');
+  await fillField('Amount', '20');
+
+  await pressControl('switch', 'Full tank');
+  await pressControl('switch', 'I missed logging a fill-up');
+  await pressButton('Save expense');
+
+  expect(await readTable(services, 'expenses')).toMatchObject([{ isFullTank: 0, hasMissedFill: 1 }]);
+});
+
+it('shows the economy of a fill in the list', async () => {
+  await launchWithFills([FIRST_FILL, SECOND_FILL]);
+
+  await openTab('Expenses');
+
+  expect(screen.getByText('Today · 32.0 L · 6.4 L/100 km')).toBeOnTheScreen();
+});
+
+it('shows the price per liter and the cost per distance', async () => {
+  await launchWithFills([FIRST_FILL, SECOND_FILL]);
+
+  await openFuelSegment();
+
+  expect(screen.getByText('2.000 EUR/L')).toBeOnTheScreen();
+  expect(screen.getByText('0.128 EUR/km')).toBeOnTheScreen();
+});
+
+it('says what to log next after one full tank', async () => {
+  await launchWithFills([FIRST_FILL]);
+
+  await openFuelSegment();
+
+  expect(screen.getByText(/One more full tank/)).toBeOnTheScreen();
+});
+
+it('shows the average in the Fuel economy widget after it is switched on', async () => {
+  await launchWithFills([FIRST_FILL, SECOND_FILL]);
+
+  await pressButton('Edit widgets');
+  await pressControl('switch', 'Fuel economy');
+  await pressButton('Save');
+
+  expect(screen.getByText('6.4 L/100 km')).toBeOnTheScreen();
+});
+
+it('logs Charging in kWh for an electric vehicle', async () => {
+  await launchWithFills([], { fuelType: 'electric' });
+
+  await pressButton('Add charge');
+  await fillField('Amount', '15');
+  await fillField('Energy', '42');
+  await pressButton('Save expense');
+
+  await openTab('Expenses');
+  expect(screen.getByRole('button', { name: 'Charging, 15.00, Today · 42.0 kWh' })).toBeOnTheScreen();
+});
+
+it('shows the economy of a CNG vehicle in kilograms', async () => {
+  await launchWithFills([{ odometer: 45_000, kilograms: 15, isFullTank: true }], { fuelType: 'cng' });
+
+  await pressButton('Add fuel');
+  await fillField('Amount', '20');
+  await fillField('Weight', '14');
+  await fillField('Odometer', '45350');
+  await pressButton('Save expense');
+
+  await openTab('Expenses');
+  expect(screen.getByRole('button', { name: /14\.0 kg.*4\.0 kg\/100 km/ })).toBeOnTheScreen();
+});
+
+it('keeps 10.65 gal unchanged when the fill is opened and saved ten times', async () => {
+  await seedSettings(services, { volumeUnit: 'usGallon' });
+  await launchWithFills([{ liters: convertVolume(10.65, 'usGallon', 'liter') }]);
+  const expectedRows = await readTable(services, 'expenses');
+  await openTab('Expenses');
+
+  for (let saveCount = 0; saveCount < 10; saveCount += 1) {
+    await pressButton(/^Fuel,/);
+    await pressButton('Save expense');
+  }
+
+  expect(await readTable(services, 'expenses')).toEqual(expectedRows);
+});

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { findReminder } from '../../db/maintenance/reminderRepository';
+import { updateSettings } from '../../db/settings/settingsRepository';
+import { getVehicle } from '../../db/vehicles/vehicleRepository';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useServices } from '../../hooks/useRuntime';
+import { useAppNavigation } from '../../navigation/routes';
+import { useOpenReminder } from '../maintenance/useOpenReminder';
+
+/** Opens the reminder of a tapped notification, and makes its vehicle the active one. */
+export function useNotificationTaps(): void {
+  const navigation = useAppNavigation();
+  const { database, notificationScheduler } = useServices();
+  const { runAction } = useFeedback();
+  const openReminder = useOpenReminder();
+
+  useEffect(() => {
+    async function openTappedReminder(reminderId: string): Promise<void> {
+      const reminder = await database.read((sql) => findReminder(sql, reminderId));
+      // A delivered notification can outlive its reminder.
+      if (!reminder) return;
+      const vehicle = await database.read((sql) => getVehicle(sql, reminder.vehicleId));
+      await database.write((sql) => updateSettings(sql, { activeVehicleId: vehicle.id }));
+      // A screen above the tabs may hold unsaved input, so it stays in the stack.
+      if (navigation.isFocused())
+        navigation.navigate('Tabs', { screen: 'Maintenance', params: { segment: 'reminders' } });
+      await openReminder(vehicle, reminder);
+    }
+
+    return notificationScheduler.subscribeToTaps((reminderId) =>
+      runAction(() => openTappedReminder(reminderId), 'That reminder couldn’t be opened.'),
+    );
+  }, [database, navigation, notificationScheduler, openReminder, runAction]);
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { AppText } from '../../components/AppText';
+import { LargeNumberField } from '../../components/form/LargeNumberField';
+import { odometerSchema } from '../../domain/common/fieldSchemas';
+import { UNKNOWN_ODOMETER } from '../../domain/odometer/odometer';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useRuntime';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { saveOdometerReading } from '../../services/vehicles/vehicleService';
+import { FormScreen, type FormOutcome } from '../common/FormScreen';
+import { useOdometerChecks } from './useOdometerChecks';
+
+const readingSchema = z.object({ odometer: odometerSchema });
+
+export function OdometerFormScreen({ route }: ScreenProps<'OdometerForm'>): ReactNode {
+  const { vehicle } = route.params;
+  const services = useServices();
+  const { formatDistance } = useFormatter();
+  const { showSuccess } = useFeedback();
+  const { confirmManualReading } = useOdometerChecks();
+  const form = useSchemaForm(readingSchema, { odometer: '' });
+
+  async function submitReading({ odometer }: { odometer: number }): Promise<FormOutcome> {
+    if (!(await confirmManualReading(vehicle, odometer))) return 'cancelled';
+    await saveOdometerReading(services, vehicle.id, odometer);
+    showSuccess('Odometer updated');
+    return 'done';
+  }
+
+  return (
+    <FormScreen title="Update odometer" form={form} submitLabel="Save reading" onSubmit={submitReading}>
+      <LargeNumberField
+        control={form.control}
+        name="odometer"
+        label="Odometer"
+        inputMode="numeric"
+        autoFocus
+        hint={
+          vehicle.odometer === UNKNOWN_ODOMETER
+            ? `${vehicle.nickname} has no reading yet.`
+            : `${vehicle.nickname} last read ${formatDistance(vehicle.odometer, vehicle.odometerUnit)}.`
+        }
+        unit={
+          <AppText variant="subheading" color="textMuted">
+            {vehicle.odometerUnit}
+          </AppText>
+        }
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import { strToU8, unzipSync } from 'fflate';
+import { FakeDevice } from '../../../../dev/fakes/FakeDevice';
+import { buildArchive, injectFault, stageBytes, UNUSED_MONITOR } from '../../../../testing/archives';
+import { readTable } from '../../../../testing/seeds';
+import { listStoredPaths } from '../../common/storedFiles';
+import { startServices } from '../../startServices';
+import { replaceUnreadableDatabase, shareRawFiles } from '../unreadableDatabase';
+
+const RAW_FILES = {
+  'SQLite/dashkeep.db': strToU8('corrupt database'),
+  'SQLite/dashkeep.db-wal': strToU8('old log'),
+  'photos/old.jpg': strToU8('old photo'),
+};
+
+/** Like SQLite, it cannot open the corrupt file, and creates the database's files when they are absent. */
+async function createCorruptDevice() {
+  const device = new FakeDevice();
+  const { fileStore } = device;
+  for (const [path, bytes] of Object.entries(RAW_FILES))
+    await fileStore.writeBytes(fileStore.getDocumentUri(path), bytes);
+
+  async function openSqlConnection() {
+    const uri = fileStore.getDocumentUri('SQLite/dashkeep.db');
+    if (fileStore.files.get(uri) === RAW_FILES['SQLite/dashkeep.db'])
+      throw new Error('file is not a database');
+    fileStore.files.set(uri, strToU8('new database')).set(`${uri}-wal`, strToU8('new log'));
+    return device.openSqlConnection();
+  }
+
+  return { ...device, openSqlConnection };
+}
+
+function readDocumentFiles({ fileStore }) {
+  return Object.fromEntries(
+    [...fileStore.files].map(([uri, bytes]) => [uri.replace(fileStore.getDocumentUri(''), ''), bytes]),
+  );
+}
+
+it('shares the database files and the photos unchanged', async () => {
+  const device = await createCorruptDevice();
+
+  await shareRawFiles(device, UNUSED_MONITOR);
+
+  expect(unzipSync(device.fileSharer.sharedFiles[0].bytes)).toEqual(RAW_FILES);
+});
+
+it('keeps no file of the old database after the replacement', async () => {
+  const device = await createCorruptDevice();
+
+  await replaceUnreadableDatabase(device, await stageBytes(device, buildArchive()));
+  await startServices(device);
+
+  for (const bytes of Object.values(RAW_FILES))
+    expect([...device.fileStore.files.values()]).not.toContain(bytes);
+});
+
+it('returns the old files to their paths when the new database cannot be written', async () => {
+  const device = await createCorruptDevice();
+  const archive = await stageBytes(device, buildArchive());
+  device.sqlFaults.failWrites();
+
+  await expect(replaceUnreadableDatabase(device, archive)).rejects.toThrow('Injected failure');
+
+  expect(readDocumentFiles(device)).toEqual(RAW_FILES);
+});
+
+it('launches with the old database or the complete new one after a crash at any step', async () => {
+  const bytes = buildArchive();
+  const statuses = new Set();
+
+  for (let stepIndex = 0, wasTriggered = true; wasTriggered; stepIndex += 1) {
+    const device = await createCorruptDevice();
+    const archive = await stageBytes(device, bytes);
+    const clearFault = injectFault(device, stepIndex, true);
+
+    const [{ status }] = await Promise.allSettled([replaceUnreadableDatabase(device, archive)]);
+    ({ wasTriggered } = clearFault());
+
+    if (status === 'fulfilled') {
+      expect(await readTable(await startServices(device), 'documents')).toHaveLength(1);
+      expect(await listStoredPaths(device.fileStore)).toEqual(['photos/d1.jpg', 'sounds/s1.mp3']);
+    } else {
+      await expect(startServices(device)).rejects.toThrow('file is not a database');
+      expect(await listStoredPaths(device.fileStore)).toContain('photos/old.jpg');
+    }
+    statuses.add(status);
+  }
+  expect([...statuses]).toEqual(['rejected', 'fulfilled']);
+});

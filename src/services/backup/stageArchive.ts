@@ -1,0 +1,136 @@
+import { openArchivedRecords, resetChatSharing } from '../../db/backup/archivedSnapshot';
+import {
+  countRecords,
+  listReferencedPaths,
+  readSnapshot,
+  type RecordCounts,
+  type Snapshot,
+} from '../../db/backup/snapshot';
+import { initializeSettings, updateSettings } from '../../db/settings/settingsRepository';
+import { listVehicles } from '../../db/vehicles/vehicleRepository';
+import { sumSizes } from '../../domain/backup/archiveLimits';
+import { assertStoredFilePath, countPhotoPaths, STAGING_DIRECTORY } from '../../domain/backup/archivePaths';
+import type { ManifestFile } from '../../domain/backup/manifest';
+import type { Timestamp } from '../../domain/common/calendarDate';
+import { getDefaultSettings } from '../../domain/settings/settings';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
+import { createProgressReporter, type TaskMonitor } from '../../lib/taskMonitor';
+import type { Adapters } from '../../platform/adapters';
+import { createArchiveReader, matchesDigest, type ArchiveReader } from './archiveReader';
+import { assertAvailableStorage } from './assertAvailableStorage';
+
+interface ValidatedRecords {
+  /** In the current schema. */
+  snapshot: Snapshot;
+  vehicles: Vehicle[];
+  counts: RecordCounts;
+  /** The number of documents that were exported without a photo. */
+  missingPhotoCount: number;
+}
+
+/** An archive that passed every check. Nothing outside the cache directory has changed yet. */
+export interface StagedArchive extends ValidatedRecords {
+  exportedAt: Timestamp;
+  /** The files in the staging directory. It omits those that this device already stores unchanged. */
+  stagedPaths: Set<string>;
+}
+
+export function getStagedUri({ fileStore }: Adapters, path: string): string {
+  return fileStore.getCacheUri(`${STAGING_DIRECTORY}/${path}`);
+}
+
+/** It logs a failure, which the next launch retries. */
+export function discardStagedFiles({ fileStore, system }: Adapters): Promise<void> {
+  return fileStore.deleteDirectory(fileStore.getCacheUri(STAGING_DIRECTORY)).catch(system.logError);
+}
+
+/** Restores the records into an in-memory database, so that they are proven before the real one changes. */
+async function validateRecords(
+  adapters: Adapters,
+  { manifest, readRecords }: ArchiveReader,
+): Promise<ValidatedRecords> {
+  const records = readRecords();
+  const database = await openArchivedRecords(
+    await adapters.openInMemoryConnection(),
+    records,
+    manifest.schemaVersion,
+  );
+  const archivedPaths = new Set(manifest.files.map(({ path }) => path));
+  try {
+    return await database.write(async (sql) => {
+      const referencedPaths = await listReferencedPaths(sql);
+      referencedPaths.forEach(assertStoredFilePath);
+      await resetChatSharing(sql);
+      await initializeSettings(sql, getDefaultSettings(adapters.region));
+      await updateSettings(sql, { hasCompletedOnboarding: true, lastExportAt: manifest.exportedAt });
+      return {
+        snapshot: await readSnapshot(sql),
+        vehicles: await listVehicles(sql),
+        counts: await countRecords(sql),
+        missingPhotoCount: countPhotoPaths(referencedPaths.filter((path) => !archivedPaths.has(path))),
+      };
+    });
+  } finally {
+    await database.close();
+  }
+}
+
+async function isAlreadyStored({ fileStore }: Adapters, file: ManifestFile): Promise<boolean> {
+  const uri = fileStore.getDocumentUri(file.path);
+  return (
+    (await fileStore.findFileSize(uri)) === file.size && matchesDigest(await fileStore.readBytes(uri), file)
+  );
+}
+
+async function stageContent(
+  adapters: Adapters,
+  archive: ArchiveReader,
+  monitor: TaskMonitor,
+): Promise<StagedArchive> {
+  const { exportedAt, records, files } = archive.manifest;
+  const contentSize = records.size + sumSizes(files);
+  assertAvailableStorage(adapters.fileStore, contentSize);
+  const reportProgress = createProgressReporter(monitor, contentSize);
+
+  const validatedRecords = await validateRecords(adapters, archive);
+  await reportProgress(records.size);
+
+  const stagedPaths = new Set<string>();
+  for (const file of files) {
+    const bytes = archive.readFile(file);
+    if (!(await isAlreadyStored(adapters, file))) {
+      await adapters.fileStore.writeBytes(getStagedUri(adapters, file.path), bytes);
+      stagedPaths.add(file.path);
+    }
+    await reportProgress(file.size);
+  }
+  return { ...validatedRecords, exportedAt, stagedPaths };
+}
+
+async function stageArchive(adapters: Adapters, uri: string, monitor: TaskMonitor): Promise<StagedArchive> {
+  const reader = adapters.fileStore.openReader(uri);
+  try {
+    return await stageContent(adapters, createArchiveReader(reader), monitor);
+  } catch (error) {
+    await discardStagedFiles(adapters);
+    throw error;
+  } finally {
+    reader.close();
+  }
+}
+
+/** Validates the archive that the user picks, and extracts its files. Resolves to null when none is picked. */
+export async function pickAndStageArchive(
+  adapters: Adapters,
+  monitor: TaskMonitor,
+): Promise<StagedArchive | null> {
+  const { documentPicker, fileStore, system } = adapters;
+  // Android's file providers report several MIME types for ZIP, so the content decides.
+  const pickedFile = await documentPicker.pickFile('*/*');
+  if (!pickedFile) return null;
+  try {
+    return await stageArchive(adapters, pickedFile.uri, monitor);
+  } finally {
+    await fileStore.deleteFile(pickedFile.uri).catch(system.logError);
+  }
+}

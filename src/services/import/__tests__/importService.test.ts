@@ -1,0 +1,256 @@
+import { TODAY } from '../../../../testing/builders';
+import { importLines, previewLines } from '../../../../testing/importFiles';
+import {
+  createTestServices,
+  readTable,
+  seedExpense,
+  seedVehicle,
+  type TestServices,
+} from '../../../../testing/seeds';
+import { listFills } from '../../../db/fuel/fillQueries';
+import { listTankIntervals } from '../../../domain/fuel/fuelEconomy';
+import type { Vehicle } from '../../../domain/vehicles/vehicle';
+import { convertAllVehicles } from '../../vehicles/vehicleService';
+import { importPlans, pickSourceFile } from '../importService';
+
+const FUEL_HEADER = 'Date,Odometer,Liters,Total';
+const MIXED_LINES = [
+  'Date,Category,Description,Odometer,Liters,Total',
+  '2026-03-01,Fuel,,50000,40,60',
+  '2026-03-02,Fuel,,50400,30,',
+  '2026-03-03,Service,Brake pads,50500,,180',
+  '2026-03-04,Service,Recall,50600,,0',
+  '2026-03-05,Toll,,,,5',
+  '2026-03-05,Toll,,,,5',
+];
+
+let services: TestServices;
+let vehicle: Vehicle;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  vehicle = await seedVehicle(services);
+});
+
+function readAllTables() {
+  return Promise.all(
+    ['vehicles', 'expenses', 'maintenanceRecords', 'odometerReadings'].map((table) =>
+      readTable(services, table),
+    ),
+  );
+}
+
+async function listIntervalDistances() {
+  const fills = await services.database.read((sql) =>
+    listFills(sql, vehicle, { startDate: '2026-01-01', endDate: TODAY }),
+  );
+  return listTankIntervals(fills).map(({ distance }) => distance);
+}
+
+it('stores a service row as a record with one linked expense', async () => {
+  await importLines(services, [MIXED_LINES[0], MIXED_LINES[3]]);
+
+  const [record] = await readTable(services, 'maintenanceRecords');
+  expect(await readTable(services, 'expenses')).toMatchObject([
+    { maintenanceRecordId: record.id, amountHundredths: 18_000, note: 'Brake pads' },
+  ]);
+});
+
+it('stores a service row with no price as a record without cost', async () => {
+  await importLines(services, [MIXED_LINES[0], MIXED_LINES[4]]);
+
+  expect(await readTable(services, 'maintenanceRecords')).toMatchObject([{ title: 'Recall' }]);
+  expect(await readTable(services, 'expenses')).toEqual([]);
+});
+
+it('converts to liters and to the unit of the vehicle', async () => {
+  await importLines(services, ['Date,Odometer (mi),Fuel (US gal),Total', '2026-03-01,25000,10,35']);
+
+  expect(await readTable(services, 'expenses')).toMatchObject([
+    { odometer: 40_234, liters: expect.closeTo(37.854) },
+  ]);
+});
+
+it('matches the vehicles of a file by name, and adds the others', async () => {
+  await importLines(services, ['Date,Vehicle,Total', '2026-03-01,DAILY,10', '2026-03-01,Camper,20']);
+
+  const [, camper] = await readTable(services, 'vehicles');
+  expect(await readTable(services, 'expenses')).toMatchObject([
+    { vehicleId: vehicle.id },
+    { vehicleId: camper.id },
+  ]);
+});
+
+describe('fuel economy', () => {
+  it.each([
+    ['has no price', '2026-03-03,50900,30,0'],
+    ['has no price and no odometer', '2026-03-03,,30,'],
+    ['is skipped', '2026-03-33,50900,30,45'],
+  ])('omits the interval of a fill that %s', async (_name, line) => {
+    await importLines(services, [
+      FUEL_HEADER,
+      '2026-03-01,50000,30,45',
+      '2026-03-02,50400,30,45',
+      line,
+      '2026-03-04,51300,30,45',
+      '2026-03-05,51750,30,45',
+    ]);
+
+    expect(await listIntervalDistances()).toEqual([400, 450]);
+  });
+
+  it('omits the interval of the next fill in the app when the newest imported one has no price', async () => {
+    await importLines(services, [
+      FUEL_HEADER,
+      '2026-03-01,50000,30,45',
+      '2026-03-02,50400,30,45',
+      '2026-03-03,50900,30,',
+    ]);
+
+    await seedExpense(services, vehicle, { odometer: 51_300, liters: 30, isFullTank: true });
+
+    expect(await listIntervalDistances()).toEqual([400]);
+  });
+
+  it('ignores a free charge of a plug-in hybrid', async () => {
+    await importLines(services, [
+      `${FUEL_HEADER},kWh`,
+      '2026-03-01,50000,30,45,',
+      '2026-03-02,50200,,0,9',
+      '2026-03-03,50700,30,45,',
+    ]);
+
+    expect(await listIntervalDistances()).toEqual([700]);
+  });
+});
+
+describe('the odometer', () => {
+  const MISTYPED_LINES = [
+    FUEL_HEADER,
+    '2026-03-01,50000,30,45',
+    '2026-03-08,50400,30,45',
+    '2026-03-15,508000,30,45',
+  ];
+
+  it('rises to the highest consistent reading', async () => {
+    await importLines(services, MISTYPED_LINES);
+
+    expect(await readTable(services, 'vehicles')).toMatchObject([{ odometer: 50_400 }]);
+  });
+
+  it('is left out of the row that mistypes it', async () => {
+    await importLines(services, MISTYPED_LINES);
+
+    expect((await readTable(services, 'expenses')).map(({ odometer }) => odometer)).toEqual([
+      50_000,
+      50_400,
+      null,
+    ]);
+  });
+
+  it('does not follow a suspect reading that the owner keeps', async () => {
+    await importLines(services, MISTYPED_LINES, { keepsSuspectOdometers: true });
+
+    expect((await readTable(services, 'expenses'))[2].odometer).toBe(508_000);
+    expect(await readTable(services, 'vehicles')).toMatchObject([{ odometer: 50_400 }]);
+  });
+
+  it.each([
+    ['older and lower', '2025-03-01,30000,30,45'],
+    ['implausibly far ahead', '2027-01-08,444000,30,45'],
+  ])('stays when the only reading of the file is %s', async (_name, line) => {
+    await importLines(services, [FUEL_HEADER, line]);
+
+    expect(await readTable(services, 'vehicles')).toMatchObject([{ odometer: 44_000 }]);
+  });
+});
+
+describe('a second import', () => {
+  it.each([
+    ['at once', async () => undefined],
+    ['after the vehicle was converted to miles', () => convertAllVehicles(services, 'mi')],
+    ['while another vehicle is active', () => seedVehicle(services, { nickname: 'Camper' })],
+  ])('adds nothing %s', async (_name, changeApp) => {
+    await importLines(services, MIXED_LINES);
+    await changeApp();
+    const tables = await readAllTables();
+
+    await importLines(services, MIXED_LINES);
+
+    expect(await readAllTables()).toEqual(tables);
+  });
+
+  it('adds a third toll with the date and amount of two stored ones', async () => {
+    await importLines(services, MIXED_LINES);
+
+    await importLines(services, [...MIXED_LINES, '2026-03-05,Toll,,,,5']);
+
+    expect(
+      (await readTable(services, 'expenses')).filter(({ category }) => category === 'toll'),
+    ).toHaveLength(3);
+  });
+
+  it('adds a fill with the date and amount of a stored one, but another odometer', async () => {
+    await importLines(services, [FUEL_HEADER, '2026-03-01,44100,12,20']);
+
+    await importLines(services, [FUEL_HEADER, '2026-03-01,44400,12,20']);
+
+    expect(await readTable(services, 'expenses')).toHaveLength(2);
+  });
+});
+
+describe('the transaction', () => {
+  const { plans } = previewLines(['Date,Total', ...Array<string>(1000).fill('2026-03-01,5')]);
+
+  it('changes nothing when its last statement fails', async () => {
+    const tables = await readAllTables();
+    services.sqlFaults.failWhen((statement) => statement.startsWith('UPDATE settings'));
+
+    await expect(importPlans(services, plans)).rejects.toThrow('Injected failure');
+
+    expect(await readAllTables()).toEqual(tables);
+  });
+
+  it('changes nothing when it is aborted', async () => {
+    const tables = await readAllTables();
+    const controller = new AbortController();
+
+    await expect(
+      importPlans(services, plans, { signal: controller.signal, onProgress: () => controller.abort() }),
+    ).rejects.toThrow('aborted');
+
+    expect(await readAllTables()).toEqual(tables);
+  });
+
+  it('reports its progress', async () => {
+    const onProgress = jest.fn();
+
+    await importPlans(services, plans, { onProgress });
+
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  });
+});
+
+it('refuses a file over 20 MB without reading it, and deletes the copy', async () => {
+  services.documentPicker.nextFile = { name: 'large.csv', bytes: new Uint8Array(20 * 1024 ** 2 + 1) };
+  const readBytes = jest.spyOn(services.fileStore, 'readBytes');
+
+  await expect(pickSourceFile(services)).rejects.toMatchObject({ code: 'tooLarge' });
+
+  expect(readBytes).not.toHaveBeenCalled();
+  expect(services.fileStore.files.size).toBe(0);
+});
+
+it('adds an unpriced fill of a secondary fuel only once', async () => {
+  const lines = [
+    'Date,Odometer,Fuel type,Liters,Total',
+    '2026-03-01,50000,Diesel,40,60',
+    '2026-03-02,50100,AdBlue,5,0',
+  ];
+  await importLines(services, lines);
+  const expectedReadings = await readTable(services, 'odometerReadings');
+
+  await importLines(services, lines);
+
+  expect(await readTable(services, 'odometerReadings')).toEqual(expectedReadings);
+});

@@ -1,0 +1,58 @@
+import { getVehicle } from '../../db/vehicles/vehicleRepository';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
+import { vehicleDraftSchema, type VehicleDraft, type VehicleFields } from '../../domain/vehicles/vehicleForm';
+import { findVinCandidates, type VinCandidate } from '../../domain/vin/findVinCandidates';
+import type { ImageSource } from '../../platform/imagePicker';
+import { runWithDraft, takeDraft } from '../common/formDraft';
+import type { Services } from '../services';
+
+const DRAFT_FILE_PATH = 'vehicleDraft.json';
+
+export type VinScanFailure = 'noCandidate' | 'failed' | 'permissionDenied';
+
+export type VinScanResult =
+  { status: 'found'; candidates: VinCandidate[] } | { status: 'cancelled' } | { status: VinScanFailure };
+
+async function recognizeAndDeleteImage(
+  { fileStore, system, textRecognizer }: Services,
+  uri: string,
+): Promise<string> {
+  try {
+    return await textRecognizer.recognizeText(uri);
+  } finally {
+    await fileStore.deleteFile(uri).catch(system.logError);
+  }
+}
+
+/** Picks an image and finds the VINs in it. The app's copy of the image is deleted whatever the outcome. */
+export async function scanVin(
+  services: Services,
+  source: ImageSource,
+  draft?: VehicleDraft,
+): Promise<VinScanResult> {
+  const { clock, imagePicker, system } = services;
+  try {
+    const pickResult = draft
+      ? await runWithDraft(services, DRAFT_FILE_PATH, draft, () => imagePicker.pickImage(source))
+      : await imagePicker.pickImage(source);
+    if (pickResult.status !== 'picked') return pickResult;
+    const text = await recognizeAndDeleteImage(services, pickResult.uri);
+    const candidates = findVinCandidates(text, clock.getNow().getFullYear());
+    return candidates.length > 0 ? { status: 'found', candidates } : { status: 'noCandidate' };
+  } catch (error) {
+    system.logError(error);
+    return { status: 'failed' };
+  }
+}
+
+/** Returns the vehicle form whose scan was waiting for the picker when the app ended. */
+export async function recoverVehicleForm(
+  services: Services,
+): Promise<{ vehicle?: Vehicle; recoveredFields: VehicleFields } | null> {
+  const draft = await takeDraft(services, DRAFT_FILE_PATH, vehicleDraftSchema);
+  if (!draft) return null;
+  const { vehicleId, fields } = draft;
+  const vehicle =
+    vehicleId === null ? undefined : await services.database.read((sql) => getVehicle(sql, vehicleId));
+  return { vehicle, recoveredFields: fields };
+}
