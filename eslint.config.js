@@ -6,14 +6,16 @@ const TEST_FILES = ['**/__tests__/**', 'testing/**', 'e2e/**'];
 
 /** The directories of src/ that each layer may import, besides its own. */
 const ALLOWED_LAYER_IMPORTS = {
-  domain: ['data'],
+  lib: [],
+  domain: ['data', 'lib'],
+  importer: ['domain', 'lib'],
   theme: ['domain'],
   components: ['theme', 'domain'],
-  platform: ['domain'],
-  db: ['platform', 'domain'],
-  services: ['db', 'platform', 'domain'],
-  store: ['services', 'db', 'platform', 'domain'],
-  hooks: ['store', 'services', 'db', 'platform', 'components', 'theme', 'domain'],
+  platform: ['domain', 'lib'],
+  db: ['platform', 'domain', 'lib'],
+  services: ['db', 'platform', 'importer', 'domain', 'lib'],
+  store: ['services', 'db', 'platform', 'domain', 'lib'],
+  hooks: ['store', 'services', 'db', 'platform', 'components', 'theme', 'domain', 'lib'],
 };
 
 const layerZones = Object.entries(ALLOWED_LAYER_IMPORTS).map(([layer, allowedLayers]) => ({
@@ -126,7 +128,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{domain,db,services}/**/*.ts'],
+    files: ['src/{lib,domain,importer,db,services}/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [

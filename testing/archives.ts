@@ -8,13 +8,13 @@ import { exportArchive } from '../src/services/backup/exportArchive';
 import { restoreArchive } from '../src/services/backup/restoreArchive';
 import { pickAndStageArchive } from '../src/services/backup/stageArchive';
 import type { Services } from '../src/services/services';
-import schema1Records from './schema1Records.json';
+import schema1Snapshot from './schema1Snapshot.json';
 import { createTestServices, seedVehicle, type TestServices } from './seeds';
 
 type Entries = Record<string, Uint8Array>;
 
 /** One row of every table, as the first release exports it. It must never change once that is released. */
-export const RECORDS = schema1Records;
+export const SNAPSHOT = schema1Snapshot;
 export const FILES = { 'photos/d1.jpg': strToU8('photo content'), 'sounds/s1.mp3': strToU8('sound content') };
 export const EXPORTED_AT = '2026-12-24T12:00:00.000Z';
 export const UNUSED_MONITOR = { signal: new AbortController().signal, onProgress: () => undefined };
@@ -25,29 +25,29 @@ function getDigest(bytes: Uint8Array) {
 
 /** Returns the entries of an archive in format 1, built without the app's own writer. */
 export function buildArchiveEntries({
-  records = RECORDS as unknown,
+  records = SNAPSHOT as unknown,
   files = FILES as Entries,
   manifest = {},
 } = {}): Entries {
-  const recordBytes = strToU8(JSON.stringify(records));
+  const snapshotBytes = strToU8(JSON.stringify(records));
   const manifestJson = JSON.stringify({
     formatVersion: 1,
     schemaVersion: 1,
     exportedAt: EXPORTED_AT,
-    records: getDigest(recordBytes),
+    records: getDigest(snapshotBytes),
     files: Object.entries(files).map(([path, bytes]) => ({ path, ...getDigest(bytes) })),
     ...manifest,
   });
-  return { 'records.json': recordBytes, ...files, 'dashkeep.json': strToU8(manifestJson) };
+  return { 'records.json': snapshotBytes, ...files, 'dashkeep.json': strToU8(manifestJson) };
 }
 
 export function buildArchive(options?: Parameters<typeof buildArchiveEntries>[0]) {
   return zipSync(buildArchiveEntries(options));
 }
 
-/** Returns `RECORDS` with `changes` applied to the row of `tableName`. */
-export function changeRecord(tableName: keyof typeof RECORDS, changes: object) {
-  return { ...RECORDS, [tableName]: [{ ...RECORDS[tableName][0], ...changes }] };
+/** Returns `SNAPSHOT` with `changes` applied to the row of `tableName`. */
+export function changeRow(tableName: keyof typeof SNAPSHOT, changes: object) {
+  return { ...SNAPSHOT, [tableName]: [{ ...SNAPSHOT[tableName][0], ...changes }] };
 }
 
 export function stageBytes(device: FakeDevice, bytes: Uint8Array, monitor = UNUSED_MONITOR) {
@@ -67,7 +67,7 @@ export async function exportBytes(services: TestServices) {
 /** Stores `bytes` at `filePath`, with a document that references them. */
 export async function seedPhoto(services: Services, vehicle: Vehicle, filePath: string, bytes: Uint8Array) {
   const row = {
-    ...RECORDS.documents[0],
+    ...SNAPSHOT.documents[0],
     id: services.generateId(),
     vehicleId: vehicle.id,
     reminderId: null,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { deleteExpense } from '../src/db/expenses/expenseRepository';
+import { deleteExpenseRow } from '../src/db/expenses/expenseRepository';
 import { deleteReminderRow, findReminder } from '../src/db/maintenance/reminderRepository';
 import { deleteMaintenanceRecord } from '../src/db/maintenance/serviceRecordRepository';
 import { updateVehicle } from '../src/db/vehicles/vehicleRepository';
@@ -52,8 +52,8 @@ const OPERATIONS = {
     },
   },
   expenses: {
-    deleteExpense: async ({ services, ledger, row }) => {
-      await services.database.write((sql) => deleteExpense(sql, row.id));
+    deleteExpenseRow: async ({ services, ledger, row }) => {
+      await services.database.write((sql) => deleteExpenseRow(sql, row.id));
       ledger.delete(row.maintenanceRecordId ?? row.id);
     },
   },

@@ -1,4 +1,5 @@
-import type { FileStore, RandomAccessReader, SequentialWriter } from '../../src/platform/fileStore';
+import type { RandomAccessReader } from '../../src/lib/randomAccessReader';
+import type { FileStore, SequentialWriter } from '../../src/platform/fileStore';
 
 type FileOperation = 'read' | 'write' | 'move' | 'delete';
 

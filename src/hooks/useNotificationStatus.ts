@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { updateSettings } from '../db/settings/settingsRepository';
+import { saveSettings } from '../services/settings/settingsService';
 import { useSettings } from './useAppState';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
@@ -20,7 +20,7 @@ export function useNotificationStatus(): NotificationStatus {
   async function enableNotifications(): Promise<void> {
     if (permission === 'requestable') await services.notificationScheduler.requestPermission();
     // The write also makes the store read the permission again.
-    await services.database.write((sql) => updateSettings(sql, { areNotificationsEnabled: true }));
+    await saveSettings(services, { areNotificationsEnabled: true });
     if (permission === 'denied') await services.system.openSettings();
   }
 

@@ -1,10 +1,10 @@
-import { updateSettings } from '../db/settings/settingsRepository';
 import type { Settings } from '../domain/settings/settings';
+import { saveSettings } from '../services/settings/settingsService';
 import { useFeedback } from './useFeedback';
 import { useServices } from './useRuntime';
 
 export function useSaveSettings(): (changes: Partial<Settings>) => Promise<void> {
-  const { database } = useServices();
+  const services = useServices();
   const { runAction } = useFeedback();
-  return (changes) => runAction(() => database.write((sql) => updateSettings(sql, changes)));
+  return (changes) => runAction(() => saveSettings(services, changes));
 }

@@ -38,7 +38,7 @@ function skipExcessVehicles(results: (ImportRow | SkippedRow)[]): (ImportRow | S
   });
 }
 
-/** Converts the records of `file` to rows. The result's `tables` include the owner's column assignments. */
+/** Converts the rows of `file` to rows. The result's `tables` include the owner's column assignments. */
 export function parseSourceFile(file: SourceFile, answers: ImportAnswers, today: CalendarDate): ParsedFile {
   const tables = file.tables.map((table, index) => ({
     ...table,

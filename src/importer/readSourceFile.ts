@@ -1,10 +1,10 @@
 import { assertFileSize, ImportError } from './importError';
-import { parseCsvRecords } from './readers/csvRecords';
+import { parseCsvRows } from './readers/csvRows';
 import { readDrivvo } from './readers/drivvoReader';
 import { readFuelio } from './readers/fuelioReader';
 import { splitAtHeaders, splitAtMarkers } from './readers/sections';
 import { readTables } from './readers/tableReader';
-import type { CsvRecord, SourceFile } from './sourceFile';
+import type { CsvRow, SourceFile } from './sourceFile';
 
 function decodeText(bytes: Uint8Array): string {
   try {
@@ -14,13 +14,13 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
-function readRecords(records: CsvRecord[]): SourceFile {
-  const markedSections = splitAtMarkers(records);
+function readRows(rows: CsvRow[]): SourceFile {
+  const markedSections = splitAtMarkers(rows);
   const appFile = readFuelio(markedSections) ?? readDrivvo(markedSections);
   if (appFile) return appFile;
 
-  const sections = splitAtHeaders(records);
-  if (sections.length === 0 && records.length > 0)
+  const sections = splitAtHeaders(rows);
+  if (sections.length === 0 && rows.length > 0)
     throw new ImportError('noHeader', 'The file has no header row that names its columns');
   return readTables(sections);
 }
@@ -28,8 +28,8 @@ function readRecords(records: CsvRecord[]): SourceFile {
 /** Splits a CSV file into tables with mapped columns. Throws `ImportError` when it has nothing to import. */
 export function readSourceFile(bytes: Uint8Array): SourceFile {
   assertFileSize(bytes.length);
-  const file = readRecords(parseCsvRecords(decodeText(bytes)));
-  const tables = file.tables.filter(({ records }) => records.length > 0);
+  const file = readRows(parseCsvRows(decodeText(bytes)));
+  const tables = file.tables.filter(({ rows }) => rows.length > 0);
   if (tables.length === 0) throw new ImportError('noRows', 'The file has no data rows');
   return { ...file, tables };
 }

@@ -12,17 +12,17 @@ export const FILL_QUANTITY_FIELDS: Field[] = ['quantity', 'energy', 'weight'];
 /** The column index of each field that a table has. */
 export type ColumnMapping = Partial<Record<Field, number>>;
 
-/** Returns one record's cell for `field`, or an empty string when the table lacks the field. */
+/** Returns one row's cell for `field`, or an empty string when the table lacks the field. */
 export type FieldReader = (field: Field) => string;
 
-export interface CsvRecord {
-  /** The line of the file on which the record starts, from 1. */
+export interface CsvRow {
+  /** The line of the file on which the row starts, from 1. */
   lineNumber: number;
   cells: string[];
 }
 
-/** A data record, with what its reader knows from outside the mapped columns. */
-export interface SourceRecord extends CsvRecord, StatedUnits {
+/** A data row, with what its reader knows from outside the mapped columns. */
+export interface SourceRow extends CsvRow, StatedUnits {
   skipReason?: string;
   vehicleName?: string;
   category?: ExpenseCategory;
@@ -40,7 +40,7 @@ export interface SourceTable {
   /** The name of the section, or an empty string. */
   name: string;
   headers: string[];
-  records: SourceRecord[];
+  rows: SourceRow[];
   columns: ColumnMapping;
   ambiguousColumns: AmbiguousColumn[];
   /** The indexes of the columns whose header is not recognized. */
@@ -63,13 +63,13 @@ export function getCell(cells: string[], columnIndex: number | undefined): strin
 }
 
 /** Returns the non-empty cells of a column. */
-export function listColumnCells(records: CsvRecord[], columnIndex: number | undefined): string[] {
-  return records.map(({ cells }) => getCell(cells, columnIndex)).filter(Boolean);
+export function listColumnCells(rows: CsvRow[], columnIndex: number | undefined): string[] {
+  return rows.map(({ cells }) => getCell(cells, columnIndex)).filter(Boolean);
 }
 
 /** Returns the non-empty cells of `field` in all `tables`. */
 export function listFieldCells(tables: SourceTable[], field: Field): string[] {
-  return tables.flatMap(({ records, columns }) => listColumnCells(records, columns[field]));
+  return tables.flatMap(({ rows, columns }) => listColumnCells(rows, columns[field]));
 }
 
 export function hasAnyField(columns: ColumnMapping, fields: Field[]): boolean {

@@ -33,41 +33,41 @@ function useQuickActions(): QuickAction[] {
     {
       ...getCategoryAppearance('fuel', getQuantityField(vehicle)),
       tab: 'Expenses',
-      openScreen: () => navigation.navigate('ExpenseForm', { vehicle }),
+      openScreen: () => navigation.navigate('ExpenseForm', { vehicleId: vehicle.id }),
     },
     {
       label: 'Other expense',
       icon: 'wallet',
       color: 'parking',
       tab: 'Expenses',
-      openScreen: () => navigation.navigate('ExpenseForm', { vehicle, category: 'other' }),
+      openScreen: () => navigation.navigate('ExpenseForm', { vehicleId: vehicle.id, category: 'other' }),
     },
     {
       label: 'Odometer reading',
       icon: 'road',
       color: 'textMuted',
-      openScreen: () => navigation.navigate('OdometerForm', { vehicle }),
+      openScreen: () => navigation.navigate('OdometerForm', { vehicleId: vehicle.id }),
     },
     {
       label: 'Reminder',
       icon: 'bell',
       color: 'warning',
       tab: 'Maintenance',
-      openScreen: () => navigation.navigate('ReminderForm', { vehicle }),
+      openScreen: () => navigation.navigate('ReminderForm', { vehicleId: vehicle.id }),
     },
     {
       label: 'Service record',
       icon: 'wrench',
       color: 'service',
       tab: 'Maintenance',
-      openScreen: () => navigation.navigate('RecordForm', { vehicle }),
+      openScreen: () => navigation.navigate('ServiceRecordForm', { vehicleId: vehicle.id }),
     },
     {
       label: 'Document',
       icon: 'camera',
       color: 'insurance',
       tab: 'Documents',
-      openScreen: () => navigation.navigate('DocumentForm', { vehicle }),
+      openScreen: () => navigation.navigate('DocumentForm', { vehicleId: vehicle.id }),
     },
   ];
 }

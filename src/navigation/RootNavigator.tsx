@@ -3,35 +3,48 @@ import { createStackNavigator, type StackNavigationOptions } from '@react-naviga
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppState } from '../hooks/useAppState';
-import { ChatScreen } from '../screens/chat/ChatScreen';
-import { ChecklistEditorScreen } from '../screens/checklist/ChecklistEditorScreen';
-import { ChecklistItemFormScreen } from '../screens/checklist/ChecklistItemFormScreen';
-import { ChecklistScreen } from '../screens/checklist/ChecklistScreen';
-import { WidgetEditorScreen } from '../screens/dashboard/WidgetEditorScreen';
-import { DocumentFormScreen } from '../screens/documents/DocumentFormScreen';
-import { DocumentViewerScreen } from '../screens/documents/DocumentViewerScreen';
-import { DrivingModeScreen } from '../screens/driving/DrivingModeScreen';
-import { ExpenseFormScreen } from '../screens/expenses/form/ExpenseFormScreen';
-import { loadImportScreen } from '../screens/import/loadImportScreen';
-import { MarkDoneScreen } from '../screens/maintenance/MarkDoneScreen';
-import { RecordFormScreen } from '../screens/maintenance/RecordFormScreen';
-import { ReminderFormScreen } from '../screens/maintenance/ReminderFormScreen';
-import { OdometerFormScreen } from '../screens/odometer/OdometerFormScreen';
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { ConnectionSoundScreen } from '../screens/sound/ConnectionSoundScreen';
-import { VehicleDetailScreen } from '../screens/vehicles/VehicleDetailScreen';
-import { VehicleFormScreen } from '../screens/vehicles/VehicleFormScreen';
-import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
-import { VinDecodeScreen } from '../screens/vin/VinDecodeScreen';
 import { useColorSchemeName, usePalette } from '../theme/theme';
-import type { StackParams } from './routes';
-import { TabNavigator } from './TabNavigator';
+import { APP_SCREENS } from './areas/appRoutes';
+import { DOCUMENT_SCREENS } from './areas/documentRoutes';
+import { DRIVING_SCREENS } from './areas/drivingRoutes';
+import { EXPENSE_SCREENS } from './areas/expenseRoutes';
+import { IMPORT_SCREENS } from './areas/importRoutes';
+import { MAINTENANCE_SCREENS } from './areas/maintenanceRoutes';
+import { ODOMETER_SCREENS } from './areas/odometerRoutes';
+import { VEHICLE_SCREENS } from './areas/vehicleRoutes';
+import type { ScreenDefinition, ScreenDefinitions, StackParams } from './routes';
 
 const Stack = createStackNavigator<StackParams>();
 
+const SCREENS: ScreenDefinitions<keyof StackParams> = {
+  ...APP_SCREENS,
+  ...DOCUMENT_SCREENS,
+  ...DRIVING_SCREENS,
+  ...EXPENSE_SCREENS,
+  ...IMPORT_SCREENS,
+  ...MAINTENANCE_SCREENS,
+  ...ODOMETER_SCREENS,
+  ...VEHICLE_SCREENS,
+};
+const SCREEN_NAMES = Object.keys(SCREENS) as (keyof StackParams)[];
+
 const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+const MODAL_OPTIONS: StackNavigationOptions = { animation: 'slide_from_bottom', gestureEnabled: false };
+
+function renderScreen<Name extends keyof StackParams>(name: Name, isMotionReduced: boolean): ReactNode {
+  const { getComponent, getId, isModal }: ScreenDefinition<Name> = SCREENS[name];
+  const options = isModal ? MODAL_OPTIONS : {};
+  return (
+    <Stack.Screen
+      key={name}
+      name={name}
+      getComponent={getComponent}
+      getId={getId}
+      options={isMotionReduced ? { ...options, animation: 'none' } : options}
+    />
+  );
+}
 
 function useNavigationTheme(): Theme {
   const { background } = usePalette();
@@ -52,43 +65,7 @@ export function RootNavigator(): ReactNode {
         initialRouteName={hasCompletedOnboarding ? 'Tabs' : 'Onboarding'}
         screenOptions={SCREEN_OPTIONS}
       >
-        <Stack.Group screenOptions={isMotionReduced ? { animation: 'none' } : {}}>
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
-          <Stack.Screen name="Import" getComponent={loadImportScreen} />
-          <Stack.Screen name="Chat" component={ChatScreen} />
-          <Stack.Screen name="ConnectionSound" component={ConnectionSoundScreen} />
-          <Stack.Screen name="Checklist" component={ChecklistScreen} />
-          <Stack.Screen name="ChecklistEditor" component={ChecklistEditorScreen} />
-          <Stack.Screen name="Vehicles" component={VehiclesScreen} />
-          <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
-          <Stack.Screen name="VinDecode" component={VinDecodeScreen} />
-          <Stack.Screen
-            name="DocumentViewer"
-            component={DocumentViewerScreen}
-            getId={({ params }) => params.documentId}
-          />
-        </Stack.Group>
-        <Stack.Group
-          screenOptions={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom', gestureEnabled: false }}
-        >
-          <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
-          <Stack.Screen name="OdometerForm" component={OdometerFormScreen} />
-          <Stack.Screen name="ChecklistItemForm" component={ChecklistItemFormScreen} />
-          <Stack.Screen name="DrivingMode" component={DrivingModeScreen} />
-          <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
-          <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
-          <Stack.Screen
-            name="ReminderForm"
-            component={ReminderFormScreen}
-            getId={({ params }) => params.reminder?.id}
-          />
-          <Stack.Screen name="MarkDone" component={MarkDoneScreen} />
-          <Stack.Screen name="RecordForm" component={RecordFormScreen} />
-          <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
-        </Stack.Group>
+        {SCREEN_NAMES.map((name) => renderScreen(name, isMotionReduced))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,18 +1,16 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import type { ChecklistItem } from '../domain/checklist/checklist';
-import type { CalendarDate } from '../domain/common/calendarDate';
-import type { Widget } from '../domain/dashboard/widgets';
-import type { VehicleDocument } from '../domain/documents/document';
-import type { DocumentFields } from '../domain/documents/documentForm';
-import type { Expense, ExpenseCategory } from '../domain/expenses/expense';
+import type { ComponentType } from 'react';
+import type { ExpenseCategory } from '../domain/expenses/expense';
 import type { ReportPeriod } from '../domain/expenses/reportPeriod';
-import type { Reminder } from '../domain/maintenance/reminder';
-import type { RecordWithCost } from '../domain/maintenance/serviceRecord';
-import type { Vehicle } from '../domain/vehicles/vehicle';
-import type { VehicleFields } from '../domain/vehicles/vehicleForm';
-import type { VinDecode } from '../domain/vin/decodeVin';
-import type { PhotoFailure } from '../services/documents/documentDraft';
+import type { AppParams } from './areas/appRoutes';
+import type { DocumentParams } from './areas/documentRoutes';
+import type { DrivingParams } from './areas/drivingRoutes';
+import type { ExpenseParams } from './areas/expenseRoutes';
+import type { ImportParams } from './areas/importRoutes';
+import type { MaintenanceParams } from './areas/maintenanceRoutes';
+import type { OdometerParams } from './areas/odometerRoutes';
+import type { VehicleParams } from './areas/vehicleRoutes';
 
 export type ExpensesSegment = 'list' | 'summary' | 'fuel';
 export type MaintenanceSegment = 'reminders' | 'history';
@@ -33,44 +31,27 @@ export type TabParams = {
   Documents: undefined;
 };
 
-/** A form receives the entity that it edits, so that it opens without a loading state. */
-export type StackParams = {
-  Onboarding: undefined;
-  Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Settings: undefined;
-  About: undefined;
-  Import: undefined;
-  ConnectionSound: undefined;
-  Checklist: undefined;
-  ChecklistEditor: undefined;
-  Chat: undefined;
-  Vehicles: undefined;
-  VehicleDetail: { vehicleId: string };
-  /** `formVin` is the VIN in the open vehicle form, which then receives the result. */
-  VinDecode: { formVin: string } | undefined;
-  DocumentViewer: { documentId: string };
-
-  VehicleForm: { vehicle?: Vehicle; decode?: VinDecode | null; recoveredFields?: VehicleFields } | undefined;
-  DrivingMode: undefined;
-  ChecklistItemForm: { item: ChecklistItem } | undefined;
-  OdometerForm: { vehicle: Vehicle };
-  WidgetEditor: { widgets: Widget[] };
-  ExpenseForm: { vehicle: Vehicle; category?: ExpenseCategory; expense?: Expense };
-  ReminderForm: { vehicle: Vehicle; reminder?: Reminder };
-  MarkDone: { vehicle: Vehicle; reminder: Reminder; hasRecentReading: boolean };
-  RecordForm: { vehicle: Vehicle; record?: RecordWithCost };
-  DocumentForm: {
-    vehicle: Vehicle;
-    document?: VehicleDocument;
-    /** The suggested expiry date of a renewal. */
-    renewalDate?: CalendarDate;
-    /** The state from before Android restarted the app while the picker is open. */
-    recoveredFields?: DocumentFields;
-    photoFailure?: PhotoFailure;
-  };
-};
+/** A route carries the ids of stored rows, never the rows, which can change while its screen is open. */
+export type StackParams = AppParams &
+  DocumentParams &
+  DrivingParams &
+  ExpenseParams &
+  ImportParams &
+  MaintenanceParams &
+  OdometerParams &
+  VehicleParams;
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
+
+export interface ScreenDefinition<Name extends keyof StackParams> {
+  getComponent: () => ComponentType<ScreenProps<Name>>;
+  /** A modal screen slides up from the bottom and has no back gesture. */
+  isModal?: boolean;
+  /** Routes with different ids are separate screens in the stack. */
+  getId?: (route: { params: Readonly<StackParams[Name]> }) => string | undefined;
+}
+
+export type ScreenDefinitions<Names extends keyof StackParams> = { [Name in Names]: ScreenDefinition<Name> };
 
 export function useAppNavigation(): StackNavigationProp<StackParams> {
   return useNavigation();

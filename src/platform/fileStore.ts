@@ -1,9 +1,4 @@
-export interface RandomAccessReader {
-  size: number;
-  /** Returns fewer than `length` bytes at the end of the file. */
-  readBytes: (offset: number, length: number) => Uint8Array;
-  close: () => void;
-}
+import type { RandomAccessReader } from '../lib/randomAccessReader';
 
 export interface SequentialWriter {
   writeBytes: (bytes: Uint8Array) => void;

@@ -1,18 +1,12 @@
-import { getSoundSettings, insertAudioDevices, listAudioDevices } from '../db/sound/soundRepository';
+import { getSoundSettings, listAudioDevices } from '../db/sound/soundRepository';
 import { listMediaDeviceNames, matchesDeviceSelection, type AudioOutput } from '../domain/sound/audioOutputs';
 import { createConnectionTracker } from '../domain/sound/connectionTracker';
 import type { Services } from '../services/services';
+import { storeUnknownDevices } from '../services/sound/audioDeviceService';
 import type { SoundStore } from './soundStore';
 
 // One car can connect under two names: wireless CarPlay follows the car's Bluetooth output.
 const MIN_AUTO_PLAY_INTERVAL_MS = 30_000;
-
-async function storeUnknownDevices({ database }: Services, names: string[]): Promise<void> {
-  if (names.length === 0) return;
-  const devices = await database.read(listAudioDevices);
-  const unknownNames = names.filter((name) => !devices.some((device) => device.name === name));
-  if (unknownNames.length > 0) await database.write((sql) => insertAudioDevices(sql, unknownNames));
-}
 
 /** Plays the sound for each new connection, in the background too. Returns the function that unsubscribes. */
 export function watchAudioRoute(soundStore: SoundStore, services: Services): () => void {

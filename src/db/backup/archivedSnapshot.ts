@@ -19,23 +19,23 @@ function createSnapshotSchema(tables: TableDefinition[]): z.ZodType<Snapshot> {
 }
 
 /**
- * Rebuilds the database that `records` were exported from on the empty `connection`, and migrates it as an
+ * Rebuilds the database that `snapshotJson` was exported from on the empty `connection`, and migrates it as an
  * app update would. On failure it closes the connection.
  */
-export async function openArchivedRecords(
+export async function openArchivedSnapshot(
   connection: SqlConnection,
-  records: unknown,
+  snapshotJson: unknown,
   schemaVersion: number,
 ): Promise<Database> {
   const migrations = MIGRATIONS.slice(0, schemaVersion);
   try {
     for (const migration of migrations) await connection.executeScript(migration);
     await connection.executeScript(`PRAGMA user_version = ${migrations.length}; PRAGMA foreign_keys = ON`);
-    const snapshot = createSnapshotSchema(await listTables(connection)).parse(records);
+    const snapshot = createSnapshotSchema(await listTables(connection)).parse(snapshotJson);
     await runTransaction(connection, () => replaceAllRows(connection, snapshot));
   } catch (cause) {
     await connection.close();
-    throw new ArchiveError('invalidRecords', `The records violate schema version ${schemaVersion}`, {
+    throw new ArchiveError('invalidSnapshot', `The snapshot violates schema version ${schemaVersion}`, {
       cause,
     });
   }

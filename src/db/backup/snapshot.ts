@@ -11,7 +11,7 @@ export interface TableDefinition {
   columnNames: string[];
 }
 
-export interface RecordCounts extends VehicleRowCounts {
+export interface EntityCounts extends VehicleRowCounts {
   vehicleCount: number;
 }
 
@@ -83,11 +83,11 @@ async function countRows(sql: SqlReader, tableName: string): Promise<number> {
   return (await selectValue<number>(sql, `SELECT count(*) FROM ${tableName}`)) ?? 0;
 }
 
-export async function countRecords(sql: SqlReader): Promise<RecordCounts> {
+export async function countEntities(sql: SqlReader): Promise<EntityCounts> {
   return {
     vehicleCount: await countRows(sql, 'vehicles'),
     reminderCount: await countRows(sql, 'reminders'),
-    recordCount: await countRows(sql, 'maintenanceRecords'),
+    serviceRecordCount: await countRows(sql, 'maintenanceRecords'),
     expenseCount: await countRows(sql, 'expenses'),
     documentCount: await countRows(sql, 'documents'),
   };

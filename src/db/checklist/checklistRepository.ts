@@ -34,7 +34,7 @@ export async function reorderChecklistItems(sql: SqlWriter, items: ChecklistItem
   for (const [position, { id }] of items.entries()) await updateRow(sql, 'checklistItems', id, { position });
 }
 
-export function deleteChecklistItem(sql: SqlWriter, itemId: string): Promise<void> {
+export function deleteChecklistItemRow(sql: SqlWriter, itemId: string): Promise<void> {
   return sql.runStatement('DELETE FROM checklistItems WHERE id = ?', [itemId]);
 }
 

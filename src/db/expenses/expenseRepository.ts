@@ -19,7 +19,7 @@ export function insertExpenses(sql: SqlWriter, expenses: Expense[]): Promise<voi
   return insertRows(sql, 'expenses', expenses);
 }
 
-export function deleteExpense(sql: SqlWriter, expenseId: string): Promise<void> {
+export function deleteExpenseRow(sql: SqlWriter, expenseId: string): Promise<void> {
   return sql.runStatement('DELETE FROM expenses WHERE id = ?', [expenseId]);
 }
 
@@ -29,5 +29,10 @@ export async function findRecordExpense(sql: SqlReader, recordId: string): Promi
     'SELECT * FROM expenses WHERE maintenanceRecordId = ?',
     [recordId],
   );
+  return row && toExpense(row);
+}
+
+export async function findExpense(sql: SqlReader, expenseId: string): Promise<Expense | null> {
+  const row = await selectRow<StoredRow<Expense>>(sql, 'SELECT * FROM expenses WHERE id = ?', [expenseId]);
   return row && toExpense(row);
 }

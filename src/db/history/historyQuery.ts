@@ -1,6 +1,5 @@
-import type { HistoryEntry } from '../../domain/history/historyEntry';
+import type { HistoryEntry, VehicleHistory } from '../../domain/history/historyEntry';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
-import type { VehicleHistory } from '../../importer/plan/targetVehicle';
 import type { SqlReader } from '../database';
 import type { StoredRow } from '../rows';
 import { listVehicles } from '../vehicles/vehicleRepository';

@@ -4,7 +4,7 @@ import { insertRows, selectRow, selectValue, updateRow } from '../rows';
 
 export interface VehicleRowCounts {
   reminderCount: number;
-  recordCount: number;
+  serviceRecordCount: number;
   expenseCount: number;
   documentCount: number;
 }
@@ -42,7 +42,7 @@ export async function countVehicleRows(sql: SqlReader, vehicleId: string): Promi
 
   return {
     reminderCount: await countRows('reminders'),
-    recordCount: await countRows('maintenanceRecords'),
+    serviceRecordCount: await countRows('maintenanceRecords'),
     expenseCount: await countRows('expenses'),
     documentCount: await countRows('documents'),
   };

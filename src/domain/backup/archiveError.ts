@@ -1,17 +1,14 @@
+import type { ZipProblem } from '../../lib/zip/zipError';
+
 export type ArchiveProblem =
-  | 'notZip'
-  | 'truncated'
-  | 'corrupt'
-  | 'encrypted'
-  | 'unsupportedCompression'
+  | ZipProblem
   | 'missingManifest'
   | 'multipleManifests'
   | 'newerVersion'
   | 'unsafePath'
-  | 'limitExceeded'
   | 'missingEntry'
   | 'checksumMismatch'
-  | 'invalidRecords'
+  | 'invalidSnapshot'
   | 'insufficientStorage';
 
 /** A failure of an export or a restore whose cause can be explained to the user. */

@@ -2,10 +2,10 @@ import { ArchiveError } from './archiveError';
 
 export const MAX_FILE_COUNT = 20_000;
 export const MAX_FILE_SIZE = 25_000_000;
-export const MAX_RECORDS_SIZE = 100_000_000;
+export const MAX_SNAPSHOT_SIZE = 100_000_000;
 export const MAX_TOTAL_SIZE = 4_000_000_000;
 
-export function assertWithinLimit(quantityName: string, value: number, limit: number): void {
+function assertWithinLimit(quantityName: string, value: number, limit: number): void {
   if (value > limit) {
     throw new ArchiveError('limitExceeded', `${quantityName} is ${value}, expected at most ${limit}`);
   }
@@ -16,9 +16,9 @@ export function sumSizes(files: { size: number }[]): number {
 }
 
 /** Export and restore apply the same limits, so that the app never writes an archive that it would refuse. */
-export function assertArchiveLimits(recordsSize: number, files: { path: string; size: number }[]): void {
-  assertWithinLimit('The size of the records', recordsSize, MAX_RECORDS_SIZE);
+export function assertArchiveLimits(snapshotSize: number, files: { path: string; size: number }[]): void {
+  assertWithinLimit('The size of the snapshot', snapshotSize, MAX_SNAPSHOT_SIZE);
   assertWithinLimit('The file count', files.length, MAX_FILE_COUNT);
   for (const { path, size } of files) assertWithinLimit(`The size of ${path}`, size, MAX_FILE_SIZE);
-  assertWithinLimit('The total size', recordsSize + sumSizes(files), MAX_TOTAL_SIZE);
+  assertWithinLimit('The total size', snapshotSize + sumSizes(files), MAX_TOTAL_SIZE);
 }

@@ -2,7 +2,7 @@ import { PHOTO_DIRECTORY, SOUND_DIRECTORY } from '../common/storedFiles';
 import { ArchiveError } from './archiveError';
 
 export const MANIFEST_PATH = 'dashkeep.json';
-export const RECORDS_PATH = 'records.json';
+export const SNAPSHOT_PATH = 'records.json';
 
 /** The subdirectory of the cache directory for verified files that await the user's confirmation. */
 export const STAGING_DIRECTORY = 'restore';

@@ -13,6 +13,7 @@ const digestSchema = z.object({ size: z.int().nonnegative(), crc32: z.uint32() }
 
 const manifestSchema = versionsSchema.extend({
   exportedAt: z.iso.datetime(),
+  // The digest of the snapshot. The released format fixes this property's name.
   records: digestSchema,
   files: z.array(digestSchema.extend({ path: z.string() })),
 });

@@ -1,4 +1,5 @@
 import type { Expense, ExpenseCategory } from '../expenses/expense';
+import type { Vehicle } from '../vehicles/vehicle';
 
 /**
  * An expense, a maintenance record with its cost, or an odometer reading: one row of a CSV file.
@@ -12,4 +13,10 @@ export interface HistoryEntry extends Omit<
   amountHundredths: number | null;
   /** Set exactly when the entry is a maintenance record. */
   title: string | null;
+}
+
+export interface VehicleHistory {
+  vehicle: Vehicle;
+  /** Oldest first. */
+  entries: HistoryEntry[];
 }

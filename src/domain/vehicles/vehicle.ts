@@ -14,6 +14,9 @@ export const FUEL_TYPE_LABELS: Record<FuelType, string> = {
   other: 'Other',
 };
 
+export const BODY_TYPES = ['sedan', 'hatchback', 'wagon', 'suv', 'pickup', 'van', 'motorcycle'] as const;
+export type BodyType = (typeof BODY_TYPES)[number];
+
 export const VEHICLE_COLORS = ['amber', 'blue', 'red', 'green', 'silver', 'white', 'black'] as const;
 export type VehicleColor = (typeof VEHICLE_COLORS)[number];
 

@@ -23,7 +23,7 @@ it('reads translated columns by position, despite the invalid quotes of the head
   });
 });
 
-it('reads the second fuel of a record as another fill', () => {
+it('reads the second fuel of a row as another fill', () => {
   const { plans } = previewLines([
     '##Refuelling',
     FUEL_HEADER,

@@ -121,8 +121,8 @@ it('lists every data line as either a row or a skipped row', () => {
     fc.constantFrom('1,234', '12.5', ''),
   );
   fc.assert(
-    fc.property(fc.array(fc.tuple(cell, cell, cell), { minLength: 1 }), (records) => {
-      const lines = records.map((cells) =>
+    fc.property(fc.array(fc.tuple(cell, cell, cell), { minLength: 1 }), (csvRows) => {
+      const lines = csvRows.map((cells) =>
         ['2026-01-31', ...cells.map((text) => `"${text.replaceAll('"', '""')}"`)].join(),
       );
 

@@ -32,7 +32,7 @@ export const FIELD_LABELS: Partial<Record<Field, string>> = {
   vehicle: 'Vehicle name',
 };
 
-const SAMPLE_RECORD_COUNT = 50;
+const SAMPLE_ROW_COUNT = 50;
 const SAMPLE_CELL_COUNT = 3;
 const MAX_SAMPLE_CELL_LENGTH = 24;
 
@@ -54,8 +54,8 @@ const ESSENTIAL_FIELDS: EssentialField[] = [
   { field: 'odometer', substitutes: ['tripDistance'], fitsCell: isNonZeroNumber },
 ];
 
-function listSampleCells({ records }: SourceTable, columnIndex: number): string[] {
-  return listColumnCells(records.slice(0, SAMPLE_RECORD_COUNT), columnIndex).slice(0, SAMPLE_CELL_COUNT);
+function listSampleCells({ rows }: SourceTable, columnIndex: number): string[] {
+  return listColumnCells(rows.slice(0, SAMPLE_ROW_COUNT), columnIndex).slice(0, SAMPLE_CELL_COUNT);
 }
 
 /** Returns the header of a column and its first values. */

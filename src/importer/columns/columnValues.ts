@@ -10,7 +10,7 @@ import {
 } from '../sourceFile';
 import type { AmbiguousName } from './headerNames';
 
-type Table = Pick<SourceTable, 'headers' | 'records' | 'columns'>;
+type Table = Pick<SourceTable, 'headers' | 'rows' | 'columns'>;
 
 /** Returns the fields that fit the values of a column, the most probable first. */
 type ColumnClassifier = (table: Table, columnIndex: number) => Field[];
@@ -45,10 +45,10 @@ function calculateVariation(values: number[]): number {
 }
 
 function listPricedFills(
-  { records, columns }: Table,
+  { rows, columns }: Table,
   priceIndex: number,
 ): Record<'price' | 'quantity' | 'total', number>[] {
-  return records
+  return rows
     .map(({ cells }) => ({
       price: parseSmallNumber(getCell(cells, priceIndex)) ?? 0,
       quantity: parseSmallNumber(getCell(cells, columns.quantity ?? columns.energy ?? columns.weight)) ?? 0,
@@ -85,8 +85,8 @@ function classifyCost(table: Table, columnIndex: number): Field[] {
 }
 
 /** An odometer moves in one direction through the file; a trip distance goes up and down. */
-function classifyMileage({ records, columns }: Table, columnIndex: number): Field[] {
-  const distances = listNumbers(listColumnCells(records, columnIndex), parseLargeNumber);
+function classifyMileage({ rows, columns }: Table, columnIndex: number): Field[] {
+  const distances = listNumbers(listColumnCells(rows, columnIndex), parseLargeNumber);
   if (hasAnyField(columns, ['odometer']) || distances.length === 0) return ['tripDistance'];
   if (isMajority(distances, (distance) => distance > MAX_TRIP_DISTANCE)) return ['odometer'];
 
@@ -106,26 +106,23 @@ function classifyAmount({ columns }: Table): Field[] {
   return hasAnyField(columns, ['category', 'title']) ? ['total'] : ['total', 'quantity'];
 }
 
-function classifyFuel({ records, columns }: Table, columnIndex: number): Field[] {
-  const isNumeric = isMajority(
-    listColumnCells(records, columnIndex),
-    (cell) => parseSmallNumber(cell) !== null,
-  );
+function classifyFuel({ rows, columns }: Table, columnIndex: number): Field[] {
+  const isNumeric = isMajority(listColumnCells(rows, columnIndex), (cell) => parseSmallNumber(cell) !== null);
   if (!isNumeric) return ['fuelName'];
   if (hasAnyField(columns, ['quantity'])) return [];
   return hasAnyField(columns, ['total']) ? ['quantity'] : ['quantity', 'total'];
 }
 
 /** In a list of parts, a quantity is a small whole number and not fuel. */
-function classifyCount({ records }: Table, columnIndex: number): Field[] {
-  const counts = listNumbers(listColumnCells(records, columnIndex), parseSmallNumber);
+function classifyCount({ rows }: Table, columnIndex: number): Field[] {
+  const counts = listNumbers(listColumnCells(rows, columnIndex), parseSmallNumber);
   const isPartCount =
     counts.every(Number.isInteger) && isMajority(counts, (count) => count <= MAX_PART_COUNT);
   return isPartCount ? [] : ['quantity'];
 }
 
-function classifyType({ records }: Table, columnIndex: number): Field[] {
-  const cells = listColumnCells(records, columnIndex);
+function classifyType({ rows }: Table, columnIndex: number): Field[] {
+  const cells = listColumnCells(rows, columnIndex);
   return isMajority(cells, (cell) => parseFlag(cell) !== undefined) ? ['fullTank'] : ['category'];
 }
 
@@ -145,7 +142,7 @@ export function classifyUnitPrice(table: Table, columnIndex: number): Field[] {
   const provenField = findUnitPriceField(table, columnIndex);
   if (provenField) return [provenField];
   if (/pence|cent/i.test(getCell(table.headers, columnIndex))) return ['unitPriceCents'];
-  const prices = listNumbers(listColumnCells(table.records, columnIndex), parseSmallNumber);
+  const prices = listNumbers(listColumnCells(table.rows, columnIndex), parseSmallNumber);
   const canBeInCents = isMajority(
     prices,
     (price) => price >= CENT_PRICE_RANGE.min && price <= CENT_PRICE_RANGE.max,

@@ -4,20 +4,20 @@ import {
   listColumnCells,
   type AmbiguousColumn,
   type ColumnMapping,
-  type CsvRecord,
+  type CsvRow,
   type Field,
   type SourceTable,
 } from '../sourceFile';
 import { classifyUnitPrice, COLUMN_CLASSIFIERS, findUnitPriceField } from './columnValues';
 import { findHeaderMeaning, isMoneyMeaning, mapNamedColumns } from './headerNames';
 
-const MAX_SAMPLE_RECORD_COUNT = 500;
+const MAX_SAMPLE_ROW_COUNT = 500;
 const ZERO_PATTERN = /^0([.,]0*)?$/;
 
 /** Of several columns with the same meaning, prefers one that has values. */
-function mapUsedColumns(headers: string[], records: CsvRecord[]): ColumnMapping {
+function mapUsedColumns(headers: string[], rows: CsvRow[]): ColumnMapping {
   const usedHeaders = headers.map((header, columnIndex) =>
-    listColumnCells(records, columnIndex).every((cell) => ZERO_PATTERN.test(cell)) ? '' : header,
+    listColumnCells(rows, columnIndex).every((cell) => ZERO_PATTERN.test(cell)) ? '' : header,
   );
   return { ...mapNamedColumns(headers), ...mapNamedColumns(usedHeaders) };
 }
@@ -25,13 +25,13 @@ function mapUsedColumns(headers: string[], records: CsvRecord[]): ColumnMapping 
 /** Maps columns by header name, and by their values where a name has several meanings. */
 export function detectColumns(
   headers: string[],
-  allRecords: CsvRecord[],
+  allRows: CsvRow[],
   knownColumns: ColumnMapping,
-): Omit<SourceTable, 'name' | 'headers' | 'records'> {
-  const records = allRecords.slice(0, MAX_SAMPLE_RECORD_COUNT);
-  const columns = { ...mapUsedColumns(headers, records), ...knownColumns };
+): Omit<SourceTable, 'name' | 'headers' | 'rows'> {
+  const rows = allRows.slice(0, MAX_SAMPLE_ROW_COUNT);
+  const columns = { ...mapUsedColumns(headers, rows), ...knownColumns };
   if (!hasAnyField(columns, ['date', 'month'])) columns.date = columns.day;
-  const sample = { headers, columns, records };
+  const sample = { headers, columns, rows };
   const meanings = headers.map(findHeaderMeaning);
   const ambiguousColumns: AmbiguousColumn[] = [];
 
@@ -48,7 +48,7 @@ export function detectColumns(
       headers[columnIndex] === getCell(headers, columns.total) || columnIndex === columns.quantity;
     if (columns.total === undefined || isMapped || !(isMoneyMeaning(meaning) || meaning === 'amount'))
       return false;
-    return listColumnCells(records, columnIndex).length > 0 && !findUnitPriceField(sample, columnIndex);
+    return listColumnCells(rows, columnIndex).length > 0 && !findUnitPriceField(sample, columnIndex);
   }
 
   for (const [name, classifyColumn] of Object.entries(COLUMN_CLASSIFIERS)) {

@@ -1,13 +1,8 @@
 import { getYear, type CalendarDate } from '../../domain/common/calendarDate';
 import { MAX_NAME_LENGTH } from '../../domain/common/fieldSchemas';
-import type { HistoryEntry } from '../../domain/history/historyEntry';
+import type { VehicleHistory } from '../../domain/history/historyEntry';
 import type { Settings } from '../../domain/settings/settings';
-import {
-  findActiveVehicle,
-  type FuelType,
-  type Vehicle,
-  type VehicleColor,
-} from '../../domain/vehicles/vehicle';
+import { findActiveVehicle, type FuelType, type VehicleColor } from '../../domain/vehicles/vehicle';
 import {
   createVehicleSchema,
   type VehicleDetails,
@@ -17,12 +12,6 @@ import { truncateText, type ImportRow } from '../rows/importRow';
 import { findDuplicates } from './duplicates';
 import { findMostFrequent } from './findMostFrequent';
 import type { ImportUnits } from './importUnits';
-
-export interface VehicleHistory {
-  vehicle: Vehicle;
-  /** Oldest first. */
-  entries: HistoryEntry[];
-}
 
 /** What the app holds before the import. */
 export interface ImportContext {

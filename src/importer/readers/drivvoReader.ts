@@ -7,7 +7,7 @@ import {
   getCell,
   type ColumnMapping,
   type SourceFile,
-  type SourceRecord,
+  type SourceRow,
   type SourceTable,
 } from '../sourceFile';
 import { createSkippedTable, createTable, type Section } from './sections';
@@ -27,7 +27,7 @@ function getOdometerIndex({ headers }: Section): number {
   return findUnits(getCell(headers, 1)).distanceUnit || mapNamedColumns(headers).odometer === 1 ? 1 : 0;
 }
 
-/** Returns the index of the fuel name for each fuel that one refuelling record can hold. */
+/** Returns the index of the fuel name for each fuel that one refuelling row can hold. */
 function listFuelIndexes(section: Section): number[] {
   const fuelIndexes = FUEL_OFFSETS.map((offset) => getOdometerIndex(section) + offset);
   const totalKeys = fuelIndexes.map((fuelIndex) => toKey(getCell(section.headers, fuelIndex + 2)));
@@ -73,7 +73,7 @@ function readSpending(section: Section, kind: SpendingKind): SourceTable[] {
     vehicle: isWebExport ? 0 : vehicle,
     note: note ?? (isWebExport ? lastIndex - 1 : Math.min(NOTE_OFFSETS[kind], lastIndex)),
   };
-  const records: SourceRecord[] = section.records.map(({ lineNumber, cells }) => ({
+  const rows: SourceRow[] = section.rows.map(({ lineNumber, cells }) => ({
     lineNumber,
     cells: isWebExport ? cells.map(unescapeText) : cells,
     category: kind === 'expense' ? undefined : kind,
@@ -81,7 +81,7 @@ function readSpending(section: Section, kind: SpendingKind): SourceTable[] {
 
   if (kind !== 'fuel') {
     const costColumns = { title, total: odometer + 2, category: odometer + 3, location: odometer + 4 };
-    return [createTable(section, records, { ...columns, ...costColumns })];
+    return [createTable(section, rows, { ...columns, ...costColumns })];
   }
 
   // The web export writes `gal` also when the volumes are liters.
@@ -98,7 +98,7 @@ function readSpending(section: Section, kind: SpendingKind): SourceTable[] {
     };
     return createTable(
       { name: index === 0 ? section.name : getCell(headers, fuelName), headers },
-      records.filter(({ cells }) => index === 0 || parseSmallNumber(getCell(cells, fuelColumns.total))),
+      rows.filter(({ cells }) => index === 0 || parseSmallNumber(getCell(cells, fuelColumns.total))),
       { ...columns, ...fuelColumns, location },
     );
   });

@@ -7,7 +7,7 @@ import { parseSmallNumber } from '../cells/numberCells';
 import { findUnits, type QuantityUnit } from '../cells/unitNames';
 import { toKey } from '../cells/words';
 import { findColumnIndex, mapNamedColumns } from '../columns/headerNames';
-import { getCell, type CsvRecord, type SourceFile, type SourceRecord, type SourceTable } from '../sourceFile';
+import { getCell, type CsvRow, type SourceFile, type SourceRow, type SourceTable } from '../sourceFile';
 import { createSkippedTable, createTable, type Section } from './sections';
 
 const DISTANCE_UNITS: DistanceUnit[] = ['km', 'mi'];
@@ -41,25 +41,24 @@ const COST_CATEGORIES: Record<number, ExpenseCategory> = {
 const SPENDING_SECTION_KEYS = ['log', 'costs'];
 const LOG_COLUMNS = { date: 0, odometer: 1, quantity: 2, fullTank: 3, total: 4 };
 
-/** Reads the cells of one section's records by header name. */
+/** Reads the cells of one section's rows by header name. */
 interface CellReader {
-  readText: (record: CsvRecord | undefined, name: string) => string;
+  readText: (row: CsvRow | undefined, name: string) => string;
   /** Returns NaN for a missing cell. */
-  readNumber: (record: CsvRecord | undefined, name: string) => number;
+  readNumber: (row: CsvRow | undefined, name: string) => number;
 }
 
 interface FuelioVehicle extends Pick<SourceFile, 'vehicleFields'> {
-  /** The properties that every record of the file shares. */
-  recordDefaults: Pick<SourceRecord, 'vehicleName' | 'distanceUnit'>;
+  /** The properties that every row of the file shares. */
+  rowDefaults: Pick<SourceRow, 'vehicleName' | 'distanceUnit'>;
   /** The unit of the first and of the second tank. */
   tankUnits: (QuantityUnit | undefined)[];
 }
 
 function createCellReader(section: Section | undefined): CellReader {
   const keys = section?.headers.map(toKey) ?? [];
-  const readText: CellReader['readText'] = (record, name) =>
-    record?.cells[keys.indexOf(name.toLowerCase())] ?? '';
-  return { readText, readNumber: (record, name) => parseSmallNumber(readText(record, name)) ?? NaN };
+  const readText: CellReader['readText'] = (row, name) => row?.cells[keys.indexOf(name.toLowerCase())] ?? '';
+  return { readText, readNumber: (row, name) => parseSmallNumber(readText(row, name)) ?? NaN };
 }
 
 function hasHeaders({ headers }: Section, names: string[]): boolean {
@@ -78,34 +77,34 @@ function isCostSection(section: Section): boolean {
   return hasHeaders(section, ['Cost', 'CostTypeID']);
 }
 
-function canHoldSpending({ name, headers, records }: Section): boolean {
-  const startsWithDatedRecord = headers.length === 0 && records[0]?.cells.some(isDateCell) === true;
-  return startsWithDatedRecord || SPENDING_SECTION_KEYS.includes(toKey(name));
+function canHoldSpending({ name, headers, rows }: Section): boolean {
+  const startsWithDatedRow = headers.length === 0 && rows[0]?.cells.some(isDateCell) === true;
+  return startsWithDatedRow || SPENDING_SECTION_KEYS.includes(toKey(name));
 }
 
 function readVehicle(sections: Section[]): FuelioVehicle {
   const section = sections.find((candidate) => hasHeaders(candidate, ['DistUnit']));
-  const record = section?.records[0];
+  const row = section?.rows[0];
   const { readText, readNumber } = createCellReader(section);
   const fuelTypes = ['Tank1Type', 'Tank2Type'].map(
-    (name) => FUEL_TYPES[Math.floor(readNumber(record, name) / 100)],
+    (name) => FUEL_TYPES[Math.floor(readNumber(row, name) / 100)],
   );
   const tankUnits = ['FuelUnit', 'FuelUnitTank2'].map((name, tankIndex) =>
-    fuelTypes[tankIndex] === 'electric' ? 'kilowattHour' : QUANTITY_UNITS[readNumber(record, name)],
+    fuelTypes[tankIndex] === 'electric' ? 'kilowattHour' : QUANTITY_UNITS[readNumber(row, name)],
   );
   const odometerHeader = getCell(sections.find(isLogSection)?.headers ?? [], LOG_COLUMNS.odometer);
   return {
-    recordDefaults: {
-      vehicleName: readText(record, 'Name'),
-      distanceUnit: DISTANCE_UNITS[readNumber(record, 'DistUnit')] ?? findUnits(odometerHeader).distanceUnit,
+    rowDefaults: {
+      vehicleName: readText(row, 'Name'),
+      distanceUnit: DISTANCE_UNITS[readNumber(row, 'DistUnit')] ?? findUnits(odometerHeader).distanceUnit,
     },
     tankUnits,
     vehicleFields: {
-      make: readText(record, 'Make'),
-      model: readText(record, 'Model'),
-      year: toCode(readText(record, 'Year')),
-      plate: readText(record, 'Plate'),
-      vin: readText(record, 'VIN'),
+      make: readText(row, 'Make'),
+      model: readText(row, 'Model'),
+      year: toCode(readText(row, 'Year')),
+      plate: readText(row, 'Plate'),
+      vin: readText(row, 'VIN'),
       fuelType: tankUnits[0] === 'kilogram' ? 'cng' : fuelTypes[0],
     },
   };
@@ -113,16 +112,16 @@ function readVehicle(sections: Section[]): FuelioVehicle {
 
 function readLog(section: Section, vehicle: FuelioVehicle): SourceTable {
   const { readNumber } = createCellReader(section);
-  const records = section.records.map((record) => {
-    const isSecondaryFuel = readNumber(record, 'TankNumber') === 2;
+  const rows = section.rows.map((row) => {
+    const isSecondaryFuel = readNumber(row, 'TankNumber') === 2;
     return {
-      ...record,
-      ...vehicle.recordDefaults,
+      ...row,
+      ...vehicle.rowDefaults,
       category: 'fuel' as const,
       isSecondaryFuel,
       quantityUnit: vehicle.tankUnits[isSecondaryFuel ? 1 : 0],
       // Part of the interval was not driven on this fuel, so the interval must get no economy figure.
-      hasMissedFill: readNumber(record, 'ExcludeDistance') > 0,
+      hasMissedFill: readNumber(row, 'ExcludeDistance') > 0,
     };
   });
   const location = findColumnIndex(section.headers, 'City (optional)');
@@ -130,40 +129,38 @@ function readLog(section: Section, vehicle: FuelioVehicle): SourceTable {
   const unnamedColumns = Object.entries(LOG_COLUMNS).filter(
     ([, index]) => !Object.values(namedColumns).includes(index),
   );
-  return createTable(section, records, { ...Object.fromEntries(unnamedColumns), ...namedColumns, location });
+  return createTable(section, rows, { ...Object.fromEntries(unnamedColumns), ...namedColumns, location });
 }
 
 function readCostTypeNames(sections: Section[]): Map<number, string> {
   const section = sections.find((candidate) => hasHeaders(candidate, ['CostTypeID', 'Name']));
   const { readText, readNumber } = createCellReader(section);
-  return new Map(
-    section?.records.map((record) => [readNumber(record, 'CostTypeID'), readText(record, 'Name')]),
-  );
+  return new Map(section?.rows.map((row) => [readNumber(row, 'CostTypeID'), readText(row, 'Name')]));
 }
 
 function readCosts(section: Section, vehicle: FuelioVehicle, typeNames: Map<number, string>): SourceTable {
   const { readNumber } = createCellReader(section);
   const typeIndex = findColumnIndex(section.headers, 'CostTypeID');
 
-  function findSkipReason(record: CsvRecord): string | undefined {
-    if (readNumber(record, 'isTemplate') === 1) return 'It is a saved template, not spending.';
-    return readNumber(record, 'isIncome') === 1 ? 'It is income, not spending.' : undefined;
+  function findSkipReason(row: CsvRow): string | undefined {
+    if (readNumber(row, 'isTemplate') === 1) return 'It is a saved template, not spending.';
+    return readNumber(row, 'isIncome') === 1 ? 'It is income, not spending.' : undefined;
   }
 
-  const records = section.records.map((record) => {
-    const typeId = readNumber(record, 'CostTypeID');
+  const rows = section.rows.map((row) => {
+    const typeId = readNumber(row, 'CostTypeID');
     return {
-      ...vehicle.recordDefaults,
-      lineNumber: record.lineNumber,
-      cells: record.cells.map((cell, index) =>
+      ...vehicle.rowDefaults,
+      lineNumber: row.lineNumber,
+      cells: row.cells.map((cell, index) =>
         index === typeIndex ? (typeNames.get(typeId) ?? 'Other') : cell,
       ),
       category: COST_CATEGORIES[typeId],
-      skipReason: findSkipReason(record),
+      skipReason: findSkipReason(row),
     };
   });
   const total = findColumnIndex(section.headers, 'Cost');
-  return createTable(section, records, { ...mapNamedColumns(section.headers), total, category: typeIndex });
+  return createTable(section, rows, { ...mapNamedColumns(section.headers), total, category: typeIndex });
 }
 
 /** Returns null when `sections` are not from Fuelio. Sections that hold no spending are omitted. */

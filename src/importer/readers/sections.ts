@@ -1,75 +1,75 @@
-import type { ColumnMapping, CsvRecord, SourceRecord, SourceTable } from '../sourceFile';
-import { canBeHeader, findHeaderRecord, isKnownHeader } from './headerRecords';
+import type { ColumnMapping, CsvRow, SourceRow, SourceTable } from '../sourceFile';
+import { canBeHeader, findHeaderRow, isKnownHeader } from './headerRows';
 
 export interface Section {
   name: string;
   headers: string[];
-  records: CsvRecord[];
+  rows: CsvRow[];
 }
 
 const MARKER_PATTERN = /^#+[\p{L}\p{M} ]+$/u;
 
-/** Returns the text of a record that has exactly one non-empty cell, as a title or a section marker has. */
-function findOnlyCell({ cells }: CsvRecord): string | undefined {
+/** Returns the text of a row that has exactly one non-empty cell, as a title or a section marker has. */
+function findOnlyCell({ cells }: CsvRow): string | undefined {
   const filledCells = cells.filter(Boolean);
   return filledCells.length === 1 ? filledCells[0] : undefined;
 }
 
-/** Splits `records` at each header. A single cell above a header is the name of its section. */
-export function splitAtHeaders(records: CsvRecord[]): Section[] {
-  const firstHeader = findHeaderRecord(records);
+/** Splits `rows` at each header. A single cell above a header is the name of its section. */
+export function splitAtHeaders(rows: CsvRow[]): Section[] {
+  const firstHeader = findHeaderRow(rows);
   const sections: Section[] = [];
   let title: string | undefined;
 
-  for (const record of records) {
+  for (const row of rows) {
     const section = sections.at(-1);
     const isHeader = section
-      ? isKnownHeader(record) || (title !== undefined && canBeHeader(record))
-      : record === firstHeader;
+      ? isKnownHeader(row) || (title !== undefined && canBeHeader(row))
+      : row === firstHeader;
     if (isHeader) {
-      if (title !== undefined) section?.records.pop();
-      sections.push({ name: title ?? '', headers: record.cells, records: [] });
+      if (title !== undefined) section?.rows.pop();
+      sections.push({ name: title ?? '', headers: row.cells, rows: [] });
     } else {
-      section?.records.push(record);
+      section?.rows.push(row);
     }
-    title = findOnlyCell(record);
+    title = findOnlyCell(row);
   }
   return sections;
 }
 
-function createMarkedSection(marker: string, records: CsvRecord[]): Section {
-  const header = findHeaderRecord(records) ?? records.slice(0, 1).find(canBeHeader);
+function createMarkedSection(marker: string, rows: CsvRow[]): Section {
+  const header = findHeaderRow(rows) ?? rows.slice(0, 1).find(canBeHeader);
   return {
     name: marker.replace(/^#+\s*/, ''),
     headers: header?.cells ?? [],
-    records: header ? records.slice(records.indexOf(header) + 1) : records,
+    rows: header ? rows.slice(rows.indexOf(header) + 1) : rows,
   };
 }
 
-/** Splits `records` at markers such as `## Log`, and those before the first marker at their headers. */
-export function splitAtMarkers(records: CsvRecord[]): Section[] {
-  const markers = records.flatMap((record, index) => {
-    const text = findOnlyCell(record);
+/** Splits `rows` at markers such as `## Log`, and those before the first marker at their headers. */
+export function splitAtMarkers(rows: CsvRow[]): Section[] {
+  const markers = rows.flatMap((row, index) => {
+    const text = findOnlyCell(row);
     return text && MARKER_PATTERN.test(text) ? [{ text, index }] : [];
   });
   return [
-    ...splitAtHeaders(records.slice(0, markers[0]?.index)),
+    ...splitAtHeaders(rows.slice(0, markers[0]?.index)),
     ...markers.map(({ text, index }, markerIndex) =>
-      createMarkedSection(text, records.slice(index + 1, markers[markerIndex + 1]?.index)),
+      createMarkedSection(text, rows.slice(index + 1, markers[markerIndex + 1]?.index)),
     ),
   ];
 }
 
 /** Returns a table whose `columns` are certain. */
 export function createTable(
-  { name, headers }: Omit<Section, 'records'>,
-  records: SourceRecord[],
+  { name, headers }: Omit<Section, 'rows'>,
+  rows: SourceRow[],
   columns: ColumnMapping,
 ): SourceTable {
   return {
     name,
     headers,
-    records,
+    rows,
     columns,
     ambiguousColumns: [],
     unknownColumnIndexes: [],
@@ -77,14 +77,14 @@ export function createTable(
   };
 }
 
-/** Returns a table whose records are all listed as skipped. */
+/** Returns a table whose rows are all listed as skipped. */
 export function createSkippedTable(
   section: Section,
   skipReason = 'Its section doesn’t hold fuel, service or expenses.',
 ): SourceTable {
   return createTable(
     section,
-    section.records.map((record) => ({ ...record, skipReason })),
+    section.rows.map((row) => ({ ...row, skipReason })),
     {},
   );
 }

@@ -44,12 +44,12 @@ function decodeCells(cells: string[], columns: ColumnMapping, codes: TableLayout
 }
 
 function readSection(section: Section, sectionIndex: number): SourceTable {
-  const { name, headers, records } = section;
+  const { name, headers, rows } = section;
   const layout = findLayout(section);
   const knownColumns = Object.entries(layout?.fields ?? {}).map(
     ([field, header]) => [field, findColumnIndex(headers, header)] as const,
   );
-  const detection = detectColumns(headers, records, Object.fromEntries(knownColumns));
+  const detection = detectColumns(headers, rows, Object.fromEntries(knownColumns));
 
   const isIncome = valueSynonyms.incomeTitles.includes(splitWords(name).at(-1) ?? '');
   const isUndated = sectionIndex > 0 && !hasAnyField(detection.columns, ['date', 'day']);
@@ -59,7 +59,7 @@ function readSection(section: Section, sectionIndex: number): SourceTable {
     ...detection,
     name,
     headers,
-    records: records.map(({ lineNumber, cells }) => ({
+    rows: rows.map(({ lineNumber, cells }) => ({
       lineNumber,
       cells: decodeCells(cells, detection.columns, layout?.codes),
       // An unquoted delimiter has shifted the cells, so none of them can be trusted.

@@ -3,7 +3,7 @@ import {
   listFieldCells,
   type Field,
   type FieldReader,
-  type SourceRecord,
+  type SourceRow,
   type SourceTable,
 } from '../sourceFile';
 import { quoteCell, type ImportRow } from './importRow';
@@ -22,11 +22,7 @@ export function hasFullTankMarks(table: SourceTable): boolean {
   return listFieldCells([table], 'fullTank').some((cell) => parseFlag(cell) === 'yes');
 }
 
-export function readFillFlags(
-  record: SourceRecord,
-  readCell: FieldReader,
-  isBlankPartial: boolean,
-): FillFlags {
+export function readFillFlags(row: SourceRow, readCell: FieldReader, isBlankPartial: boolean): FillFlags {
   const fullFlag = parseFlag(readCell('fullTank')) ?? (isBlankPartial ? 'no' : 'yes');
   // A full tank that is read as partial only merges two intervals, whereas the reverse gives a wrong figure.
   const unknownCell = [readCell('fullTank'), readCell('partialFill')].find(
@@ -35,8 +31,8 @@ export function readFillFlags(
   const isMarked = (field: Field): boolean => readCell(field) !== '' && parseFlag(readCell(field)) !== 'no';
   return {
     isFullTank: !unknownCell && fullFlag !== 'no' && fullFlag !== 'partial' && !isMarked('partialFill'),
-    hasMissedFill: record.hasMissedFill === true || fullFlag === 'restart' || isMarked('missedFill'),
-    isSecondaryFuel: record.isSecondaryFuel ?? isMarked('secondaryFuel'),
+    hasMissedFill: row.hasMissedFill === true || fullFlag === 'restart' || isMarked('missedFill'),
+    isSecondaryFuel: row.isSecondaryFuel ?? isMarked('secondaryFuel'),
     warnings: unknownCell
       ? [
           `${quoteCell(unknownCell)} doesn’t say whether the tank was full, so it counts as a partial fill-up.`,

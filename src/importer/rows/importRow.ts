@@ -9,7 +9,7 @@ export interface RowNotice {
   reason: string;
 }
 
-/** A record of any format, in the units of the file. */
+/** A row of any format, in the units of the file. */
 export interface ImportRow extends Omit<HistoryEntry, 'currency' | QuantityField>, StatedUnits {
   lineNumber: number;
   /** An empty string when the file names no vehicle. */
@@ -17,7 +17,7 @@ export interface ImportRow extends Omit<HistoryEntry, 'currency' | QuantityField
   quantity: number | null;
   /** Undefined for petrol, diesel and unnamed fuels. */
   fuelKind: keyof typeof valueSynonyms.fuelKinds | undefined;
-  /** Whether nothing in the record indicates its `category`. */
+  /** Whether nothing in the row indicates its `category`. */
   hasDefaultCategory: boolean;
   /** Describes each value that was omitted or changed. */
   warnings: string[];
@@ -25,7 +25,7 @@ export interface ImportRow extends Omit<HistoryEntry, 'currency' | QuantityField
 
 export interface SkippedRow extends RowNotice {
   vehicleName: string;
-  /** Whether the record has a fuel quantity, which the economy of its interval now lacks. */
+  /** Whether the row has a fuel quantity, which the economy of its interval now lacks. */
   isFill: boolean;
 }
 

@@ -7,7 +7,7 @@ import { parseSmallNumber } from '../cells/numberCells';
 import { createKeywordMatcher } from '../cells/words';
 import type { DecimalSeparators } from '../columns/decimalSeparators';
 import valueSynonyms from '../data/valueSynonyms.json';
-import { getCell, type Field, type FieldReader, type SourceRecord, type SourceTable } from '../sourceFile';
+import { getCell, type Field, type FieldReader, type SourceRow, type SourceTable } from '../sourceFile';
 import { hasFullTankMarks, NO_FILL_FLAGS, readFillFlags } from './fillFlags';
 import { quoteCell, type ImportRow, type SkippedRow } from './importRow';
 import { findRowCategory, findTableCategory } from './rowCategory';
@@ -20,7 +20,7 @@ interface ParseOptions {
   maxDate: CalendarDate;
   separators: DecimalSeparators;
   defaultCategory: ExpenseCategory;
-  /** Dashkeep's own files distinguish a plain service expense from a maintenance record by the title. */
+  /** Dashkeep's own files distinguish a plain service expense from a service record by the title. */
   isOwnFormat: boolean;
 }
 
@@ -36,20 +36,20 @@ function readDateText(readCell: FieldReader): string {
   );
 }
 
-/** Returns one row, or the reason to skip it, for each record of `table`. */
+/** Returns one row, or the reason to skip it, for each row of `table`. */
 export function parseRows(table: SourceTable, options: ParseOptions): (ImportRow | SkippedRow)[] {
   const tableCategory = findTableCategory(table);
   const isBlankPartial = hasFullTankMarks(table);
   const readUnits = createUnitReader(table);
 
-  function parseRecord(record: SourceRecord): ImportRow | SkippedRow {
-    const readCell = (field: Field): string => getCell(record.cells, table.columns[field]);
+  function parseRow(row: SourceRow): ImportRow | SkippedRow {
+    const readCell = (field: Field): string => getCell(row.cells, table.columns[field]);
     const origin = {
-      lineNumber: record.lineNumber,
-      vehicleName: unescapeFormula(readCell('vehicle')) || (record.vehicleName ?? ''),
+      lineNumber: row.lineNumber,
+      vehicleName: unescapeFormula(readCell('vehicle')) || (row.vehicleName ?? ''),
     };
 
-    function skipRecord(reason: string): SkippedRow {
+    function skipRow(reason: string): SkippedRow {
       return {
         ...origin,
         reason,
@@ -57,18 +57,18 @@ export function parseRows(table: SourceTable, options: ParseOptions): (ImportRow
       };
     }
 
-    if (record.skipReason) return skipRecord(record.skipReason);
+    if (row.skipReason) return skipRow(row.skipReason);
     const dateText = readDateText(readCell);
     const date = parseDateCell(dateText, readCell('date') ? options.dateOrder : 'yearFirst');
-    if (!date) return skipRecord(dateText ? `${quoteCell(dateText)} isn’t a date.` : 'It has no date.');
-    if (date > options.maxDate) return skipRecord(`The date ${quoteCell(dateText)} is in the future.`);
+    if (!date) return skipRow(dateText ? `${quoteCell(dateText)} isn’t a date.` : 'It has no date.');
+    if (date > options.maxDate) return skipRow(`The date ${quoteCell(dateText)} is in the future.`);
 
     const numbers = readRowNumbers(readCell, options.separators);
-    if ('skipReason' in numbers) return skipRecord(numbers.skipReason);
+    if ('skipReason' in numbers) return skipRow(numbers.skipReason);
     const { amountHundredths, odometer, quantity } = numbers;
 
-    const namedCategory = record.category ?? findRowCategory(readCell, numbers, tableCategory);
-    if (namedCategory === 'income') return skipRecord('It is income, not spending.');
+    const namedCategory = row.category ?? findRowCategory(readCell, numbers, tableCategory);
+    if (namedCategory === 'income') return skipRow('It is income, not spending.');
     const description = readDescription(readCell, namedCategory ?? options.defaultCategory);
     const hasOnlyOdometer = amountHundredths === null && !namedCategory && !description && !readCell('note');
     const category = hasOnlyOdometer ? 'reading' : (namedCategory ?? options.defaultCategory);
@@ -76,25 +76,25 @@ export function parseRows(table: SourceTable, options: ParseOptions): (ImportRow
     const isEmpty =
       odometer === null &&
       (category === 'reading' || (isFill && amountHundredths === null && quantity === null));
-    if (isEmpty) return skipRecord('It has no price and no odometer.');
+    if (isEmpty) return skipRow('It has no price and no odometer.');
 
-    // An expense must have an amount, so any other row without one is kept as a record without cost.
-    const isServiceRecord = category === 'service' && (description !== '' || !options.isOwnFormat);
-    const isRecord = !isFill && category !== 'reading' && (isServiceRecord || amountHundredths === null);
+    // An expense must have an amount, so any other row without one is kept as a service record without cost.
+    const isServiceWork = category === 'service' && (description !== '' || !options.isOwnFormat);
+    const isServiceRecord = !isFill && category !== 'reading' && (isServiceWork || amountHundredths === null);
     const text = readRowText(readCell, {
       description,
-      defaultTitle: isRecord ? EXPENSE_CATEGORY_LABELS[category] : null,
+      defaultTitle: isServiceRecord ? EXPENSE_CATEGORY_LABELS[category] : null,
     });
-    const flags = isFill ? readFillFlags(record, readCell, isBlankPartial) : NO_FILL_FLAGS;
+    const flags = isFill ? readFillFlags(row, readCell, isBlankPartial) : NO_FILL_FLAGS;
     const fuelKind = isFill ? matchFuelKind(readCell('fuelName') || readCell('category')) : undefined;
 
     return {
       ...origin,
       ...text,
       ...flags,
-      ...readUnits(record, readCell, fuelKind),
+      ...readUnits(row, readCell, fuelKind),
       date,
-      category: isRecord ? 'service' : category,
+      category: isServiceRecord ? 'service' : category,
       hasDefaultCategory: !namedCategory && amountHundredths !== null,
       amountHundredths,
       odometer,
@@ -104,5 +104,5 @@ export function parseRows(table: SourceTable, options: ParseOptions): (ImportRow
     };
   }
 
-  return table.records.map(parseRecord);
+  return table.rows.map(parseRow);
 }

@@ -20,7 +20,7 @@ function findNamedCategory(text: string): ExpenseCategory | undefined {
   return words.length > 0 && words.every((word) => FUEL_WORDS.has(word)) ? 'fuel' : matchCategory(text);
 }
 
-/** Returns the category that the columns of `table` imply for a record that names none. */
+/** Returns the category that the columns of `table` imply for a row that names none. */
 export function findTableCategory({ columns, headers }: SourceTable): ExpenseCategory | undefined {
   const hasFuelTotal = splitWords(getCell(headers, columns.total)).some((word) => FUEL_WORDS.has(word));
   const hasFuelPrice =
@@ -34,7 +34,7 @@ export function findTableCategory({ columns, headers }: SourceTable): ExpenseCat
   return hasAnyField(columns, ['odometer']) && hasAnyField(columns, ['title']) ? 'service' : undefined;
 }
 
-/** Returns undefined when neither the record nor its table indicates a category. */
+/** Returns undefined when neither the row nor its table indicates a category. */
 export function findRowCategory(
   readCell: FieldReader,
   { amountHundredths, quantity }: Pick<ImportRow, 'amountHundredths' | 'quantity'>,

@@ -20,7 +20,7 @@ function parseNumber(cell: string, separator: DecimalSeparator): number | null {
   return parseNumberCell(cell)?.values[separator] ?? null;
 }
 
-/** An unusable amount skips the record. An unusable odometer or quantity is omitted, with a warning. */
+/** An unusable amount skips the row. An unusable odometer or quantity is omitted, with a warning. */
 export function readRowNumbers(
   readCell: FieldReader,
   separators: DecimalSeparators,
@@ -64,7 +64,7 @@ export function readRowNumbers(
   };
 }
 
-/** Returns the field that holds the record's quantity, in a table that can have a column for each unit. */
+/** Returns the field that holds the row's quantity, in a table that can have a column for each unit. */
 export function selectQuantityField(readCell: FieldReader): Field {
   const filledFields = FILL_QUANTITY_FIELDS.filter(readCell);
   return filledFields.find((field) => parseSmallNumber(readCell(field))) ?? filledFields[0] ?? 'quantity';

@@ -5,7 +5,7 @@ import type { FieldReader } from '../sourceFile';
 import { truncateText, type ImportRow } from './importRow';
 import { isGenericCategoryText } from './rowCategory';
 
-/** Returns what the record says was bought or done, or an empty string. */
+/** Returns what the row says was bought or done, or an empty string. */
 export function readDescription(readCell: FieldReader, category: ImportRow['category']): string {
   const serviceItems = capitalizeText(readCell('serviceItems').replaceAll('_', ' ').replace(/,\s*/g, ', '));
   const description = unescapeFormula(readCell('title')) || serviceItems;
@@ -14,7 +14,7 @@ export function readDescription(readCell: FieldReader, category: ImportRow['cate
 }
 
 /**
- * `defaultTitle` is null unless the row is a maintenance record. A `description` that is not the whole title
+ * `defaultTitle` is null unless the row is a service record. A `description` that is not the whole title
  * goes into the note.
  */
 export function readRowText(

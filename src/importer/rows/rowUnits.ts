@@ -1,13 +1,9 @@
 import { findUnits, type QuantityUnit, type StatedUnits } from '../cells/unitNames';
-import { getCell, type Field, type FieldReader, type SourceRecord, type SourceTable } from '../sourceFile';
+import { getCell, type Field, type FieldReader, type SourceRow, type SourceTable } from '../sourceFile';
 import type { ImportRow } from './importRow';
 import { selectQuantityField } from './rowNumbers';
 
-type UnitReader = (
-  record: SourceRecord,
-  readCell: FieldReader,
-  fuelKind: ImportRow['fuelKind'],
-) => StatedUnits;
+type UnitReader = (row: SourceRow, readCell: FieldReader, fuelKind: ImportRow['fuelKind']) => StatedUnits;
 
 const CELL_FIELDS: Field[] = [
   'currency',
@@ -39,19 +35,19 @@ function findImpliedQuantityUnit(
   return isWeighedGas || quantityField === 'weight' ? 'kilogram' : undefined;
 }
 
-/** Returns a function that finds a record's units: from its reader, else in its cells, else in the headers. */
+/** Returns a function that finds a row's units: from its reader, else in its cells, else in the headers. */
 export function createUnitReader({ headers, columns }: SourceTable): UnitReader {
   const headerText = HEADER_FIELDS.map((field) => getCell(headers, columns[field])).join(' ');
   const headerUnits = findUnits(headerText);
 
-  return (record, readCell, fuelKind) => {
+  return (row, readCell, fuelKind) => {
     const cellUnits = findUnits(CELL_FIELDS.map(readCell).join(' '));
     return {
       currency: cellUnits.currency ?? headerUnits.currency,
-      distanceUnit: record.distanceUnit ?? cellUnits.distanceUnit ?? headerUnits.distanceUnit,
+      distanceUnit: row.distanceUnit ?? cellUnits.distanceUnit ?? headerUnits.distanceUnit,
       quantityUnit:
         findImpliedQuantityUnit(readCell, fuelKind) ??
-        record.quantityUnit ??
+        row.quantityUnit ??
         cellUnits.quantityUnit ??
         headerUnits.quantityUnit,
     };

@@ -2,27 +2,29 @@
 // fflate's `unzipSync` needs the whole file in memory, and its streaming `Unzip` ends a stored entry at the
 // first four bytes that equal the data descriptor's signature.
 import { inflateSync, strFromU8 } from 'fflate';
-import { ArchiveError } from '../../domain/backup/archiveError';
-import { assertWithinLimit, MAX_FILE_SIZE } from '../../domain/backup/archiveLimits';
-import type { Digest } from '../../domain/backup/manifest';
-import type { RandomAccessReader } from '../../platform/fileStore';
+import type { RandomAccessReader } from '../randomAccessReader';
+import { ZipError } from './zipError';
 
 const LOCAL_HEADER = { signature: 0x04034b50, size: 30 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, size: 46 };
-const END_RECORD = { signature: 0x06054b50, size: 22 };
-const ZIP64_END_RECORD = { signature: 0x06064b50, size: 56 };
+const END_HEADER = { signature: 0x06054b50, size: 22 };
+const ZIP64_END_HEADER = { signature: 0x06064b50, size: 56 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, size: 20 };
 
 const MAX_COMMENT_SIZE = 0xffff;
 /** In a 32-bit field, it means that the value is in a ZIP64 structure. Some tools use it at any size. */
 const ZIP64_MARKER = 0xffffffff;
 const ZIP64_EXTRA_FIELD_ID = 1;
+const MAX_DIRECTORY_SIZE = 25_000_000;
 const ENCRYPTED_FLAG = 1;
 const STORE_METHOD = 0;
 const DEFLATE_METHOD = 8;
 
-export interface ZipEntry extends Digest {
+export interface ZipEntry {
   path: string;
+  /** The size of the uncompressed content. */
+  size: number;
+  crc32: number;
   isEncrypted: boolean;
   method: number;
   compressedSize: number;
@@ -32,57 +34,54 @@ export interface ZipEntry extends Digest {
 /** Returns the unsigned little-endian integer of `byteCount` bytes at `offset`. */
 function readInteger(bytes: Uint8Array, offset: number, byteCount: 2 | 4 | 8): number {
   const field = bytes.subarray(offset, offset + byteCount);
-  if (field.length < byteCount) throw new ArchiveError('corrupt', `The field at ${offset} is out of range`);
+  if (field.length < byteCount) throw new ZipError('corrupt', `The field at ${offset} is out of range`);
   return field.reduceRight((value, byte) => value * 256 + byte, 0);
 }
 
 function readRange(reader: RandomAccessReader, offset: number, length: number): Uint8Array {
   if (offset < 0 || offset + length > reader.size) {
-    throw new ArchiveError('corrupt', `${length} bytes at ${offset} exceed the file size ${reader.size}`);
+    throw new ZipError('corrupt', `${length} bytes at ${offset} exceed the file size ${reader.size}`);
   }
   return reader.readBytes(offset, length);
 }
 
-function assertSignature(record: Uint8Array, signature: number): void {
-  if (readInteger(record, 0, 4) !== signature) {
-    throw new ArchiveError('corrupt', `A record lacks the signature 0x${signature.toString(16)}`);
+function assertSignature(header: Uint8Array, signature: number): void {
+  if (readInteger(header, 0, 4) !== signature) {
+    throw new ZipError('corrupt', `A header lacks the signature 0x${signature.toString(16)}`);
   }
 }
 
-function readRecord(
+function readHeader(
   reader: RandomAccessReader,
   offset: number,
-  { signature, size }: typeof END_RECORD,
+  { signature, size }: typeof END_HEADER,
 ): Uint8Array {
-  const record = readRange(reader, offset, size);
-  assertSignature(record, signature);
-  return record;
+  const header = readRange(reader, offset, size);
+  assertSignature(header, signature);
+  return header;
 }
 
-function findEndRecordOffset(reader: RandomAccessReader): number {
-  const tailOffset = Math.max(0, reader.size - END_RECORD.size - MAX_COMMENT_SIZE);
+function findEndHeaderOffset(reader: RandomAccessReader): number {
+  const tailOffset = Math.max(0, reader.size - END_HEADER.size - MAX_COMMENT_SIZE);
   const tail = readRange(reader, tailOffset, reader.size - tailOffset);
-  for (let index = tail.length - END_RECORD.size; index >= 0; index -= 1) {
-    if (readInteger(tail, index, 4) === END_RECORD.signature) return tailOffset + index;
+  for (let index = tail.length - END_HEADER.size; index >= 0; index -= 1) {
+    if (readInteger(tail, index, 4) === END_HEADER.signature) return tailOffset + index;
   }
   const isZipPrefix =
     reader.size < 4 || readInteger(readRange(reader, 0, 4), 0, 4) === LOCAL_HEADER.signature;
-  throw new ArchiveError(
-    isZipPrefix ? 'truncated' : 'notZip',
-    'The end of central directory record is missing',
-  );
+  throw new ZipError(isZipPrefix ? 'truncated' : 'notZip', 'The end of central directory header is missing');
 }
 
 function locateDirectory(reader: RandomAccessReader): { size: number; offset: number } {
-  const endOffset = findEndRecordOffset(reader);
-  const endRecord = readRecord(reader, endOffset, END_RECORD);
-  const size = readInteger(endRecord, 12, 4);
-  const offset = readInteger(endRecord, 16, 4);
+  const endOffset = findEndHeaderOffset(reader);
+  const endHeader = readHeader(reader, endOffset, END_HEADER);
+  const size = readInteger(endHeader, 12, 4);
+  const offset = readInteger(endHeader, 16, 4);
   if (size !== ZIP64_MARKER && offset !== ZIP64_MARKER) return { size, offset };
 
-  const locator = readRecord(reader, endOffset - ZIP64_LOCATOR.size, ZIP64_LOCATOR);
-  const zip64Record = readRecord(reader, readInteger(locator, 8, 8), ZIP64_END_RECORD);
-  return { size: readInteger(zip64Record, 40, 8), offset: readInteger(zip64Record, 48, 8) };
+  const locator = readHeader(reader, endOffset - ZIP64_LOCATOR.size, ZIP64_LOCATOR);
+  const zip64Header = readHeader(reader, readInteger(locator, 8, 8), ZIP64_END_HEADER);
+  return { size: readInteger(zip64Header, 40, 8), offset: readInteger(zip64Header, 48, 8) };
 }
 
 function findZip64ValuesOffset(extraFields: Uint8Array): number {
@@ -125,9 +124,14 @@ function parseDirectoryHeader(header: Uint8Array): { entry: ZipEntry; headerSize
   };
 }
 
+function assertMaxSize(name: string, size: number, maxSize: number): void {
+  if (size > maxSize)
+    throw new ZipError('limitExceeded', `${name} has ${size} bytes, expected at most ${maxSize}`);
+}
+
 export function listZipEntries(reader: RandomAccessReader): ZipEntry[] {
   const { size, offset } = locateDirectory(reader);
-  assertWithinLimit('The size of the central directory', size, MAX_FILE_SIZE);
+  assertMaxSize('The central directory', size, MAX_DIRECTORY_SIZE);
   const entries: ZipEntry[] = [];
   let remainingHeaders = readRange(reader, offset, size);
   while (remainingHeaders.length > 0) {
@@ -141,13 +145,13 @@ export function listZipEntries(reader: RandomAccessReader): ZipEntry[] {
 /** Returns the uncompressed content, without verifying its checksum. */
 export function readZipEntry(reader: RandomAccessReader, entry: ZipEntry, maxSize: number): Uint8Array {
   const { path, method, size, compressedSize, headerOffset } = entry;
-  if (entry.isEncrypted) throw new ArchiveError('encrypted', `${path} is encrypted`);
+  if (entry.isEncrypted) throw new ZipError('encrypted', `${path} is encrypted`);
   if (method !== STORE_METHOD && method !== DEFLATE_METHOD) {
-    throw new ArchiveError('unsupportedCompression', `${path} has the compression method ${method}`);
+    throw new ZipError('unsupportedCompression', `${path} has the compression method ${method}`);
   }
-  assertWithinLimit(`The size of ${path}`, Math.max(size, compressedSize), maxSize);
+  assertMaxSize(path, Math.max(size, compressedSize), maxSize);
 
-  const header = readRecord(reader, headerOffset, LOCAL_HEADER);
+  const header = readHeader(reader, headerOffset, LOCAL_HEADER);
   const headerSize = LOCAL_HEADER.size + readInteger(header, 26, 2) + readInteger(header, 28, 2);
   const data = readRange(reader, headerOffset + headerSize, compressedSize);
   if (method === STORE_METHOD) return data;
@@ -155,6 +159,6 @@ export function readZipEntry(reader: RandomAccessReader, entry: ZipEntry, maxSiz
     // The fixed output buffer bounds the memory of an entry that understates its size.
     return inflateSync(data, { out: new Uint8Array(size) });
   } catch (cause) {
-    throw new ArchiveError('corrupt', `${path} is not a valid DEFLATE stream`, { cause });
+    throw new ZipError('corrupt', `${path} is not a valid DEFLATE stream`, { cause });
   }
 }

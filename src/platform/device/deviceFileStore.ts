@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import type { FileStore, RandomAccessReader, SequentialWriter } from '../fileStore';
+import type { RandomAccessReader } from '../../lib/randomAccessReader';
+import type { FileStore, SequentialWriter } from '../fileStore';
 
 // expo-asset copies a bundled file to the cache once a launch, and does not notice a later deletion.
 const ASSET_COPY_PREFIX = 'ExponentAsset-';

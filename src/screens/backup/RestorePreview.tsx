@@ -103,7 +103,7 @@ export function RestorePreview({
           icon="wrench"
           color="service"
           title="Service records"
-          value={formatNumber(counts.recordCount)}
+          value={formatNumber(counts.serviceRecordCount)}
         />
         <RowContent
           icon="bell"

@@ -1,12 +1,13 @@
-import type { RecordCounts } from '../../db/backup/snapshot';
+import type { EntityCounts } from '../../db/backup/snapshot';
 import { ArchiveError, type ArchiveProblem } from '../../domain/backup/archiveError';
 import {
   MAX_FILE_COUNT,
   MAX_FILE_SIZE,
-  MAX_RECORDS_SIZE,
+  MAX_SNAPSHOT_SIZE,
   MAX_TOTAL_SIZE,
 } from '../../domain/backup/archiveLimits';
 import { formatCount } from '../../domain/common/text';
+import { ZipError } from '../../lib/zip/zipError';
 
 /** Returns `12 KB`, `340 MB` or, for a whole number of gigabytes, `4 GB`. */
 export function formatFileSize(byteCount: number): string {
@@ -27,25 +28,27 @@ const PROBLEM_MESSAGES: Record<ArchiveProblem, string> = {
   unsafePath: 'This ZIP file points to a location outside the export’s own folders.',
   limitExceeded:
     `This is more than an export can hold: ${formatFileSize(MAX_TOTAL_SIZE)} in all, ` +
-    `${formatFileSize(MAX_RECORDS_SIZE)} of records, and ${MAX_FILE_COUNT} files of up to ${formatFileSize(MAX_FILE_SIZE)} each.`,
+    `${formatFileSize(MAX_SNAPSHOT_SIZE)} of records, and ${MAX_FILE_COUNT} files of up to ${formatFileSize(MAX_FILE_SIZE)} each.`,
   missingEntry: 'A file was removed from this export after it was made. Try another copy of it.',
   checksumMismatch: 'A file in this export was damaged or edited after it was made. Try another copy of it.',
-  invalidRecords: 'Some records in this export aren’t valid. Try another export.',
+  invalidSnapshot: 'Some records in this export aren’t valid. Try another export.',
   insufficientStorage: 'Your phone doesn’t have enough free storage. Free some up, then try again.',
 };
 
 const UNKNOWN_PROBLEM_MESSAGE = 'Check that your phone has free storage, then try again.';
 
 export function getFailureMessage(error: unknown): string {
-  return error instanceof ArchiveError ? PROBLEM_MESSAGES[error.problem] : UNKNOWN_PROBLEM_MESSAGE;
+  return error instanceof ArchiveError || error instanceof ZipError
+    ? PROBLEM_MESSAGES[error.problem]
+    : UNKNOWN_PROBLEM_MESSAGE;
 }
 
 /** Returns `['2 vehicles', '1 reminder']`, without the kinds whose count is 0. */
-export function describeCounts(counts: RecordCounts): string[] {
+export function describeCounts(counts: EntityCounts): string[] {
   const countsByNoun = {
     vehicle: counts.vehicleCount,
     reminder: counts.reminderCount,
-    'service record': counts.recordCount,
+    'service record': counts.serviceRecordCount,
     expense: counts.expenseCount,
     document: counts.documentCount,
   };

@@ -1,6 +1,6 @@
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import { useToast } from '../../components/overlay/ToastProvider';
-import { countRecords } from '../../db/backup/snapshot';
+import { countEntities } from '../../db/backup/snapshot';
 import { formatList } from '../../domain/common/text';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
@@ -17,7 +17,7 @@ export function useDeleteAllData(onExport: () => void): () => Promise<void> {
   const showToast = useToast();
 
   async function confirmAndDelete(): Promise<void> {
-    const counts = await services.database.read(countRecords);
+    const counts = await services.database.read(countEntities);
     const contents = formatList([
       ...describeCounts(counts),
       'your checklist',

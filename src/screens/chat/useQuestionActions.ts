@@ -1,10 +1,9 @@
 import { AccessibilityInfo } from 'react-native';
-import { failPendingMessages } from '../../db/chat/chatMessageRepository';
 import type { ChatMessage } from '../../domain/chat/chat';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import type { ChatResult } from '../../platform/chatClient';
-import { retryQuestion, sendQuestion } from '../../services/chat/chatService';
+import { retryQuestion, sendQuestion, stopQuestion } from '../../services/chat/chatService';
 import { describeChatFailure } from './failureMessages';
 
 interface QuestionActions {
@@ -30,6 +29,6 @@ export function useQuestionActions(): QuestionActions {
   return {
     sendQuestion: (text, onStored) => runRequest(() => sendQuestion(services, text, onStored)),
     retryQuestion: (question) => runRequest(() => retryQuestion(services, question)),
-    stopRequest: () => runAction(() => services.database.write(failPendingMessages)),
+    stopRequest: () => runAction(() => stopQuestion(services)),
   };
 }

@@ -11,17 +11,17 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SortableList } from '../../components/SortableList';
 import { Touchable } from '../../components/Touchable';
-import {
-  deleteChecklistItem,
-  listChecklistItems,
-  reorderChecklistItems,
-} from '../../db/checklist/checklistRepository';
+import { listChecklistItems } from '../../db/checklist/checklistRepository';
 import { listUnusedSuggestions, type ChecklistItem } from '../../domain/checklist/checklist';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { addSuggestedItems } from '../../services/checklist/checklistService';
+import {
+  addSuggestedItems,
+  deleteChecklistItem,
+  saveChecklistOrder,
+} from '../../services/checklist/checklistService';
 import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
 import { StackHeader } from '../common/StackHeader';
@@ -29,7 +29,7 @@ import { SuggestedListButton } from './EmptyChecklist';
 
 function ItemRow({ item }: { item: ChecklistItem }): ReactNode {
   const navigation = useAppNavigation();
-  const { database } = useServices();
+  const services = useServices();
   const { requestConfirmation } = useDialogs();
   const { runAction } = useFeedback();
 
@@ -40,14 +40,14 @@ function ItemRow({ item }: { item: ChecklistItem }): ReactNode {
       confirmLabel: 'Delete item',
       isDestructive: true,
     });
-    if (isConfirmed) await runAction(() => database.write((sql) => deleteChecklistItem(sql, item.id)));
+    if (isConfirmed) await runAction(() => deleteChecklistItem(services, item.id));
   }
 
   return (
     <View style={styles.row}>
       <Touchable
         accessibilityLabel={`Rename ${item.label}`}
-        onPress={() => navigation.navigate('ChecklistItemForm', { item })}
+        onPress={() => navigation.navigate('ChecklistItemForm', { itemId: item.id })}
         style={styles.label}
       >
         <RowContent title={item.label} />
@@ -87,7 +87,7 @@ function Suggestions({ items }: { items: ChecklistItem[] }): ReactNode {
 }
 
 function TemplateList({ items }: { items: ChecklistItem[] }): ReactNode {
-  const { database } = useServices();
+  const services = useServices();
   const { runAction } = useFeedback();
   const [failureCount, setFailureCount] = useState(0);
 
@@ -95,7 +95,7 @@ function TemplateList({ items }: { items: ChecklistItem[] }): ReactNode {
     // A tap on a handle also ends a drag.
     if (orderedItems.every(({ id }, index) => id === items[index]?.id)) return;
     try {
-      await database.write((sql) => reorderChecklistItems(sql, orderedItems));
+      await saveChecklistOrder(services, orderedItems);
     } catch (error) {
       // The list keeps a dragged order until it is remounted.
       setFailureCount(failureCount + 1);

@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
-import { upsertChecklistItem } from '../../db/checklist/checklistRepository';
-import { checklistItemSchema } from '../../domain/checklist/checklist';
+import { listChecklistItems } from '../../db/checklist/checklistRepository';
+import { checklistItemSchema, type ChecklistItem } from '../../domain/checklist/checklist';
 import { MAX_NAME_LENGTH } from '../../domain/common/fieldSchemas';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { saveChecklistItem } from '../../services/checklist/checklistService';
+import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 
-export function ChecklistItemFormScreen({ route }: ScreenProps<'ChecklistItemForm'>): ReactNode {
-  const item = route.params?.item;
-  const { database, generateId } = useServices();
+function ChecklistItemForm({ item }: { item?: ChecklistItem }): ReactNode {
+  const services = useServices();
   const { showSuccess } = useFeedback();
   const form = useSchemaForm(checklistItemSchema, { label: item?.label ?? '' });
 
   async function submitItem({ label }: { label: string }): Promise<FormOutcome> {
-    await database.write((sql) => upsertChecklistItem(sql, { id: item?.id ?? generateId(), label }));
+    await saveChecklistItem(services, { id: item?.id ?? services.generateId(), label });
     showSuccess(item ? 'Item renamed' : 'Item added');
     return 'done';
   }
@@ -37,5 +38,13 @@ export function ChecklistItemFormScreen({ route }: ScreenProps<'ChecklistItemFor
         autoFocus
       />
     </FormScreen>
+  );
+}
+
+export function ChecklistItemFormScreen({ route }: ScreenProps<'ChecklistItemForm'>): ReactNode {
+  return (
+    <FormLoader loadData={listChecklistItems}>
+      {(items) => <ChecklistItemForm item={items.find(({ id }) => id === route.params?.itemId)} />}
+    </FormLoader>
   );
 }

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { listChecklistItems, replaceChecklistRun } from '../../db/checklist/checklistRepository';
+import { listChecklistItems } from '../../db/checklist/checklistRepository';
 import type { ChecklistItem, ChecklistRunItem } from '../../domain/checklist/checklist';
 import type { Timestamp } from '../../domain/common/calendarDate';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import { useQuery, type QueryState } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';
+import { saveChecklistRun } from '../../services/checklist/checklistService';
 
 export interface ChecklistRunDraft {
   templateQuery: QueryState<ChecklistItem[]>;
@@ -18,7 +19,8 @@ export interface ChecklistRunDraft {
 
 /** Holds an unfinished run of the template. The run starts with the first checked item. */
 export function useChecklistRun(): ChecklistRunDraft {
-  const { clock, database, generateId } = useServices();
+  const services = useServices();
+  const { clock, generateId } = services;
   const vehicleId = useActiveVehicle()?.id ?? null;
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const [startedAt, setStartedAt] = useState<Timestamp | null>(null);
@@ -35,7 +37,7 @@ export function useChecklistRun(): ChecklistRunDraft {
   function saveRun(): Promise<void> {
     const finishedAt = clock.getNow().toISOString();
     const run = { id: runId, vehicleId, startedAt: startedAt ?? finishedAt, finishedAt, items };
-    return database.write((sql) => replaceChecklistRun(sql, run));
+    return saveChecklistRun(services, run);
   }
 
   function resetRun(): void {

@@ -5,7 +5,6 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { Wordmark } from '../../components/Wordmark';
-import type { Widget } from '../../domain/dashboard/widgets';
 import { formatVehicleModel, FUEL_TYPE_LABELS, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
@@ -34,22 +33,16 @@ function VehicleTitle({ vehicle }: { vehicle: Vehicle }): ReactNode {
   );
 }
 
-interface DashboardHeaderProps {
-  vehicle: Vehicle | null;
-  /** Null until they are loaded. */
-  widgets: Widget[] | null;
-}
-
-export function DashboardHeader({ vehicle, widgets }: DashboardHeaderProps): ReactNode {
+export function DashboardHeader({ vehicle }: { vehicle: Vehicle | null }): ReactNode {
   const navigation = useAppNavigation();
   return (
     <View style={styles.row}>
       <View style={styles.title}>{vehicle ? <VehicleTitle vehicle={vehicle} /> : <Wordmark />}</View>
-      {widgets && (
+      {vehicle && (
         <IconButton
           icon="th-large"
           accessibilityLabel="Edit widgets"
-          onPress={() => navigation.navigate('WidgetEditor', { widgets })}
+          onPress={() => navigation.navigate('WidgetEditor')}
         />
       )}
       <IconButton icon="cog" accessibilityLabel="Settings" onPress={() => navigation.navigate('Settings')} />

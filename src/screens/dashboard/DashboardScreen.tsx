@@ -22,7 +22,7 @@ function WidgetGrid({ widgets, vehicle }: { widgets: Widget[]; vehicle: Vehicle 
         icon="th-large"
         title="All widgets are hidden"
         message="Choose what you want to see at a glance."
-        action={{ label: 'Choose widgets', onPress: () => navigation.navigate('WidgetEditor', { widgets }) }}
+        action={{ label: 'Choose widgets', onPress: () => navigation.navigate('WidgetEditor') }}
       />
     );
   }
@@ -40,10 +40,7 @@ export function DashboardScreen(): ReactNode {
   const vehicle = useActiveVehicle();
   const query = useQuery(listWidgets);
   return (
-    <Screen
-      header={<DashboardHeader vehicle={vehicle} widgets={query.status === 'loaded' ? query.data : null} />}
-      hasTabBar
-    >
+    <Screen header={<DashboardHeader vehicle={vehicle} />} hasTabBar>
       {vehicle ? (
         <QueryView query={query}>
           {(widgets) => <WidgetGrid key={vehicle.id} widgets={widgets} vehicle={vehicle} />}

@@ -4,27 +4,28 @@ import { z } from 'zod';
 import { AppText } from '../../components/AppText';
 import { SortableList } from '../../components/SortableList';
 import { SwitchRow } from '../../components/SwitchRow';
-import { replaceWidgets } from '../../db/dashboard/widgetRepository';
+import { listWidgets } from '../../db/dashboard/widgetRepository';
 import type { Widget } from '../../domain/dashboard/widgets';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import type { ScreenProps } from '../../navigation/routes';
+import { saveWidgets } from '../../services/dashboard/widgetService';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
+import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { WIDGET_DEFINITIONS } from './widgetDefinitions';
 
 const layoutSchema = z.object({ widgets: z.custom<Widget[]>() });
 
-export function WidgetEditorScreen({ route }: ScreenProps<'WidgetEditor'>): ReactNode {
-  const { database, generateId } = useServices();
+function WidgetEditor({ storedWidgets }: { storedWidgets: Widget[] }): ReactNode {
+  const services = useServices();
   const { showSuccess } = useFeedback();
   const isNarrow = useIsNarrowLayout();
-  const form = useSchemaForm(layoutSchema, { widgets: route.params.widgets });
+  const form = useSchemaForm(layoutSchema, { widgets: storedWidgets });
   const { field } = useController({ control: form.control, name: 'widgets' });
 
   async function submitLayout({ widgets }: { widgets: Widget[] }): Promise<FormOutcome> {
-    await database.write((sql) => replaceWidgets(sql, widgets, generateId));
+    await saveWidgets(services, widgets);
     showSuccess('Dashboard saved');
     return 'done';
   }
@@ -64,5 +65,11 @@ export function WidgetEditorScreen({ route }: ScreenProps<'WidgetEditor'>): Reac
         onReorder={field.onChange}
       />
     </FormScreen>
+  );
+}
+
+export function WidgetEditorScreen(): ReactNode {
+  return (
+    <FormLoader loadData={listWidgets}>{(widgets) => <WidgetEditor storedWidgets={widgets} />}</FormLoader>
   );
 }

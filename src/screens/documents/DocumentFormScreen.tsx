@@ -1,18 +1,22 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { TextField } from '../../components/form/TextField';
+import type { SqlReader } from '../../db/database';
+import { findDocument } from '../../db/documents/documentRepository';
+import { getVehicle } from '../../db/vehicles/vehicleRepository';
 import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES, type DocumentType } from '../../domain/documents/document';
 import { suggestTitle } from '../../domain/documents/documentForm';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
 import { isStorageFull } from '../../services/attachments/photoFiles';
 import { DateField } from '../common/DateField';
+import { FormLoader } from '../common/FormLoader';
 import { FormScreen } from '../common/FormScreen';
 import { DOCUMENT_TYPE_APPEARANCES } from './documentAppearance';
 import { PhotoField } from './PhotoField';
-import { useDocumentForm, type DocumentForm } from './useDocumentForm';
+import { useDocumentForm, type DocumentForm, type DocumentFormProps } from './useDocumentForm';
 
 const TYPE_OPTIONS = DOCUMENT_TYPES.map((type) => ({
   ...DOCUMENT_TYPE_APPEARANCES[type],
@@ -38,10 +42,10 @@ function TypeField({ form }: { form: DocumentForm }): ReactNode {
   );
 }
 
-export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>): ReactNode {
-  const { vehicle, document, renewalDate } = route.params;
+function DocumentEditor(props: DocumentFormProps): ReactNode {
+  const { vehicle, document, renewalDate } = props;
   const services = useServices();
-  const { form, photoPicker, submitDocument } = useDocumentForm(route.params);
+  const { form, photoPicker, submitDocument } = useDocumentForm(props);
   const editTitle = renewalDate ? 'Renew document' : 'Edit document';
 
   return (
@@ -76,4 +80,16 @@ export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>): Reac
       )}
     </FormScreen>
   );
+}
+
+export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>): ReactNode {
+  const { vehicleId, documentId, ...options } = route.params;
+  const loadData = useCallback(
+    async (sql: SqlReader) => {
+      const document = documentId ? await findDocument(sql, documentId) : undefined;
+      return document === null ? null : { vehicle: await getVehicle(sql, vehicleId), document };
+    },
+    [vehicleId, documentId],
+  );
+  return <FormLoader loadData={loadData}>{(data) => <DocumentEditor {...data} {...options} />}</FormLoader>;
 }

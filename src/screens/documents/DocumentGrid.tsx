@@ -33,7 +33,7 @@ export function DocumentGrid({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const addAction: ButtonProps = {
     label: 'Add document',
     icon: 'plus',
-    onPress: () => navigation.navigate('DocumentForm', { vehicle }),
+    onPress: () => navigation.navigate('DocumentForm', { vehicleId: vehicle.id }),
   };
 
   return (

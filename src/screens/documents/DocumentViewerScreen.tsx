@@ -42,7 +42,7 @@ function DocumentViewer({ document }: { document: VehicleDocument }): ReactNode 
   const source = usePhotoSource(fileStore.getDocumentUri(document.filePath));
 
   function openForm(): void {
-    if (vehicle) navigation.navigate('DocumentForm', { vehicle, document });
+    if (vehicle) navigation.navigate('DocumentForm', { vehicleId: vehicle.id, documentId: document.id });
   }
 
   return (

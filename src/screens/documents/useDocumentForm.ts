@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type { VehicleDocument } from '../../domain/documents/document';
 import {
   createDocumentSchema,
   toDocumentFields,
   type DocumentDetails,
   type DocumentFields,
 } from '../../domain/documents/documentForm';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -25,6 +27,11 @@ export interface PhotoPicker {
   pickPhoto: (source: ImageSource) => Promise<void>;
 }
 
+export interface DocumentFormProps extends Omit<StackParams['DocumentForm'], 'vehicleId' | 'documentId'> {
+  vehicle: Vehicle;
+  document?: VehicleDocument;
+}
+
 interface DocumentFormState {
   form: DocumentForm;
   photoPicker: PhotoPicker;
@@ -37,7 +44,7 @@ export function useDocumentForm({
   renewalDate,
   recoveredFields,
   photoFailure,
-}: StackParams['DocumentForm']): DocumentFormState {
+}: DocumentFormProps): DocumentFormState {
   const services = useServices();
   const { fileStore, system } = services;
   const { showSuccess } = useFeedback();

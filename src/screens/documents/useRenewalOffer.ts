@@ -20,7 +20,7 @@ export function useRenewalOffer(): (vehicle: Vehicle, document: VehicleDocument)
     });
     if (!isAccepted) return false;
     const renewalDate = suggestRenewalDate(document.expiryDate ?? today, today);
-    navigation.push('DocumentForm', { vehicle, document, renewalDate });
+    navigation.push('DocumentForm', { vehicleId: vehicle.id, documentId: document.id, renewalDate });
     return true;
   };
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { deleteExpense } from '../../db/expenses/expenseRepository';
+import { deleteExpenseRow } from '../../db/expenses/expenseRepository';
 import { createAmountSchema } from '../../domain/common/fieldSchemas';
 import { getCurrencyFractionDigits } from '../../domain/common/money';
 import { applyKey, type KeypadKey } from '../../domain/driving/amountKeypad';
@@ -55,7 +55,7 @@ export function useFuelEntry({ id: vehicleId, currency }: Vehicle): FuelEntry {
   }
 
   async function undoEntry(): Promise<void> {
-    await services.database.write((sql) => deleteExpense(sql, expenseId));
+    await services.database.write((sql) => deleteExpenseRow(sql, expenseId));
     setSavedExpense(null);
     setIsUndone(true);
   }

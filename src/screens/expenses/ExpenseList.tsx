@@ -29,7 +29,7 @@ function NoExpensesState(): ReactNode {
           ? {
               label: 'Add expense',
               icon: 'plus',
-              onPress: () => navigation.navigate('ExpenseForm', { vehicle }),
+              onPress: () => navigation.navigate('ExpenseForm', { vehicleId: vehicle.id }),
             }
           : undefined
       }

@@ -37,8 +37,9 @@ export function ExpenseRow({
   async function openForm(): Promise<void> {
     const recordId = expense.maintenanceRecordId;
     const record = recordId && (await database.read((sql) => findRecordWithCost(sql, recordId)));
-    if (record) navigation.navigate('RecordForm', { vehicle, record });
-    else navigation.navigate('ExpenseForm', { vehicle, expense });
+    if (record)
+      navigation.navigate('ServiceRecordForm', { vehicleId: vehicle.id, serviceRecordId: record.id });
+    else navigation.navigate('ExpenseForm', { vehicleId: vehicle.id, expenseId: expense.id });
   }
 
   return (

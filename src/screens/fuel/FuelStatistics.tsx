@@ -91,7 +91,7 @@ export function FuelStatistics({ vehicle, period }: { vehicle: Vehicle; period: 
             action={{
               label: `Log ${label.toLowerCase()}`,
               icon: 'plus',
-              onPress: () => navigation.navigate('ExpenseForm', { vehicle }),
+              onPress: () => navigation.navigate('ExpenseForm', { vehicleId: vehicle.id }),
             }}
           />
         )

@@ -1,8 +1,13 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ListGroup } from '../../components/ListGroup';
 import { RowContent } from '../../components/ListRow';
+import type { SqlReader } from '../../db/database';
 import { findDocumentByReminder } from '../../db/documents/documentRepository';
+import { findReminder } from '../../db/maintenance/reminderRepository';
+import { findLastReadingDate } from '../../db/odometer/odometerRepository';
+import { getVehicle } from '../../db/vehicles/vehicleRepository';
+import { countDaysBetween, type CalendarDate } from '../../domain/common/calendarDate';
 import { odometerSchema } from '../../domain/common/fieldSchemas';
 import type { VehicleDocument } from '../../domain/documents/document';
 import { describeLimits } from '../../domain/maintenance/dueDescription';
@@ -10,6 +15,8 @@ import type { Reminder } from '../../domain/maintenance/reminder';
 import { rollReminderForward } from '../../domain/maintenance/rollReminderForward';
 import type { RecordDetails } from '../../domain/maintenance/serviceRecord';
 import { UNKNOWN_ODOMETER } from '../../domain/odometer/odometer';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
+import { useToday } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
@@ -19,11 +26,15 @@ import {
   undoCompletion,
   type Completion,
 } from '../../services/maintenance/serviceRecordService';
+import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { useRenewalOffer } from '../documents/useRenewalOffer';
 import { useOdometerChecks } from '../odometer/useOdometerChecks';
 import { RecordDetailFields, useRecordForm, type RecordFieldsProps } from './RecordDetailFields';
 import { getMaintenanceIcon } from './reminderAppearance';
+
+// An older reading, stored under today's date, would skew the distance forecast.
+const MAX_PREFILLED_READING_AGE_DAYS = 7;
 
 function needsReadingToRepeat({ repeatDistance }: Reminder, odometer: number): boolean {
   return repeatDistance !== null && odometer === UNKNOWN_ODOMETER;
@@ -57,8 +68,18 @@ function NextDuePreview({
   );
 }
 
-export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>): ReactNode {
-  const { vehicle, reminder, hasRecentReading } = route.params;
+function MarkDoneForm({
+  vehicle,
+  reminder,
+  lastReadingDate,
+}: {
+  vehicle: Vehicle;
+  reminder: Reminder;
+  lastReadingDate: CalendarDate | null;
+}): ReactNode {
+  const today = useToday();
+  const hasRecentReading =
+    lastReadingDate !== null && countDaysBetween(lastReadingDate, today) <= MAX_PREFILLED_READING_AGE_DAYS;
   const services = useServices();
   const { runAction, showSuccess } = useFeedback();
   const { confirmEntryReading } = useOdometerChecks();
@@ -102,4 +123,17 @@ export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>): ReactNode {
       <RecordDetailFields control={form.control} vehicle={vehicle} />
     </FormScreen>
   );
+}
+
+export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>): ReactNode {
+  const { vehicleId, reminderId } = route.params;
+  const loadData = useCallback(
+    async (sql: SqlReader) => {
+      const reminder = await findReminder(sql, reminderId);
+      const lastReadingDate = await findLastReadingDate(sql, vehicleId);
+      return reminder && { vehicle: await getVehicle(sql, vehicleId), reminder, lastReadingDate };
+    },
+    [vehicleId, reminderId],
+  );
+  return <FormLoader loadData={loadData}>{(data) => <MarkDoneForm {...data} />}</FormLoader>;
 }

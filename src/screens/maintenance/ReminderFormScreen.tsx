@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import { deleteReminderRow, upsertReminder } from '../../db/maintenance/reminderRepository';
+import type { SqlReader } from '../../db/database';
+import { deleteReminderRow, findReminder, upsertReminder } from '../../db/maintenance/reminderRepository';
+import { getVehicle } from '../../db/vehicles/vehicleRepository';
 import {
   createReminder,
   editReminder,
@@ -9,17 +11,18 @@ import {
   type ReminderDetails,
 } from '../../domain/maintenance/reminder';
 import { reminderSchema, toReminderFields } from '../../domain/maintenance/reminderForm';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { PresetChips } from '../plan/PresetChips';
 import { ReminderLimitFields } from './ReminderLimitFields';
 
-export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): ReactNode {
-  const { vehicle, reminder } = route.params;
+function ReminderForm({ vehicle, reminder }: { vehicle: Vehicle; reminder?: Reminder }): ReactNode {
   const { database, generateId } = useServices();
   const { requestConfirmation } = useDialogs();
   const { showSuccess } = useFeedback();
@@ -68,4 +71,16 @@ export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): Reac
       <TextField control={form.control} name="notes" label="Notes" placeholder="Optional" multiline />
     </FormScreen>
   );
+}
+
+export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): ReactNode {
+  const { vehicleId, reminderId } = route.params;
+  const loadData = useCallback(
+    async (sql: SqlReader) => {
+      const reminder = reminderId ? await findReminder(sql, reminderId) : undefined;
+      return reminder === null ? null : { vehicle: await getVehicle(sql, vehicleId), reminder };
+    },
+    [vehicleId, reminderId],
+  );
+  return <FormLoader loadData={loadData}>{(data) => <ReminderForm {...data} />}</FormLoader>;
 }

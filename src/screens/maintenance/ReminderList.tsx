@@ -44,7 +44,7 @@ function DueStatusList({ vehicle, statuses }: { vehicle: Vehicle; statuses: DueS
           label="Add reminder"
           icon="plus"
           variant="secondary"
-          onPress={() => navigation.navigate('ReminderForm', { vehicle })}
+          onPress={() => navigation.navigate('ReminderForm', { vehicleId: vehicle.id })}
         />
       }
       renderItem={({ item, index }) => (

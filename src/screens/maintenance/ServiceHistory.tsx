@@ -32,7 +32,9 @@ function RecordRow({ vehicle, record }: { vehicle: Vehicle; record: RecordWithCo
       icon={getMaintenanceIcon(record.title)}
       color="service"
       trailing={null}
-      onPress={() => navigation.navigate('RecordForm', { vehicle, record })}
+      onPress={() =>
+        navigation.navigate('ServiceRecordForm', { vehicleId: vehicle.id, serviceRecordId: record.id })
+      }
     />
   );
 }
@@ -63,7 +65,7 @@ export function ServiceHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
       action={{
         label: 'Add service record',
         icon: 'plus',
-        onPress: () => navigation.navigate('RecordForm', { vehicle }),
+        onPress: () => navigation.navigate('ServiceRecordForm', { vehicleId: vehicle.id }),
       }}
     />
   );

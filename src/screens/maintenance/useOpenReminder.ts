@@ -17,7 +17,7 @@ export function useOpenReminder(): (vehicle: Vehicle, reminder: Reminder) => Pro
       runAction(async () => {
         const document = await database.read((sql) => findDocumentByReminder(sql, reminder.id));
         if (document) navigation.navigate('DocumentViewer', { documentId: document.id });
-        else navigation.navigate('ReminderForm', { vehicle, reminder });
+        else navigation.navigate('ReminderForm', { vehicleId: vehicle.id, reminderId: reminder.id });
       }, 'That reminder couldn’t be opened.'),
     [database, navigation, runAction],
   );

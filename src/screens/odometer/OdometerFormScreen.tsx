@@ -1,22 +1,25 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { z } from 'zod';
 import { AppText } from '../../components/AppText';
 import { LargeNumberField } from '../../components/form/LargeNumberField';
+import type { SqlReader } from '../../db/database';
+import { getVehicle } from '../../db/vehicles/vehicleRepository';
 import { odometerSchema } from '../../domain/common/fieldSchemas';
 import { UNKNOWN_ODOMETER } from '../../domain/odometer/odometer';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { saveOdometerReading } from '../../services/vehicles/vehicleService';
+import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { useOdometerChecks } from './useOdometerChecks';
 
 const readingSchema = z.object({ odometer: odometerSchema });
 
-export function OdometerFormScreen({ route }: ScreenProps<'OdometerForm'>): ReactNode {
-  const { vehicle } = route.params;
+function OdometerForm({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const services = useServices();
   const { formatDistance } = useFormatter();
   const { showSuccess } = useFeedback();
@@ -51,4 +54,15 @@ export function OdometerFormScreen({ route }: ScreenProps<'OdometerForm'>): Reac
       />
     </FormScreen>
   );
+}
+
+export function OdometerFormScreen({ route }: ScreenProps<'OdometerForm'>): ReactNode {
+  const { vehicleId } = route.params;
+  const loadData = useCallback(
+    async (sql: SqlReader) => {
+      return { vehicle: await getVehicle(sql, vehicleId) };
+    },
+    [vehicleId],
+  );
+  return <FormLoader loadData={loadData}>{(data) => <OdometerForm {...data} />}</FormLoader>;
 }

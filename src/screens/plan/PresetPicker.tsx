@@ -67,7 +67,7 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
           action={{
             label: 'Add reminder',
             icon: 'plus',
-            onPress: () => navigation.navigate('ReminderForm', { vehicle }),
+            onPress: () => navigation.navigate('ReminderForm', { vehicleId: vehicle.id }),
           }}
         />
         <SectionHeader title="Suggested for this vehicle" />
@@ -92,7 +92,7 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
           {needsReading ? (
             <Button
               label="Enter the odometer first"
-              onPress={() => navigation.navigate('OdometerForm', { vehicle })}
+              onPress={() => navigation.navigate('OdometerForm', { vehicleId: vehicle.id })}
             />
           ) : (
             <Button

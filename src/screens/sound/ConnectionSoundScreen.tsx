@@ -6,12 +6,13 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { SqlReader } from '../../db/database';
-import { getSoundSettings, listAudioDevices, updateSoundSettings } from '../../db/sound/soundRepository';
+import { getSoundSettings, listAudioDevices } from '../../db/sound/soundRepository';
 import type { AudioDevice } from '../../domain/sound/audioOutputs';
 import type { SoundSettings } from '../../domain/sound/soundSettings';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';
+import { saveSoundSettings } from '../../services/sound/soundSettingsService';
 import { QueryView } from '../common/QueryView';
 import { StackHeader } from '../common/StackHeader';
 import { DeviceSelectionRow } from './DeviceSelectionRow';
@@ -25,13 +26,13 @@ async function loadPreferences(sql: SqlReader): Promise<{ settings: SoundSetting
 }
 
 export function ConnectionSoundScreen(): ReactNode {
-  const { database } = useServices();
+  const services = useServices();
   const { runAction } = useFeedback();
   const preview = useSoundPreview();
   const query = useQuery(loadPreferences);
 
   function saveSettings(changes: Partial<SoundSettings>): Promise<void> {
-    return runAction(() => database.write((sql) => updateSoundSettings(sql, changes)));
+    return runAction(() => saveSoundSettings(services, changes));
   }
 
   const testButton = preview.playingSoundId ? (

@@ -6,16 +6,16 @@ import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
-import { updateDeviceSelection } from '../../db/sound/soundRepository';
 import { formatCount } from '../../domain/common/text';
 import { listSelectedDeviceNames, type AudioDevice } from '../../domain/sound/audioOutputs';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
+import { saveDeviceSelection } from '../../services/sound/audioDeviceService';
 import { useSoundState } from './useSoundState';
 
 /** The "Play for" row and its sheet. */
 export function DeviceSelectionRow({ devices }: { devices: AudioDevice[] }): ReactNode {
-  const { database } = useServices();
+  const services = useServices();
   const { connectedDeviceNames } = useSoundState();
   const { runAction } = useFeedback();
   const [isOpen, setIsOpen] = useState(false);
@@ -23,7 +23,7 @@ export function DeviceSelectionRow({ devices }: { devices: AudioDevice[] }): Rea
   const summary = selectedNames.length > 1 ? formatCount(selectedNames.length, 'device') : selectedNames[0];
 
   function saveSelection(names: string[]): Promise<void> {
-    return runAction(() => database.write((sql) => updateDeviceSelection(sql, names)));
+    return runAction(() => saveDeviceSelection(services, names));
   }
 
   function toggleDevice({ name, isSelected }: AudioDevice): Promise<void> {

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { updateSoundSettings } from '../../db/sound/soundRepository';
 import { joinDetails } from '../../domain/common/text';
 import { MAX_SOUND_MEGABYTES, MAX_SOUND_SECONDS } from '../../domain/sound/soundImport';
 import {
@@ -16,6 +15,7 @@ import {
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
+import { saveSoundSettings } from '../../services/sound/soundSettingsService';
 import { SoundRow } from './SoundRow';
 import { useCustomSound } from './useCustomSound';
 import { useSoundFileActions } from './useSoundFileActions';
@@ -30,7 +30,7 @@ export function SoundList({
   settings: SoundSettings;
   preview: SoundPreview;
 }): ReactNode {
-  const { database } = useServices();
+  const services = useServices();
   const { formatNumber } = useFormatter();
   const { runAction } = useFeedback();
   const { isImporting, importSound, removeSound } = useSoundFileActions();
@@ -44,11 +44,9 @@ export function SoundList({
 
   function selectSound(soundId: SoundId): Promise<void> {
     return runAction(async () => {
-      await database.write((sql) =>
-        updateSoundSettings(
-          sql,
-          soundId === 'custom' ? { source: 'custom' } : { source: 'builtin', builtinId: soundId },
-        ),
+      await saveSoundSettings(
+        services,
+        soundId === 'custom' ? { source: 'custom' } : { source: 'builtin', builtinId: soundId },
       );
       await preview.playPreview(soundId);
     });

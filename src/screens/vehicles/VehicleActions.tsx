@@ -2,28 +2,28 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import { updateSettings } from '../../db/settings/settingsRepository';
-import { updateVehicle } from '../../db/vehicles/vehicleRepository';
 import { isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
+import { saveSettings } from '../../services/settings/settingsService';
+import { archiveVehicle, unarchiveVehicle } from '../../services/vehicles/vehicleService';
 import { ShareHistoryRow } from './ShareHistoryRow';
 import { useDeleteVehicle } from './useDeleteVehicle';
 
 export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const navigation = useAppNavigation();
-  const { clock, database } = useServices();
+  const services = useServices();
   const { requestConfirmation } = useDialogs();
   const { runAction, showSuccess } = useFeedback();
   const confirmAndDeleteVehicle = useDeleteVehicle(() => navigation.goBack());
 
   async function showDashboard(): Promise<void> {
-    await database.write((sql) => updateSettings(sql, { activeVehicleId: vehicle.id }));
+    await saveSettings(services, { activeVehicleId: vehicle.id });
     navigation.popTo('Tabs', { screen: 'Dashboard' });
   }
 
-  async function archiveVehicle(): Promise<void> {
+  async function confirmAndArchiveVehicle(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Archive “${vehicle.nickname}”?`,
       message:
@@ -31,14 +31,12 @@ export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactNode {
       confirmLabel: 'Archive',
     });
     if (!isConfirmed) return;
-    await database.write((sql) =>
-      updateVehicle(sql, vehicle.id, { archivedAt: clock.getNow().toISOString() }),
-    );
+    await archiveVehicle(services, vehicle.id);
     showSuccess('Vehicle archived');
   }
 
   async function restoreVehicle(): Promise<void> {
-    await database.write((sql) => updateVehicle(sql, vehicle.id, { archivedAt: null }));
+    await unarchiveVehicle(services, vehicle.id);
     showSuccess('Vehicle restored');
   }
 
@@ -55,7 +53,7 @@ export function VehicleActions({ vehicle }: { vehicle: Vehicle }): ReactNode {
           icon="archive"
           color="textMuted"
           trailing={null}
-          onPress={() => runAction(archiveVehicle)}
+          onPress={() => runAction(confirmAndArchiveVehicle)}
         />
       ) : (
         <ListRow

@@ -36,7 +36,7 @@ function VehicleStatistics({ vehicle: { id, vin, currency } }: { vehicle: Vehicl
             value={joinDetails(sumByCurrency(totals, currency).map(formatMoney)) || 'Nothing yet'}
           />
           <DetailRow label="Expenses" value={formatNumber(counts.expenseCount)} />
-          <DetailRow label="Service records" value={formatNumber(counts.recordCount)} />
+          <DetailRow label="Service records" value={formatNumber(counts.serviceRecordCount)} />
           <DetailRow label="Documents" value={formatNumber(counts.documentCount)} />
         </ListGroup>
       )}
@@ -55,7 +55,7 @@ export function VehicleDetailScreen({ navigation, route }: ScreenProps<'VehicleD
     <IconButton
       icon="pen"
       accessibilityLabel="Edit vehicle"
-      onPress={() => navigation.navigate('VehicleForm', { vehicle })}
+      onPress={() => navigation.navigate('VehicleForm', { vehicleId: vehicle.id })}
     />
   );
 

@@ -5,6 +5,7 @@ import { TextField } from '../../components/form/TextField';
 import { createOptions } from '../../components/option';
 import { DISTANCE_UNIT_LABELS, DISTANCE_UNITS } from '../../domain/common/units';
 import { FUEL_TYPE_LABELS, FUEL_TYPES } from '../../domain/vehicles/vehicle';
+import { useAppState } from '../../hooks/useAppState';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormScreen } from '../common/FormScreen';
 import { useCurrencyOptions } from '../common/useCurrencyOptions';
@@ -16,7 +17,7 @@ const FUEL_TYPE_OPTIONS = createOptions(FUEL_TYPES, FUEL_TYPE_LABELS);
 const DISTANCE_UNIT_OPTIONS = createOptions(DISTANCE_UNITS, DISTANCE_UNIT_LABELS);
 
 export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>): ReactNode {
-  const vehicle = route.params?.vehicle;
+  const vehicle = useAppState(({ vehicles }) => vehicles.find(({ id }) => id === route.params?.vehicleId));
   const { form, submitVehicle } = useVehicleForm(vehicle, route.params?.recoveredFields);
   const { control } = form;
   const currencyOptions = useCurrencyOptions();

@@ -16,7 +16,7 @@ export function useDeleteVehicle(onDeleted?: () => void): (vehicle: Vehicle) => 
     const counts = await services.database.read((sql) => countVehicleRows(sql, vehicle.id));
     const contents = formatList([
       formatCount(counts.reminderCount, 'reminder'),
-      formatCount(counts.recordCount, 'service record'),
+      formatCount(counts.serviceRecordCount, 'service record'),
       formatCount(counts.expenseCount, 'expense'),
       formatCount(counts.documentCount, 'document'),
     ]);

@@ -5,29 +5,30 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import { SectionHeader } from '../../components/SectionHeader';
-import { deleteRecentVins, listRecentVins } from '../../db/vin/vinRepository';
+import { listRecentVins } from '../../db/vin/vinRepository';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';
+import { clearRecentVins } from '../../services/vin/recentVinService';
 import { QueryView } from '../common/QueryView';
 import { useVinDecoder } from './useVinDecoder';
 import { formatDecodedVehicle, VIN_LOCATION_HINT } from './vinPresentation';
 
 export function RecentVins({ onSelect }: { onSelect: (vin: string) => void }): ReactNode {
-  const { database } = useServices();
+  const services = useServices();
   const { requestConfirmation } = useDialogs();
   const { runAction } = useFeedback();
   const { findDecode } = useVinDecoder();
   const query = useQuery(listRecentVins);
 
-  async function clearRecentVins(): Promise<void> {
+  async function confirmAndClearVins(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Clear recent VINs?',
       message: 'Your vehicles keep their VINs.',
       confirmLabel: 'Clear',
       isDestructive: true,
     });
-    if (isConfirmed) await runAction(() => database.write(deleteRecentVins));
+    if (isConfirmed) await runAction(() => clearRecentVins(services));
   }
 
   function renderRow({ vin }: { vin: string }): ReactNode {
@@ -54,7 +55,7 @@ export function RecentVins({ onSelect }: { onSelect: (vin: string) => void }): R
           <>
             <SectionHeader title="Recent" />
             <ListGroup>{recentVins.map(renderRow)}</ListGroup>
-            <Button label="Clear recent" variant="plain" onPress={clearRecentVins} />
+            <Button label="Clear recent" variant="plain" onPress={confirmAndClearVins} />
           </>
         )
       }

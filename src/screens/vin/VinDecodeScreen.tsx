@@ -48,7 +48,7 @@ export function VinDecodeScreen({ navigation, route }: ScreenProps<'VinDecode'>)
 
   function openVehicleForm(vehicle?: Vehicle): void {
     closeSheet();
-    navigation.replace('VehicleForm', { vehicle, decode });
+    navigation.replace('VehicleForm', { vehicleId: vehicle?.id, decode });
   }
 
   function applyToVehicle(): void {

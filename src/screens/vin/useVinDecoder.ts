@@ -1,9 +1,9 @@
-import { upsertRecentVin } from '../../db/vin/vinRepository';
 import { getYear } from '../../domain/common/calendarDate';
 import { decodeVin, type VinDecode } from '../../domain/vin/decodeVin';
 import { useToday } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
+import { addRecentVin } from '../../services/vin/recentVinService';
 
 interface VinDecoder {
   /** Returns null for an invalid VIN. */
@@ -12,7 +12,7 @@ interface VinDecoder {
 }
 
 export function useVinDecoder(): VinDecoder {
-  const { clock, database } = useServices();
+  const services = useServices();
   const { runAction } = useFeedback();
   const currentYear = getYear(useToday());
 
@@ -22,11 +22,7 @@ export function useVinDecoder(): VinDecoder {
   }
 
   function saveRecentVin(vin: string): Promise<void> {
-    const decodedAt = clock.getNow().toISOString();
-    return runAction(
-      () => database.write((sql) => upsertRecentVin(sql, { vin, decodedAt })),
-      'Couldn’t add this VIN to your recent ones.',
-    );
+    return runAction(() => addRecentVin(services, vin), 'Couldn’t add this VIN to your recent ones.');
   }
 
   return { findDecode, saveRecentVin };

@@ -2,16 +2,16 @@ import { buf as computeCrc32 } from 'crc-32';
 import { strFromU8 } from 'fflate';
 import { MIGRATIONS } from '../../db/migrations/migrations';
 import { ArchiveError } from '../../domain/backup/archiveError';
-import { MAX_FILE_SIZE, MAX_RECORDS_SIZE } from '../../domain/backup/archiveLimits';
-import { findRootPrefix, MANIFEST_PATH, RECORDS_PATH } from '../../domain/backup/archivePaths';
+import { MAX_FILE_SIZE, MAX_SNAPSHOT_SIZE } from '../../domain/backup/archiveLimits';
+import { findRootPrefix, MANIFEST_PATH, SNAPSHOT_PATH } from '../../domain/backup/archivePaths';
 import { parseManifest, type Digest, type Manifest, type ManifestFile } from '../../domain/backup/manifest';
+import type { RandomAccessReader } from '../../lib/randomAccessReader';
 import { listZipEntries, readZipEntry, type ZipEntry } from '../../lib/zip/zipReader';
-import type { RandomAccessReader } from '../../platform/fileStore';
 
 /** Both functions verify the content against its digest in the manifest. */
 export interface ArchiveReader {
   manifest: Manifest;
-  readRecords: () => unknown;
+  readSnapshotJson: () => unknown;
   readFile: (file: ManifestFile) => Uint8Array;
 }
 
@@ -54,7 +54,7 @@ export function createArchiveReader(reader: RandomAccessReader): ArchiveReader {
   const manifest = parseManifest(manifestJson, MIGRATIONS.length);
   return {
     manifest,
-    readRecords: () => readJson(RECORDS_PATH, manifest.records, MAX_RECORDS_SIZE),
+    readSnapshotJson: () => readJson(SNAPSHOT_PATH, manifest.records, MAX_SNAPSHOT_SIZE),
     readFile: (file) => readVerifiedBytes(file.path, file, MAX_FILE_SIZE),
   };
 }

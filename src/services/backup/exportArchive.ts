@@ -3,7 +3,7 @@ import { listReferencedPaths, readSnapshot } from '../../db/backup/snapshot';
 import { MIGRATIONS } from '../../db/migrations/migrations';
 import { updateSettings } from '../../db/settings/settingsRepository';
 import { assertArchiveLimits, sumSizes } from '../../domain/backup/archiveLimits';
-import { countPhotoPaths, MANIFEST_PATH, RECORDS_PATH } from '../../domain/backup/archivePaths';
+import { countPhotoPaths, MANIFEST_PATH, SNAPSHOT_PATH } from '../../domain/backup/archivePaths';
 import { FORMAT_VERSION, type Manifest } from '../../domain/backup/manifest';
 import { toCalendarDate } from '../../domain/common/calendarDate';
 import type { TaskMonitor } from '../../lib/taskMonitor';
@@ -21,22 +21,22 @@ async function writeArchive(
   now: Date,
   monitor: TaskMonitor,
 ): Promise<ExportedArchive> {
-  const { recordBytes, paths } = await database.read(async (sql) => ({
-    recordBytes: strToU8(JSON.stringify(await readSnapshot(sql))),
+  const { snapshotBytes, paths } = await database.read(async (sql) => ({
+    snapshotBytes: strToU8(JSON.stringify(await readSnapshot(sql))),
     paths: await listReferencedPaths(sql),
   }));
   const { files, missingPaths } = await measureFiles(fileStore, paths);
-  assertArchiveLimits(recordBytes.length, files);
+  assertArchiveLimits(snapshotBytes.length, files);
 
   const zipFile = await writeZipFile(fileStore, monitor, {
     fileName: `dashkeep-${toCalendarDate(now)}.zip`,
-    contentSize: recordBytes.length + sumSizes(files),
+    contentSize: snapshotBytes.length + sumSizes(files),
     addEntries: async (addEntry) => {
       const manifest: Manifest = {
         formatVersion: FORMAT_VERSION,
         schemaVersion: MIGRATIONS.length,
         exportedAt: now.toISOString(),
-        records: await addEntry(RECORDS_PATH, recordBytes, 'deflate'),
+        records: await addEntry(SNAPSHOT_PATH, snapshotBytes, 'deflate'),
         files: [],
       };
       for (const { path } of files) {

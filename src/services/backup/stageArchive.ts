@@ -1,9 +1,9 @@
-import { openArchivedRecords, resetChatSharing } from '../../db/backup/archivedSnapshot';
+import { openArchivedSnapshot, resetChatSharing } from '../../db/backup/archivedSnapshot';
 import {
-  countRecords,
+  countEntities,
   listReferencedPaths,
   readSnapshot,
-  type RecordCounts,
+  type EntityCounts,
   type Snapshot,
 } from '../../db/backup/snapshot';
 import { initializeSettings, updateSettings } from '../../db/settings/settingsRepository';
@@ -19,17 +19,17 @@ import type { Adapters } from '../../platform/adapters';
 import { createArchiveReader, matchesDigest, type ArchiveReader } from './archiveReader';
 import { assertAvailableStorage } from './assertAvailableStorage';
 
-interface ValidatedRecords {
+interface ValidatedSnapshot {
   /** In the current schema. */
   snapshot: Snapshot;
   vehicles: Vehicle[];
-  counts: RecordCounts;
+  counts: EntityCounts;
   /** The number of documents that were exported without a photo. */
   missingPhotoCount: number;
 }
 
 /** An archive that passed every check. Nothing outside the cache directory has changed yet. */
-export interface StagedArchive extends ValidatedRecords {
+export interface StagedArchive extends ValidatedSnapshot {
   exportedAt: Timestamp;
   /** The files in the staging directory. It omits those that this device already stores unchanged. */
   stagedPaths: Set<string>;
@@ -44,15 +44,15 @@ export function discardStagedFiles({ fileStore, system }: Adapters): Promise<voi
   return fileStore.deleteDirectory(fileStore.getCacheUri(STAGING_DIRECTORY)).catch(system.logError);
 }
 
-/** Restores the records into an in-memory database, so that they are proven before the real one changes. */
-async function validateRecords(
+/** Restores the snapshot into an in-memory database, so that it is validated before the stored one changes. */
+async function validateSnapshot(
   adapters: Adapters,
-  { manifest, readRecords }: ArchiveReader,
-): Promise<ValidatedRecords> {
-  const records = readRecords();
-  const database = await openArchivedRecords(
+  { manifest, readSnapshotJson }: ArchiveReader,
+): Promise<ValidatedSnapshot> {
+  const snapshotJson = readSnapshotJson();
+  const database = await openArchivedSnapshot(
     await adapters.openInMemoryConnection(),
-    records,
+    snapshotJson,
     manifest.schemaVersion,
   );
   const archivedPaths = new Set(manifest.files.map(({ path }) => path));
@@ -66,7 +66,7 @@ async function validateRecords(
       return {
         snapshot: await readSnapshot(sql),
         vehicles: await listVehicles(sql),
-        counts: await countRecords(sql),
+        counts: await countEntities(sql),
         missingPhotoCount: countPhotoPaths(referencedPaths.filter((path) => !archivedPaths.has(path))),
       };
     });
@@ -87,13 +87,13 @@ async function stageContent(
   archive: ArchiveReader,
   monitor: TaskMonitor,
 ): Promise<StagedArchive> {
-  const { exportedAt, records, files } = archive.manifest;
-  const contentSize = records.size + sumSizes(files);
+  const { exportedAt, records: snapshotDigest, files } = archive.manifest;
+  const contentSize = snapshotDigest.size + sumSizes(files);
   assertAvailableStorage(adapters.fileStore, contentSize);
   const reportProgress = createProgressReporter(monitor, contentSize);
 
-  const validatedRecords = await validateRecords(adapters, archive);
-  await reportProgress(records.size);
+  const validatedSnapshot = await validateSnapshot(adapters, archive);
+  await reportProgress(snapshotDigest.size);
 
   const stagedPaths = new Set<string>();
   for (const file of files) {
@@ -104,7 +104,7 @@ async function stageContent(
     }
     await reportProgress(file.size);
   }
-  return { ...validatedRecords, exportedAt, stagedPaths };
+  return { ...validatedSnapshot, exportedAt, stagedPaths };
 }
 
 async function stageArchive(adapters: Adapters, uri: string, monitor: TaskMonitor): Promise<StagedArchive> {

@@ -129,3 +129,8 @@ export async function deleteChatHistory({ database }: Services): Promise<void> {
   await database.write(deleteChatMessages);
   await database.purgeDeletedContent();
 }
+
+/** Marks the pending question as failed, which aborts its request. */
+export function stopQuestion({ database }: Services): Promise<void> {
+  return database.write(failPendingMessages);
+}

@@ -1,5 +1,15 @@
-import { listChecklistItems, upsertChecklistItem } from '../../db/checklist/checklistRepository';
-import { listUnusedSuggestions } from '../../domain/checklist/checklist';
+import {
+  deleteChecklistItemRow,
+  listChecklistItems,
+  reorderChecklistItems,
+  replaceChecklistRun,
+  upsertChecklistItem,
+} from '../../db/checklist/checklistRepository';
+import {
+  listUnusedSuggestions,
+  type ChecklistItem,
+  type ChecklistRun,
+} from '../../domain/checklist/checklist';
 import type { Services } from '../services';
 
 /** Appends those of the suggested `labels` that the template lacks, so a double tap adds each once. */
@@ -9,4 +19,21 @@ export function addSuggestedItems({ database, generateId }: Services, labels: st
       if (labels.includes(label)) await upsertChecklistItem(sql, { id: generateId(), label });
     }
   });
+}
+
+/** Appends the item to the template, or renames the one with its `id`. */
+export function saveChecklistItem({ database }: Services, item: ChecklistItem): Promise<void> {
+  return database.write((sql) => upsertChecklistItem(sql, item));
+}
+
+export function saveChecklistOrder({ database }: Services, items: ChecklistItem[]): Promise<void> {
+  return database.write((sql) => reorderChecklistItems(sql, items));
+}
+
+export function deleteChecklistItem({ database }: Services, itemId: string): Promise<void> {
+  return database.write((sql) => deleteChecklistItemRow(sql, itemId));
+}
+
+export function saveChecklistRun({ database }: Services, run: ChecklistRun): Promise<void> {
+  return database.write((sql) => replaceChecklistRun(sql, run));
 }

@@ -1,12 +1,8 @@
-import { getDocument } from '../../db/documents/documentRepository';
-import { getVehicle } from '../../db/vehicles/vehicleRepository';
-import type { VehicleDocument } from '../../domain/documents/document';
 import {
   documentDraftSchema,
   type DocumentDraft,
   type DocumentFields,
 } from '../../domain/documents/documentForm';
-import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { PICKED_IMAGE_DIRECTORY, type ImageSource } from '../../platform/imagePicker';
 import { isStorageFull } from '../attachments/photoFiles';
 import { runWithDraft, takeDraft } from '../common/formDraft';
@@ -25,8 +21,8 @@ interface PhotoResult {
 }
 
 interface RecoveredForm {
-  vehicle: Vehicle;
-  document?: VehicleDocument;
+  vehicleId: string;
+  documentId?: string;
   recoveredFields: DocumentFields;
   photoFailure?: PhotoFailure;
 }
@@ -68,18 +64,18 @@ export async function pickDocumentPhoto(
 }
 
 async function restoreForm(
-  { database, fileStore }: Services,
+  { fileStore }: Services,
   { vehicleId, documentId, fields }: DocumentDraft,
   photoResult: PhotoResult,
 ): Promise<RecoveredForm> {
   const photoUri = photoResult.photoUri ?? fields.photoUri;
   const hasPhoto = photoUri !== null && (await fileStore.findFileSize(photoUri)) !== null;
-  return database.read(async (sql) => ({
-    vehicle: await getVehicle(sql, vehicleId),
-    document: documentId === null ? undefined : await getDocument(sql, documentId),
+  return {
+    vehicleId,
+    documentId: documentId ?? undefined,
     recoveredFields: { ...fields, photoUri: hasPhoto ? photoUri : null },
     photoFailure: photoResult.failure,
-  }));
+  };
 }
 
 async function encodePendingImage(services: Services): Promise<PhotoResult> {

@@ -1,5 +1,5 @@
 import type { SqlWriter } from '../../db/database';
-import { deleteExpense, findRecordExpense, upsertExpense } from '../../db/expenses/expenseRepository';
+import { deleteExpenseRow, findRecordExpense, upsertExpense } from '../../db/expenses/expenseRepository';
 import { upsertReminder } from '../../db/maintenance/reminderRepository';
 import {
   deleteMaintenanceRecord,
@@ -55,7 +55,7 @@ async function writeRecord(
 
   const storedExpense = await findRecordExpense(sql, record.id);
   if (!cost) {
-    if (storedExpense) await deleteExpense(sql, storedExpense.id);
+    if (storedExpense) await deleteExpenseRow(sql, storedExpense.id);
     return;
   }
   const identity = storedExpense ?? { id: generateId(), createdAt: clock.getNow().toISOString() };

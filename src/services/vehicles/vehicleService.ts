@@ -82,3 +82,11 @@ export function convertAllVehicles({ database }: Services, distanceUnit: Distanc
     for (const vehicle of await listVehicles(sql)) await convertVehicleDistances(sql, vehicle, distanceUnit);
   });
 }
+
+export function archiveVehicle({ clock, database }: Services, vehicleId: string): Promise<void> {
+  return database.write((sql) => updateVehicle(sql, vehicleId, { archivedAt: clock.getNow().toISOString() }));
+}
+
+export function unarchiveVehicle({ database }: Services, vehicleId: string): Promise<void> {
+  return database.write((sql) => updateVehicle(sql, vehicleId, { archivedAt: null }));
+}

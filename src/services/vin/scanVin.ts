@@ -1,5 +1,3 @@
-import { getVehicle } from '../../db/vehicles/vehicleRepository';
-import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { vehicleDraftSchema, type VehicleDraft, type VehicleFields } from '../../domain/vehicles/vehicleForm';
 import { findVinCandidates, type VinCandidate } from '../../domain/vin/findVinCandidates';
 import type { ImageSource } from '../../platform/imagePicker';
@@ -48,11 +46,7 @@ export async function scanVin(
 /** Returns the vehicle form whose scan was waiting for the picker when the app ended. */
 export async function recoverVehicleForm(
   services: Services,
-): Promise<{ vehicle?: Vehicle; recoveredFields: VehicleFields } | null> {
+): Promise<{ vehicleId?: string; recoveredFields: VehicleFields } | null> {
   const draft = await takeDraft(services, DRAFT_FILE_PATH, vehicleDraftSchema);
-  if (!draft) return null;
-  const { vehicleId, fields } = draft;
-  const vehicle =
-    vehicleId === null ? undefined : await services.database.read((sql) => getVehicle(sql, vehicleId));
-  return { vehicle, recoveredFields: fields };
+  return draft && { vehicleId: draft.vehicleId ?? undefined, recoveredFields: draft.fields };
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { FakeFileStore } from '../../../../dev/fakes/FakeFileStore';
 import { listZipEntries, readZipEntry } from '../zipReader';
 
-it('reads the ZIP64 records, extra fields and comment that `zip -fz -z` writes', async () => {
+it('reads the ZIP64 headers, extra fields and comment that `zip -fz -z` writes', async () => {
   const fileStore = new FakeFileStore();
   await fileStore.writeBytes('file:///a.zip', readFileSync(join(__dirname, 'infoZip64.zip')));
   const reader = fileStore.openReader('file:///a.zip');

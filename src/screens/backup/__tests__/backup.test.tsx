@@ -6,8 +6,8 @@ import {
   buildArchive,
   createServicesWithPhoto,
   readStoredData,
-  RECORDS,
   restoreBytes,
+  SNAPSHOT,
 } from '../../../../testing/archives';
 import { createTestServices } from '../../../../testing/seeds';
 
@@ -161,7 +161,7 @@ describe('restore', () => {
       finishedAt: 'invalid',
       builtinId: 'unknown',
     };
-    const records = JSON.parse(JSON.stringify(RECORDS), (key, value) => extremeValues[key] ?? value);
+    const records = JSON.parse(JSON.stringify(SNAPSHOT), (key, value) => extremeValues[key] ?? value);
     const device = new FakeDevice();
     await launchApp(device);
     await pickArchive(device, buildArchive({ records }));

@@ -53,7 +53,7 @@ export function MonthExpensesWidget({ vehicle }: WidgetProps): ReactNode {
           action={{
             label: isElectric ? 'Add charge' : 'Add fuel',
             icon: isElectric ? 'charging-station' : 'gas-pump',
-            onPress: () => navigation.navigate('ExpenseForm', { vehicle }),
+            onPress: () => navigation.navigate('ExpenseForm', { vehicleId: vehicle.id }),
           }}
         />
       )}

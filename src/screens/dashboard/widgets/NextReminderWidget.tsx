@@ -40,7 +40,7 @@ function NoReminderCard({ vehicle }: WidgetProps): ReactNode {
       <WidgetAction
         label="Add reminder"
         icon="plus"
-        onPress={() => navigation.navigate('ReminderForm', { vehicle })}
+        onPress={() => navigation.navigate('ReminderForm', { vehicleId: vehicle.id })}
       />
     </Card>
   );

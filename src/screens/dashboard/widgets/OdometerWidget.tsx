@@ -36,7 +36,7 @@ export function OdometerWidget({ vehicle }: WidgetProps): ReactNode {
             label: 'Update',
             accessibilityLabel: 'Update odometer',
             icon: summary.needsNewReading ? 'exclamation-circle' : 'road',
-            onPress: () => navigation.navigate('OdometerForm', { vehicle }),
+            onPress: () => navigation.navigate('OdometerForm', { vehicleId: vehicle.id }),
           }}
         />
       )}

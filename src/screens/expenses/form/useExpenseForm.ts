@@ -1,7 +1,7 @@
 import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useDialogs } from '../../../components/overlay/DialogProvider';
-import { deleteExpense } from '../../../db/expenses/expenseRepository';
-import type { Expense } from '../../../domain/expenses/expense';
+import { deleteExpenseRow } from '../../../db/expenses/expenseRepository';
+import type { Expense, ExpenseCategory } from '../../../domain/expenses/expense';
 import {
   createExpenseSchema,
   QUANTITY_FRACTION_DIGITS,
@@ -20,12 +20,17 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import type { StackParams } from '../../../navigation/routes';
 import { saveExpense } from '../../../services/expenses/expenseService';
 import type { FormOutcome } from '../../common/FormScreen';
 import { useOdometerChecks } from '../../odometer/useOdometerChecks';
 
 export type ExpenseControl = Control<ExpenseFields, unknown, ExpenseDetails>;
+
+export interface ExpenseFormProps {
+  vehicle: Vehicle;
+  category?: ExpenseCategory;
+  expense?: Expense;
+}
 
 interface ExpenseForm {
   form: UseFormReturn<ExpenseFields, unknown, ExpenseDetails>;
@@ -41,7 +46,7 @@ export function useExpenseForm({
   vehicle: initialVehicle,
   category = 'fuel',
   expense,
-}: StackParams['ExpenseForm']): ExpenseForm {
+}: ExpenseFormProps): ExpenseForm {
   const services = useServices();
   const vehicles = useAppState((state) => state.vehicles);
   const { volumeUnit } = useSettings();
@@ -104,7 +109,7 @@ export function useExpenseForm({
       isDestructive: true,
     });
     if (!isConfirmed) return 'cancelled';
-    await services.database.write((sql) => deleteExpense(sql, storedExpense.id));
+    await services.database.write((sql) => deleteExpenseRow(sql, storedExpense.id));
     showSuccess('Expense deleted');
     await offerRollback(storedExpense);
     return 'done';

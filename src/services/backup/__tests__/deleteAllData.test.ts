@@ -1,11 +1,11 @@
 import initSqlJs from 'sql.js';
 import { FakeDevice } from '../../../../dev/fakes/FakeDevice';
-import { buildArchive, readStoredData, RECORDS, restoreBytes } from '../../../../testing/archives';
+import { buildArchive, readStoredData, restoreBytes, SNAPSHOT } from '../../../../testing/archives';
 import { createTestServices } from '../../../../testing/seeds';
 import { startServices } from '../../startServices';
 import { deleteAllData } from '../deleteAllData';
 
-async function createFilledServices(records = RECORDS) {
+async function createFilledServices(records = SNAPSHOT) {
   const services = await createTestServices();
   await restoreBytes(services, buildArchive({ records }));
   await services.database.write((sql) =>
@@ -30,11 +30,11 @@ it('leaves the rows and files of a fresh install', async () => {
 it('leaves no deleted text in the database file', async () => {
   const execSpy = jest.spyOn((await initSqlJs()).Database.prototype, 'exec');
   const expenses = Array.from({ length: 500 }, (_, index) => ({
-    ...RECORDS.expenses[0],
+    ...SNAPSHOT.expenses[0],
     id: `secret-${index}`,
     note: 'secret '.repeat(index * 2),
   }));
-  const services = await createFilledServices({ ...RECORDS, expenses });
+  const services = await createFilledServices({ ...SNAPSHOT, expenses });
   const [appDatabase] = execSpy.mock.contexts;
 
   await deleteAllData(services);

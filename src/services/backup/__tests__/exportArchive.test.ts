@@ -53,13 +53,13 @@ it('exports every table with every column', async () => {
   const tables = await services.database.read((sql) =>
     sql.selectRows<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table'"),
   );
-  const expectedRecords = Object.fromEntries(
+  const expectedSnapshot = Object.fromEntries(
     await Promise.all(tables.map(async ({ name }) => [name, await readTable(services, name)])),
   );
 
   const entries = unzipSync(await exportBytes(services));
 
-  expect(JSON.parse(strFromU8(entries['records.json']))).toEqual(expectedRecords);
+  expect(JSON.parse(strFromU8(entries['records.json']))).toEqual(expectedSnapshot);
 });
 
 it('writes a photo that spans several chunks unchanged', async () => {

@@ -1,4 +1,4 @@
-import { buildArchive, exportBytes, RECORDS, restoreBytes } from '../../../../testing/archives';
+import { buildArchive, exportBytes, restoreBytes, SNAPSHOT } from '../../../../testing/archives';
 import { createTestServices, readTable } from '../../../../testing/seeds';
 
 jest.mock('../../../db/migrations/migrations', () => ({
@@ -12,9 +12,9 @@ jest.mock('../../../db/migrations/migrations', () => ({
 
 it('restores all 81 fills of an archive from an earlier schema', async () => {
   const services = await createTestServices();
-  const expenses = Array.from({ length: 81 }, (_, index) => ({ ...RECORDS.expenses[0], id: `e${index}` }));
+  const expenses = Array.from({ length: 81 }, (_, index) => ({ ...SNAPSHOT.expenses[0], id: `e${index}` }));
 
-  await restoreBytes(services, buildArchive({ records: { ...RECORDS, expenses } }));
+  await restoreBytes(services, buildArchive({ records: { ...SNAPSHOT, expenses } }));
 
   expect(await readTable(services, 'expenses')).toMatchObject(
     expenses.map(({ id, note }) => ({ id, comment: note })),

@@ -6,9 +6,9 @@ import {
   FILES,
   injectFault,
   readStoredData,
-  RECORDS,
   restoreBytes,
   seedPhoto,
+  SNAPSHOT,
 } from '../../../../testing/archives';
 import { createTestServices, readTable, seedVehicle } from '../../../../testing/seeds';
 import { startServices } from '../../startServices';
@@ -33,9 +33,9 @@ describe('after a restore', () => {
   });
 
   it('has only the rows of the archive', async () => {
-    const { aiConsent, chatMessages, settings, ...unchangedRecords } = RECORDS;
+    const { aiConsent, chatMessages, settings, ...unchangedTables } = SNAPSHOT;
 
-    expect((await readStoredData(services)).rows).toMatchObject(unchangedRecords);
+    expect((await readStoredData(services)).rows).toMatchObject(unchangedTables);
   });
 
   it('has only the files of the archive', async () => {
@@ -90,7 +90,7 @@ it('uses the photo of the archive when a different photo has its path', async ()
 it('uses default settings when the archive has none', async () => {
   const services = await createTestServices();
 
-  await restoreBytes(services, buildArchive({ records: { ...RECORDS, settings: [] } }));
+  await restoreBytes(services, buildArchive({ records: { ...SNAPSHOT, settings: [] } }));
 
   expect(await readTable(services, 'settings')).toMatchObject([
     { currency: 'USD', hasCompletedOnboarding: 1 },

@@ -4,15 +4,16 @@ import { FakeDevice } from '../../../../dev/fakes/FakeDevice';
 import {
   buildArchive,
   buildArchiveEntries,
-  changeRecord,
+  changeRow,
   createServicesWithPhoto,
   FILES,
   readStoredData,
-  RECORDS,
+  SNAPSHOT,
   stageBytes,
 } from '../../../../testing/archives';
 import { ArchiveError } from '../../../domain/backup/archiveError';
-import { MAX_FILE_COUNT, MAX_FILE_SIZE, MAX_RECORDS_SIZE } from '../../../domain/backup/archiveLimits';
+import { MAX_FILE_COUNT, MAX_FILE_SIZE, MAX_SNAPSHOT_SIZE } from '../../../domain/backup/archiveLimits';
+import { ZipError } from '../../../lib/zip/zipError';
 
 const ENTRIES = buildArchiveEntries();
 const OTHER_BYTES = strToU8('other content');
@@ -41,8 +42,8 @@ function declareFiles(fileCount: number, size: number) {
   return buildArchive({ manifest: { files } });
 }
 
-function buildWithRow(...parameters: Parameters<typeof changeRecord>) {
-  return buildArchive({ records: changeRecord(...parameters) });
+function buildWithRow(...parameters: Parameters<typeof changeRow>) {
+  return buildArchive({ records: changeRow(...parameters) });
 }
 
 it('describes the content of the archive', async () => {
@@ -51,7 +52,7 @@ it('describes the content of the archive', async () => {
   expect(archive).toMatchObject({
     exportedAt: '2026-12-24T12:00:00.000Z',
     vehicles: [{ nickname: 'Weekend' }],
-    counts: { vehicleCount: 1, reminderCount: 1, recordCount: 1, expenseCount: 1, documentCount: 1 },
+    counts: { vehicleCount: 1, reminderCount: 1, serviceRecordCount: 1, expenseCount: 1, documentCount: 1 },
     missingPhotoCount: 0,
   });
 });
@@ -96,7 +97,7 @@ it.each([
   [
     'records past the size limit',
     'limitExceeded',
-    buildArchive({ manifest: { records: { size: MAX_RECORDS_SIZE + 1, crc32: 0 } } }),
+    buildArchive({ manifest: { records: { size: MAX_SNAPSHOT_SIZE + 1, crc32: 0 } } }),
   ],
   ['an entry that claims 2 GB', 'limitExceeded', patchDirectoryHeader(26, 0x8000)],
   ['an entry that understates its size', 'checksumMismatch', patchDirectoryHeader(24, 10)],
@@ -106,14 +107,14 @@ it.each([
     'checksumMismatch',
     zipSync({ ...ENTRIES, 'sounds/s1.mp3': OTHER_BYTES }),
   ],
-  ['a missing table', 'invalidRecords', buildArchive({ records: omitProperty(RECORDS, 'expenses') })],
-  ['an unknown table', 'invalidRecords', buildArchive({ records: { ...RECORDS, trips: [] } })],
-  ['a missing column', 'invalidRecords', buildWithRow('expenses', { note: undefined })],
-  ['SQL in a column name', 'invalidRecords', buildWithRow('vinDecodes', { 'vin /* comment */': null })],
-  ['an object as a value', 'invalidRecords', buildWithRow('expenses', { note: {} })],
-  ['text in a number column', 'invalidRecords', buildWithRow('vehicles', { odometer: 'many' })],
-  ['an unknown category', 'invalidRecords', buildWithRow('expenses', { category: 'snacks' })],
-  ['an expense of no vehicle', 'invalidRecords', buildWithRow('expenses', { vehicleId: 'v2' })],
+  ['a missing table', 'invalidSnapshot', buildArchive({ records: omitProperty(SNAPSHOT, 'expenses') })],
+  ['an unknown table', 'invalidSnapshot', buildArchive({ records: { ...SNAPSHOT, trips: [] } })],
+  ['a missing column', 'invalidSnapshot', buildWithRow('expenses', { note: undefined })],
+  ['SQL in a column name', 'invalidSnapshot', buildWithRow('vinDecodes', { 'vin /* comment */': null })],
+  ['an object as a value', 'invalidSnapshot', buildWithRow('expenses', { note: {} })],
+  ['text in a number column', 'invalidSnapshot', buildWithRow('vehicles', { odometer: 'many' })],
+  ['an unknown category', 'invalidSnapshot', buildWithRow('expenses', { category: 'snacks' })],
+  ['an expense of no vehicle', 'invalidSnapshot', buildWithRow('expenses', { vehicleId: 'v2' })],
 ])('rejects %s as %s and changes nothing', async (_name, problem, bytes) => {
   const services = await createServicesWithPhoto();
   const initialData = await readStoredData(services);
@@ -160,7 +161,7 @@ it('either names the problem or stages the original content when any byte is cha
         (error) => error,
       );
 
-      if (outcome instanceof ArchiveError) return;
+      if (outcome instanceof ArchiveError || outcome instanceof ZipError) return;
       expect(outcome).toEqual(expectedArchive);
       expect([...device.fileStore.files.values()]).toEqual(Object.values(FILES));
     }),

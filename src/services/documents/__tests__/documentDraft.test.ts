@@ -70,7 +70,10 @@ describe('recoverDocumentForm', () => {
 
     const form = await recoverDocumentForm(services);
 
-    expect(form).toEqual({ vehicle, recoveredFields: { ...draft.fields, photoUri: expect.any(String) } });
+    expect(form).toEqual({
+      vehicleId: vehicle.id,
+      recoveredFields: { ...draft.fields, photoUri: expect.any(String) },
+    });
     expect([...services.fileStore.files]).toEqual([[form.recoveredFields.photoUri, toFakeJpeg(IMAGE_BYTES)]]);
   });
 
@@ -78,7 +81,7 @@ describe('recoverDocumentForm', () => {
     const document = await seedDocument(services, vehicle);
     await interruptPick({ ...draft, documentId: document.id });
 
-    expect(await recoverDocumentForm(services)).toMatchObject({ document });
+    expect(await recoverDocumentForm(services)).toMatchObject({ documentId: document.id });
   });
 
   it('keeps the earlier photo when the camera was cancelled', async () => {

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { findHeaderMeaning } from '../columns/headerNames';
-import type { CsvRecord } from '../sourceFile';
+import type { CsvRow } from '../sourceFile';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 4000;
@@ -28,7 +28,7 @@ function detectDelimiter(text: string): string {
 }
 
 /**
- * Rewrites the invalid quoting that exports contain, after which papaparse would merge cells or records:
+ * Rewrites the invalid quoting that exports contain, after which papaparse would merge cells or rows:
  * spaces before the opening quote, text after the closing quote, `\"`, and a quote that is never closed.
  */
 function repairQuotes(text: string, delimiter: string): string {
@@ -50,18 +50,18 @@ function countLineBreaks(cells: string[]): number {
   return cells.reduce((count, cell) => count + (cell.includes('\n') ? cell.split('\n').length - 1 : 0), 0);
 }
 
-/** Returns the records that are not blank, with trimmed cells. */
-export function parseCsvRecords(fileText: string): CsvRecord[] {
+/** Returns the rows that are not blank, with trimmed cells. */
+export function parseCsvRows(fileText: string): CsvRow[] {
   const text = fileText.normalize('NFC').replace(/\r\n?/g, '\n').replace(CONTROL_PATTERN, '');
   const delimiter = detectDelimiter(text);
   const { data } = Papa.parse<string[]>(repairQuotes(text, delimiter), { delimiter, newline: '\n' });
 
-  const records: CsvRecord[] = [];
+  const rows: CsvRow[] = [];
   let lineNumber = 1;
   for (const rawCells of data) {
     const cells = rawCells.map((cell) => cell.trim());
-    if (cells.some(Boolean)) records.push({ lineNumber, cells });
+    if (cells.some(Boolean)) rows.push({ lineNumber, cells });
     lineNumber += 1 + countLineBreaks(rawCells);
   }
-  return records;
+  return rows;
 }

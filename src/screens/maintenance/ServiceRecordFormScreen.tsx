@@ -1,19 +1,22 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import { deleteMaintenanceRecord } from '../../db/maintenance/serviceRecordRepository';
+import type { SqlReader } from '../../db/database';
+import { deleteMaintenanceRecord, findRecordWithCost } from '../../db/maintenance/serviceRecordRepository';
+import { getVehicle } from '../../db/vehicles/vehicleRepository';
 import type { RecordDetails, RecordWithCost } from '../../domain/maintenance/serviceRecord';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
 import { saveMaintenanceRecord } from '../../services/maintenance/serviceRecordService';
+import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { useOdometerChecks } from '../odometer/useOdometerChecks';
 import { RecordDetailFields, useRecordForm } from './RecordDetailFields';
 
-export function RecordFormScreen({ route }: ScreenProps<'RecordForm'>): ReactNode {
-  const { vehicle, record } = route.params;
+function ServiceRecordForm({ vehicle, record }: { vehicle: Vehicle; record?: RecordWithCost }): ReactNode {
   const services = useServices();
   const { formatMoney } = useFormatter();
   const { requestConfirmation } = useDialogs();
@@ -66,4 +69,16 @@ export function RecordFormScreen({ route }: ScreenProps<'RecordForm'>): ReactNod
       <RecordDetailFields control={form.control} vehicle={vehicle} />
     </FormScreen>
   );
+}
+
+export function ServiceRecordFormScreen({ route }: ScreenProps<'ServiceRecordForm'>): ReactNode {
+  const { vehicleId, serviceRecordId } = route.params;
+  const loadData = useCallback(
+    async (sql: SqlReader) => {
+      const record = serviceRecordId ? await findRecordWithCost(sql, serviceRecordId) : undefined;
+      return record === null ? null : { vehicle: await getVehicle(sql, vehicleId), record };
+    },
+    [vehicleId, serviceRecordId],
+  );
+  return <FormLoader loadData={loadData}>{(data) => <ServiceRecordForm {...data} />}</FormLoader>;
 }

@@ -1,0 +1,11 @@
+import type { ExpenseCategory } from '../../domain/expenses/expense';
+import { ExpenseFormScreen } from '../../screens/expenses/form/ExpenseFormScreen';
+import type { ScreenDefinitions } from '../routes';
+
+export type ExpenseParams = {
+  ExpenseForm: { vehicleId: string; category?: ExpenseCategory; expenseId?: string };
+};
+
+export const EXPENSE_SCREENS: ScreenDefinitions<keyof ExpenseParams> = {
+  ExpenseForm: { getComponent: () => ExpenseFormScreen, isModal: true },
+};
