@@ -1,9 +1,9 @@
+import type { DateOrder } from '../domain/common/dateText';
 import type { CurrencyCode } from '../domain/common/money';
+import type { QuantityUnit } from '../domain/common/unitNames';
 import type { DistanceUnit } from '../domain/common/units';
 import type { ExpenseCategory } from '../domain/expenses/expense';
-import type { DateOrder } from './cells/dateCells';
 import type { DecimalSeparator } from './cells/numberCells';
-import type { QuantityUnit } from './cells/unitNames';
 import type { ColumnMapping, Field } from './sourceFile';
 
 /** The owner's answers and corrections. They take precedence over what is detected. */

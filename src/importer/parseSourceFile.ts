@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from '../domain/common/calendarDate';
+import type { DateOrder } from '../domain/common/dateText';
 import type { ExpenseCategory } from '../domain/expenses/expense';
-import type { DateOrder } from './cells/dateCells';
 import { listColumnQuestions } from './columns/columnQuestions';
 import { detectDateOrder } from './columns/dateOrder';
 import { detectDecimalSeparators } from './columns/decimalSeparators';

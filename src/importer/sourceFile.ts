@@ -1,6 +1,6 @@
+import type { StatedUnits } from '../domain/common/unitNames';
 import type { ExpenseCategory } from '../domain/expenses/expense';
 import type { VehicleFields } from '../domain/vehicles/vehicleForm';
-import type { StatedUnits } from './cells/unitNames';
 import type headerSynonyms from './data/headerSynonyms.json';
 
 /** The meaning of a column. */

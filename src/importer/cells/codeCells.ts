@@ -1,6 +1,6 @@
+import { indexSynonyms, toKey } from '../../domain/common/words';
 import valueSynonyms from '../data/valueSynonyms.json';
 import { parseSmallNumber } from './numberCells';
-import { indexSynonyms, toKey } from './words';
 
 /** `restart` is a full tank whose preceding interval cannot be measured. */
 type Flag = 'yes' | 'no' | 'partial' | 'restart';

@@ -1,6 +1,6 @@
 import { parseNumberInput } from '../../domain/common/numberInput';
-import { isUnitWord } from './unitNames';
-import { splitWords } from './words';
+import { isUnitWord } from '../../domain/common/unitNames';
+import { splitWords } from '../../domain/common/words';
 
 export type DecimalSeparator = '.' | ',';
 

@@ -1,5 +1,5 @@
+import { isDateText } from '../../domain/common/dateText';
 import { joinDetails } from '../../domain/common/text';
-import { isDateCell } from '../cells/dateCells';
 import { parseSmallNumber } from '../cells/numberCells';
 import { assignColumn, type ImportAnswers, type Question } from '../importAnswers';
 import {
@@ -48,7 +48,7 @@ function isNonZeroNumber(cell: string): boolean {
 }
 
 const ESSENTIAL_FIELDS: EssentialField[] = [
-  { field: 'date', substitutes: ['day'], fitsCell: isDateCell },
+  { field: 'date', substitutes: ['day'], fitsCell: isDateText },
   { field: 'total', substitutes: [], fitsCell: isNonZeroNumber },
   { field: 'quantity', substitutes: ['energy', 'weight'], fitsCell: isNonZeroNumber },
   { field: 'odometer', substitutes: ['tripDistance'], fitsCell: isNonZeroNumber },

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { CalendarDate } from '../../domain/common/calendarDate';
-import { DATE_ORDERS, parseDateCell, type DateOrder } from '../cells/dateCells';
+import { DATE_ORDERS, parseDateText, type DateOrder } from '../../domain/common/dateText';
 import type { ImportAnswers, Question } from '../importAnswers';
 import { listFieldCells, type SourceTable } from '../sourceFile';
 
@@ -25,7 +25,7 @@ export function detectDateOrder(
   const samples = [...new Set(listFieldCells(tables, 'date'))]
     .filter((cell) => !/^\d{4}/.test(cell))
     .map((cell) => {
-      const [monthFirst, dayFirst, yearFirst] = DATE_ORDERS.map((order) => parseDateCell(cell, order));
+      const [monthFirst, dayFirst, yearFirst] = DATE_ORDERS.map((order) => parseDateText(cell, order));
       // 31/01/24 is a valid date with the year first, but not one of a history.
       return {
         cell,

@@ -1,5 +1,5 @@
-import { findUnits, isCurrencyWord, isUnitWord } from '../cells/unitNames';
-import { indexSynonyms, separateWords, splitWords, toKey } from '../cells/words';
+import { findUnits, isCurrencyWord, isUnitWord } from '../../domain/common/unitNames';
+import { indexSynonyms, separateWords, splitWords, toKey } from '../../domain/common/words';
 import ambiguousHeaders from '../data/ambiguousHeaders.json';
 import headerSynonyms from '../data/headerSynonyms.json';
 import type { ColumnMapping } from '../sourceFile';

@@ -1,9 +1,9 @@
 import type { CurrencyCode } from '../../domain/common/money';
+import type { QuantityUnit } from '../../domain/common/unitNames';
 import type { DistanceUnit } from '../../domain/common/units';
 import { getFuelUnit, KILOGRAM, KILOWATT_HOUR, type FuelUnit } from '../../domain/fuel/fuelUnit';
 import type { Settings } from '../../domain/settings/settings';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
-import type { QuantityUnit } from '../cells/unitNames';
 import type { ImportAnswers } from '../importAnswers';
 import type { ImportRow } from '../rows/importRow';
 

@@ -1,6 +1,6 @@
+import { findUnits } from '../../domain/common/unitNames';
+import { indexSynonyms, toKey } from '../../domain/common/words';
 import { parseSmallNumber } from '../cells/numberCells';
-import { findUnits } from '../cells/unitNames';
-import { indexSynonyms, toKey } from '../cells/words';
 import { findHeaderMeaning, isMoneyMeaning, mapNamedColumns } from '../columns/headerNames';
 import valueSynonyms from '../data/valueSynonyms.json';
 import {

@@ -1,11 +1,11 @@
+import { isDateText } from '../../domain/common/dateText';
+import { findUnits, type QuantityUnit } from '../../domain/common/unitNames';
 import type { DistanceUnit } from '../../domain/common/units';
+import { toKey } from '../../domain/common/words';
 import type { ExpenseCategory } from '../../domain/expenses/expense';
 import type { FuelType } from '../../domain/vehicles/vehicle';
 import { toCode } from '../cells/codeCells';
-import { isDateCell } from '../cells/dateCells';
 import { parseSmallNumber } from '../cells/numberCells';
-import { findUnits, type QuantityUnit } from '../cells/unitNames';
-import { toKey } from '../cells/words';
 import { findColumnIndex, mapNamedColumns } from '../columns/headerNames';
 import { getCell, type CsvRow, type SourceFile, type SourceRow, type SourceTable } from '../sourceFile';
 import { createSkippedTable, createTable, type Section } from './sections';
@@ -78,7 +78,7 @@ function isCostSection(section: Section): boolean {
 }
 
 function canHoldSpending({ name, headers, rows }: Section): boolean {
-  const startsWithDatedRow = headers.length === 0 && rows[0]?.cells.some(isDateCell) === true;
+  const startsWithDatedRow = headers.length === 0 && rows[0]?.cells.some(isDateText) === true;
   return startsWithDatedRow || SPENDING_SECTION_KEYS.includes(toKey(name));
 }
 

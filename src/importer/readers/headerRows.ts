@@ -1,4 +1,4 @@
-import { isDateCell } from '../cells/dateCells';
+import { isDateText } from '../../domain/common/dateText';
 import { findHeaderMeaning } from '../columns/headerNames';
 import type { CsvRow } from '../sourceFile';
 
@@ -10,7 +10,7 @@ export function canBeHeader({ cells }: CsvRow): boolean {
   return (
     !cells.some((cell) => NUMERIC_PATTERN.test(cell)) &&
     cells.filter(Boolean).length > 1 &&
-    !cells.some(isDateCell)
+    !cells.some(isDateText)
   );
 }
 
@@ -25,6 +25,6 @@ export function findHeaderRow(rows: CsvRow[]): CsvRow | undefined {
   const leadingRows = rows.slice(0, MAX_TITLE_ROW_COUNT);
   return (
     leadingRows.find(isKnownHeader) ??
-    leadingRows.find((row, index) => canBeHeader(row) && rows[index + 1]?.cells.some(isDateCell))
+    leadingRows.find((row, index) => canBeHeader(row) && rows[index + 1]?.cells.some(isDateText))
   );
 }

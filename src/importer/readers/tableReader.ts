@@ -1,5 +1,5 @@
+import { splitWords } from '../../domain/common/words';
 import { toCode } from '../cells/codeCells';
-import { splitWords } from '../cells/words';
 import { detectColumns } from '../columns/detectColumns';
 import { findColumnIndex } from '../columns/headerNames';
 import tableLayouts from '../data/tableLayouts.json';

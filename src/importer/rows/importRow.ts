@@ -1,6 +1,6 @@
+import type { StatedUnits } from '../../domain/common/unitNames';
 import type { QuantityField } from '../../domain/fuel/fuelUnit';
 import type { HistoryEntry } from '../../domain/history/historyEntry';
-import type { StatedUnits } from '../cells/unitNames';
 import type valueSynonyms from '../data/valueSynonyms.json';
 
 /** A remark for the owner about one line of the file. */

@@ -1,10 +1,10 @@
 import type { CalendarDate } from '../../domain/common/calendarDate';
+import { parseDateText, type DateOrder } from '../../domain/common/dateText';
+import { createKeywordMatcher } from '../../domain/common/words';
 import { EXPENSE_CATEGORY_LABELS, type ExpenseCategory } from '../../domain/expenses/expense';
 import { unescapeFormula } from '../../domain/history/csvFormula';
 import { toCode } from '../cells/codeCells';
-import { parseDateCell, type DateOrder } from '../cells/dateCells';
 import { parseSmallNumber } from '../cells/numberCells';
-import { createKeywordMatcher } from '../cells/words';
 import type { DecimalSeparators } from '../columns/decimalSeparators';
 import valueSynonyms from '../data/valueSynonyms.json';
 import { getCell, type Field, type FieldReader, type SourceRow, type SourceTable } from '../sourceFile';
@@ -59,7 +59,7 @@ export function parseRows(table: SourceTable, options: ParseOptions): (ImportRow
 
     if (row.skipReason) return skipRow(row.skipReason);
     const dateText = readDateText(readCell);
-    const date = parseDateCell(dateText, readCell('date') ? options.dateOrder : 'yearFirst');
+    const date = parseDateText(dateText, readCell('date') ? options.dateOrder : 'yearFirst');
     if (!date) return skipRow(dateText ? `${quoteCell(dateText)} isn’t a date.` : 'It has no date.');
     if (date > options.maxDate) return skipRow(`The date ${quoteCell(dateText)} is in the future.`);
 

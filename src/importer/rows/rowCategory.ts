@@ -1,5 +1,5 @@
+import { createKeywordMatcher, indexSynonyms, splitWords, toKey } from '../../domain/common/words';
 import type { ExpenseCategory } from '../../domain/expenses/expense';
-import { createKeywordMatcher, indexSynonyms, splitWords, toKey } from '../cells/words';
 import valueSynonyms from '../data/valueSynonyms.json';
 import {
   FILL_QUANTITY_FIELDS,

@@ -1,4 +1,4 @@
-import { findUnits, type QuantityUnit, type StatedUnits } from '../cells/unitNames';
+import { findUnits, type QuantityUnit, type StatedUnits } from '../../domain/common/unitNames';
 import { getCell, type Field, type FieldReader, type SourceRow, type SourceTable } from '../sourceFile';
 import type { ImportRow } from './importRow';
 import { selectQuantityField } from './rowNumbers';

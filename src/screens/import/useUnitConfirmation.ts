@@ -1,7 +1,7 @@
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import { formatList } from '../../domain/common/text';
+import type { QuantityUnit } from '../../domain/common/unitNames';
 import { DISTANCE_UNIT_LABELS, VOLUME_UNIT_LABELS } from '../../domain/common/units';
-import type { QuantityUnit } from '../../importer/cells/unitNames';
 import type { ImportUnits } from '../../importer/plan/importUnits';
 
 const QUANTITY_UNIT_NAMES: Record<QuantityUnit, string> = {

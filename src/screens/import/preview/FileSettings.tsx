@@ -5,6 +5,8 @@ import { createOptions, type Option } from '../../../components/option';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SelectRow } from '../../../components/SelectRow';
 import { Tag } from '../../../components/Tag';
+import { DATE_ORDERS } from '../../../domain/common/dateText';
+import type { QuantityUnit } from '../../../domain/common/unitNames';
 import {
   DISTANCE_UNIT_LABELS,
   DISTANCE_UNITS,
@@ -12,8 +14,6 @@ import {
   VOLUME_UNITS,
 } from '../../../domain/common/units';
 import { EXPENSE_CATEGORIES, EXPENSE_CATEGORY_LABELS } from '../../../domain/expenses/expense';
-import { DATE_ORDERS } from '../../../importer/cells/dateCells';
-import type { QuantityUnit } from '../../../importer/cells/unitNames';
 import { DATE_ORDER_LABELS } from '../../../importer/columns/dateOrder';
 import { DECIMAL_SEPARATOR_LABELS, DECIMAL_SEPARATORS } from '../../../importer/columns/decimalSeparators';
 import { useCurrencyOptions } from '../../common/useCurrencyOptions';

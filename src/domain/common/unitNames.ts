@@ -1,6 +1,6 @@
-import { CURRENCIES, type CurrencyCode } from '../../domain/common/money';
-import type { DistanceUnit, VolumeUnit } from '../../domain/common/units';
-import unitNames from '../data/unitNames.json';
+import unitNames from '../../data/unitNames.json';
+import { CURRENCIES, type CurrencyCode } from './money';
+import type { DistanceUnit, VolumeUnit } from './units';
 import { indexSynonyms, separateWords, splitWords } from './words';
 
 export type QuantityUnit = VolumeUnit | 'kilowattHour' | 'kilogram';

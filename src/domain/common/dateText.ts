@@ -1,5 +1,5 @@
-import { addDays, type CalendarDate } from '../../domain/common/calendarDate';
-import valueSynonyms from '../data/valueSynonyms.json';
+import monthNames from '../../data/monthNames.json';
+import { addDays, type CalendarDate } from './calendarDate';
 import { splitWords } from './words';
 
 export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
@@ -24,14 +24,14 @@ function createDate(year: number, month: number, day: number): CalendarDate | nu
 /** Returns the month of the last month name in `text`; an earlier one can be a weekday, as Spanish `mar` is. */
 function findNamedMonth(text: string): number | undefined {
   return splitWords(text.replace(/[\d\s./-]+/g, ' ').trim())
-    .map((word) => valueSynonyms.months.findIndex((names) => names.some((name) => word.startsWith(name))) + 1)
+    .map((word) => monthNames.findIndex((names) => names.some((name) => word.startsWith(name))) + 1)
     .findLast((month) => month > 0);
 }
 
 /** Parses a date and ignores its time. `order` applies only where the text does not determine the order. */
-export function parseDateCell(cell: string, order: DateOrder): CalendarDate | null {
-  if (cell.length > MAX_DATE_LENGTH) return null;
-  const text = cell.normalize('NFKC').replace(TIME_PATTERN, ' ').trim();
+export function parseDateText(input: string, order: DateOrder): CalendarDate | null {
+  if (input.length > MAX_DATE_LENGTH) return null;
+  const text = input.normalize('NFKC').replace(TIME_PATTERN, ' ').trim();
   const serial = SERIAL_PATTERN.exec(text)?.[1];
   if (serial) return addDays(SERIAL_EPOCH, Number(serial));
 
@@ -46,7 +46,7 @@ export function parseDateCell(cell: string, order: DateOrder): CalendarDate | nu
   return order === 'dayFirst' ? createDate(third, second, first) : createDate(third, first, second);
 }
 
-/** Returns whether `cell` is a date in any order. A bare number does not count. */
-export function isDateCell(cell: string): boolean {
-  return !/^\d+([.,]\d+)?$/.test(cell) && DATE_ORDERS.some((order) => parseDateCell(cell, order) !== null);
+/** Returns whether `input` is a date in any order. A bare number does not count. */
+export function isDateText(input: string): boolean {
+  return !/^\d+([.,]\d+)?$/.test(input) && DATE_ORDERS.some((order) => parseDateText(input, order) !== null);
 }
