@@ -1,5 +1,3 @@
-import type { VehicleColor } from '../domain/vehicles/vehicle';
-
 const DARK_PALETTE = {
   background: '#0D1527',
   surface: '#1A2744',
@@ -94,15 +92,7 @@ export const GRADIENTS = {
 } as const;
 export type GradientName = keyof typeof GRADIENTS;
 
-export const VEHICLE_PAINT_COLORS: Record<VehicleColor, string> = {
-  amber: '#F59E0B',
-  blue: '#60A5FA',
-  red: '#F87171',
-  green: '#34D399',
-  silver: '#94A3B8',
-  white: '#E2E8F0',
-  black: '#475569',
-};
+export const LICENSE_PLATE_COLORS = { background: '#F1F5F9', border: '#94A3B8', text: '#111827' };
 
 export const BACKDROP_COLOR = '#000000AA';
 /** Surrounds a document's photo in every theme. */

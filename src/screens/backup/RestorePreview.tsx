@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { CarIllustration } from '../../components/CarIllustration';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { RowContent } from '../../components/ListRow';
@@ -11,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Tag } from '../../components/Tag';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { toCalendarDate } from '../../domain/common/calendarDate';
 import type { Formatter } from '../../domain/common/formatter';
 import { formatCount } from '../../domain/common/text';
@@ -38,7 +38,7 @@ function VehicleList({ vehicles, formatter }: { vehicles: Vehicle[]; formatter: 
       {vehicles.slice(0, MAX_LISTED_VEHICLES).map((vehicle) => (
         <RowContent
           key={vehicle.id}
-          leading={<CarIllustration color={vehicle.color} width={64} />}
+          leading={<VehicleDrawing bodyType="sedan" color={vehicle.color} width={64} />}
           title={vehicle.nickname}
           caption={formatter.formatDistance(vehicle.odometer, vehicle.odometerUnit)}
         />

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { CarIllustration } from '../../components/CarIllustration';
 import { ArcGauge } from '../../components/charts/ArcGauge';
 import { RadialFill } from '../../components/GradientFill';
 import { ListRow, RowContent } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { Wordmark } from '../../components/Wordmark';
 import { useServices } from '../../hooks/useRuntime';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
@@ -44,7 +44,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       <View style={[styles.illustration, isTall && styles.largeIllustration]}>
         <RadialFill color={palette.accent} />
         <ArcGauge fraction={0.72} color="accent" width={gaugeWidth} sweepDegrees={190}>
-          <CarIllustration color="white" width={gaugeWidth * 0.74} />
+          <VehicleDrawing bodyType="sedan" color="white" width={gaugeWidth * 0.74} />
         </ArcGauge>
       </View>
       <AppText role="heading" variant={isTall ? 'hero' : 'heading'}>

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import appConfig from '../../../app.json';
 import { AppText } from '../../components/AppText';
-import { CarIllustration } from '../../components/CarIllustration';
 import { ListGroup } from '../../components/ListGroup';
 import { RowContent } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { Wordmark } from '../../components/Wordmark';
 import { SPACING } from '../../theme/metrics';
 import { StackHeader } from '../common/StackHeader';
@@ -15,7 +15,7 @@ export function AboutScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title="About" />}>
       <View style={styles.identity}>
-        <CarIllustration color="amber" width={150} />
+        <VehicleDrawing bodyType="sedan" color="amber" width={150} />
         <Wordmark />
         <AppText variant="caption">Version {appConfig.expo.version}</AppText>
       </View>

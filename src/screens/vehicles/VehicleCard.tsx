@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { CarIllustration } from '../../components/CarIllustration';
 import { Figure } from '../../components/Figure';
 import { RadialFill } from '../../components/GradientFill';
 import { Tag, TagRow, type TagProps } from '../../components/Tag';
+import { VehicleDrawing } from '../../components/VehicleDrawing';
+import { VEHICLE_PAINTS } from '../../domain/vehicles/drawing/paints';
 import { formatVehicleModel, FUEL_TYPE_LABELS, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
-import { VEHICLE_PAINT_COLORS } from '../../theme/palettes';
 import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../theme/useScaledWidth';
 
 interface VehicleCardProps {
@@ -25,7 +25,7 @@ export function VehicleCard({ vehicle, isActive, reminderTag }: VehicleCardProps
   return (
     <Card isHighlighted={isActive}>
       <View style={styles.backdrop}>
-        <RadialFill color={VEHICLE_PAINT_COLORS[vehicle.color]} />
+        <RadialFill color={VEHICLE_PAINTS[vehicle.color].base} />
       </View>
       <View style={!isSingleColumn && styles.row}>
         <AppText variant="heading" numberOfLines={2} style={!isSingleColumn && styles.details}>
@@ -41,7 +41,9 @@ export function VehicleCard({ vehicle, isActive, reminderTag }: VehicleCardProps
           </AppText>
           <Figure value={formatNumber(vehicle.odometer)} unit={vehicle.odometerUnit} />
         </View>
-        {!isSingleColumn && <CarIllustration color={vehicle.color} width={illustrationWidth} />}
+        {!isSingleColumn && (
+          <VehicleDrawing bodyType="sedan" color={vehicle.color} width={illustrationWidth} />
+        )}
       </View>
       <TagRow>
         <Tag label={FUEL_TYPE_LABELS[vehicle.fuelType]} color="textMuted" />

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
-import { CarIllustration } from '../../components/CarIllustration';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { Touchable } from '../../components/Touchable';
+import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { capitalizeText } from '../../domain/common/text';
+import { VEHICLE_PAINTS } from '../../domain/vehicles/drawing/paints';
 import { VEHICLE_COLORS } from '../../domain/vehicles/vehicle';
 import type { VehicleDetails, VehicleFields } from '../../domain/vehicles/vehicleForm';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
-import { VEHICLE_PAINT_COLORS } from '../../theme/palettes';
 import { createStylesHook } from '../../theme/theme';
 
 export function VehicleColorField({
@@ -23,7 +23,7 @@ export function VehicleColorField({
     <FieldFrame label="Color">
       <Card>
         <View style={styles.preview}>
-          <CarIllustration color={field.value} width={150} />
+          <VehicleDrawing bodyType="sedan" color={field.value} width={150} />
         </View>
         <View role="radiogroup" aria-label="Color" style={styles.swatches}>
           {VEHICLE_COLORS.map((color) => (
@@ -35,7 +35,7 @@ export function VehicleColorField({
               onPress={() => field.onChange(color)}
               style={[styles.target, color === field.value && styles.selectedTarget]}
             >
-              <View style={[styles.swatch, { backgroundColor: VEHICLE_PAINT_COLORS[color] }]} />
+              <View style={[styles.swatch, { backgroundColor: VEHICLE_PAINTS[color].base }]} />
             </Touchable>
           ))}
         </View>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { CarIllustration } from '../../components/CarIllustration';
 import { CheckRow } from '../../components/CheckRow';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
+import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { formatVehicleModel } from '../../domain/vehicles/vehicle';
 import { useActiveVehicle, useUnarchivedVehicles } from '../../hooks/useAppState';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
@@ -53,7 +53,7 @@ export function VehicleSwitcherSheet({ allVehiclesOption, onClose }: VehicleSwit
             title={vehicle.nickname}
             caption={formatVehicleModel(vehicle)}
             tag={reminderTags.get(vehicle.id)}
-            leading={<CarIllustration color={vehicle.color} width={64} />}
+            leading={<VehicleDrawing bodyType="sedan" color={vehicle.color} width={64} />}
             isChecked={vehicle.id === activeVehicle?.id && !allVehiclesOption?.isSelected}
             onPress={() => selectVehicle(vehicle.id)}
           />

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
-import { CarIllustration } from '../../components/CarIllustration';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
+import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { formatVehicleModel, type Vehicle } from '../../domain/vehicles/vehicle';
 
 interface ApplyVinSheetProps {
@@ -26,7 +26,7 @@ export function ApplyVinSheet({ vehicles, onSelect, onClose }: ApplyVinSheetProp
             key={vehicle.id}
             title={vehicle.nickname}
             caption={formatVehicleModel(vehicle)}
-            leading={<CarIllustration color={vehicle.color} width={64} />}
+            leading={<VehicleDrawing bodyType="sedan" color={vehicle.color} width={64} />}
             onPress={() => onSelect(vehicle)}
           />
         ))}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { CarIllustration } from '../../components/CarIllustration';
 import { Footnote } from '../../components/Footnote';
 import { Icon } from '../../components/Icon';
 import { Tag, TagRow } from '../../components/Tag';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { joinDetails } from '../../domain/common/text';
 import { FUEL_TYPE_LABELS } from '../../domain/vehicles/vehicle';
 import type { VinDecode } from '../../domain/vin/decodeVin';
@@ -23,7 +23,7 @@ function describeCheckDigitMismatch(vin: string): string {
 
 function VehicleIllustration({ isMotorcycle }: { isMotorcycle: boolean }): ReactNode {
   if (isMotorcycle) return <Icon name="motorcycle" color="textMuted" size={44} />;
-  return <CarIllustration color="silver" width={112} />;
+  return <VehicleDrawing bodyType="sedan" color="silver" width={112} />;
 }
 
 /** The vehicle that a VIN names and the result of its checks, above `children`. */

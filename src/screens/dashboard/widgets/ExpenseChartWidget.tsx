@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card, CARD_PADDING } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { TextButton } from '../../../components/TextButton';
 import { listMonthTotals } from '../../../db/expenses/expenseQueries';
 import { sumByCurrency } from '../../../domain/common/money';
 import { formatList } from '../../../domain/common/text';
@@ -14,7 +15,6 @@ import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';
 import { SPACING } from '../../../theme/metrics';
 import { SpendingChart } from '../../expenses/SpendingChart';
-import { WidgetAction } from './WidgetAction';
 import type { WidgetProps } from './widgetProps';
 import { WidgetQueryView } from './WidgetQueryView';
 
@@ -40,7 +40,8 @@ function ExpenseChartCard({ vehicle, monthTotals }: WidgetProps & { monthTotals:
           <AppText color="textMuted">Your spending by month appears here once you log an expense.</AppText>
         )}
       </View>
-      <WidgetAction
+      <TextButton
+        isPadded
         label="See summary"
         icon="chart-bar"
         onPress={() => navigation.navigate('Tabs', { screen: 'Expenses', params: { segment: 'summary' } })}

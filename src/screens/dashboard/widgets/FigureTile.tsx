@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card, CARD_PADDING } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
+import { TextButton, type TextButtonProps } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
 import { joinLabels } from '../../../domain/common/text';
 import { SPACING } from '../../../theme/metrics';
 import { getTint } from '../../../theme/palettes';
 import { usePalette } from '../../../theme/theme';
-import { WidgetAction, type WidgetActionProps } from './WidgetAction';
 
 interface FigureTileProps {
   gradient: 'amber' | 'slate';
@@ -17,7 +17,7 @@ interface FigureTileProps {
   unit: string;
   caption: string;
   onPress: () => void;
-  action: WidgetActionProps;
+  action: TextButtonProps;
 }
 
 /** A half-width gradient tile with one figure and one action. */
@@ -48,7 +48,7 @@ export function FigureTile({
         </AppText>
       </Touchable>
       <View style={[styles.separator, { backgroundColor: getTint(palette[color]) }]} />
-      <WidgetAction {...action} color={color} />
+      <TextButton isPadded {...action} color={color} />
     </Card>
   );
 }

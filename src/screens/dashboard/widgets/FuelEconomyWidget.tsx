@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card, CARD_PADDING } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { TextButton } from '../../../components/TextButton';
 import { findFuelReport } from '../../../db/fuel/fillQueries';
 import { getPeriodRange } from '../../../domain/expenses/reportPeriod';
 import { useToday } from '../../../hooks/useAppState';
@@ -10,7 +11,6 @@ import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';
 import { EconomyTrend } from '../../fuel/EconomyTrend';
 import { getFuelTerms } from '../../fuel/fuelTerms';
-import { WidgetAction } from './WidgetAction';
 import type { WidgetProps } from './widgetProps';
 import { WidgetQueryView } from './WidgetQueryView';
 
@@ -35,7 +35,8 @@ export function FuelEconomyWidget({ vehicle }: WidgetProps): ReactNode {
               </>
             )}
           </View>
-          <WidgetAction
+          <TextButton
+            isPadded
             label="See running costs"
             icon="leaf"
             onPress={() => navigation.navigate('Tabs', { screen: 'Expenses', params: { segment: 'fuel' } })}

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Card, CARD_PADDING } from '../../../components/Card';
 import { ArcGauge } from '../../../components/charts/ArcGauge';
 import { Tag, TagRow } from '../../../components/Tag';
+import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
 import { listDueStatuses } from '../../../db/maintenance/reminderRepository';
 import { capitalizeText, joinDetails, joinLabels } from '../../../domain/common/text';
@@ -22,7 +23,6 @@ import { SPACING } from '../../../theme/metrics';
 import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../../theme/useScaledWidth';
 import { DUE_STATE_COLORS } from '../../maintenance/reminderAppearance';
 import { useOpenMarkDone } from '../../maintenance/useOpenMarkDone';
-import { WidgetAction } from './WidgetAction';
 import type { WidgetProps } from './widgetProps';
 import { WidgetQueryView } from './WidgetQueryView';
 
@@ -37,7 +37,8 @@ function NoReminderCard({ vehicle }: WidgetProps): ReactNode {
         <AppText variant="heading">Nothing due</AppText>
         <AppText variant="caption">Get reminded of oil changes, inspections and renewals.</AppText>
       </View>
-      <WidgetAction
+      <TextButton
+        isPadded
         label="Add reminder"
         icon="plus"
         onPress={() => navigation.navigate('ReminderForm', { vehicleId: vehicle.id })}
@@ -87,7 +88,7 @@ function NextReminderCard({ vehicle, status }: WidgetProps & { status: DueStatus
         <AppText variant="caption">{duePoint}</AppText>
       </Touchable>
       <View style={styles.action}>
-        <WidgetAction label="Mark done" icon="check" onPress={() => openMarkDone(vehicle, reminder)} />
+        <TextButton isPadded label="Mark done" icon="check" onPress={() => openMarkDone(vehicle, reminder)} />
       </View>
       {hasGauge && (
         <View style={styles.gauge}>
