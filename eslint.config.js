@@ -86,7 +86,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       // `require` defers the evaluation of large modules until their first use.
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.json$', '/ImportScreen$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.json$'] }],
       // `async` turns the exception of a synchronous device call into a rejection.
       '@typescript-eslint/require-await': 'off',
     },

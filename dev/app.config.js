@@ -5,6 +5,7 @@ module.exports = {
   slug: expo.slug,
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
+  experiments: expo.experiments,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single' },
 };

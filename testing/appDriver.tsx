@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import initSqlJs from 'sql.js';
 import type { FakeDevice } from '../dev/fakes/FakeDevice';
 import { App } from '../src/App';
 import type { Adapters } from '../src/platform/adapters';
+import { deviceDatePicker } from '../src/platform/device/deviceDatePicker';
 import { assertControlsAreLabelled } from './assertControlsAreLabelled';
 
 type Name = string | RegExp;
@@ -33,7 +35,9 @@ export async function runInApp(action: () => unknown = () => undefined) {
 /** Timers are fake from here to the end of the test, so that none fires outside `act`. */
 export async function launchApp(adapters: Adapters) {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  render(<App adapters={adapters} />);
+  // The iOS calendar is a view, which the test renderer can render. The Android dialog needs the fake.
+  const datePicker = Platform.OS === 'ios' ? deviceDatePicker : adapters.datePicker;
+  render(<App adapters={{ ...adapters, datePicker }} />);
   await runInApp();
 }
 
@@ -75,7 +79,18 @@ export async function selectOption(label: string, optionName: Name) {
   await pressControl('radio', optionName);
 }
 
-export function pickDate({ datePicker }: Pick<FakeDevice, 'datePicker'>, label: string, date: string) {
+/** Opens the date field `label`, and picks `date` in the Android dialog or the iOS sheet. */
+export async function pickDate({ datePicker }: Pick<FakeDevice, 'datePicker'>, label: string, date: string) {
   datePicker.nextDate = date;
-  return pressButton(new RegExp(`^${label},`));
+  await pressButton(new RegExp(`^${label},`));
+  if (Platform.OS === 'ios') {
+    await selectCalendarDate(date);
+    await pressButton('Done');
+  }
+}
+
+/** Emits the native event of a tap on `date` in the open iOS calendar. */
+export function selectCalendarDate(date: string) {
+  const nativeEvent = { timestamp: new Date(`${date}T12:00`).getTime() };
+  return runInApp(() => fireEvent(screen.UNSAFE_getByType('RNDateTimePicker'), 'change', { nativeEvent }));
 }

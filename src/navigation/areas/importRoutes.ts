@@ -1,4 +1,4 @@
-import { loadImportScreen } from '../../screens/import/loadImportScreen';
+import { ImportScreen } from '../../screens/import/ImportScreen';
 import type { ScreenDefinitions } from '../routes';
 
 export type ImportParams = {
@@ -6,5 +6,5 @@ export type ImportParams = {
 };
 
 export const IMPORT_SCREENS: ScreenDefinitions<keyof ImportParams> = {
-  Import: { getComponent: loadImportScreen },
+  Import: { getComponent: () => ImportScreen },
 };
