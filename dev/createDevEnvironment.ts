@@ -1,8 +1,6 @@
 import { Platform } from 'react-native';
 import type { Adapters } from '../src/platform/adapters';
-import { createDeviceAdapters } from '../src/platform/device/createDeviceAdapters';
 import { applyUrlOptions } from './browser/applyUrlOptions';
-import { createBrowserEnvironment } from './browser/createBrowserEnvironment';
 import { createDevChat } from './chat/createDevChat';
 import { FakeClock } from './fakes/FakeClock';
 import { SqlFaultInjector } from './fakes/SqlFaultInjector';
@@ -20,14 +18,9 @@ export interface DevEnvironment {
   panelSections: PanelSection[];
 }
 
-/** Returns the device adapters with controllable time and faults, and in a browser with its stand-ins. */
-export async function createDevEnvironment(): Promise<DevEnvironment> {
-  const deviceAdapters = createDeviceAdapters();
+/** Adds controllable time, database faults and the chat stand-in to `base`. */
+export async function createDevEnvironment(base: DevEnvironment): Promise<DevEnvironment> {
   const isBrowser = Platform.OS === 'web';
-  const base = isBrowser
-    ? await createBrowserEnvironment(deviceAdapters)
-    : { adapters: deviceAdapters, panelSections: [] };
-
   const chat = createDevChat(isBrowser ? window.location.search : '');
   const clock = new FakeClock();
   const sqlFaults = new SqlFaultInjector(base.adapters.openSqlConnection);

@@ -1,6 +1,15 @@
-import type { Adapters } from '../../src/platform/adapters';
+import { randomUUID } from 'expo-crypto';
+import { deviceDisplay } from '../../src/platform/device/deviceDisplay';
+import { deviceDocumentPicker } from '../../src/platform/device/deviceDocumentPicker';
+import { deviceImagePicker } from '../../src/platform/device/deviceImagePicker';
+import { devicePhotoEncoder } from '../../src/platform/device/devicePhotoEncoder';
+import { getDeviceRegion } from '../../src/platform/device/deviceRegion';
+import { createDeviceSoundPlayer } from '../../src/platform/device/deviceSoundPlayer';
+import { deviceSystem } from '../../src/platform/device/deviceSystem';
+import { openInMemoryConnection, openSqlConnection } from '../../src/platform/device/openSqlConnection';
 import type { DevEnvironment } from '../createDevEnvironment';
 import { FakeAudioRoute } from '../fakes/FakeAudioRoute';
+import { FakeBackupExclusion } from '../fakes/FakeBackupExclusion';
 import { FakeNotificationScheduler } from '../fakes/FakeNotificationScheduler';
 import { FakeTextRecognizer } from '../fakes/FakeTextRecognizer';
 import { keepConnectionOpen } from '../fakes/keepConnectionOpen';
@@ -14,13 +23,14 @@ import { BrowserFileStore } from './BrowserFileStore';
 import { BrowserImagePicker, createBrowserDocumentPicker, createDownloadSharer } from './browserFileTransfer';
 import { createBrowserSoundPlayer } from './browserSoundPlayer';
 import { createBrowserPhotoEncoder } from './createBrowserPhotoEncoder';
+import { browserPdfViewer } from './pdf/browserPdfViewer';
 import { scrollRowWithWheel } from './scrollRowWithWheel';
 
-/** Replaces the adapters that a browser cannot run. */
-export async function createBrowserEnvironment(deviceAdapters: Adapters): Promise<DevEnvironment> {
+/** Combines the device adapters that a browser can run with stand-ins for the others. */
+export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   const audioRoute = new FakeAudioRoute();
   const fileStore = await BrowserFileStore.loadPersistedStore();
-  const imagePicker = new BrowserImagePicker(deviceAdapters.imagePicker, fileStore);
+  const imagePicker = new BrowserImagePicker(deviceImagePicker, fileStore);
   const textRecognizer = new FakeTextRecognizer(fileStore);
   const notificationScheduler = new FakeNotificationScheduler();
   notificationScheduler.setPermission('granted');
@@ -30,26 +40,31 @@ export async function createBrowserEnvironment(deviceAdapters: Adapters): Promis
 
   return {
     adapters: {
-      ...deviceAdapters,
       audioRoute,
+      backupExclusion: new FakeBackupExclusion(),
+      chatClient: null,
+      clock: { getNow: () => new Date() },
       datePicker: { kind: 'inline', Calendar: BrowserCalendar },
       // A browser locks the orientation only in full screen, and has no color scheme override.
       display: {
-        ...deviceAdapters.display,
+        ...deviceDisplay,
         setColorScheme: () => undefined,
         setRotationAllowed: async () => undefined,
       },
-      documentPicker: createBrowserDocumentPicker(deviceAdapters.documentPicker, fileStore),
+      documentPicker: createBrowserDocumentPicker(deviceDocumentPicker, fileStore),
       fileSharer: createDownloadSharer(fileStore),
       fileStore,
+      generateId: randomUUID,
       imagePicker,
       notificationScheduler,
-      openSqlConnection: keepConnectionOpen(deviceAdapters.openSqlConnection),
-      photoEncoder: createBrowserPhotoEncoder(deviceAdapters.photoEncoder, fileStore),
-      region: addBrowserCurrency(deviceAdapters.region),
-      soundPlayer: createBrowserSoundPlayer(deviceAdapters.soundPlayer, fileStore),
+      openInMemoryConnection,
+      openSqlConnection: keepConnectionOpen(openSqlConnection),
+      pdfViewer: browserPdfViewer,
+      photoEncoder: createBrowserPhotoEncoder(devicePhotoEncoder, fileStore),
+      region: addBrowserCurrency(getDeviceRegion()),
+      soundPlayer: createBrowserSoundPlayer(createDeviceSoundPlayer(), fileStore),
       system: {
-        ...deviceAdapters.system,
+        ...deviceSystem,
         openSettings: async () => window.alert('A phone opens its system settings here. Use the dev panel.'),
       },
       textRecognizer,

@@ -8,6 +8,7 @@ import { FakeDisplay } from './FakeDisplay';
 import { FakeFileSharer } from './FakeFileSharer';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeNotificationScheduler } from './FakeNotificationScheduler';
+import { FakePdfViewer } from './FakePdfViewer';
 import { FakePhotoEncoder } from './FakePhotoEncoder';
 import { FakeDatePicker, FakeDocumentPicker, FakeImagePicker } from './fakePickers';
 import { FakeSoundPlayer } from './FakeSoundPlayer';
@@ -30,6 +31,7 @@ export class FakeDevice implements Adapters {
   readonly fileSharer = new FakeFileSharer(this.fileStore);
   readonly imagePicker = new FakeImagePicker(this.fileStore);
   readonly notificationScheduler = new FakeNotificationScheduler();
+  readonly pdfViewer = new FakePdfViewer();
   readonly photoEncoder = new FakePhotoEncoder(this.fileStore);
   readonly sqlFaults = new SqlFaultInjector(keepConnectionOpen(openInMemoryConnection));
   readonly openInMemoryConnection = openInMemoryConnection;

@@ -11,15 +11,28 @@ export function toFakeJpeg(sourceBytes: Uint8Array): Uint8Array {
   return bytes;
 }
 
+/** Returns the bytes that `FakePhotoEncoder` writes for one rotation: `jpegBytes`, then the angle. */
+function toFakeRotatedJpeg(jpegBytes: Uint8Array): Uint8Array {
+  return Uint8Array.from([...jpegBytes, 90]);
+}
+
 export class FakePhotoEncoder implements PhotoEncoder {
   private outputCount = 0;
 
   constructor(private readonly fileStore: FileStore) {}
 
   async encodeJpeg(sourceUri: string): Promise<string> {
+    return this.writeOutput(toFakeJpeg(await this.fileStore.readBytes(sourceUri)));
+  }
+
+  async rotateJpeg(jpegUri: string): Promise<string> {
+    return this.writeOutput(toFakeRotatedJpeg(await this.fileStore.readBytes(jpegUri)));
+  }
+
+  private async writeOutput(bytes: Uint8Array): Promise<string> {
     this.outputCount += 1;
     const uri = this.fileStore.getCacheUri(`encoded/${this.outputCount}.jpg`);
-    await this.fileStore.writeBytes(uri, toFakeJpeg(await this.fileStore.readBytes(sourceUri)));
+    await this.fileStore.writeBytes(uri, bytes);
     return uri;
   }
 }

@@ -1,3 +1,4 @@
+import type { RecognizedLine } from '../../src/domain/common/recognizedText';
 import type { TextRecognizer } from '../../src/platform/textRecognizer';
 import type { FakeFileStore } from './FakeFileStore';
 
@@ -7,20 +8,36 @@ export const SAMPLE_LABELS = {
   withoutVin: 'TIRE AND LOADING INFORMATION\nFRONT P205/60R16 220 KPA, 32 PSI\nSEE OWNER’S MANUAL',
 };
 
-/** Returns a preset text for any image that exists. */
+const CHARACTER_SIZE = { width: 12, height: 20 };
+const LINE_PITCH = 30;
+
+/** Lays out `text` as left-aligned lines in a monospace font. */
+function layOutText(text: string): RecognizedLine[] {
+  const { width, height } = CHARACTER_SIZE;
+  return text.split('\n').map((lineText, index) => ({
+    text: lineText,
+    frame: { left: 0, top: index * LINE_PITCH, width: lineText.length * width, height },
+  }));
+}
+
+/** Returns preset lines for any image that exists. */
 export class FakeTextRecognizer implements TextRecognizer {
-  private text: string | null = SAMPLE_LABELS.clear;
+  private lines: RecognizedLine[] | null = layOutText(SAMPLE_LABELS.clear);
 
   constructor(private readonly fileStore: FakeFileStore) {}
 
   /** Null makes recognition fail. */
   setText(text: string | null): void {
-    this.text = text;
+    this.lines = text === null ? null : layOutText(text);
   }
 
-  async recognizeText(imageUri: string): Promise<string> {
+  setLines(lines: RecognizedLine[]): void {
+    this.lines = lines;
+  }
+
+  async recognizeLines(imageUri: string): Promise<RecognizedLine[]> {
     await this.fileStore.readBytes(imageUri);
-    if (this.text === null) throw new Error(`Text recognition failed for ${imageUri}`);
-    return this.text;
+    if (this.lines === null) throw new Error(`Text recognition failed for ${imageUri}`);
+    return this.lines;
   }
 }

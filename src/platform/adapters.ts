@@ -9,6 +9,7 @@ import type { FileSharer } from './fileSharer';
 import type { FileStore } from './fileStore';
 import type { ImagePicker } from './imagePicker';
 import type { NotificationScheduler } from './notificationScheduler';
+import type { PdfViewer } from './pdfViewer';
 import type { PhotoEncoder } from './photoEncoder';
 import type { SoundPlayer } from './soundPlayer';
 import type { SqlConnection } from './sqlConnection';
@@ -37,6 +38,7 @@ export interface Adapters {
   /** Opens a new, empty database that is discarded when its connection closes. */
   openInMemoryConnection: () => Promise<SqlConnection>;
   openSqlConnection: () => Promise<SqlConnection>;
+  pdfViewer: PdfViewer;
   photoEncoder: PhotoEncoder;
   region: Region;
   soundPlayer: SoundPlayer;

@@ -1,4 +1,6 @@
+import type { RecognizedLine } from '../domain/common/recognizedText';
+
 export interface TextRecognizer {
-  /** Returns all the text in the image, with line breaks. It runs on the device. */
-  recognizeText: (imageUri: string) => Promise<string>;
+  /** Returns the image's lines in block order, so columns can follow one another. It runs on the device. */
+  recognizeLines: (imageUri: string) => Promise<RecognizedLine[]>;
 }

@@ -10,6 +10,7 @@ import { deviceFileSharer } from './deviceFileSharer';
 import { deviceFileStore } from './deviceFileStore';
 import { deviceImagePicker } from './deviceImagePicker';
 import { createDeviceNotificationScheduler } from './deviceNotificationScheduler';
+import { devicePdfViewer } from './devicePdfViewer';
 import { devicePhotoEncoder } from './devicePhotoEncoder';
 import { getDeviceRegion } from './deviceRegion';
 import { createDeviceSoundPlayer } from './deviceSoundPlayer';
@@ -33,6 +34,7 @@ export function createDeviceAdapters(): Adapters {
     notificationScheduler: createDeviceNotificationScheduler(),
     openInMemoryConnection,
     openSqlConnection,
+    pdfViewer: devicePdfViewer,
     photoEncoder: devicePhotoEncoder,
     region: getDeviceRegion(),
     soundPlayer: createDeviceSoundPlayer(),

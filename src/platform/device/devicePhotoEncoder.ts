@@ -1,25 +1,49 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { findReducedSize } from '../../domain/attachments/photoSize';
+import { Image, type ImageRef } from 'expo-image';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
+import { getMaxEdgeLength } from '../../domain/attachments/photoSize';
 import type { PhotoEncoder } from '../photoEncoder';
 
 const JPEG_QUALITY = 0.8;
+// Higher than `JPEG_QUALITY`, because the losses of repeated rotations add up.
+const ROTATED_JPEG_QUALITY = 0.9;
+const THUMBNAIL_EDGE_LENGTH = 256;
 
-async function encodeJpeg(sourceUri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  let sourceImage: ImageRef | undefined;
-  let reducedImage: ImageRef | undefined;
+// expo-image downsamples while decoding. Given a URI, the manipulator decodes 50 megapixels into 200 MB.
+function decodeImage(uri: string, maxEdgeLength: number): Promise<ImageRef> {
+  return Image.loadAsync({ uri }, { maxWidth: maxEdgeLength, maxHeight: maxEdgeLength });
+}
+
+/** Decodes a thumbnail first, because the size limit depends on the aspect ratio. */
+async function decodeAtStoredSize(uri: string): Promise<ImageRef> {
+  const thumbnail = await decodeImage(uri, THUMBNAIL_EDGE_LENGTH);
+  const maxEdgeLength = getMaxEdgeLength(thumbnail);
+  thumbnail.release();
+  return decodeImage(uri, maxEdgeLength);
+}
+
+/** Also releases `context`, whose bitmap otherwise stays in native memory until garbage collection. */
+async function saveJpeg(context: ImageManipulatorContext, quality: number): Promise<string> {
+  const image = await context.renderAsync().finally(() => context.release());
   try {
-    sourceImage = await context.renderAsync();
-    const reducedSize = findReducedSize(sourceImage);
-    if (reducedSize) reducedImage = await context.resize(reducedSize).renderAsync();
-    const outputImage = reducedImage ?? sourceImage;
-    return (await outputImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
   } finally {
-    // A decoded 12-megapixel photo holds 48 MB of native memory until it is released.
-    reducedImage?.release();
-    sourceImage?.release();
-    context.release();
+    image.release();
   }
 }
 
-export const devicePhotoEncoder: PhotoEncoder = { encodeJpeg };
+async function encodeJpeg(sourceUri: string): Promise<string> {
+  const image = await decodeAtStoredSize(sourceUri);
+  try {
+    return await saveJpeg(ImageManipulator.manipulate(image), JPEG_QUALITY);
+  } finally {
+    image.release();
+    // `Image.loadAsync` always writes to the disk cache, where the copy would outlive a deleted photo.
+    await Image.clearDiskCache();
+  }
+}
+
+async function rotateJpeg(jpegUri: string): Promise<string> {
+  return saveJpeg(ImageManipulator.manipulate(jpegUri).rotate(90), ROTATED_JPEG_QUALITY);
+}
+
+export const devicePhotoEncoder: PhotoEncoder = { encodeJpeg, rotateJpeg };

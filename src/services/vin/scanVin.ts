@@ -16,7 +16,8 @@ async function recognizeAndDeleteImage(
   uri: string,
 ): Promise<string> {
   try {
-    return await textRecognizer.recognizeText(uri);
+    const lines = await textRecognizer.recognizeLines(uri);
+    return lines.map(({ text }) => text).join('\n');
   } finally {
     await fileStore.deleteFile(uri).catch(system.logError);
   }

@@ -1,16 +1,10 @@
-import { findReducedSize } from '../photoSize';
+import { getMaxEdgeLength } from '../photoSize';
 
 it.each([
-  ['a 12-megapixel photo', { width: 3024, height: 4032 }, { width: 2121, height: 2828 }],
-  ['a 48-megapixel photo', { width: 8064, height: 6048 }, { width: 2828, height: 2121 }],
-  ['a long screenshot', { width: 1080, height: 8000 }, { width: 900, height: 6666 }],
-])('reduces %s to 6 megapixels', (_description, size, expectedSize) => {
-  expect(findReducedSize(size)).toEqual(expectedSize);
-});
-
-it.each([
-  { width: 640, height: 480 },
-  { width: 3000, height: 2000 },
-])('keeps the size %j', (size) => {
-  expect(findReducedSize(size)).toBeNull();
+  ['a landscape photo', { width: 4032, height: 3024 }, 2828],
+  ['a portrait photo', { width: 3024, height: 4032 }, 2828],
+  ['a thumbnail of that photo', { width: 192, height: 256 }, 2828],
+  ['a long receipt', { width: 2000, height: 12000 }, 6000],
+])('limits the aspect ratio of %s to 6 megapixels', (_, size, expectedLength) => {
+  expect(getMaxEdgeLength(size)).toBe(expectedLength);
 });

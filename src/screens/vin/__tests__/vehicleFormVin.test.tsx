@@ -133,11 +133,11 @@ describe('Scan VIN', () => {
     ['succeeds', SAMPLE_LABELS.clear],
     ['fails', null],
   ])('deletes the photo when recognition %s', async (_, text) => {
-    const recognizeText = jest.spyOn(services.textRecognizer, 'recognizeText');
+    const recognizeLines = jest.spyOn(services.textRecognizer, 'recognizeLines');
 
     await scanLabel(text);
 
-    expect(recognizeText).toHaveBeenCalledTimes(1);
+    expect(recognizeLines).toHaveBeenCalledTimes(1);
     expect(services.fileStore.files.size).toBe(0);
   });
 
