@@ -25,6 +25,37 @@ it.each(['1HG.CM826/33A, 004352', '1hg cm826 33a oo4352', 'IHG_CM826_33A_004352'
   },
 );
 
+it('redacts a spaced VIN that a distance unit follows', () => {
+  expect(redactVins('WBA 3A5C5 1CF 256651 km 40000', [])).toBe('[VIN] km 40000');
+});
+
+describe.each<[string, (index: number) => string]>([
+  ['one character missing', (index) => VIN.slice(0, index) + VIN.slice(index + 1)],
+  ['one wrong character', (index) => `${VIN.slice(0, index)}X${VIN.slice(index + 1)}`],
+  ['one added character', (index) => `${VIN.slice(0, index + 1)}X${VIN.slice(index + 1)}`],
+  [
+    'two characters swapped',
+    (index) => VIN.slice(0, index) + VIN.charAt(index + 1) + VIN[index] + VIN.slice(index + 2),
+  ],
+])('a stored VIN with %s at any index', (_, mistypeVin) => {
+  const typedVins = [...VIN]
+    .map((_, index) => mistypeVin(index))
+    .filter((typedVin) => !typedVin.includes(VIN));
+
+  it('is redacted as one word', () => {
+    for (const typedVin of typedVins) {
+      expect(redactVins(`It is ${typedVin}, at 90000`, [VIN])).toBe('It is [VIN], at 90000');
+    }
+  });
+
+  it('is redacted in lowercase groups', () => {
+    for (const typedVin of typedVins) {
+      const groups = typedVin.toLowerCase().match(/.{1,5}/g)!;
+      expect(redactVins(`Chassis ${groups.join(' ')}, which oil?`, [VIN])).toBe('Chassis [VIN], which oil?');
+    }
+  });
+});
+
 it('redacts every occurrence', () => {
   expect(redactVins(`${VIN} or WVW ZZZ 1JZ XW 000001 or ${VIN}`, [VIN])).toBe('[VIN] or [VIN] or [VIN]');
 });
@@ -34,6 +65,11 @@ it('redacts a VIN in text that has no spaces', () => {
 });
 
 it.each([
+  'Lexus RX450h 150000 service?',
+  'Lexus CT200h 130000 service?',
+  'CHRYSLER 300 210000 km',
+  'My C220d W205 at 120000 what service is due',
+  '走行距離は１２０００ｋｍです',
   '2019 BMW X5 145000 km',
   'Mazda 3 2019 at 45000',
   'JEEP WRANGLER 45000 km',
