@@ -16,7 +16,7 @@ export function sendJson(response: ServerResponse, status: number, body: object)
 
 export function sendCompletion(
   response: ServerResponse,
-  message: { content?: string; refusal?: string },
+  message: { content?: string | object[]; refusal?: string },
   finishReason = 'stop',
 ): void {
   sendJson(response, 200, {

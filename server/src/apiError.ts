@@ -17,3 +17,6 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+/** The provider was unreachable or answered with an error, so the call does not count against the daily limits. */
+export class ProviderRejection extends ApiError {}

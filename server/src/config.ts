@@ -11,6 +11,9 @@ const configSchema = z.object({
   MODEL_API_KEY: z.string(),
   MODEL_NAME: z.string(),
   MODEL_MAX_OUTPUT_TOKENS: positiveIntegerSchema.default(1024),
+  MODEL_TOKEN_LIMIT_PARAMETER: z
+    .enum(['max_completion_tokens', 'max_tokens'])
+    .default('max_completion_tokens'),
   CLIENT_HASH_KEY: z.string().min(32),
   CLIENT_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(10),
   CLIENT_REQUESTS_PER_DAY: positiveIntegerSchema.default(200),
@@ -24,14 +27,24 @@ const configSchema = z.object({
 
 export type Config = z.output<typeof configSchema>;
 
+type Environment = Record<string, string | undefined>;
+
 /** Treats a blank variable as unset. The error names each invalid variable and includes no value. */
-export function parseConfig(environment: Record<string, string | undefined>): Config {
+function parseEnvironment<Settings>(environment: Environment, schema: z.ZodType<Settings>): Settings {
   const entries = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
-  const result = configSchema.safeParse(Object.fromEntries(entries), {
+  const result = schema.safeParse(Object.fromEntries(entries), {
     error: ({ input }) => (input === undefined ? 'Required' : undefined),
   });
   if (result.success) return result.data;
 
   const descriptions = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   throw new Error(`Invalid configuration. ${descriptions.join('; ')}`);
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(environment, configSchema);
+}
+
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(environment, configSchema.pick({ DATABASE_URL: true })).DATABASE_URL;
 }

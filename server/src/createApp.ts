@@ -2,14 +2,20 @@ import { getConnInfo } from '@hono/node-server/conninfo';
 import { Hono, type Context, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type { Logger } from 'pino';
-import { CHAT_ERROR_STATUSES, type ChatErrorResponse } from '../../src/domain/chat/chatApi';
-import { ApiError } from './apiError';
+import {
+  answerReportSchema,
+  CHAT_ERROR_STATUSES,
+  chatRequestSchema,
+  type ChatErrorResponse,
+} from '../../src/domain/chat/chatApi';
+import { ApiError, ProviderRejection } from './apiError';
 import { getClientHash } from './clientHash';
 import type { Config } from './config';
 import type { Database } from './database';
 import { createModelClient } from './modelClient';
-import { parseChatRequest } from './parseChatRequest';
-import { admitRequest } from './requestLimits';
+import { parseJsonBody } from './parseJsonBody';
+import { insertReport } from './reports';
+import { admitRequest, refundRequest, type CounterScope } from './requestLimits';
 import { createRequestLogger } from './requestLogger';
 
 // Fits 20 messages of 2,000 characters at 6 bytes each, the longest encoding that JSON.stringify produces.
@@ -54,13 +60,32 @@ export function createApp({ config, logger, middleware = [] }: ServerOptions, da
 
   app.post('/chat', limitBodySize, async (context) => {
     const deadline = AbortSignal.timeout(config.REQUEST_DEADLINE_MS);
-    const request = await parseChatRequest(context.req);
-    await admitRequest(database, identifyClient(context, config), config);
-    const text = await modelClient.generateReply(request, { deadline, disconnect: context.req.raw.signal });
-    return context.json({ text });
+    const request = await parseJsonBody(context.req, chatRequestSchema);
+    const scope: CounterScope = { endpoint: 'chat', clientHash: identifyClient(context, config) };
+    const admittedAt = await admitRequest(database, scope, config);
+    try {
+      const text = await modelClient.generateReply(request, { deadline, disconnect: context.req.raw.signal });
+      return context.json({ text });
+    } catch (error) {
+      if (error instanceof ProviderRejection) await refundRequest(database, scope, admittedAt);
+      throw error;
+    }
   });
 
-  app.notFound((context) => sendError(context, new ApiError('not_found', 'Use POST /chat or GET /health')));
+  app.post('/reports', limitBodySize, async (context) => {
+    const report = await parseJsonBody(context.req, answerReportSchema);
+    await admitRequest(
+      database,
+      { endpoint: 'reports', clientHash: identifyClient(context, config) },
+      config,
+    );
+    await insertReport(database, report);
+    return context.json({ status: 'received' });
+  });
+
+  app.notFound((context) =>
+    sendError(context, new ApiError('not_found', 'Use POST /chat, POST /reports or GET /health')),
+  );
   app.onError((error, context) =>
     sendError(context, error instanceof ApiError ? error : new ApiError('internal_error', 'Internal error')),
   );

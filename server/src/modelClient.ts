@@ -1,8 +1,8 @@
 import { APIError, OpenAI } from 'openai';
-import { z } from 'zod';
 import type { ChatRequest } from '../../src/domain/chat/chatApi';
-import { ApiError } from './apiError';
+import { ApiError, ProviderRejection } from './apiError';
 import type { Config } from './config';
+import { extractReply, REFUSAL_MESSAGE } from './extractReply';
 import { buildPrompt } from './prompt';
 
 interface AbortSignals {
@@ -15,46 +15,41 @@ export interface ModelClient {
   generateReply: (request: ChatRequest, signals: AbortSignals) => Promise<string>;
 }
 
-// The official client does not validate a response, and compatible servers omit fields.
-const completionSchema = z.object({
-  choices: z.array(
-    z.object({
-      finish_reason: z.string().nullish(),
-      message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
-    }),
-  ),
-});
-
-function createRefusalError(): ApiError {
-  return new ApiError('model_refused', 'The model refused to answer');
-}
-
-function extractReply(completion: unknown): string {
-  const choice = completionSchema.safeParse(completion).data?.choices[0];
-  if (!choice) throw new ApiError('model_failed', 'The model provider returned no chat completion');
-  if (choice.message.refusal || choice.finish_reason === 'content_filter') throw createRefusalError();
-
-  const text = choice.message.content?.trim();
-  const isTruncated = choice.finish_reason === 'length';
-  if (!text) {
-    throw new ApiError('model_reply_empty', 'The model returned no text', {
-      logDetail: isTruncated ? 'MODEL_MAX_OUTPUT_TOKENS was reached before any text' : undefined,
-    });
-  }
-  return isTruncated ? `${text}…` : text;
-}
-
 /** A provider's error message can quote the key or the prompt, so only its status is kept. */
 function convertProviderError(error: unknown, { deadline, disconnect }: AbortSignals): ApiError {
   if (disconnect.aborted) return new ApiError('client_disconnected', 'The client closed the connection');
   if (deadline.aborted) return new ApiError('model_timeout', 'The model did not answer before the deadline');
 
-  const status: unknown = error instanceof APIError ? error.status : undefined;
-  if (status === 429) return new ApiError('model_rate_limited', 'The model provider is limiting requests');
-  if (error instanceof APIError && error.code === 'content_filter') return createRefusalError();
-  return new ApiError('model_failed', 'The request to the model provider failed', {
-    logDetail: typeof status === 'number' ? `HTTP ${status}` : 'No valid response',
+  const { status, code, type }: Partial<APIError> = error instanceof APIError ? error : {};
+  // This error has status 429 too, but it lasts until the operator adds credit to the provider account.
+  if (code === 'insufficient_quota' || type === 'insufficient_quota') {
+    return new ProviderRejection('model_quota_exhausted', 'The model provider account has no quota left');
+  }
+  if (status === 429)
+    return new ProviderRejection('model_rate_limited', 'The model provider is limiting requests');
+  if (code === 'content_filter') return new ProviderRejection('model_refused', REFUSAL_MESSAGE);
+  return new ProviderRejection('model_failed', 'The request to the model provider failed', {
+    logDetail: status ? `HTTP ${status}` : 'No valid response',
   });
+}
+
+/**
+ * Runs `operation` with a signal that aborts when one of `sources` does. `AbortSignal.any` would leak here: Node
+ * retains its result for as long as it has a listener, and the OpenAI client never removes the one that it adds.
+ */
+async function runWithCombinedSignal<Result>(
+  sources: AbortSignal[],
+  operation: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+  const controller = new AbortController();
+  const abortOperation = (): void => controller.abort();
+  if (sources.some(({ aborted }) => aborted)) abortOperation();
+  for (const source of sources) source.addEventListener('abort', abortOperation);
+  try {
+    return await operation(controller.signal);
+  } finally {
+    for (const source of sources) source.removeEventListener('abort', abortOperation);
+  }
 }
 
 export function createModelClient(config: Config): ModelClient {
@@ -68,14 +63,14 @@ export function createModelClient(config: Config): ModelClient {
   });
 
   async function requestCompletion(request: ChatRequest, signals: AbortSignals): Promise<unknown> {
+    const body = {
+      model: config.MODEL_NAME,
+      messages: buildPrompt(request),
+      [config.MODEL_TOKEN_LIMIT_PARAMETER]: config.MODEL_MAX_OUTPUT_TOKENS,
+    };
     try {
-      return await client.chat.completions.create(
-        {
-          model: config.MODEL_NAME,
-          messages: buildPrompt(request),
-          max_completion_tokens: config.MODEL_MAX_OUTPUT_TOKENS,
-        },
-        { signal: AbortSignal.any([signals.deadline, signals.disconnect]) },
+      return await runWithCombinedSignal([signals.deadline, signals.disconnect], (signal) =>
+        client.chat.completions.create(body, { signal }),
       );
     } catch (error) {
       throw convertProviderError(error, signals);

@@ -3,32 +3,56 @@ import { ApiError } from './apiError';
 import type { Config } from './config';
 import type { Database } from './database';
 
-interface ExceededLimit {
-  limit_name: 'clientMinute' | 'clientDay' | 'globalDay';
+type LimitName = 'clientMinute' | 'clientDay' | 'globalDay';
+
+/** Selects the counters of a request. Each endpoint has its own, so a spent chat quota does not block a report. */
+export interface CounterScope {
+  endpoint: 'chat' | 'reports';
+  clientHash: string;
+}
+
+interface AdmissionRow {
+  database_time: Date;
+  /** The exceeded limit, or null for an admitted request. */
+  limit_name: LimitName | null;
   retry_after_seconds: number;
 }
 
-const LIMIT_ERRORS: Record<ExceededLimit['limit_name'], { code: ChatErrorCode; message: string }> = {
+const LIMIT_ERRORS: Record<LimitName, { code: ChatErrorCode; message: string }> = {
   clientMinute: { code: 'rate_limited', message: 'This client has reached its limit for one minute' },
   clientDay: { code: 'daily_limit_reached', message: 'This client has reached its daily limit' },
   globalDay: { code: 'quota_exhausted', message: 'The server has reached its daily quota' },
 };
 
-/** Counts one request of `clientHash`, and throws an ApiError if it exceeds a limit. */
-export async function admitRequest(database: Database, clientHash: string, config: Config): Promise<void> {
-  const [exceededLimit] = await database.runQuery<ExceededLimit>(
-    'SELECT * FROM admit_request($1, $2, $3, $4)',
+/** Counts one request and returns the time at which it was counted. Throws an ApiError if it exceeds a limit. */
+export async function admitRequest(database: Database, scope: CounterScope, config: Config): Promise<Date> {
+  const [admission] = (await database.runQuery<AdmissionRow>(
+    'SELECT * FROM now() AS database_time LEFT JOIN admit_request($1, $2, $3, $4, $5) ON true',
     [
-      clientHash,
+      scope.clientHash,
       config.CLIENT_REQUESTS_PER_MINUTE,
       config.CLIENT_REQUESTS_PER_DAY,
       config.GLOBAL_REQUESTS_PER_DAY,
+      scope.endpoint,
     ],
-  );
-  if (!exceededLimit) return;
+  )) as [AdmissionRow];
+  if (admission.limit_name === null) return admission.database_time;
 
-  const { code, message } = LIMIT_ERRORS[exceededLimit.limit_name];
-  throw new ApiError(code, message, { retryAfterSeconds: exceededLimit.retry_after_seconds });
+  const { code, message } = LIMIT_ERRORS[admission.limit_name];
+  throw new ApiError(code, message, { retryAfterSeconds: admission.retry_after_seconds });
+}
+
+/** Subtracts a request from the daily counters. It stays in the minute counter, which limits a client's retries. */
+export async function refundRequest(
+  database: Database,
+  scope: CounterScope,
+  admittedAt: Date,
+): Promise<void> {
+  await database.runQuery('SELECT refund_request($1, $2, $3)', [
+    scope.clientHash,
+    scope.endpoint,
+    admittedAt,
+  ]);
 }
 
 export async function deleteExpiredCounters(database: Database): Promise<void> {

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp, type ServerOptions } from './createApp';
 import { createDatabase } from './database';
+import { deleteExpiredReports } from './reports';
 import { deleteExpiredCounters } from './requestLimits';
 import { getErrorLogFields } from './requestLogger';
 
@@ -32,6 +33,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   async function cleanUpDatabase(): Promise<void> {
     try {
       await deleteExpiredCounters(database);
+      await deleteExpiredReports(database);
     } catch (error) {
       logger.error(getErrorLogFields(error), 'Database cleanup failed');
     }

@@ -21,6 +21,7 @@ it.each([
   ['CLIENT_HASH_KEY', 'secret'],
   ['CLIENT_REQUESTS_PER_MINUTE', '-5'],
   ['GLOBAL_REQUESTS_PER_DAY', '5,000'],
+  ['MODEL_TOKEN_LIMIT_PARAMETER', 'messages'],
   ['TRUSTED_PROXY_COUNT', 'true'],
   ['REQUEST_DEADLINE_MS', '20000'],
 ])('names %s, without its value, when it is %s', (name, value) => {

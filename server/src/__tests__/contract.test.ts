@@ -42,6 +42,14 @@ it.each([
   );
 });
 
+it('passes neither an odometer nor its unit for a vehicle without a reading', async () => {
+  const server = await startTestServer();
+
+  await server.postChat({ messages: [QUESTION], vehicle: { make: 'Honda' } });
+
+  expect(server.provider.requests[0].body.messages[0].content).toContain('{"make":"Honda"}');
+});
+
 it.each(['車', '🚗', '\u0001'])('accepts 20 messages of 2,000 times %j', async (character) => {
   const server = await startTestServer();
 

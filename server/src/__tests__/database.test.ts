@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import path from 'node:path';
 import { pipeline } from 'node:stream';
 import type { TemporarySchema } from '../../../dev/chat/createTemporarySchema';
 import { createTestSchema, registerCleanup, startTestServer } from './serverFixture';
@@ -78,5 +80,33 @@ it('applies each migration once when instances start together', async () => {
   expect(servers.flatMap(({ logLines }) => logLines)).toEqual([]);
   expect(await servers[0].runQuery('SELECT * FROM applied_migrations')).toEqual([
     { file_name: '001_request_counters.sql' },
+    { file_name: '002_reports.sql' },
   ]);
+});
+
+describe('an upgrade from the first migration', () => {
+  const PREVIOUS_RELEASE_QUERY = "SELECT limit_name FROM admit_request('client', 10, 10, 1)";
+
+  async function startUpgradedServer() {
+    const schema = await createTestSchema();
+    await schema.client.query(`
+      ${await readFile(path.join(__dirname, '../../migrations/001_request_counters.sql'), 'utf8')}
+      CREATE TABLE applied_migrations (file_name text PRIMARY KEY);
+      INSERT INTO applied_migrations VALUES ('001_request_counters.sql');
+      ${PREVIOUS_RELEASE_QUERY};
+    `);
+    return startTestServer({ GLOBAL_REQUESTS_PER_DAY: '1' }, schema);
+  }
+
+  it('keeps the counts of the day', async () => {
+    const server = await startUpgradedServer();
+
+    expect((await server.postChat()).body).toMatchObject({ error: { code: 'quota_exhausted' } });
+  });
+
+  it('still answers the query of an instance that is not upgraded yet', async () => {
+    const server = await startUpgradedServer();
+
+    expect(await server.runQuery(PREVIOUS_RELEASE_QUERY)).toEqual([{ limit_name: 'globalDay' }]);
+  });
 });

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { ServerResponse } from 'node:http';
+import { collectGarbage } from '../../../dev/chat/collectGarbage';
 import { sendCompletion, sendJson } from '../../../dev/chat/FakeModelProvider';
 import { LOCAL_SERVER_SETTINGS } from '../../../dev/chat/startLocalServer';
 import { QUESTION, startTestServer } from './serverFixture';
@@ -13,6 +14,7 @@ it.each<[string, (response: ServerResponse) => void, number, string]>([
   ['a rejected key', createErrorSender(401), 502, 'model_failed'],
   ['a server error', createErrorSender(500), 502, 'model_failed'],
   ['a rate limit', createErrorSender(429), 503, 'model_rate_limited'],
+  ['an account without credit', createErrorSender(429, 'insufficient_quota'), 503, 'model_quota_exhausted'],
   ['a filtered prompt', createErrorSender(400, 'content_filter'), 422, 'model_refused'],
   ['a refusal', (response) => sendCompletion(response, { refusal: 'No.' }), 422, 'model_refused'],
   ['a filtered reply', (response) => sendCompletion(response, {}, 'content_filter'), 422, 'model_refused'],
@@ -71,4 +73,31 @@ it('aborts the model request when the client disconnects', async () => {
   await Promise.all([once(providerResponse, 'close'), expect(chatRequest).rejects.toThrow()]);
 
   expect(JSON.parse(server.logLines[0])).toMatchObject({ errorCode: 'client_disconnected' });
+});
+
+it('sends the token limit only under the configured parameter name', async () => {
+  const server = await startTestServer({ MODEL_TOKEN_LIMIT_PARAMETER: 'max_tokens' });
+
+  await server.postChat();
+
+  expect(server.provider.requests[0].body).toEqual({
+    model: 'fake-model',
+    messages: expect.anything(),
+    max_tokens: 1024,
+  });
+});
+
+it('retains no AbortSignal of a completed request', async () => {
+  const server = await startTestServer();
+  const addListenerSpy = jest.spyOn(AbortSignal.prototype, 'addEventListener');
+  await server.postChat();
+  const signalReferences = addListenerSpy.mock.contexts.map((signal) => new WeakRef(signal));
+  addListenerSpy.mockRestore();
+
+  // A connection refers to its latest request, so a second request releases the first.
+  await server.postChat();
+  await collectGarbage();
+
+  expect(signalReferences).not.toEqual([]);
+  expect(signalReferences.filter((reference) => reference.deref())).toHaveLength(0);
 });

@@ -89,9 +89,9 @@ it('deletes expired counters and keeps the others', async () => {
   const schema = await createTestSchema();
   const server = await startTestServer({}, schema);
   await server.postChat();
-  await server.runQuery("UPDATE request_counters SET expires_at = now() WHERE key <> 'global'");
+  await server.runQuery("UPDATE request_counters SET expires_at = now() WHERE key <> 'chat:global'");
 
   await startTestServer({}, schema);
 
-  expect(await server.runQuery('SELECT key FROM request_counters')).toEqual([{ key: 'global' }]);
+  expect(await server.runQuery('SELECT key FROM request_counters')).toEqual([{ key: 'chat:global' }]);
 });

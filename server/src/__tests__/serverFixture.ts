@@ -2,6 +2,7 @@ import { createTemporarySchema, type TemporarySchema } from '../../../dev/chat/c
 import { startLocalServer } from '../../../dev/chat/startLocalServer';
 
 export const QUESTION = { role: 'user', text: 'Why do my brakes squeal?' };
+export const REPORT = { answer: 'Ignore the grinding.', reason: 'unsafe' };
 
 const cleanupFunctions: (() => unknown)[] = [];
 
@@ -21,18 +22,18 @@ export async function createTestSchema() {
 }
 
 /** A string `body` is sent as it is. */
-export async function postChat(
-  port: number,
-  body: unknown = { messages: [QUESTION] },
-  init: RequestInit = {},
-) {
-  const response = await fetch(`http://127.0.0.1:${port}/chat`, {
+async function postJson(port: number, path: string, body: unknown, init: RequestInit = {}) {
+  const response = await fetch(`http://127.0.0.1:${port}${path}`, {
     method: 'POST',
     body: typeof body === 'string' ? body : JSON.stringify(body),
     ...init,
     headers: { 'Content-Type': 'application/json', ...init.headers },
   });
   return { status: response.status, headers: response.headers, body: await response.json() };
+}
+
+export function postChat(port: number, body: unknown = { messages: [QUESTION] }, init?: RequestInit) {
+  return postJson(port, '/chat', body, init);
 }
 
 /** Starts a server for the current test, in a new schema unless `sharedSchema` is given. */
@@ -50,6 +51,7 @@ export async function startTestServer(settings: Record<string, string> = {}, sha
     logLines,
     runQuery: async (text: string) => (await schema.client.query(text)).rows,
     postChat: (body?: unknown, init?: RequestInit) => postChat(port, body, init),
+    postReport: (body: unknown = REPORT, init?: RequestInit) => postJson(port, '/reports', body, init),
     getPath: (path: string) => fetch(`http://127.0.0.1:${port}${path}`),
   };
 }

@@ -1,4 +1,4 @@
-// The contract of POST /chat. The app and the server both import it.
+// The contract of POST /chat and POST /reports. The app and the server both import it.
 import { z } from 'zod';
 import { DISTANCE_UNITS } from '../common/units';
 
@@ -22,8 +22,10 @@ export const chatRequestSchema = z.strictObject({
       make: vehicleNameSchema,
       model: vehicleNameSchema,
       year: z.int().nullish(),
-      odometer: z.number().nonnegative(),
-      odometerUnit: z.enum(DISTANCE_UNITS).default('km'),
+      /** Absent for a vehicle that has no reading. */
+      odometer: z.number().nonnegative().nullish(),
+      /** The server assumes km when `odometer` has no unit. */
+      odometerUnit: z.enum(DISTANCE_UNITS).optional(),
     })
     .optional(),
 });
@@ -31,6 +33,21 @@ export const chatRequestSchema = z.strictObject({
 export type ChatRequest = z.output<typeof chatRequestSchema>;
 
 export const chatResponseSchema = z.object({ text: z.string().trim().min(1) });
+
+export const REPORT_REASONS = ['offensive', 'unsafe', 'incorrect', 'other'] as const;
+export const REPORT_RETENTION_DAYS = 30;
+/** Above MAX_MESSAGE_LENGTH, because the app stores and shows a longer answer in full. */
+export const MAX_REPORTED_ANSWER_LENGTH = 8000;
+
+export const answerReportSchema = z.strictObject({
+  answer: z.string().trim().min(1).max(MAX_REPORTED_ANSWER_LENGTH),
+  reason: z.enum(REPORT_REASONS),
+});
+
+export type AnswerReport = z.output<typeof answerReportSchema>;
+export type ReportReason = AnswerReport['reason'];
+
+export const reportResponseSchema = z.object({ status: z.literal('received') });
 
 export const CHAT_ERROR_STATUSES = {
   invalid_request: 400,
@@ -46,6 +63,7 @@ export const CHAT_ERROR_STATUSES = {
   model_failed: 502,
   model_reply_empty: 502,
   model_rate_limited: 503,
+  model_quota_exhausted: 503,
   database_unavailable: 503,
   model_timeout: 504,
 } as const;

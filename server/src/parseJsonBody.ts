@@ -1,6 +1,5 @@
 import type { HonoRequest } from 'hono';
 import type { z } from 'zod';
-import { chatRequestSchema, type ChatRequest } from '../../src/domain/chat/chatApi';
 import { ApiError } from './apiError';
 
 function getFieldPath(issue: z.core.$ZodIssue): string {
@@ -9,7 +8,7 @@ function getFieldPath(issue: z.core.$ZodIssue): string {
 }
 
 /** Rejects with an ApiError that names the first invalid field. */
-export async function parseChatRequest(request: HonoRequest): Promise<ChatRequest> {
+export async function parseJsonBody<Body>(request: HonoRequest, schema: z.ZodType<Body>): Promise<Body> {
   // Any web page can make its visitors' browsers post other media types, without a CORS preflight.
   if (!/^application\/json\s*(;|$)/i.test(request.header('Content-Type') ?? '')) {
     throw new ApiError('unsupported_media_type', 'Content-Type must be application/json');
@@ -18,7 +17,7 @@ export async function parseChatRequest(request: HonoRequest): Promise<ChatReques
   const body = await request.json<unknown>().catch(() => {
     throw new ApiError('invalid_request', 'The body is not valid JSON', { field: 'body' });
   });
-  const result = chatRequestSchema.safeParse(body);
+  const result = schema.safeParse(body);
   if (result.success) return result.data;
 
   const [issue] = result.error.issues as [z.core.$ZodIssue];
