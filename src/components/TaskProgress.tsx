@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import type { IconName } from './Icon';
+import { ArcGauge } from './charts/ArcGauge';
+import { Icon, type IconName } from './Icon';
+import { IllustratedMessage } from './IllustratedMessage';
 import { Screen } from './Screen';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -20,9 +21,14 @@ export function TaskProgress({ icon, title, fraction, onCancel }: TaskProgressPr
   useAnnouncement(title);
   return (
     <Screen footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}>
-      <EmptyState
-        icon={icon}
-        fraction={fraction}
+      <IllustratedMessage
+        illustration={
+          <ArcGauge fraction={fraction} color="accent" width={156}>
+            <View style={styles.icon}>
+              <Icon name={icon} size={44} />
+            </View>
+          </ArcGauge>
+        }
         title={title}
         message="Keep Dashkeep open until it finishes."
       >
@@ -38,11 +44,12 @@ export function TaskProgress({ icon, title, fraction, onCancel }: TaskProgressPr
             {percent}%
           </AppText>
         </View>
-      </EmptyState>
+      </IllustratedMessage>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  icon: { marginBottom: 18 },
   percent: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

@@ -39,7 +39,6 @@ function ExportResult({ archive, shareTask, onClose }: ExportResultProps): React
       <EmptyState
         icon="check"
         color="success"
-        fraction={1}
         title={RESULT_TITLE}
         message="Make sure it’s saved somewhere private, other than this phone."
       />

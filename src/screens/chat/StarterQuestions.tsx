@@ -19,7 +19,7 @@ export function StarterQuestions({ canAsk }: { canAsk: boolean }): ReactNode {
   return (
     <ScreenScrollView>
       <EmptyState
-        icon="comment-dots"
+        picture="chat"
         title="Ask about your car"
         message="AI can be wrong. Ask a mechanic about anything that affects safety."
       />

@@ -29,7 +29,7 @@ export function EmptyChecklist(): ReactNode {
   return (
     <ScreenScrollView>
       <EmptyState
-        icon="clipboard-check"
+        picture="checklist"
         title="No items yet"
         message="List what you check before a trip, or start from the usual ones."
         action={{ label: 'Add items', icon: 'plus', onPress: () => navigation.navigate('ChecklistEditor') }}

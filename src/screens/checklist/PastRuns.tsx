@@ -89,7 +89,7 @@ export function PastRuns(): ReactNode {
           runs.length === 0 ? (
             <ScreenScrollView>
               <EmptyState
-                icon="history"
+                picture="checklistRuns"
                 title="No past runs yet"
                 message="Each checklist that you finish is kept here, as it was on the day."
               />

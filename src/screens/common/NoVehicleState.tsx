@@ -6,7 +6,7 @@ export function NoVehicleState({ message }: { message: string }): ReactNode {
   const navigation = useAppNavigation();
   return (
     <EmptyState
-      icon="car"
+      picture="vehicle"
       title="No vehicle yet"
       message={message}
       action={{ label: 'Add vehicle', icon: 'plus', onPress: () => navigation.navigate('VehicleForm') }}

@@ -19,7 +19,7 @@ function WidgetGrid({ widgets, vehicle }: { widgets: Widget[]; vehicle: Vehicle 
   if (rows.length === 0) {
     return (
       <EmptyState
-        icon="th-large"
+        picture="widgets"
         title="All widgets are hidden"
         message="Choose what you want to see at a glance."
         action={{ label: 'Choose widgets', onPress: () => navigation.navigate('WidgetEditor') }}

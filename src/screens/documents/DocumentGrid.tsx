@@ -42,7 +42,7 @@ export function DocumentGrid({ vehicle }: { vehicle: Vehicle }): ReactNode {
         documents.length === 0 ? (
           <ScreenScrollView>
             <EmptyState
-              icon="folder-open"
+              picture="documents"
               title="No documents yet"
               message="Keep your registration, insurance and license at hand. Photos stay on this phone."
               action={addAction}

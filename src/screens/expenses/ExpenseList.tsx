@@ -21,7 +21,7 @@ function NoExpensesState(): ReactNode {
   const vehicle = useActiveVehicle();
   return (
     <EmptyState
-      icon="wallet"
+      picture="expenses"
       title="No expenses yet"
       message="Log fuel, parking or a repair to see what driving costs you."
       action={

@@ -43,7 +43,7 @@ function SpendingCards({ vehicle, period, monthTotals, distanceSpending }: Spend
   if (!total)
     return (
       <EmptyState
-        icon="chart-bar"
+        picture="spending"
         title="Nothing in this period"
         message="Choose another period, or log an expense with the + button."
       />

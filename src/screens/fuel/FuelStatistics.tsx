@@ -76,7 +76,7 @@ export function FuelStatistics({ vehicle, period }: { vehicle: Vehicle; period: 
       [vehicle, period, today],
     ),
   );
-  const { label, icon } = getCategoryAppearance('fuel', getQuantityField(vehicle));
+  const { label } = getCategoryAppearance('fuel', getQuantityField(vehicle));
 
   return (
     <QueryView query={query}>
@@ -85,7 +85,7 @@ export function FuelStatistics({ vehicle, period }: { vehicle: Vehicle; period: 
           <FuelCards vehicle={vehicle} report={report} />
         ) : (
           <EmptyState
-            icon={icon}
+            picture="fuelTrend"
             title="No figure for this period"
             message={getFuelTerms(vehicle).advice[report]}
             action={{

@@ -38,7 +38,6 @@ export function DoneStep({
       <EmptyState
         icon="check"
         color="success"
-        fraction={1}
         title={title}
         message={`Added to the history of ${formatList([...nicknames])}.`}
       />

@@ -44,7 +44,7 @@ export function FileChoiceStep({ isReading, failure, onChooseFile }: FileChoiceS
       }
     >
       <EmptyState
-        icon="file-import"
+        picture="import"
         title="Bring your history along"
         message="Export a CSV file from your old app or spreadsheet, then choose it here."
       />

@@ -59,7 +59,7 @@ export function ServiceHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
     />
   ) : (
     <EmptyState
-      icon="history"
+      picture="serviceHistory"
       title="No service history yet"
       message="Work that you mark done is kept here. You can add earlier work too."
       action={{

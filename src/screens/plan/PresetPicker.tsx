@@ -61,7 +61,7 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
     <>
       <ScreenScrollView>
         <EmptyState
-          icon="bell"
+          picture="reminders"
           title="No reminders yet"
           message="Add your own, or pick from the usual ones below."
           action={{

@@ -50,7 +50,7 @@ export function RecentVins({ onSelect }: { onSelect: (vin: string) => void }): R
     <QueryView query={query} isInline>
       {(recentVins) =>
         recentVins.length === 0 ? (
-          <EmptyState icon="barcode" title="Type or scan a VIN" message={VIN_LOCATION_HINT} />
+          <EmptyState picture="vin" title="Type or scan a VIN" message={VIN_LOCATION_HINT} />
         ) : (
           <>
             <SectionHeader title="Recent" />
