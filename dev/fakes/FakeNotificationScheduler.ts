@@ -7,8 +7,11 @@ export class FakeNotificationScheduler implements NotificationScheduler {
   promptCount = 0;
   deliveredCount = 0;
   areBannersSuppressed = false;
+  /** Every delivery in order, including dismissed ones. */
+  readonly deliveredNotifications: ReminderNotification[] = [];
   private permission: NotificationPermission = 'requestable';
   private readonly notifications = new Map<string, ReminderNotification>();
+  private readonly idsWithAlarm = new Set<string>();
   private readonly tapListeners = new Set<(reminderId: string) => void>();
 
   setPermission(permission: NotificationPermission): void {
@@ -17,6 +20,20 @@ export class FakeNotificationScheduler implements NotificationScheduler {
 
   emitTap(reminderId: string): void {
     this.tapListeners.forEach((listener) => listener(reminderId));
+  }
+
+  /** Removes the alarms and keeps their notifications listed, as a force-stop does on Android. */
+  dropAlarms(): void {
+    this.idsWithAlarm.clear();
+  }
+
+  /** Delivers each notification that has an alarm at or before `maxTriggerTime`. */
+  fireAlarms(maxTriggerTime: number): void {
+    for (const [id, notification] of this.notifications) {
+      if (!this.idsWithAlarm.has(id) || notification.triggerTime > maxTriggerTime) continue;
+      this.notifications.delete(id);
+      this.deliveredNotifications.push(notification);
+    }
   }
 
   async getPermission(): Promise<NotificationPermission> {
@@ -36,6 +53,11 @@ export class FakeNotificationScheduler implements NotificationScheduler {
 
   async scheduleNotification(notification: ReminderNotification): Promise<void> {
     this.notifications.set(notification.id, notification);
+    this.idsWithAlarm.add(notification.id);
+  }
+
+  async deliverNotification(notification: ReminderNotification): Promise<void> {
+    this.deliveredNotifications.push(notification);
   }
 
   async cancelNotification(notificationId: string): Promise<void> {

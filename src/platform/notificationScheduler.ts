@@ -6,8 +6,12 @@ export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 export interface NotificationScheduler {
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
+  /** Returns those not yet delivered. Android reads its own record, which can include lost alarms. */
   listScheduledNotifications: () => Promise<ReminderNotification[]>;
+  /** Replaces a scheduled notification that has the same `id`. */
   scheduleNotification: (notification: ReminderNotification) => Promise<void>;
+  /** Shows the notification now, whatever its `triggerTime`. */
+  deliverNotification: (notification: ReminderNotification) => Promise<void>;
   cancelNotification: (notificationId: string) => Promise<void>;
   /** Removes this app's notifications from the notification center. */
   dismissDeliveredNotifications: () => Promise<void>;

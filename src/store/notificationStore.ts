@@ -18,6 +18,7 @@ export async function createNotificationStore(services: Services): Promise<Notif
   const { database, notificationScheduler } = services;
   const enqueueTask = createTaskQueue();
   let hadOpenReminder = await database.read(hasOpenReminder);
+  let hasRescheduledAll = false;
 
   async function resolvePermission(): Promise<NotificationPermission> {
     const hasReminder = await database.read(hasOpenReminder);
@@ -34,7 +35,8 @@ export async function createNotificationStore(services: Services): Promise<Notif
     synchronizeNotifications: () =>
       enqueueTask(async () => {
         setState({ permission: await resolvePermission() });
-        await reconcileNotifications(services);
+        await reconcileNotifications(services, { shouldRescheduleAll: !hasRescheduledAll });
+        hasRescheduledAll = true;
       }),
   }));
 }

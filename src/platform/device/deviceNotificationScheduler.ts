@@ -4,6 +4,8 @@ import type { ReminderNotification } from '../../domain/notifications/notificati
 import type { NotificationPermission, NotificationScheduler } from '../notificationScheduler';
 
 const CHANNEL_ID = 'reminders';
+// A trigger without a time fires at once on both platforms.
+const IMMEDIATE_TRIGGER = { channelId: CHANNEL_ID };
 
 function toPermission({
   granted,
@@ -35,6 +37,18 @@ function createTrigger(instant: Date): Notifications.NotificationTriggerInput {
     hour: instant.getHours(),
     minute: instant.getMinutes(),
   };
+}
+
+async function submitRequest(
+  { id, reminderId, triggerTime, title, body }: ReminderNotification,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  await createAndroidChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { reminderId, triggerTime } },
+    trigger,
+  });
 }
 
 function toReminderNotification({
@@ -82,14 +96,9 @@ export function createDeviceNotificationScheduler(): NotificationScheduler {
     },
     listScheduledNotifications: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(toReminderNotification),
-    scheduleNotification: async ({ id, reminderId, triggerTime, title, body }) => {
-      await createAndroidChannel();
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: true, data: { reminderId, triggerTime } },
-        trigger: createTrigger(new Date(triggerTime)),
-      });
-    },
+    scheduleNotification: (notification) =>
+      submitRequest(notification, createTrigger(new Date(notification.triggerTime))),
+    deliverNotification: (notification) => submitRequest(notification, IMMEDIATE_TRIGGER),
     cancelNotification: (notificationId) => Notifications.cancelScheduledNotificationAsync(notificationId),
     dismissDeliveredNotifications: () => Notifications.dismissAllNotificationsAsync(),
     setBannersSuppressed: (areSuppressed) => {

@@ -1,8 +1,19 @@
 import { listDueStatusesByVehicle } from '../../db/maintenance/reminderRepository';
 import { getSettings } from '../../db/settings/settingsRepository';
-import { toCalendarDate } from '../../domain/common/calendarDate';
+import { toCalendarDate, toLocalInstant } from '../../domain/common/calendarDate';
 import { planNotifications, type ReminderNotification } from '../../domain/notifications/notificationPlan';
 import type { Services } from '../services';
+
+interface ExpectedNotifications {
+  upcoming: ReminderNotification[];
+  /** Today's notifications whose trigger time has passed. */
+  elapsedToday: ReminderNotification[];
+}
+
+interface ReconcileOptions {
+  /** Also schedules the listed notifications again. Android lists alarms lost to a force-stop or a restore. */
+  shouldRescheduleAll?: boolean;
+}
 
 function getContentKey({ id, triggerTime, title, body }: ReminderNotification): string {
   return JSON.stringify([id, triggerTime, title, body]);
@@ -20,26 +31,43 @@ async function listExpectedNotifications({
   clock,
   database,
   notificationScheduler,
-}: Services): Promise<ReminderNotification[]> {
+}: Services): Promise<ExpectedNotifications> {
   const { areNotificationsEnabled } = await database.read(getSettings);
-  if (!areNotificationsEnabled || (await notificationScheduler.getPermission()) !== 'granted') return [];
+  if (!areNotificationsEnabled || (await notificationScheduler.getPermission()) !== 'granted') {
+    return { upcoming: [], elapsedToday: [] };
+  }
   const now = clock.getNow();
-  return planNotifications(
-    await database.read((sql) => listDueStatusesByVehicle(sql, toCalendarDate(now))),
-    now,
-  );
+  const today = toCalendarDate(now);
+  const dueStatuses = await database.read((sql) => listDueStatusesByVehicle(sql, today));
+  const planAfter = (instant: Date): ReminderNotification[] => planNotifications(dueStatuses, instant);
+  return {
+    upcoming: planAfter(now),
+    elapsedToday: planAfter(toLocalInstant(today, 0)).filter(
+      ({ triggerTime }) => triggerTime <= now.getTime(),
+    ),
+  };
 }
 
 /** Makes the scheduled notifications match the reminders. It is idempotent; calls must not overlap. */
-export async function reconcileNotifications(services: Services): Promise<void> {
+export async function reconcileNotifications(
+  services: Services,
+  { shouldRescheduleAll = false }: ReconcileOptions = {},
+): Promise<void> {
   const { notificationScheduler } = services;
-  const expected = await listExpectedNotifications(services);
+  const { upcoming, elapsedToday } = await listExpectedNotifications(services);
   const scheduled = await notificationScheduler.listScheduledNotifications();
+  // Delivery removes a notification from `scheduled`, so the alarm of one still listed is late or lost.
+  const undelivered = elapsedToday.filter(({ id }) =>
+    scheduled.some((notification) => notification.id === id),
+  );
 
-  for (const { id } of subtractNotifications(scheduled, expected)) {
+  for (const { id } of subtractNotifications(scheduled, upcoming)) {
     await notificationScheduler.cancelNotification(id);
   }
-  for (const notification of subtractNotifications(expected, scheduled)) {
+  for (const notification of undelivered) {
+    await notificationScheduler.deliverNotification(notification);
+  }
+  for (const notification of shouldRescheduleAll ? upcoming : subtractNotifications(upcoming, scheduled)) {
     await notificationScheduler.scheduleNotification(notification);
   }
 }

@@ -48,6 +48,17 @@ it('uses the trigger type that the platform supports', async () => {
   expect((await captureRequest()).trigger).toEqual(expectedTrigger);
 });
 
+it('delivers at once with a trigger that has no time', async () => {
+  const { parseTrigger } = jest.requireActual('expo-notifications/build/scheduleNotificationAsync');
+
+  await createDeviceNotificationScheduler().deliverNotification(NOTIFICATION);
+
+  const { trigger } = Notifications.scheduleNotificationAsync.mock.lastCall[0];
+  expect(parseTrigger(trigger)).toEqual(
+    Platform.OS === 'ios' ? null : { type: 'channel', channelId: 'reminders' },
+  );
+});
+
 it('lists a scheduled notification as it was planned', async () => {
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([await captureRequest()]);
 
