@@ -24,6 +24,15 @@ it('declares only the Android permissions that the app uses', () => {
   ]);
 });
 
+it.each(['ACCESS_WIFI_STATE', 'DOWNLOAD_WITHOUT_NOTIFICATION'])(
+  'removes %s, which react-native-blob-util declares',
+  (name) => {
+    expect(modResults.android.manifest.manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': `android.permission.${name}`, 'tools:node': 'remove' },
+    });
+  },
+);
+
 it('declares no Android service', () => {
   expect(modResults.android.manifest.manifest.application[0].service ?? []).toEqual([]);
 });
@@ -31,6 +40,7 @@ it('declares no Android service', () => {
 it('explains the camera and the photo library in the words of the app', () => {
   expect(modResults.ios.infoPlist).toMatchObject({
     NSCameraUsageDescription: expect.stringMatching(/^Dashkeep/),
+    NSPhotoLibraryAddUsageDescription: expect.stringMatching(/^Dashkeep/),
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Dashkeep/),
   });
 });
@@ -48,6 +58,18 @@ it('starts in portrait on both platforms', () => {
 
   expect(activity.$['android:screenOrientation']).toBe('portrait');
   expect(modResults.ios.infoPlist.EXDefaultScreenOrientationMask).toBe('UIInterfaceOrientationMaskPortrait');
+});
+
+it('lists the landscape orientations of Driving Mode in Info.plist', () => {
+  expect(modResults.ios.infoPlist.UISupportedInterfaceOrientations).toEqual([
+    'UIInterfaceOrientationPortrait',
+    'UIInterfaceOrientationLandscapeLeft',
+    'UIInterfaceOrientationLandscapeRight',
+  ]);
+});
+
+it('lets the iOS status bar follow the color scheme of the window', () => {
+  expect(modResults.ios.infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
 });
 
 it('adopts the scene lifecycle, which the iOS 27 SDK requires', () => {

@@ -15,6 +15,7 @@ import {
   createTestServices,
   readTable,
   seedReminder,
+  seedSettings,
   seedVehicle,
   type TestServices,
 } from '../../../../testing/seeds';
@@ -88,6 +89,25 @@ describe('the session', () => {
     expect(getSessionState()).toEqual(RELEASED_SESSION);
   });
 });
+
+if (Platform.OS === 'ios') {
+  describe('the color scheme of the iOS status bar', () => {
+    beforeEach(async () => {
+      await seedSettings(services, { theme: 'light' });
+      await openWithoutVehicle();
+    });
+
+    it('is dark in the light theme', () => {
+      expect(services.display.colorScheme).toBe('dark');
+    });
+
+    it('is restored by Exit', async () => {
+      await pressButton('Exit');
+
+      expect(services.display.colorScheme).toBe('light');
+    });
+  });
+}
 
 if (Platform.OS === 'android') {
   describe('Android back', () => {
