@@ -14,7 +14,10 @@ export interface PlaybackOptions {
 export type PlaybackOutcome = 'ended' | 'unplayable';
 
 export interface SoundPlayer {
-  /** Replaces the current sound, and ducks other apps' audio until the promise settles. */
+  /**
+   * Replaces the current sound, and ducks other apps' audio until the promise settles.
+   * On Android it rejects while a call is ringing or active.
+   */
   playSound: (source: SoundSource, options: PlaybackOptions) => Promise<PlaybackOutcome>;
   stopSound: () => void;
   /** Returns the duration in seconds, or null when the file cannot be loaded as audio. */

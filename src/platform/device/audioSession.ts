@@ -1,7 +1,8 @@
 import { setAudioModeAsync, setIsAudioActiveAsync, type InterruptionMode } from 'expo-audio';
 
 export async function activateAudioSession(interruptionMode: InterruptionMode): Promise<void> {
-  // A call replaces the whole mode, and iOS rejects the other two options without `playsInSilentMode`.
+  // `setAudioModeAsync` replaces the whole mode, and iOS rejects the other options without `playsInSilentMode`.
+  // `shouldRouteThroughEarpiece` must stay unset: either value switches Android's speakerphone (see patches/).
   await setAudioModeAsync({ interruptionMode, playsInSilentMode: true, shouldPlayInBackground: true });
   await setIsAudioActiveAsync(true);
 }

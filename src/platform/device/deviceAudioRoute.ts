@@ -16,7 +16,7 @@ interface AudioRouteModule {
 
 /**
  * iOS reports route changes to an active session, and deactivates the session of a suspended app.
- * Android needs no session, and setting its audio mode would switch a call to the speakerphone.
+ * Android reports them without a session.
  */
 function activateMixableSession(): void {
   if (Platform.OS === 'ios') activateAudioSession('mixWithOthers').catch(deviceSystem.logError);

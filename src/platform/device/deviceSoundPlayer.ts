@@ -76,15 +76,20 @@ async function runWithPlayer<Result>(
   }
 }
 
-function playToEnd(source: AudioSource, volume: number, signal: AbortSignal): Promise<PlaybackOutcome> {
+function playToEnd(
+  source: AudioSource,
+  volume: number,
+  signal: AbortSignal,
+): Promise<'finished' | 'interrupted' | 'unplayable'> {
   return runWithPlayer(source, async (player, durationSeconds) => {
-    if (signal.aborted) return 'ended';
+    if (signal.aborted) return 'interrupted';
     if (durationSeconds === null) return 'unplayable';
     player.volume = volume;
     player.play();
     const timeoutMs = durationSeconds * 1000 + FINISH_MARGIN_MS;
     const status = await waitForStatus(player, ({ didJustFinish }) => didJustFinish, timeoutMs, signal);
-    return status?.error ? 'unplayable' : 'ended';
+    if (!status) return 'interrupted';
+    return status.error ? 'unplayable' : 'finished';
   });
 }
 
@@ -96,8 +101,9 @@ async function playWithDucking(
   try {
     await restartAudioSession('duckOthers');
     // The delay is audio rather than a timer, because Android pauses timers in the background.
-    if (hasLeadIn) await playToEnd(leadIn, volume, signal);
-    return await playToEnd('uri' in source ? source : SOUND_ASSETS[source.builtinId], volume, signal);
+    if (hasLeadIn && (await playToEnd(leadIn, volume, signal)) === 'interrupted') return 'ended';
+    const result = await playToEnd('uri' in source ? source : SOUND_ASSETS[source.builtinId], volume, signal);
+    return result === 'unplayable' ? 'unplayable' : 'ended';
   } finally {
     await restartAudioSession('mixWithOthers');
   }

@@ -137,7 +137,31 @@ describe('playSound', () => {
     soundPlayer.stopSound();
     await emitStatuses(LOADED);
 
-    expect(players[1].play).not.toHaveBeenCalled();
+    expect(players).toMatchObject([{ source: 'leadIn.wav' }]);
+  });
+
+  it('skips the sound when a call pauses the lead-in', async () => {
+    createDeviceSoundPlayer().playSound(FILE, { ...OPTIONS, hasLeadIn: true });
+    await emitStatuses(LOADED);
+
+    await jest.advanceTimersByTimeAsync(4000);
+
+    expect(players).toMatchObject([{ source: 'leadIn.wav' }]);
+  });
+
+  it('releases the ducking when playback is refused during a call', async () => {
+    const pendingError = createDeviceSoundPlayer()
+      .playSound(FILE, OPTIONS)
+      .catch((error) => error);
+    await emitStatuses();
+    players[0].play.mockImplementation(() => {
+      throw new Error('A call is ringing or active');
+    });
+
+    await emitStatuses(LOADED);
+
+    expect(await pendingError).toEqual(new Error('A call is ringing or active'));
+    expect(getAudioMode()).toMatchObject({ interruptionMode: 'mixWithOthers' });
   });
 
   it('ends the current sound when another one starts', async () => {
