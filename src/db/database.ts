@@ -12,6 +12,8 @@ export interface Database {
   read: <Result>(query: (sql: SqlReader) => Promise<Result>) => Promise<Result>;
   /** Runs `operation` in one transaction, and notifies subscribers after the commit. */
   write: <Result>(operation: (sql: SqlWriter) => Promise<Result>) => Promise<Result>;
+  /** Returns the number of writes committed since the database was opened. */
+  getWriteCount: () => number;
   /** Returns the function that unsubscribes `listener`. */
   subscribeToWrites: (listener: () => void) => () => void;
   /** Truncates the write-ahead log, which retains deleted content despite `secure_delete`. */
@@ -38,14 +40,17 @@ export async function runTransaction<Result>(
 export function createDatabase(connection: SqlConnection): Database {
   const enqueueTask = createTaskQueue();
   const listeners = new Set<() => void>();
+  let writeCount = 0;
 
   return {
     read: (query) => enqueueTask(() => query(connection)),
     write: async (operation) => {
       const result = await enqueueTask(() => runTransaction(connection, () => operation(connection)));
+      writeCount += 1;
       listeners.forEach((listener) => listener());
       return result;
     },
+    getWriteCount: () => writeCount,
     subscribeToWrites: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);

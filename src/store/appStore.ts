@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import { getSettings } from '../db/settings/settingsRepository';
 import { listVehicles } from '../db/vehicles/vehicleRepository';
 import { toCalendarDate, type CalendarDate } from '../domain/common/calendarDate';
 import type { Settings } from '../domain/settings/settings';
 import type { Vehicle } from '../domain/vehicles/vehicle';
+import { reuseUnchangedValues } from '../lib/structuralSharing';
 import type { Services } from '../services/services';
 
 /** The data that nearly every screen shows. */
@@ -25,10 +25,6 @@ function loadAppState({ clock, database }: Services): Promise<AppState> {
   }));
 }
 
-function reuseIfEqual<Value>(previous: Value | undefined, next: Value): Value {
-  return previous !== undefined && shallow(previous, next) ? previous : next;
-}
-
 export async function createAppStore(services: Services): Promise<AppStore> {
   const initialState = await loadAppState(services);
   return createStore(() => initialState);
@@ -36,13 +32,6 @@ export async function createAppStore(services: Services): Promise<AppStore> {
 
 /** Reloads the state. Unchanged objects keep their identity, so their subscribers do not render again. */
 export async function reloadAppStore(store: AppStore, services: Services): Promise<void> {
-  const { settings, vehicles, today } = await loadAppState(services);
-  store.setState((previous) => ({
-    settings: reuseIfEqual(previous.settings, settings),
-    vehicles: reuseIfEqual(
-      previous.vehicles,
-      vehicles.map((vehicle, index) => reuseIfEqual(previous.vehicles[index], vehicle)),
-    ),
-    today,
-  }));
+  const nextState = await loadAppState(services);
+  store.setState((previousState) => reuseUnchangedValues(previousState, nextState));
 }
