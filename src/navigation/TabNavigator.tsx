@@ -16,10 +16,10 @@ export function TabNavigator(): ReactNode {
   useFormRecovery();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Dashboard" component={DashboardScreen} />
-      <Tab.Screen name="Maintenance" component={MaintenanceScreen} />
-      <Tab.Screen name="Expenses" component={ExpensesScreen} />
-      <Tab.Screen name="Documents" component={DocumentsScreen} />
+      <Tab.Screen name="Dashboard" getComponent={() => DashboardScreen} />
+      <Tab.Screen name="Maintenance" getComponent={() => MaintenanceScreen} />
+      <Tab.Screen name="Expenses" getComponent={() => ExpensesScreen} />
+      <Tab.Screen name="Documents" getComponent={() => DocumentsScreen} />
     </Tab.Navigator>
   );
 }

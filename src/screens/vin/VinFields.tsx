@@ -90,7 +90,7 @@ export function VinFields({ vehicleId, form, decode, onDecode }: VinFieldsProps)
       {decode?.vin === normalizeVin(input) && <DecodeResult decode={decode} />}
       {isScanOpen && (
         <VinScanSheet
-          draft={{ vehicleId, fields: form.getValues() }}
+          getDraft={() => ({ vehicleId, fields: form.getValues() })}
           onSelect={decodeText}
           onEnterManually={() => setFocus('vin')}
           onClose={() => setIsScanOpen(false)}

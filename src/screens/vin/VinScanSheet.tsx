@@ -13,8 +13,8 @@ import { VinCandidateList } from './VinCandidateList';
 import { VIN_LOCATION_HINT } from './vinPresentation';
 
 interface VinScanSheetProps {
-  /** The vehicle form to recover if the app ends during the scan. */
-  draft?: VehicleDraft;
+  /** Returns the vehicle form to recover if the app ends during the scan. */
+  getDraft?: () => VehicleDraft;
   onSelect: (vin: string) => void;
   onEnterManually: () => void;
   onClose: () => void;
@@ -41,7 +41,7 @@ const FAILURE_BANNERS: Record<VinScanFailure, ComponentProps<typeof Banner>> = {
   },
 };
 
-export function VinScanSheet({ draft, onSelect, onEnterManually, onClose }: VinScanSheetProps): ReactNode {
+export function VinScanSheet({ getDraft, onSelect, onEnterManually, onClose }: VinScanSheetProps): ReactNode {
   const services = useServices();
   const { runAction } = useFeedback();
   const [result, setResult] = useState<Exclude<VinScanResult, { status: 'cancelled' }> | null>(null);
@@ -49,7 +49,7 @@ export function VinScanSheet({ draft, onSelect, onEnterManually, onClose }: VinS
 
   async function scanImage(source: ImageSource): Promise<void> {
     setActiveSource(source);
-    const scanResult = await scanVin(services, source, draft);
+    const scanResult = await scanVin(services, source, getDraft?.());
     if (scanResult.status !== 'cancelled') setResult(scanResult);
     setActiveSource(null);
   }
