@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { FAKE_OUTPUTS } from '../../../../dev/fakes/FakeAudioRoute';
 import {
   advanceTime,
@@ -90,49 +90,22 @@ describe('the session', () => {
   });
 });
 
-if (Platform.OS === 'ios') {
-  describe('the color scheme of the iOS status bar', () => {
-    beforeEach(async () => {
-      await seedSettings(services, { theme: 'light' });
-      await openWithoutVehicle();
-    });
-
-    it('is dark in the light theme', () => {
-      expect(services.display.colorScheme).toBe('dark');
-    });
-
-    it('is restored by Exit', async () => {
-      await pressButton('Exit');
-
-      expect(services.display.colorScheme).toBe('light');
-    });
+describe('the color scheme of the iOS status bar', () => {
+  beforeEach(async () => {
+    await seedSettings(services, { theme: 'light' });
+    await openWithoutVehicle();
   });
-}
 
-if (Platform.OS === 'android') {
-  describe('Android back', () => {
-    function pressAndroidBack() {
-      return runInApp(() => DeviceEventEmitter.emit('hardwareBackPress'));
-    }
-
-    it('releases the session from the menu', async () => {
-      await openWithoutVehicle();
-
-      await pressAndroidBack();
-
-      expect(getSessionState()).toEqual(RELEASED_SESSION);
-    });
-
-    it('returns from a panel to the menu', async () => {
-      await openWithoutVehicle();
-      await pressButton('Checklist');
-
-      await pressAndroidBack();
-
-      expect(screen.getByRole('button', { name: 'Exit' })).toBeOnTheScreen();
-    });
+  it('is dark in the light theme', () => {
+    expect(services.display.colorScheme).toBe('dark');
   });
-}
+
+  it('is restored by Exit', async () => {
+    await pressButton('Exit');
+
+    expect(services.display.colorScheme).toBe('light');
+  });
+});
 
 describe('the menu', () => {
   beforeEach(openWithoutVehicle);

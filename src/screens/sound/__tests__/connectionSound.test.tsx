@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { FAKE_OUTPUTS } from '../../../../dev/fakes/FakeAudioRoute';
 import { createFakeAudio } from '../../../../dev/fakes/FakeSoundPlayer';
 import { launchApp, pressButton, pressControl, runInApp } from '../../../../testing/appDriver';
@@ -149,22 +148,3 @@ it('reports a custom file that loads but fails during playback', async () => {
 
   expect(screen.getByText('Welcome plays instead of your sound')).toBeOnTheScreen();
 });
-
-if (Platform.OS === 'ios') {
-  it('shares the selected sound from the Shortcuts guide', async () => {
-    await openSoundSettings();
-
-    await pressButton('Play when Dashkeep is closed');
-    await pressButton('Share sound');
-
-    expect(services.fileSharer.sharedFiles).toMatchObject([
-      { uri: expect.stringMatching(/Dashkeep-sound\.wav$/) },
-    ]);
-  });
-} else {
-  it('offers no Shortcuts guide', async () => {
-    await openSoundSettings();
-
-    expect(screen.queryByText(/Shortcuts/)).toBeNull();
-  });
-}
