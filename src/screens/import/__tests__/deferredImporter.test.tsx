@@ -1,4 +1,5 @@
 import { launchApp, pressButton } from '../../../../testing/appDriver';
+import { encodeLines } from '../../../../testing/importFiles';
 import { createTestServices } from '../../../../testing/seeds';
 
 const mockLoadedModules: string[] = [];
@@ -12,12 +13,15 @@ jest.mock('../../../importer/data/headerSynonyms.json', () => {
   return jest.requireActual('../../../importer/data/headerSynonyms.json');
 });
 
-it('loads the importer and papaparse only when the Import screen opens', async () => {
-  await launchApp(await createTestServices());
+it('loads the importer and papaparse only when a file is chosen', async () => {
+  const services = await createTestServices();
+  services.documentPicker.nextFile = { name: 'log.csv', bytes: encodeLines(['Date,Cost', '2026-12-01,60']) };
+  await launchApp(services);
   await pressButton('Settings');
+  await pressButton(/^Import history/);
   expect(mockLoadedModules).toEqual([]);
 
-  await pressButton(/^Import history/);
+  await pressButton(/^Choose a .*file$/);
 
   expect(mockLoadedModules.sort()).toEqual(['headerSynonyms', 'papaparse']);
 });
