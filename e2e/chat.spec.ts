@@ -1,17 +1,19 @@
-import { test as base, expect, type Page } from '@playwright/test';
-import { createTemporarySchema } from '../dev/chat/createTemporarySchema';
+import { expect, test as base, type Page } from '@playwright/test';
+import { createTemporarySchema, type TemporarySchema } from '../dev/chat/createTemporarySchema';
 import { sendCompletion } from '../dev/chat/FakeModelProvider';
 import { startLocalServer, type LocalServer } from '../dev/chat/startLocalServer';
 import { fillField, getControl, openApp, tapButton } from './support/app';
 import { dragElement } from './support/gestures';
 
 /** A test that uses `chatServer` gets the real server, in a PostgreSQL schema of its own. */
-const test = base.extend<{ chatServer: LocalServer & { logLines: string[] } }>({
+const test = base.extend<{
+  chatServer: LocalServer & { logLines: string[]; databaseClient: TemporarySchema['client'] };
+}>({
   chatServer: async ({ page }, runTest) => {
-    const { databaseUrl, dropSchema } = await createTemporarySchema();
+    const { client, databaseUrl, dropSchema } = await createTemporarySchema();
     const logLines: string[] = [];
     const server = await startLocalServer({ DATABASE_URL: databaseUrl }, (line) => logLines.push(line));
-    await runTest({ ...server, logLines });
+    await runTest({ ...server, logLines, databaseClient: client });
     // The shutdown would wait for the page's open connections.
     await page.context().close();
     await server.stopServer();
@@ -77,6 +79,20 @@ test('aborts the model request when consent is revoked', async ({ page, chatServ
 
   await expect.poll(() => providerResponse.closed).toBe(true);
   expect(chatServer.logLines.join()).toContain('client_disconnected');
+});
+
+test('stores a reported answer on the server', async ({ page, chatServer }) => {
+  await openChat(page, chatServer);
+  await tapButton(page, 'Agree and continue');
+  await sendMessage(page, 'My brakes squeal');
+
+  await tapButton(page, 'Report this answer');
+  await getControl(page, 'radio', 'Dangerous advice').tap();
+  await tapButton(page, 'Send report');
+
+  await expect(page.getByText('Report sent. Thank you.')).toBeVisible();
+  const { rows } = await chatServer.databaseClient.query('SELECT reason, answer FROM reports');
+  expect(rows).toEqual([{ reason: 'unsafe', answer: expect.stringContaining('surface rust') }]);
 });
 
 test('shows the start of a reply that is taller than the screen', async ({ page, chatServer }) => {

@@ -12,7 +12,8 @@ export function createChatSection(chatClient: FakeChatClient): PanelSection {
   }
 
   function describeRequests(): string {
-    return chatClient.requests.map((request) => JSON.stringify(request)).join('\n\n') || 'No requests';
+    const bodies = [...chatClient.requests, ...chatClient.reports];
+    return bodies.map((body) => JSON.stringify(body)).join('\n\n') || 'No requests';
   }
 
   return {

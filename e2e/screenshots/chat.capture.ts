@@ -14,6 +14,12 @@ async function sendMessage(page: Page, text: string, expectedOutcome?: RegExp) {
   if (expectedOutcome) await expect(page.getByText(expectedOutcome)).toBeVisible();
 }
 
+async function sendReport(page: Page, expectedOutcome: string) {
+  await getControl(page, 'radio', 'Wrong or misleading').tap();
+  await tapButton(page, 'Send report');
+  await expect(page.getByText(expectedOutcome)).toBeVisible();
+}
+
 test('chat from consent to revocation', async ({ page }) => {
   await openChat(page, 'typical');
   await captureScreen(page, 'chat-consent');
@@ -56,6 +62,23 @@ test('chat failures and extreme values', async ({ page }) => {
   await captureScreen(page, 'chat-failed');
   await fillField(page, 'Message', 'The engine rattles when it is cold. '.repeat(60));
   await captureScreen(page, 'chat-too-long');
+});
+
+test('chat with a removed VIN and a report', async ({ page }) => {
+  await openChat(page, 'typical');
+  await tapButton(page, 'Agree and continue');
+  await sendMessage(page, 'Which oil does WBA 3A5C5 1CF 256651 need?', /exact interval/);
+  await captureScreen(page, 'chat-vin-removed');
+  await runDevAction(page, 'Fail as offline');
+  await tapButton(page, 'Report this answer');
+  await captureScreen(page, 'chat-report');
+  await sendReport(page, 'Couldn’t send the report');
+  await captureScreen(page, 'chat-report-failed');
+  await tapButton(page, 'Cancel');
+  await runDevAction(page, 'Reply normally');
+  await tapButton(page, 'Report this answer');
+  await sendReport(page, 'Report sent');
+  await captureScreen(page, 'chat-reported');
 });
 
 test('chat in a build without a server', async ({ page }) => {

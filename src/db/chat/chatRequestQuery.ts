@@ -8,18 +8,23 @@ import { listVehicles } from '../vehicles/vehicleRepository';
 import { getAiConsent } from './aiConsentRepository';
 import { listChatMessages } from './chatMessageRepository';
 
+/** Returns the VINs of all vehicles and of the recent decodes. */
+export async function listStoredVins(sql: SqlReader): Promise<string[]> {
+  const rows = await sql.selectRows<{ vin: string }>(
+    'SELECT vin FROM vehicles WHERE vin IS NOT NULL UNION SELECT vin FROM vinDecodes',
+  );
+  return rows.map(({ vin }) => vin);
+}
+
 export async function loadChatRequestSources(
   sql: SqlReader,
   question: ChatMessage,
 ): Promise<ChatRequestSources> {
   const { activeVehicleId } = await getSettings(sql);
-  const vinRows = await sql.selectRows<{ vin: string }>(
-    'SELECT vin FROM vehicles WHERE vin IS NOT NULL UNION SELECT vin FROM vinDecodes',
-  );
   return {
     consent: await getAiConsent(sql),
     history: await listChatMessages(sql, MAX_CONTEXT_MESSAGE_COUNT, question.position),
     activeVehicle: findActiveVehicle(await listVehicles(sql), activeVehicleId),
-    storedVins: vinRows.map(({ vin }) => vin),
+    storedVins: await listStoredVins(sql),
   };
 }

@@ -92,6 +92,7 @@ function ConversationScreen({ providerName }: { providerName: string }): ReactNo
             <MessageList
               messages={messages}
               canRetry={consent.isGranted && !isAwaitingReply}
+              canReport={consent.isGranted}
               onStartReached={() => loadNextPage(messages.length)}
             />
           )

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -10,10 +10,12 @@ import { toCalendarDate, type CalendarDate } from '../../domain/common/calendarD
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { MessageRow } from './MessageRow';
+import { ReportSheet } from './ReportSheet';
 
 interface MessageListProps {
   messages: ChatMessage[];
   canRetry: boolean;
+  canReport: boolean;
   onStartReached: () => void;
 }
 
@@ -33,8 +35,9 @@ function KeyboardSpacer(): ReactNode {
   return <Animated.View style={animatedStyle} />;
 }
 
-export function MessageList({ messages, canRetry, onStartReached }: MessageListProps): ReactNode {
+export function MessageList({ messages, canRetry, canReport, onStartReached }: MessageListProps): ReactNode {
   const { formatRelativeDate } = useFormatter();
+  const [answerToReport, setAnswerToReport] = useState<ChatMessage | null>(null);
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
   const listHeightRef = useRef(0);
   const lastMessageRef = useRef(messages.at(-1));
@@ -65,7 +68,7 @@ export function MessageList({ messages, canRetry, onStartReached }: MessageListP
             {formatRelativeDate(date)}
           </AppText>
         )}
-        <MessageRow message={message} canRetry={canRetry} />
+        <MessageRow message={message} canRetry={canRetry} onReport={canReport ? setAnswerToReport : null} />
       </>
     );
   }
@@ -87,6 +90,7 @@ export function MessageList({ messages, canRetry, onStartReached }: MessageListP
         />
       </View>
       <KeyboardSpacer />
+      {answerToReport && <ReportSheet answer={answerToReport} onClose={() => setAnswerToReport(null)} />}
     </>
   );
 }

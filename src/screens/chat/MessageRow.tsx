@@ -4,11 +4,15 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { ChatMessage } from '../../domain/chat/chat';
+import { VIN_PLACEHOLDER } from '../../domain/chat/redactVins';
+import { joinLabels } from '../../domain/common/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { describeChatFailure } from './failureMessages';
 import { TypingIndicator } from './TypingIndicator';
 import { useQuestionActions } from './useQuestionActions';
+
+const VIN_NOTICE = 'VIN removed for your privacy';
 
 interface MessageActionProps {
   icon: IconName;
@@ -28,24 +32,63 @@ function MessageAction({ icon, label, onPress }: MessageActionProps): ReactNode 
   );
 }
 
-/** A message's bubble, followed by the typing indicator or the failure of its request. */
-export function MessageRow({ message, canRetry }: { message: ChatMessage; canRetry: boolean }): ReactNode {
+function ReportAction({ onPress }: { onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      accessibilityLabel="Report this answer"
+      onPress={onPress}
+      style={[styles.action, styles.report]}
+    >
+      <Icon name="flag" color="textMuted" size={11} />
+      <AppText variant="caption">Report this answer</AppText>
+    </Touchable>
+  );
+}
+
+function VinNotice(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.vinNotice}>
+      <Icon name="lock" color="onAccent" size={11} />
+      <AppText variant="captionStrong" color="onAccent" style={styles.vinNoticeText}>
+        {VIN_NOTICE}
+      </AppText>
+    </View>
+  );
+}
+
+interface MessageRowProps {
+  message: ChatMessage;
+  canRetry: boolean;
+  /** Null hides the report action. */
+  onReport: ((answer: ChatMessage) => void) | null;
+}
+
+/** A message's bubble. A question is followed by the state of its request, and an answer by its report action. */
+export function MessageRow({ message, canRetry, onReport }: MessageRowProps): ReactNode {
   const styles = useStyles();
   const { retryQuestion, stopRequest } = useQuestionActions();
   const isQuestion = message.role === 'user';
+  const hasRemovedVin = isQuestion && message.text.includes(VIN_PLACEHOLDER);
 
   return (
     <View style={styles.row}>
       <View
         accessible
         role="article"
-        aria-label={`${isQuestion ? 'You' : 'AI'}: ${message.text}`}
+        aria-label={joinLabels([
+          `${isQuestion ? 'You' : 'AI'}: ${message.text}`,
+          hasRemovedVin && VIN_NOTICE,
+        ])}
         style={[styles.bubble, isQuestion ? styles.question : styles.reply]}
       >
         <AppText selectable color={isQuestion ? 'onAccent' : 'text'}>
           {message.text}
         </AppText>
+        {hasRemovedVin && <VinNotice />}
       </View>
+      {!isQuestion && onReport && <ReportAction onPress={() => onReport(message)} />}
       {message.status === 'pending' && (
         <View style={styles.progress}>
           <View style={[styles.bubble, styles.reply]}>
@@ -81,4 +124,8 @@ const useStyles = createStylesHook((palette) => ({
   failure: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.medium },
   failureText: { flexShrink: 1, paddingVertical: 6, textAlign: 'right' },
   action: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // The empty part of the touch target replaces the row's bottom padding.
+  report: { alignSelf: 'flex-start', paddingHorizontal: SPACING.tiny, marginBottom: -SPACING.medium },
+  vinNotice: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 6 },
+  vinNoticeText: { flexShrink: 1 },
 }));

@@ -12,3 +12,13 @@ const FAILURE_MESSAGES: Record<ChatFailureReason, string> = {
 export function describeChatFailure(reason: ChatFailureReason | null): string {
   return reason ? FAILURE_MESSAGES[reason] : 'Stopped before the answer arrived.';
 }
+
+const REPORT_FAILURE_MESSAGES: Partial<Record<ChatFailureReason, string>> = {
+  offline: 'Check your connection and try again.',
+  rateLimited: 'Too many reports. Wait a minute.',
+  dailyLimitReached: FAILURE_MESSAGES.dailyLimitReached,
+};
+
+export function describeReportFailure(reason: ChatFailureReason): string {
+  return REPORT_FAILURE_MESSAGES[reason] ?? 'The server has a problem. Try again later.';
+}

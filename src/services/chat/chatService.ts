@@ -8,11 +8,12 @@ import {
   markFailedMessagePending,
   updateChatMessage,
 } from '../../db/chat/chatMessageRepository';
-import { loadChatRequestSources } from '../../db/chat/chatRequestQuery';
+import { listStoredVins, loadChatRequestSources } from '../../db/chat/chatRequestQuery';
 import type { SqlReader, SqlWriter } from '../../db/database';
 import { buildChatRequest } from '../../domain/chat/buildChatRequest';
 import type { ChatMessage } from '../../domain/chat/chat';
 import { messageTextSchema } from '../../domain/chat/chatApi';
+import { redactVins } from '../../domain/chat/redactVins';
 import type { ChatResult } from '../../platform/chatClient';
 import type { Services } from '../services';
 
@@ -44,12 +45,7 @@ async function storeResult(
   result: ChatResult,
 ): Promise<void> {
   if (result.status === 'failed') {
-    return updateChatMessage(sql, question.id, {
-      status: 'failed',
-      failureReason: result.reason,
-      // A provider's content filter would refuse every later request that contains the question.
-      isExcludedFromContext: result.reason === 'refused',
-    });
+    return updateChatMessage(sql, question.id, { status: 'failed', failureReason: result.reason });
   }
   const position = question.position + 1;
   await updateChatMessage(sql, question.id, { status: 'sent' });
@@ -102,9 +98,11 @@ export async function sendQuestion(
   input: string,
   onStored?: () => void,
 ): Promise<ChatResult | null> {
-  const text = messageTextSchema.parse(input);
+  const typedText = messageTextSchema.parse(input);
   const question = await services.database.write(async (sql) => {
     if (!(await canStartRequest(sql))) return null;
+    // The stored text is redacted, so that the bubble shows exactly what is sent.
+    const text = redactVins(typedText, await listStoredVins(sql));
     const position = await getNextQuestionPosition(sql);
     const message = createMessage(services, { position, role: 'user', text, status: 'pending' });
     await insertChatMessage(sql, message);

@@ -43,6 +43,7 @@ it.each([
   [429, 'quota_exhausted', 'dailyLimitReached'],
   [422, 'model_refused', 'refused'],
   [504, 'model_timeout', 'timeout'],
+  [503, 'model_quota_exhausted', 'serverError'],
   [503, 'database_unavailable', 'serverError'],
   [500, 'code_of_a_later_server', 'serverError'],
 ])('maps status %i with %s to %s', async (status, code, reason) => {
@@ -86,4 +87,35 @@ it('ends the request when the caller aborts', async () => {
   abortController.abort();
 
   expect(await result).toMatchObject({ status: 'failed' });
+});
+
+describe('a report', () => {
+  const REPORT = { answer: 'Use water.', reason: 'unsafe' } as const;
+
+  function sendReport() {
+    return createHttpChatClient('https://chat.example', 'Example AI').sendReport(
+      REPORT,
+      new AbortController().signal,
+    );
+  }
+
+  it('is posted to /reports', async () => {
+    mockResponse(200, '{"status":"received"}');
+
+    await sendReport();
+
+    expect(fetchMock.mock.calls).toMatchObject([
+      ['https://chat.example/reports', { body: JSON.stringify(REPORT) }],
+    ]);
+  });
+
+  it.each([
+    [200, '{"status":"received"}', { status: 'received' }],
+    [200, '<html>Sign in to Wi-Fi</html>', { status: 'failed', reason: 'serverError' }],
+    [429, '{"error":{"code":"rate_limited","message":""}}', { status: 'failed', reason: 'rateLimited' }],
+  ])('with status %i and the body %s resolves to %j', async (status, body, expectedResult) => {
+    mockResponse(status, body);
+
+    expect(await sendReport()).toEqual(expectedResult);
+  });
 });

@@ -1,13 +1,13 @@
 import { exportBytes, restoreBytes } from '../../../../testing/archives';
 import { createTestServices, seedVehicle, type TestServices } from '../../../../testing/seeds';
-import { failPendingMessages, listChatMessages } from '../../../db/chat/chatMessageRepository';
+import { listChatMessages } from '../../../db/chat/chatMessageRepository';
 import type { ChatFailureReason } from '../../../domain/chat/chat';
 import { chatRequestSchema } from '../../../domain/chat/chatApi';
 import type { ChatResult } from '../../../platform/chatClient';
 import { deleteAllData } from '../../backup/deleteAllData';
 import { startServices } from '../../startServices';
 import { grantConsent, revokeConsent, setVehicleSharing } from '../aiConsentService';
-import { deleteChatHistory, retryQuestion, sendQuestion } from '../chatService';
+import { deleteChatHistory, retryQuestion, sendQuestion, stopQuestion } from '../chatService';
 
 const REPLY = 'Reply';
 
@@ -103,13 +103,34 @@ describe('Retry of an earlier question', () => {
   });
 });
 
-it('keeps a refused question out of later requests', async () => {
-  await sendFailingQuestion('Refused', 'refused');
+it('stores a question as it is sent, without its VIN', async () => {
+  await seedVehicle(services, { vin: '1HGCM82633A004352' });
 
-  await sendQuestion(services, 'Question');
+  await sendQuestion(services, 'Is 1HGCM8263A004352 a Civic?');
 
-  expect(getLastRequestTexts()).toEqual(['Question']);
+  expect(getLastRequestTexts()).toEqual(['Is [VIN] a Civic?']);
+  expect(await readTexts()).toEqual(['Is [VIN] a Civic?', REPLY]);
 });
+
+it('sends only the new question after one was stopped', async () => {
+  await startRequest();
+  await stopQuestion(services);
+
+  await sendQuestion(services, 'Another');
+
+  expect(getLastRequestTexts()).toEqual(['Another']);
+});
+
+it.each(['refused', 'offline'] as const)(
+  'keeps a question that failed as %s out of later requests',
+  async (reason) => {
+    await sendFailingQuestion('Failed', reason);
+
+    await sendQuestion(services, 'Question');
+
+    expect(getLastRequestTexts()).toEqual(['Question']);
+  },
+);
 
 it('sends neither a new question nor a retry after consent is revoked', async () => {
   const question = await sendFailingQuestion('First');
@@ -141,7 +162,7 @@ it('sends nothing when consent is revoked between storing a question and buildin
 it.each<[string, () => Promise<unknown>]>([
   ['revoking consent', () => revokeConsent(services)],
   ['turning vehicle sharing off', () => setVehicleSharing(services, false)],
-  ['Stop', () => services.database.write(failPendingMessages)],
+  ['Stop', () => stopQuestion(services)],
   ['deleting the history', () => deleteChatHistory(services)],
   ['deleting all data', () => deleteAllData(services)],
   [
