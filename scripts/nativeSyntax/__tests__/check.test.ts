@@ -10,7 +10,7 @@ afterAll(() => rmSync(sourceDirectory, { recursive: true }));
 function checkSource(fileName, source) {
   const filePath = path.join(sourceDirectory, fileName);
   writeFileSync(filePath, `${source}\n`);
-  return spawnSync('scripts/nativeSyntax/check.sh', [filePath], { encoding: 'utf8' });
+  return spawnSync('npm', ['run', '--silent', 'check:native', '--', filePath], { encoding: 'utf8' });
 }
 
 it.each([
