@@ -21,6 +21,7 @@ export interface DevEnvironment {
 /** Adds controllable time, database faults and the chat stand-in to `base`. */
 export async function createDevEnvironment(base: DevEnvironment): Promise<DevEnvironment> {
   const isBrowser = Platform.OS === 'web';
+  // `createDevChat` reads `import.meta.url`, which in a browser is null if its first read follows an `await`.
   const chat = createDevChat(isBrowser ? window.location.search : '');
   const clock = new FakeClock();
   const sqlFaults = new SqlFaultInjector(base.adapters.openSqlConnection);
