@@ -21,8 +21,8 @@ export interface DevEnvironment {
 /** Adds controllable time, database faults and the chat stand-in to `base`. */
 export async function createDevEnvironment(base: DevEnvironment): Promise<DevEnvironment> {
   const isBrowser = Platform.OS === 'web';
-  // `createDevChat` reads `import.meta.url`, which in a browser is null if its first read follows an `await`.
-  const chat = createDevChat(isBrowser ? window.location.search : '');
+  // With `inlineRequires`, `import.meta.url` is null in a browser once the entry point has returned.
+  const chat = createDevChat(new URL(isBrowser ? window.location.href : import.meta.url));
   const clock = new FakeClock();
   const sqlFaults = new SqlFaultInjector(base.adapters.openSqlConnection);
   const adapters: Adapters = {

@@ -10,16 +10,17 @@ interface DevChat {
 }
 
 /**
- * Returns the real client when `npm run dev` started a server, otherwise the fake. `urlQuery` overrides that:
- * `?chat=PORT` selects another local server, and `?chat=none` simulates a build without one.
+ * Returns the real client when `npm run dev` started a server, otherwise the fake. `appUrl` is the address
+ * that the app was loaded from. Its `?chat=PORT` selects another local server, and `?chat=none` simulates a build
+ * without one.
  */
-export function createDevChat(urlQuery: string): DevChat {
-  const port = new URLSearchParams(urlQuery).get('chat') ?? process.env.EXPO_PUBLIC_DEV_CHAT_PORT;
+export function createDevChat(appUrl: URL): DevChat {
+  const port = appUrl.searchParams.get('chat') ?? process.env.EXPO_PUBLIC_DEV_CHAT_PORT;
   if (port === 'none') return { chatClient: null, panelSections: [] };
 
   if (port) {
-    // The bundle's host is the development machine, at the address that this phone or browser can reach.
-    const serverUrl = `http://${new URL(import.meta.url).hostname}:${Number(port)}`;
+    // `appUrl` names the development machine, at the address that this phone or browser can reach.
+    const serverUrl = `http://${appUrl.hostname}:${Number(port)}`;
     return { chatClient: createHttpChatClient(serverUrl, FAKE_PROVIDER_NAME), panelSections: [] };
   }
 
