@@ -40,6 +40,21 @@ const HERMES_MISSING_PROPERTIES = [
   ].map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const HERMES_MISSING_SYNTAX = [
+  {
+    selector: 'Property[key.name=/^(notation|signDisplay)$/]',
+    message: 'Hermes on iOS does not implement this Intl.NumberFormat option.',
+  },
+  {
+    selector: "NewExpression[callee.name='TextDecoder'] > Literal[value!='utf-8']",
+    message: 'TextDecoder supports only utf-8 on Hermes.',
+  },
+];
+const DATABASE_WRITE_SYNTAX = {
+  selector: "MemberExpression[property.name='write'], ObjectPattern > Property[key.name='write']",
+  message: "Only src/services calls database.write. Add a function to the entity's service.",
+};
+
 const FFLATE_WORKER_IMPORTS = {
   group: ['fflate'],
   importNamePattern: '^(Async.*|zip|unzip|deflate|inflate|gzip|gunzip)$',
@@ -114,18 +129,13 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', 'crypto', 'Buffer', 'Worker', 'document', 'window', 'localStorage'],
       'no-restricted-imports': ['error', { patterns: [FFLATE_WORKER_IMPORTS, DEVICE_ADAPTER_IMPORTS] }],
       'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Property[key.name=/^(notation|signDisplay)$/]',
-          message: 'Hermes on iOS does not implement this Intl.NumberFormat option.',
-        },
-        {
-          selector: "NewExpression[callee.name='TextDecoder'] > Literal[value!='utf-8']",
-          message: 'TextDecoder supports only utf-8 on Hermes.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ...HERMES_MISSING_SYNTAX, DATABASE_WRITE_SYNTAX],
     },
+  },
+  {
+    files: ['src/services/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...HERMES_MISSING_SYNTAX] },
   },
   {
     files: ['src/{lib,domain,importer,db,services}/**/*.ts'],

@@ -2,7 +2,8 @@ import { strToU8, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 import type { FakeDevice } from '../dev/fakes/FakeDevice';
 import { readSnapshot } from '../src/db/backup/snapshot';
-import { insertRows } from '../src/db/rows';
+import { upsertDocument } from '../src/db/documents/documentRepository';
+import type { VehicleDocument } from '../src/domain/documents/document';
 import type { Vehicle } from '../src/domain/vehicles/vehicle';
 import { exportArchive } from '../src/services/backup/exportArchive';
 import { restoreArchive } from '../src/services/backup/restoreArchive';
@@ -66,15 +67,18 @@ export async function exportBytes(services: TestServices) {
 
 /** Stores `bytes` at `filePath`, with a document that references them. */
 export async function seedPhoto(services: Services, vehicle: Vehicle, filePath: string, bytes: Uint8Array) {
-  const row = {
-    ...SNAPSHOT.documents[0],
+  const row: VehicleDocument = {
+    title: 'Policy',
+    type: 'insurance',
+    expiryDate: null,
+    createdAt: EXPORTED_AT,
     id: services.generateId(),
     vehicleId: vehicle.id,
     reminderId: null,
     filePath,
   };
   await services.fileStore.writeBytes(services.fileStore.getDocumentUri(filePath), bytes);
-  await services.database.write((sql) => insertRows(sql, 'documents', [row]));
+  await services.database.write((sql) => upsertDocument(sql, row));
 }
 
 /** Returns an install with the vehicle Daily and the photo `photos/old.jpg`. */

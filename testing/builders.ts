@@ -1,7 +1,7 @@
 import type { Region } from '../src/domain/common/region';
 import { EMPTY_EXPENSE_DETAILS, type Expense } from '../src/domain/expenses/expense';
 import { getReminderKind, type Reminder } from '../src/domain/maintenance/reminder';
-import type { RecordWithCost } from '../src/domain/maintenance/serviceRecord';
+import type { ServiceJob, ServiceVisit } from '../src/domain/maintenance/serviceRecord';
 import type { Vehicle } from '../src/domain/vehicles/vehicle';
 
 /** The date of a `FakeDevice` that is created without an argument. */
@@ -34,12 +34,15 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
     year: 2019,
     plate: null,
     color: 'amber',
+    bodyType: 'sedan',
     fuelType: 'petrol',
     odometer: 44_000,
     odometerUnit: 'km',
     currency: 'EUR',
     createdAt: CREATED_AT,
     archivedAt: null,
+    setupDismissedAt: null,
+    importBatchId: null,
     ...overrides,
   };
 }
@@ -58,6 +61,10 @@ export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
     recurrenceStartDate: null,
     notes: null,
     isDone: false,
+    expenseCategory: 'service',
+    documentType: null,
+    dueEntryDate: TODAY,
+    snoozeDate: null,
     ...overrides,
     kind: getReminderKind({ dueDate, dueOdometer }),
     dueDate,
@@ -72,6 +79,7 @@ export function buildExpense(overrides: Partial<Expense> = {}): Expense {
     vehicleId: 'vehicle-1',
     date: TODAY,
     category: 'fuel',
+    energyType: (overrides.category ?? 'fuel') === 'fuel' ? 'petrol' : null,
     amountHundredths: 4000,
     currency: 'EUR',
     createdAt: CREATED_AT,
@@ -79,15 +87,24 @@ export function buildExpense(overrides: Partial<Expense> = {}): Expense {
   };
 }
 
-export function buildRecord(overrides: Partial<RecordWithCost> = {}): RecordWithCost {
+/** `title` and `reminderId` describe its only job, unless `jobs` is given. */
+export function buildRecord({
+  title = 'Brake pads',
+  reminderId = null,
+  ...overrides
+}: Partial<ServiceVisit & ServiceJob> = {}): ServiceVisit {
   return {
     id: 'record-1',
     vehicleId: 'vehicle-1',
-    reminderId: null,
-    title: 'Brake pads',
+    jobs: [{ title, reminderId }],
     date: TODAY,
     odometer: null,
+    isOdometerConfirmed: false,
+    category: 'service',
+    workshop: null,
     notes: null,
+    importBatchId: null,
+    createdAt: CREATED_AT,
     cost: null,
     ...overrides,
   };

@@ -3,11 +3,11 @@ import { upsertReminder } from '../src/db/maintenance/reminderRepository';
 import { updateSettings } from '../src/db/settings/settingsRepository';
 import type { Expense } from '../src/domain/expenses/expense';
 import type { Reminder } from '../src/domain/maintenance/reminder';
-import type { RecordWithCost } from '../src/domain/maintenance/serviceRecord';
+import type { ServiceJob, ServiceVisit } from '../src/domain/maintenance/serviceRecord';
 import type { Settings } from '../src/domain/settings/settings';
 import type { Vehicle } from '../src/domain/vehicles/vehicle';
 import { saveExpense } from '../src/services/expenses/expenseService';
-import { saveMaintenanceRecord } from '../src/services/maintenance/serviceRecordService';
+import { saveServiceRecord } from '../src/services/maintenance/serviceRecordService';
 import type { Services } from '../src/services/services';
 import { startServices } from '../src/services/startServices';
 import { addVehicle } from '../src/services/vehicles/vehicleService';
@@ -41,7 +41,13 @@ export function seedVehicle(services: Services, overrides: Partial<Vehicle> = {}
 export function seedExpense(services: Services, vehicle: Vehicle, overrides: Partial<Expense> = {}) {
   return saveExpense(
     services,
-    buildExpense({ id: services.generateId(), vehicleId: vehicle.id, ...overrides }),
+    buildExpense({
+      id: services.generateId(),
+      vehicleId: vehicle.id,
+      energyType: null,
+      createdAt: services.clock.getNow().toISOString(),
+      ...overrides,
+    }),
   );
 }
 
@@ -54,10 +60,15 @@ export async function seedReminder(services: Services, vehicle: Vehicle, overrid
 export async function seedRecord(
   services: Services,
   vehicle: Vehicle,
-  overrides: Partial<RecordWithCost> = {},
+  overrides: Partial<ServiceVisit & ServiceJob> = {},
 ) {
-  const record = buildRecord({ id: services.generateId(), vehicleId: vehicle.id, ...overrides });
-  await saveMaintenanceRecord(services, record);
+  const record = buildRecord({
+    id: services.generateId(),
+    vehicleId: vehicle.id,
+    createdAt: services.clock.getNow().toISOString(),
+    ...overrides,
+  });
+  await saveServiceRecord(services, record);
   return record;
 }
 

@@ -1,23 +1,22 @@
 import fc from 'fast-check';
-import { deleteExpenseRow } from '../src/db/expenses/expenseRepository';
-import { deleteReminderRow, findReminder } from '../src/db/maintenance/reminderRepository';
-import { deleteMaintenanceRecord } from '../src/db/maintenance/serviceRecordRepository';
+import { deleteReminderRow } from '../src/db/maintenance/reminderRepository';
 import { updateVehicle } from '../src/db/vehicles/vehicleRepository';
 import { addDays, toCalendarDate } from '../src/domain/common/calendarDate';
 import { EXPENSE_CATEGORIES } from '../src/domain/expenses/expense';
 import { addDocument, deleteDocument, editDocument } from '../src/services/documents/documentService';
-import { completeReminder, undoCompletion } from '../src/services/maintenance/serviceRecordService';
-import { deleteVehicle } from '../src/services/vehicles/deleteVehicle';
-import { convertAllVehicles, saveOdometerReading } from '../src/services/vehicles/vehicleService';
+import { deleteExpense } from '../src/services/expenses/expenseService';
+import { deleteServiceRecord } from '../src/services/maintenance/serviceRecordService';
+import { saveOdometerReading } from '../src/services/odometer/odometerService';
+import { convertAllVehicles, deleteVehicle } from '../src/services/vehicles/vehicleService';
 import { startRuntime } from '../src/store/runtime';
 import { flushPromises } from './flushPromises';
 import { createTestServices, readTable, seedExpense, seedRecord, seedReminder, seedVehicle } from './seeds';
 
-const TABLES = ['vehicles', 'expenses', 'maintenanceRecords', 'reminders', 'documents'];
+const TABLES = ['vehicles', 'expenses', 'serviceRecords', 'reminders', 'documents'];
 
 /**
  * Each operation acts on one `row` of its `table`. After it succeeds it updates `ledger`, a model of the
- * spending that is independent of the database: costs by the id of their expense or maintenance record.
+ * spending that is independent of the database: costs by the id of their expense or service record.
  */
 const OPERATIONS = {
   vehicles: {
@@ -43,7 +42,7 @@ const OPERATIONS = {
         category,
         odometer: row.odometer + distance,
       });
-      ledger.set(expense.id, { ...cost, date, category, vehicleId: row.id });
+      ledger.set(expense.serviceRecordId ?? expense.id, { ...cost, date, category, vehicleId: row.id });
     },
     deleteVehicle: async ({ services, ledger, row }) => {
       await deleteVehicle(services, row.id);
@@ -52,35 +51,34 @@ const OPERATIONS = {
     },
   },
   expenses: {
-    deleteExpenseRow: async ({ services, ledger, row }) => {
-      await services.database.write((sql) => deleteExpenseRow(sql, row.id));
-      ledger.delete(row.maintenanceRecordId ?? row.id);
+    deleteExpense: async ({ services, ledger, row }) => {
+      // The app deletes the cost of a service record only through its record.
+      if (row.serviceRecordId) return;
+      await deleteExpense(services, row.id);
+      ledger.delete(row.id);
     },
   },
-  maintenanceRecords: {
+  serviceRecords: {
     editRecord: async ({ services, ledger, row, date, cost }) => {
       await seedRecord(services, { id: row.vehicleId }, { ...row, date, cost });
       ledger.set(row.id, { ...cost, date, category: 'service', vehicleId: row.vehicleId });
     },
     deleteRecord: async ({ services, ledger, row }) => {
-      await services.database.write((sql) => deleteMaintenanceRecord(sql, row.id));
+      await deleteServiceRecord(services, row.id);
       ledger.delete(row.id);
     },
   },
   reminders: {
     markDone: async ({ services, ledger, row, title, date, cost, distance }) => {
-      const reminder = await services.database.read((sql) => findReminder(sql, row.id));
-      const completion = await completeReminder(services, reminder, {
-        title,
-        date,
-        cost,
-        odometer: null,
-        notes: null,
-      });
-      ledger.set(completion.record.id, { ...cost, date, category: 'service', vehicleId: row.vehicleId });
+      const record = await seedRecord(
+        services,
+        { id: row.vehicleId },
+        { title, reminderId: row.id, date, cost },
+      );
+      ledger.set(record.id, { ...cost, date, category: 'service', vehicleId: row.vehicleId });
       if (distance % 3 > 0) return;
-      await undoCompletion(services, completion);
-      ledger.delete(completion.record.id);
+      await deleteServiceRecord(services, record.id);
+      ledger.delete(record.id);
     },
     deleteReminder: async ({ services, row, tables }) => {
       // The app deletes a document's reminder only through its document.
@@ -119,7 +117,9 @@ export const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 60, size: 'ma
 
 async function readTables(services) {
   return Object.fromEntries(
-    await Promise.all(TABLES.map(async (table) => [table, await readTable(services, table)])),
+    await Promise.all(
+      [...TABLES, 'attachments'].map(async (table) => [table, await readTable(services, table)]),
+    ),
   );
 }
 

@@ -3,17 +3,17 @@ import { upsertReminder } from '../../src/db/maintenance/reminderRepository';
 import { addDays, toCalendarDate } from '../../src/domain/common/calendarDate';
 import { toHundredths } from '../../src/domain/common/money';
 import { EMPTY_EXPENSE_DETAILS, type Expense, type ExpenseCategory } from '../../src/domain/expenses/expense';
-import { getQuantityField } from '../../src/domain/fuel/fuelUnit';
+import { getMainEnergyType } from '../../src/domain/fuel/fuelType';
 import { createReminder, getReminderKind, type ReminderDetails } from '../../src/domain/maintenance/reminder';
 import type { Vehicle } from '../../src/domain/vehicles/vehicle';
 import type { VehicleDetails } from '../../src/domain/vehicles/vehicleForm';
-import { saveMaintenanceRecord } from '../../src/services/maintenance/serviceRecordService';
+import { createEmptyVisit, saveServiceRecord } from '../../src/services/maintenance/serviceRecordService';
 import type { Services } from '../../src/services/services';
 import { addVehicle } from '../../src/services/vehicles/vehicleService';
 
 /** A vehicle's usage, relative to the current date and odometer. */
 export interface VehicleProfile {
-  details: VehicleDetails;
+  details: VehicleDetails & { odometer: number };
   dailyDistance: number;
   fills: { intervalDays: number; quantityPer100: number; unitPrice: number };
   /** An expense with `intervalDays` also recurs before `ageDays`. */
@@ -65,7 +65,8 @@ function listFills(profile: VehicleProfile): RelativeExpense[] {
       odometer,
       amountHundredths,
       isFullTank: true,
-      [getQuantityField(profile.details)]: quantity,
+      energyType: getMainEnergyType(profile.details),
+      quantity,
     };
   });
 }
@@ -98,7 +99,7 @@ export async function addVehicleHistory(services: Services, profile: VehicleProf
   const reminders = profile.reminders.map(({ remainingDays, remainingDistance, ...details }) => {
     const limits = {
       dueDate: remainingDays === undefined ? null : addDays(today, remainingDays),
-      dueOdometer: remainingDistance === undefined ? null : vehicle.odometer + remainingDistance,
+      dueOdometer: remainingDistance === undefined ? null : profile.details.odometer + remainingDistance,
     };
     const defaults = {
       kind: getReminderKind(limits),
@@ -107,7 +108,7 @@ export async function addVehicleHistory(services: Services, profile: VehicleProf
       repeatsFromDueDate: false,
       notes: null,
     };
-    return createReminder(generateId(), vehicleId, { ...defaults, ...limits, ...details });
+    return createReminder(generateId(), vehicleId, { ...defaults, ...limits, ...details }, today);
   });
 
   await database.write(async (sql) => {
@@ -115,14 +116,10 @@ export async function addVehicleHistory(services: Services, profile: VehicleProf
     for (const reminder of reminders) await upsertReminder(sql, reminder);
   });
   for (const { title, cost, ageDays } of profile.records) {
-    await saveMaintenanceRecord(services, {
-      id: generateId(),
-      vehicleId,
-      reminderId: null,
-      title,
-      date: addDays(today, -ageDays),
+    await saveServiceRecord(services, {
+      ...createEmptyVisit(services, vehicleId, addDays(today, -ageDays)),
+      jobs: [{ title, reminderId: null }],
       odometer: getOdometerAt(profile, ageDays),
-      notes: null,
       cost: cost > 0 ? { amountHundredths: toHundredths(cost), currency } : null,
     });
   }

@@ -1,5 +1,5 @@
 import { MAX_AMOUNT } from '../../src/domain/common/money';
-import { VEHICLE_COLORS } from '../../src/domain/vehicles/vehicle';
+import { BODY_TYPES, VEHICLE_COLORS } from '../../src/domain/vehicles/vehicle';
 import type { VehicleProfile } from './addVehicleHistory';
 
 const VEHICLE_COUNT = 10;
@@ -17,6 +17,7 @@ export const EXTREME_PROFILES = Array.from({ length: VEHICLE_COUNT }, (_, index)
     year: 2018,
     plate: 'ABCD-EFGH 123456',
     color: VEHICLE_COLORS[index % VEHICLE_COLORS.length] ?? 'amber',
+    bodyType: BODY_TYPES[index % BODY_TYPES.length] ?? 'sedan',
     fuelType: 'diesel',
     odometer: 9_000_000,
     odometerUnit: 'km',

@@ -1,4 +1,4 @@
-import type { FuelType } from '../../src/domain/vehicles/vehicle';
+import type { FuelType } from '../../src/domain/fuel/fuelType';
 import { mergePatterns, type KeyedValue } from './patternKeys';
 import { ELEMENT_IDS, type PatternRow } from './vpicDatabase';
 

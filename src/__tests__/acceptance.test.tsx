@@ -51,9 +51,8 @@ it('creates a record and rolls a repeating reminder forward from the done date',
   await pressButton('Mark done');
 
   expect(screen.getByRole('button', { name: /^Next reminder, Inspection.*Mar 5, 2026$/ })).toBeOnTheScreen();
-  expect(await readTable(services, 'maintenanceRecords')).toMatchObject([
-    { title: 'Inspection', date: '2025-03-05' },
-  ]);
+  expect(await readTable(services, 'serviceRecords')).toMatchObject([{ date: '2025-03-05' }]);
+  expect(await readTable(services, 'serviceJobs')).toMatchObject([{ title: 'Inspection' }]);
 });
 
 it('makes a distance reminder due soon when an expense raises the odometer', async () => {

@@ -17,13 +17,16 @@ function listDueDateTimes({ dueDate }) {
 
 it('leaves no orphan row', () =>
   assertAfterEachStep(async ({ services: { database, fileStore }, tables }) => {
-    const orphanDocuments = tables.documents.filter(({ filePath, expiryDate, reminderId }) => {
+    const orphanDocuments = tables.documents.filter(({ expiryDate, reminderId }) => {
       const dueDate = tables.reminders.find(({ id }) => id === reminderId)?.dueDate ?? null;
-      return dueDate !== expiryDate || !fileStore.files.has(fileStore.getDocumentUri(filePath));
+      return dueDate !== expiryDate;
     });
+    const orphanAttachments = tables.attachments.filter(
+      ({ filePath }) => !fileStore.files.has(fileStore.getDocumentUri(filePath)),
+    );
     const foreignKeyViolations = await database.read((sql) => sql.selectRows('PRAGMA foreign_key_check'));
 
-    expect([...orphanDocuments, ...foreignKeyViolations]).toEqual([]);
+    expect([...orphanDocuments, ...orphanAttachments, ...foreignKeyViolations]).toEqual([]);
   }));
 
 it('keeps the totals equal to a plain recomputation', () =>

@@ -4,7 +4,7 @@ import type { IconAppearance } from '../components/IconBadge';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import { Sheet } from '../components/overlay/Sheet';
-import { getQuantityField } from '../domain/fuel/fuelUnit';
+import { getStoredUnit } from '../domain/fuel/fuelUnit';
 import { useActiveVehicle } from '../hooks/useAppState';
 import { getCategoryAppearance } from '../screens/expenses/categoryAppearance';
 import { useAppNavigation, type TabParams } from './routes';
@@ -31,7 +31,7 @@ function useQuickActions(): QuickAction[] {
   }
   return [
     {
-      ...getCategoryAppearance('fuel', getQuantityField(vehicle)),
+      ...getCategoryAppearance('fuel', getStoredUnit(vehicle)),
       tab: 'Expenses',
       openScreen: () => navigation.navigate('ExpenseForm', { vehicleId: vehicle.id }),
     },

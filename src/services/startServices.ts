@@ -6,13 +6,16 @@ import type { Adapters } from '../platform/adapters';
 import { excludePhotosFromBackup } from './attachments/photoFiles';
 import { rollBackDatabaseReplacement } from './backup/databaseFiles';
 import { deleteLeftoverFiles } from './common/storedFiles';
-import type { Services } from './services';
+import { getToday, type Services } from './services';
 
 /** Opens the database and runs the tasks that must precede the first screen. */
 export async function startServices(adapters: Adapters): Promise<Services> {
   excludePhotosFromBackup(adapters).catch(adapters.system.logError);
   await rollBackDatabaseReplacement(adapters);
-  const { database, isNewlyCreated } = await openDatabase(await adapters.openSqlConnection());
+  const { database, isNewlyCreated } = await openDatabase(
+    await adapters.openSqlConnection(),
+    getToday(adapters),
+  );
   try {
     await database.write(async (sql) => {
       await initializeSettings(sql, getDefaultSettings(adapters.region));

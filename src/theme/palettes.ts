@@ -23,6 +23,8 @@ const DARK_PALETTE = {
   parking: '#2DD4BF',
   toll: '#F57EBC',
   tax: '#A3E635',
+  loan: '#FDA47F',
+  wash: '#67E8F9',
   other: '#9FB0C8',
 };
 
@@ -48,6 +50,8 @@ const LIGHT_PALETTE: Palette = {
   parking: '#0F766E',
   toll: '#C81E68',
   tax: '#4A7810',
+  loan: '#B93E0B',
+  wash: '#0E7490',
   other: '#5B6B82',
 };
 
@@ -81,6 +85,8 @@ export const FILL_PALETTES: Record<ThemeName, Palette> = {
     parking: '#0D9488',
     toll: '#EC4899',
     tax: '#65A30D',
+    loan: '#EA580C',
+    wash: '#0891B2',
     other: '#7C8BA1',
   },
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ArchiveError } from '../../domain/backup/archiveError';
+import type { CalendarDate } from '../../domain/common/calendarDate';
 import type { SqlConnection } from '../../platform/sqlConnection';
 import { excludeMessagesFromContext, failPendingMessages } from '../chat/chatMessageRepository';
 import { runTransaction, type Database, type SqlWriter } from '../database';
@@ -26,6 +27,7 @@ export async function openArchivedSnapshot(
   connection: SqlConnection,
   snapshotJson: unknown,
   schemaVersion: number,
+  today: CalendarDate,
 ): Promise<Database> {
   const migrations = MIGRATIONS.slice(0, schemaVersion);
   try {
@@ -39,7 +41,7 @@ export async function openArchivedSnapshot(
       cause,
     });
   }
-  return (await openDatabase(connection)).database;
+  return (await openDatabase(connection, today)).database;
 }
 
 /** Removes AI consent, and keeps every existing message out of later requests. */

@@ -87,7 +87,7 @@ export async function countEntities(sql: SqlReader): Promise<EntityCounts> {
   return {
     vehicleCount: await countRows(sql, 'vehicles'),
     reminderCount: await countRows(sql, 'reminders'),
-    serviceRecordCount: await countRows(sql, 'maintenanceRecords'),
+    serviceRecordCount: await countRows(sql, 'serviceRecords'),
     expenseCount: await countRows(sql, 'expenses'),
     documentCount: await countRows(sql, 'documents'),
   };

@@ -1,4 +1,4 @@
-import { toCalendarMonth, type CalendarDate, type DateRange } from '../../domain/common/calendarDate';
+import { toCalendarMonth, type DateRange } from '../../domain/common/calendarDate';
 import type { CurrencyCode, Money } from '../../domain/common/money';
 import type { Expense, ExpenseCategory } from '../../domain/expenses/expense';
 import type { MonthTotal } from '../../domain/expenses/spendingSummary';
@@ -7,8 +7,8 @@ import type { OdometerReading } from '../../domain/odometer/odometer';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { SqlReader } from '../database';
 import { listFills } from '../fuel/fillQueries';
-import { findHighestReading } from '../odometer/odometerRepository';
-import { selectValue, type StoredRow } from '../rows';
+import { JOB_TITLES } from '../maintenance/serviceJobRepository';
+import { selectRow, type StoredRow } from '../rows';
 import { createSearchPattern } from '../searchPattern';
 import { listVehicles } from '../vehicles/vehicleRepository';
 import { toExpense } from './expenseRepository';
@@ -23,6 +23,7 @@ export interface ExpenseFilter {
 
 export interface ExpenseEntry {
   expense: Expense;
+  description: string | null;
   vehicle: Vehicle;
   /** The interval that this fill completes. */
   tankInterval: TankInterval | null;
@@ -41,6 +42,11 @@ export interface DistanceSpending {
   totals: Money[];
 }
 
+// The cost of a service record is described by the record's jobs, or else by its notes.
+const DESCRIPTION = `iif(serviceRecordId IS NULL, note, (
+  SELECT coalesce(${JOB_TITLES}, notes) FROM serviceRecords AS record WHERE record.id = expenses.serviceRecordId
+))`;
+
 function createFilterCondition({ vehicleId, category, searchText }: ExpenseFilter): {
   condition: string;
   parameters: string[];
@@ -49,7 +55,7 @@ function createFilterCondition({ vehicleId, category, searchText }: ExpenseFilte
     { expression: 'vehicleId = ?', parameter: vehicleId ?? '' },
     { expression: 'category = ?', parameter: category ?? '' },
     {
-      expression: 'note GLOB ?',
+      expression: `${DESCRIPTION} GLOB ?`,
       parameter: searchText ? createSearchPattern(searchText) : '',
     },
   ].filter(({ parameter }) => parameter !== '');
@@ -68,7 +74,7 @@ export function listMonthTotals(
   const { condition, parameters } = createFilterCondition(filter);
   return sql.selectRows(
     `SELECT substr(date, 1, 7) AS month, category, currency, sum(amountHundredths) AS amountHundredths
-     FROM expenses WHERE ${condition} AND month BETWEEN ? AND ?
+     FROM expenses WHERE ${condition} AND amountHundredths > 0 AND month BETWEEN ? AND ?
      GROUP BY month, category, currency ORDER BY month, category, currency`,
     [...parameters, toCalendarMonth(range.startDate), toCalendarMonth(range.endDate)],
   );
@@ -84,7 +90,8 @@ export async function listRecentCurrencies(sql: SqlReader): Promise<CurrencyCode
 
 export function listVehicleTotals(sql: SqlReader, vehicleId: string): Promise<Money[]> {
   return sql.selectRows(
-    'SELECT currency, sum(amountHundredths) AS amountHundredths FROM expenses WHERE vehicleId = ? GROUP BY currency',
+    `SELECT currency, sum(amountHundredths) AS amountHundredths FROM expenses
+     WHERE vehicleId = ? AND amountHundredths > 0 GROUP BY currency`,
     [vehicleId],
   );
 }
@@ -95,8 +102,8 @@ export async function getExpensePage(
   rowLimit: number,
 ): Promise<ExpensePage> {
   const { condition, parameters } = createFilterCondition(filter);
-  const rows = await sql.selectRows<StoredRow<Expense>>(
-    `SELECT * FROM expenses WHERE ${condition} ORDER BY date DESC, rowid DESC LIMIT ?`,
+  const rows = await sql.selectRows<StoredRow<Expense> & Pick<ExpenseEntry, 'description'>>(
+    `SELECT *, ${DESCRIPTION} AS description FROM expenses WHERE ${condition} ORDER BY date DESC, rowid DESC LIMIT ?`,
     [...parameters, rowLimit],
   );
   const [startDate, endDate] = [rows.at(-1)?.date, rows[0]?.date];
@@ -111,10 +118,15 @@ export async function getExpensePage(
   }
 
   return {
-    entries: rows.flatMap((row) => {
+    entries: rows.flatMap(({ description, ...row }) => {
       const vehicle = vehicles.find(({ id }) => id === row.vehicleId);
       return vehicle
-        ? { expense: toExpense(row), vehicle, tankInterval: intervalsByFillId.get(row.id) ?? null }
+        ? {
+            expense: toExpense(row),
+            description,
+            vehicle,
+            tankInterval: intervalsByFillId.get(row.id) ?? null,
+          }
         : [];
     }),
     monthTotals: await listMonthTotals(sql, filter, { startDate, endDate }),
@@ -127,22 +139,20 @@ export async function findDistanceSpending(
   vehicle: Vehicle,
   range: DateRange,
 ): Promise<DistanceSpending | null> {
-  async function findReading(dateOrder: 'ASC' | 'DESC'): Promise<OdometerReading | null> {
-    const date = await selectValue<CalendarDate>(
+  function findReading(dateOrder: 'ASC' | 'DESC'): Promise<OdometerReading | null> {
+    return selectRow(
       sql,
-      `SELECT date FROM odometerHistory WHERE vehicleId = ? AND odometer <= ? AND date BETWEEN ? AND ?
-       ORDER BY date ${dateOrder} LIMIT 1`,
-      [vehicle.id, vehicle.odometer, range.startDate, range.endDate],
+      `SELECT date, odometer FROM odometerHistory WHERE vehicleId = ? AND mark IS NOT 'mistyped' AND date BETWEEN ? AND ?
+       ORDER BY date ${dateOrder}, odometer DESC LIMIT 1`,
+      [vehicle.id, range.startDate, range.endDate],
     );
-    // The highest reading so far replaces one that was mistyped too low.
-    return date === null ? null : { date, odometer: (await findHighestReading(sql, vehicle, date)) ?? 0 };
   }
 
   const [firstReading, lastReading] = [await findReading('ASC'), await findReading('DESC')];
   if (!firstReading || !lastReading || lastReading.odometer <= firstReading.odometer) return null;
   const totals = await sql.selectRows<Money>(
     `SELECT currency, sum(amountHundredths) AS amountHundredths FROM expenses
-     WHERE vehicleId = ? AND date > ? AND date <= ? GROUP BY currency`,
+     WHERE vehicleId = ? AND date > ? AND date <= ? AND amountHundredths > 0 GROUP BY currency`,
     [vehicle.id, firstReading.date, lastReading.date],
   );
   return { distance: lastReading.odometer - firstReading.odometer, totals };

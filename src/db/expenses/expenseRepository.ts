@@ -7,7 +7,7 @@ export function toExpense(row: StoredRow<Expense>): Expense {
     ...row,
     isFullTank: Boolean(row.isFullTank),
     hasMissedFill: Boolean(row.hasMissedFill),
-    isSecondaryFuel: Boolean(row.isSecondaryFuel),
+    isOdometerConfirmed: Boolean(row.isOdometerConfirmed),
   };
 }
 
@@ -24,11 +24,9 @@ export function deleteExpenseRow(sql: SqlWriter, expenseId: string): Promise<voi
 }
 
 export async function findRecordExpense(sql: SqlReader, recordId: string): Promise<Expense | null> {
-  const row = await selectRow<StoredRow<Expense>>(
-    sql,
-    'SELECT * FROM expenses WHERE maintenanceRecordId = ?',
-    [recordId],
-  );
+  const row = await selectRow<StoredRow<Expense>>(sql, 'SELECT * FROM expenses WHERE serviceRecordId = ?', [
+    recordId,
+  ]);
   return row && toExpense(row);
 }
 

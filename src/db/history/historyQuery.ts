@@ -1,26 +1,27 @@
 import type { HistoryEntry, VehicleHistory } from '../../domain/history/historyEntry';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { SqlReader } from '../database';
+import { JOB_TITLES } from '../maintenance/serviceJobRepository';
 import type { StoredRow } from '../rows';
 import { listVehicles } from '../vehicles/vehicleRepository';
 
-/** Returns all expenses, maintenance records and odometer readings of the vehicle, oldest first. */
+/** Returns all expenses, service records and odometer readings of the vehicle, oldest first. */
 export async function listHistoryEntries(sql: SqlReader, vehicle: Vehicle): Promise<HistoryEntry[]> {
   const rows = await sql.selectRows<StoredRow<HistoryEntry>>(
     `SELECT date, category, title, amountHundredths, coalesce(currency, ?2) AS currency, odometer,
-       liters, kilowattHours, kilograms, isFullTank, hasMissedFill, isSecondaryFuel, note
+       energyType, quantity, isFullTank, hasMissedFill, note
      FROM (
        SELECT rowid AS position, date, category, NULL AS title, amountHundredths, currency, odometer,
-         liters, kilowattHours, kilograms, isFullTank, hasMissedFill, isSecondaryFuel, note
-       FROM expenses WHERE vehicleId = ?1 AND maintenanceRecordId IS NULL
+         energyType, quantity, isFullTank, hasMissedFill, note
+       FROM expenses WHERE vehicleId = ?1 AND serviceRecordId IS NULL
        UNION ALL
-       SELECT record.rowid, record.date, 'service', title, amountHundredths, currency, record.odometer,
-         NULL, NULL, NULL, 0, 0, 0, notes
-       FROM maintenanceRecords AS record LEFT JOIN expenses ON maintenanceRecordId = record.id
+       SELECT record.rowid, record.date, record.category, ${JOB_TITLES}, amountHundredths, currency, record.odometer,
+         NULL, NULL, 0, 0, notes
+       FROM serviceRecords AS record LEFT JOIN expenses ON serviceRecordId = record.id
        WHERE record.vehicleId = ?1
        UNION ALL
-       SELECT rowid, date, iif(isMissedFill, 'fuel', 'reading'), NULL, NULL, NULL, odometer,
-         NULL, NULL, NULL, 0, 0, 0, NULL
+       SELECT rowid, date, 'reading', NULL, NULL, NULL, odometer,
+         NULL, NULL, 0, 0, NULL
        FROM odometerReadings WHERE vehicleId = ?1
      )
      ORDER BY date, position`,
@@ -30,7 +31,6 @@ export async function listHistoryEntries(sql: SqlReader, vehicle: Vehicle): Prom
     ...row,
     isFullTank: Boolean(row.isFullTank),
     hasMissedFill: Boolean(row.hasMissedFill),
-    isSecondaryFuel: Boolean(row.isSecondaryFuel),
   }));
 }
 

@@ -4,7 +4,7 @@ import type { Reminder } from '../../domain/maintenance/reminder';
 import type { VehicleDueStatuses } from '../../domain/notifications/notificationPlan';
 import { isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
 import type { SqlReader, SqlWriter } from '../database';
-import { findDistanceForecast } from '../odometer/odometerRepository';
+import { findDistanceForecast } from '../odometer/readingQueries';
 import { selectRow, selectValue, upsertRow, type StoredRow } from '../rows';
 import { listVehicles } from '../vehicles/vehicleRepository';
 
@@ -17,18 +17,26 @@ export async function findReminder(sql: SqlReader, reminderId: string): Promise<
   return row && toReminder(row);
 }
 
+/** Returns the vehicle's own reminders and those that belong to all vehicles. */
+export async function listReminders(sql: SqlReader, vehicleId: string): Promise<Reminder[]> {
+  const rows = await sql.selectRows<StoredRow<Reminder>>(
+    'SELECT * FROM reminders WHERE vehicleId = ? OR vehicleId IS NULL ORDER BY title, id',
+    [vehicleId],
+  );
+  return rows.map(toReminder);
+}
+
 /** Returns the vehicle's reminders with their due states, the most urgent first and the done ones last. */
 export async function listDueStatuses(
   sql: SqlReader,
   vehicle: Vehicle,
   today: CalendarDate,
 ): Promise<DueStatus[]> {
-  const rows = await sql.selectRows<StoredRow<Reminder>>(
-    'SELECT * FROM reminders WHERE vehicleId = ? ORDER BY title, id',
-    [vehicle.id],
-  );
+  const reminders = await listReminders(sql, vehicle.id);
   const forecast = await findDistanceForecast(sql, vehicle, today);
-  return rows.map((row) => getDueStatus(toReminder(row), { vehicle, today, forecast })).sort(compareUrgency);
+  return reminders
+    .map((reminder) => getDueStatus(reminder, { vehicle, today, forecast }))
+    .sort(compareUrgency);
 }
 
 /** Omits archived vehicles, whose reminders are stopped. */

@@ -1,52 +1,60 @@
-import type { MaintenanceRecord, RecordWithCost } from '../../domain/maintenance/serviceRecord';
+import type { ServiceJob, ServiceRecord, ServiceVisit } from '../../domain/maintenance/serviceRecord';
 import type { SqlReader, SqlWriter } from '../database';
-import { insertRows, selectRow, upsertRow } from '../rows';
+import { insertRows, selectRow, upsertRow, type StoredRow } from '../rows';
 import { createSearchPattern } from '../searchPattern';
+import { JOB_TITLES } from './serviceJobRepository';
 
-interface RecordWithCostRow extends MaintenanceRecord {
+interface VisitRow extends StoredRow<ServiceRecord> {
+  jobsJson: string;
   amountHundredths: number | null;
   currency: string | null;
 }
 
-const SELECT_RECORDS_WITH_COST = `
-  SELECT record.*, expense.amountHundredths, expense.currency
-  FROM maintenanceRecords AS record LEFT JOIN expenses AS expense ON expense.maintenanceRecordId = record.id`;
+const SELECT_VISITS = `
+  SELECT record.*, expense.amountHundredths, expense.currency, (
+    SELECT json_group_array(json_object('title', title, 'reminderId', reminderId) ORDER BY position)
+    FROM serviceJobs WHERE serviceRecordId = record.id
+  ) AS jobsJson
+  FROM serviceRecords AS record LEFT JOIN expenses AS expense ON expense.serviceRecordId = record.id`;
 
-function toRecordWithCost({ amountHundredths, currency, ...record }: RecordWithCostRow): RecordWithCost {
-  return { ...record, cost: amountHundredths && currency ? { amountHundredths, currency } : null };
+function toVisit({ amountHundredths, currency, jobsJson, ...record }: VisitRow): ServiceVisit {
+  return {
+    ...record,
+    isOdometerConfirmed: Boolean(record.isOdometerConfirmed),
+    jobs: JSON.parse(jobsJson) as ServiceJob[],
+    cost: amountHundredths && currency ? { amountHundredths, currency } : null,
+  };
 }
 
-export function insertMaintenanceRecords(sql: SqlWriter, records: MaintenanceRecord[]): Promise<void> {
-  return insertRows(sql, 'maintenanceRecords', records);
+export function insertServiceRecords(sql: SqlWriter, records: ServiceRecord[]): Promise<void> {
+  return insertRows(sql, 'serviceRecords', records);
 }
 
-export function upsertMaintenanceRecord(sql: SqlWriter, record: MaintenanceRecord): Promise<void> {
-  return upsertRow(sql, 'maintenanceRecords', record);
+export function upsertServiceRecord(sql: SqlWriter, record: ServiceRecord): Promise<void> {
+  return upsertRow(sql, 'serviceRecords', record);
 }
 
-/** The deletion cascades to the record's cost expense. */
-export function deleteMaintenanceRecord(sql: SqlWriter, recordId: string): Promise<void> {
-  return sql.runStatement('DELETE FROM maintenanceRecords WHERE id = ?', [recordId]);
+/** The deletion cascades to the record's jobs and to its cost expense. */
+export function deleteServiceRecordRow(sql: SqlWriter, recordId: string): Promise<void> {
+  return sql.runStatement('DELETE FROM serviceRecords WHERE id = ?', [recordId]);
 }
 
-export async function findRecordWithCost(sql: SqlReader, recordId: string): Promise<RecordWithCost | null> {
-  const row = await selectRow<RecordWithCostRow>(sql, `${SELECT_RECORDS_WITH_COST} WHERE record.id = ?`, [
-    recordId,
-  ]);
-  return row && toRecordWithCost(row);
+export async function findServiceVisit(sql: SqlReader, recordId: string): Promise<ServiceVisit | null> {
+  const row = await selectRow<VisitRow>(sql, `${SELECT_VISITS} WHERE record.id = ?`, [recordId]);
+  return row && toVisit(row);
 }
 
-/** Returns the newest records whose title or notes contain `searchText`. */
-export async function listRecordsWithCost(
+/** Returns the newest visits whose jobs or notes contain `searchText`. */
+export async function listServiceVisits(
   sql: SqlReader,
   { vehicleId, searchText }: { vehicleId: string; searchText: string },
   rowLimit: number,
-): Promise<RecordWithCost[]> {
-  const rows = await sql.selectRows<RecordWithCostRow>(
-    `${SELECT_RECORDS_WITH_COST}
-     WHERE record.vehicleId = ?1 AND (record.title GLOB ?2 OR record.notes GLOB ?2)
-     ORDER BY record.date DESC, record.odometer DESC LIMIT ?3`,
+): Promise<ServiceVisit[]> {
+  const rows = await sql.selectRows<VisitRow>(
+    `${SELECT_VISITS}
+     WHERE record.vehicleId = ? AND concat_ws(' ', ${JOB_TITLES}, record.notes) GLOB ?
+     ORDER BY record.date DESC, record.odometer DESC LIMIT ?`,
     [vehicleId, createSearchPattern(searchText), rowLimit],
   );
-  return rows.map(toRecordWithCost);
+  return rows.map(toVisit);
 }

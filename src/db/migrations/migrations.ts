@@ -8,6 +8,7 @@ import { SETTINGS_TABLES } from './initial/settingsTables';
 import { SOUND_TABLES } from './initial/soundTables';
 import { VEHICLE_TABLES } from './initial/vehicleTables';
 import { VIN_TABLES } from './initial/vinTables';
+import { SCHEMA_2_MIGRATION } from './schema2/schema2Migration';
 
 const INITIAL_MIGRATION = [
   VEHICLE_TABLES,
@@ -23,4 +24,4 @@ const INITIAL_MIGRATION = [
 ].join('');
 
 /** SQL scripts in order; `user_version` counts the applied ones. A released script never changes. */
-export const MIGRATIONS: readonly string[] = [INITIAL_MIGRATION];
+export const MIGRATIONS: readonly string[] = [INITIAL_MIGRATION, SCHEMA_2_MIGRATION];

@@ -2,7 +2,7 @@ import { countDaysBetween, type CalendarDate } from '../../domain/common/calenda
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { SqlReader } from '../database';
 import { selectValue } from '../rows';
-import { findDistanceForecast, findLastReadingDate } from './odometerRepository';
+import { findDistanceForecast, findLastReadingDate } from './readingQueries';
 
 const MAX_READING_AGE_DAYS = 30;
 

@@ -42,7 +42,7 @@ export async function countVehicleRows(sql: SqlReader, vehicleId: string): Promi
 
   return {
     reminderCount: await countRows('reminders'),
-    serviceRecordCount: await countRows('maintenanceRecords'),
+    serviceRecordCount: await countRows('serviceRecords'),
     expenseCount: await countRows('expenses'),
     documentCount: await countRows('documents'),
   };

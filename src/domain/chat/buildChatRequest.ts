@@ -52,7 +52,7 @@ export function buildChatRequest({
       make: make && sanitizeText(make, MAX_VEHICLE_NAME_LENGTH, storedVins),
       model: model && sanitizeText(model, MAX_VEHICLE_NAME_LENGTH, storedVins),
       year,
-      odometer: Math.round(odometer),
+      odometer: odometer === null ? undefined : Math.round(odometer),
       odometerUnit,
     },
   });

@@ -15,6 +15,7 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
+export const MIN_DATE = '0001-01-01';
 export const MAX_DATE = '9999-12-31';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
@@ -86,4 +87,8 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 export function compareByDate(first: { date: CalendarDate }, second: { date: CalendarDate }): number {
   if (first.date === second.date) return 0;
   return first.date < second.date ? -1 : 1;
+}
+
+export function getEarlierDate(first: CalendarDate, second: CalendarDate = first): CalendarDate {
+  return first < second ? first : second;
 }

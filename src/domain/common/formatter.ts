@@ -24,6 +24,8 @@ export interface Formatter {
   formatMoney: (money: Money) => string;
   /** `44,600 km` */
   formatDistance: (distance: number, unit: DistanceUnit) => string;
+  /** `44,600 km`, or `No reading yet`. */
+  formatOdometer: (vehicle: { odometer: number | null; odometerUnit: DistanceUnit }) => string;
   /** `19 Jan`, followed by the year unless it is the current one. */
   formatDate: (date: CalendarDate) => string;
   /** `Today`, `Yesterday` or `Tomorrow`, otherwise as `formatDate`. */
@@ -58,6 +60,10 @@ export function createFormatter(region: Region, today: CalendarDate): Formatter 
     return formatNumber(amountHundredths / 100, getCurrencyFractionDigits(currency));
   }
 
+  function formatDistance(distance: number, unit: DistanceUnit): string {
+    return `${formatNumber(distance)} ${unit}`;
+  }
+
   function formatDayAndMonth(date: CalendarDate): string {
     return dayjs(date).format(isMonthFirst ? 'MMM D' : 'D MMM');
   }
@@ -74,7 +80,9 @@ export function createFormatter(region: Region, today: CalendarDate): Formatter 
     formatAmount,
     formatAmountInput: (money) => formatAmount(money).replaceAll(region.groupSeparator, ''),
     formatMoney: (money) => `${formatAmount(money)} ${money.currency}`,
-    formatDistance: (distance, unit) => `${formatNumber(distance)} ${unit}`,
+    formatDistance,
+    formatOdometer: ({ odometer, odometerUnit }) =>
+      odometer === null ? 'No reading yet' : formatDistance(odometer, odometerUnit),
     formatDate,
     formatRelativeDate: (date) => RELATIVE_DAY_LABELS[countDaysBetween(today, date)] ?? formatDate(date),
     formatDay: (date) => RELATIVE_DAY_LABELS[countDaysBetween(today, date)] ?? formatDayAndMonth(date),

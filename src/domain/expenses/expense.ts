@@ -1,5 +1,6 @@
 import type { CalendarDate, Timestamp } from '../common/calendarDate';
-import type { Money } from '../common/money';
+import type { CurrencyCode, Money } from '../common/money';
+import type { EnergyType } from '../fuel/energyType';
 
 export const EXPENSE_CATEGORIES = [
   'fuel',
@@ -8,6 +9,8 @@ export const EXPENSE_CATEGORIES = [
   'parking',
   'toll',
   'tax',
+  'loan',
+  'wash',
   'other',
 ] as const;
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
@@ -19,42 +22,61 @@ export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
   parking: 'Parking',
   toll: 'Toll',
   tax: 'Tax',
+  loan: 'Loan or lease',
+  wash: 'Wash',
   other: 'Other',
 };
 
 /** The limit of one fill, in liters, kWh or kg. */
 export const MAX_FILL_QUANTITY = 500;
 
-export interface Expense extends Money {
+/** An expense in the `fuel` category is a fill: fuel, a charge or an additive. */
+export interface Expense {
   id: string;
   vehicleId: string;
   date: CalendarDate;
   category: ExpenseCategory;
+  /** Above 0, except for a fill, which can also be free (0) or unpriced (null). */
+  amountHundredths: number | null;
+  currency: CurrencyCode;
   odometer: number | null;
-  /** Only a `fuel` expense has a quantity, in one of these three fields. */
-  liters: number | null;
-  kilowattHours: number | null;
-  kilograms: number | null;
+  isOdometerConfirmed: boolean;
+  /** Set exactly when this is a fill. */
+  energyType: EnergyType | null;
+  /** In the `storedUnit` of `energyType`. */
+  quantity: number | null;
+  /** The distance since the previous fill, from an imported log that has no odometer. */
+  tripDistance: number | null;
   isFullTank: boolean;
   /** Whether a fill between the previous logged one and this one was not logged. */
   hasMissedFill: boolean;
-  /** Whether this is a second fuel or an additive, which fuel economy ignores. */
-  isSecondaryFuel: boolean;
   note: string | null;
-  /** Set when this expense is the cost of a maintenance record. */
-  maintenanceRecordId: string | null;
+  /** Set when this is the cost of a service record. The record then holds the reading and the notes. */
+  serviceRecordId: string | null;
+  recurringExpenseId: string | null;
+  importBatchId: string | null;
   createdAt: Timestamp;
 }
-
-export const EMPTY_QUANTITIES = { liters: null, kilowattHours: null, kilograms: null };
 
 /** The values of an expense's optional fields when none is entered. */
 export const EMPTY_EXPENSE_DETAILS = {
   odometer: null,
-  ...EMPTY_QUANTITIES,
+  isOdometerConfirmed: false,
+  energyType: null,
+  quantity: null,
+  tripDistance: null,
   isFullTank: false,
   hasMissedFill: false,
-  isSecondaryFuel: false,
   note: null,
-  maintenanceRecordId: null,
+  serviceRecordId: null,
+  recurringExpenseId: null,
+  importBatchId: null,
 } satisfies Partial<Expense>;
+
+/** Returns null for a free or unpriced fill. */
+export function findCost({
+  amountHundredths,
+  currency,
+}: Pick<Expense, 'amountHundredths' | 'currency'>): Money | null {
+  return amountHundredths ? { amountHundredths, currency } : null;
+}

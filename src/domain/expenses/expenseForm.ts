@@ -9,11 +9,11 @@ import {
 } from '../common/fieldSchemas';
 import type { Region } from '../common/region';
 import type { FuelUnit } from '../fuel/fuelUnit';
-import { EMPTY_QUANTITIES, EXPENSE_CATEGORIES, MAX_FILL_QUANTITY, type Expense } from './expense';
+import { EXPENSE_CATEGORIES, MAX_FILL_QUANTITY, type Expense } from './expense';
 
 export const QUANTITY_FRACTION_DIGITS = 3;
 
-export type ExpenseDetails = Omit<Expense, 'id' | 'createdAt' | 'maintenanceRecordId' | 'isSecondaryFuel'>;
+export type ExpenseDetails = Pick<Expense, Exclude<keyof ExpenseFields, 'amount'> | 'amountHundredths'>;
 
 export type ExpenseFields = Pick<
   Expense,
@@ -80,15 +80,11 @@ export function createExpenseSchema({
     .transform(({ amount, quantity, ...fields }, context) => {
       const amountError = findMinorUnitError(amount, fields.currency);
       if (amountError) context.addIssue({ code: 'custom', path: ['amount'], message: amountError });
-      const details = { ...fields, amountHundredths: amount, ...EMPTY_QUANTITIES };
+      const details = { ...fields, amountHundredths: amount, quantity };
       if (quantity === null) return details;
 
       const fuelUnit = getVehicleFuelUnit(fields.vehicleId);
-      const storedQuantity = toStoredQuantity(
-        quantity,
-        fuelUnit,
-        storedExpense?.[fuelUnit.quantityField] ?? 0,
-      );
+      const storedQuantity = toStoredQuantity(quantity, fuelUnit, storedExpense?.quantity ?? 0);
       if (storedQuantity > MAX_FILL_QUANTITY) {
         const maxQuantity = Math.floor(MAX_FILL_QUANTITY / fuelUnit.storedQuantityPerUnit);
         context.addIssue({
@@ -97,6 +93,6 @@ export function createExpenseSchema({
           message: `Enter at most ${maxQuantity} ${fuelUnit.symbol}.`,
         });
       }
-      return { ...details, [fuelUnit.quantityField]: storedQuantity };
+      return { ...details, quantity: storedQuantity };
     });
 }

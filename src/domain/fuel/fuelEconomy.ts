@@ -1,12 +1,15 @@
 import { compareByDate, type CalendarDate } from '../common/calendarDate';
 import { convertDistance, convertVolume, ECONOMY_UNIT_LABELS, type EconomyUnit } from '../common/units';
 import type { Expense } from '../expenses/expense';
+import type { OdometerMark } from '../odometer/odometer';
 import type { Vehicle } from '../vehicles/vehicle';
-import { getQuantityField, type QuantityField } from './fuelUnit';
+import type { StoredUnit } from './energyType';
+import { getStoredUnit } from './fuelUnit';
 
 export interface Fill extends Pick<Expense, 'id' | 'date' | 'odometer' | 'isFullTank' | 'hasMissedFill'> {
-  /** In liters, kWh or kg, by the vehicle's fuel type. */
+  /** In liters, kWh or kg, by the fill's energy type. */
   quantity: number | null;
+  mark: OdometerMark | null;
 }
 
 /** A distance in the vehicle's unit, and the liters, kWh or kg used for it. */
@@ -26,7 +29,7 @@ export interface Economy {
   unitLabel: string;
 }
 
-const UNIT_LABELS: Record<QuantityField, Record<EconomyUnit, string>> = {
+const UNIT_LABELS: Record<StoredUnit, Record<EconomyUnit, string>> = {
   liters: ECONOMY_UNIT_LABELS,
   kilowattHours: { litersPer100Km: 'kWh/100 km', kmPerLiter: 'km/kWh', usMpg: 'mi/kWh', ukMpg: 'mi/kWh' },
   kilograms: { litersPer100Km: 'kg/100 km', kmPerLiter: 'km/kg', usMpg: 'mi/kg', ukMpg: 'mi/kg' },
@@ -48,18 +51,6 @@ export function sortFills(fills: Fill[]): Fill[] {
   return sortedFills;
 }
 
-/** Treats an odometer as not entered when it is outside the range of its two neighbors, which agree with each other. */
-function removeMistypedOdometers(sortedFills: Fill[]): Fill[] {
-  const readings = sortedFills.flatMap(({ id, odometer }) => (odometer === null ? [] : { id, odometer }));
-  const mistypedReadings = readings.filter(({ odometer }, index) => {
-    const [previous, next] = [readings[index - 1], readings[index + 1]];
-    if (!previous || !next || previous.odometer > next.odometer) return false;
-    return odometer < previous.odometer || odometer > next.odometer;
-  });
-  const mistypedIds = new Set(mistypedReadings.map(({ id }) => id));
-  return sortedFills.map((fill) => (mistypedIds.has(fill.id) ? { ...fill, odometer: null } : fill));
-}
-
 /** `fills` are in entry order. An interval with a missed fill or an unknown quantity is omitted. */
 export function listTankIntervals(fills: Fill[]): TankInterval[] {
   const intervals: TankInterval[] = [];
@@ -67,9 +58,11 @@ export function listTankIntervals(fills: Fill[]): TankInterval[] {
   let startOdometer: number | null = null;
   let quantity = 0;
 
-  const sortedFills = removeMistypedOdometers(sortFills(fills));
+  const sortedFills = sortFills(
+    fills.map((fill) => (fill.mark === 'mistyped' ? { ...fill, odometer: null } : fill)),
+  );
   for (const [index, fill] of sortedFills.entries()) {
-    if (fill.hasMissedFill || fill.quantity === null) startOdometer = null;
+    if (fill.hasMissedFill || fill.quantity === null || fill.mark === 'restart') startOdometer = null;
     quantity += fill.quantity ?? 0;
     // Of consecutive full fills at one odometer, as when a pump stops at a payment limit, the last fills the tank.
     const nextFill = sortedFills[index + 1];
@@ -97,8 +90,8 @@ export function calculateEconomy(
   vehicle: Pick<Vehicle, 'fuelType' | 'odometerUnit'>,
   economyUnit: EconomyUnit,
 ): Economy {
-  const quantityField = getQuantityField(vehicle);
-  const isVolume = quantityField === 'liters';
+  const storedUnit = getStoredUnit(vehicle);
+  const isVolume = storedUnit === 'liters';
   const kilometers = convertDistance(distance, vehicle.odometerUnit, 'km');
   const miles = convertDistance(distance, vehicle.odometerUnit, 'mi');
   const values: Record<EconomyUnit, number> = {
@@ -107,5 +100,5 @@ export function calculateEconomy(
     usMpg: miles / (isVolume ? convertVolume(quantity, 'liter', 'usGallon') : quantity),
     ukMpg: miles / (isVolume ? convertVolume(quantity, 'liter', 'ukGallon') : quantity),
   };
-  return { value: values[economyUnit], unitLabel: UNIT_LABELS[quantityField][economyUnit] };
+  return { value: values[economyUnit], unitLabel: UNIT_LABELS[storedUnit][economyUnit] };
 }

@@ -1,5 +1,6 @@
 import type { DateRange } from '../common/calendarDate';
-import { sumCurrency, type CurrencyCode, type Money } from '../common/money';
+import type { CurrencyCode } from '../common/money';
+import type { Expense } from '../expenses/expense';
 import {
   listTankIntervals,
   sortFills,
@@ -12,7 +13,7 @@ import {
 // With fewer intervals, the unknown tank levels at both ends dominate an estimate.
 const MIN_ESTIMATE_INTERVAL_COUNT = 4;
 
-export type PaidFill = Fill & Money;
+export type PaidFill = Fill & Pick<Expense, 'amountHundredths' | 'currency'>;
 
 export interface FuelReport {
   /** Empty when `total` is an estimate. */
@@ -33,9 +34,12 @@ function getConsumptionRate({ quantity, distance }: Consumption): number {
 }
 
 function calculateUnitPrice(fills: PaidFill[], currency: CurrencyCode): number | null {
-  const pricedFills = fills.filter((fill) => fill.currency === currency && fill.quantity !== null);
+  const pricedFills = fills.filter(
+    (fill) => fill.currency === currency && fill.amountHundredths && fill.quantity !== null,
+  );
   const quantity = pricedFills.reduce((sum, fill) => sum + (fill.quantity ?? 0), 0);
-  return quantity > 0 ? sumCurrency(pricedFills, currency).amountHundredths / 100 / quantity : null;
+  const amountHundredths = pricedFills.reduce((sum, fill) => sum + (fill.amountHundredths ?? 0), 0);
+  return quantity > 0 ? amountHundredths / 100 / quantity : null;
 }
 
 /** Reports on the intervals that end within `range`. */

@@ -1,6 +1,7 @@
 import type { Region } from '../common/region';
 import { convertVolume, type VolumeUnit } from '../common/units';
 import { EXPENSE_CATEGORY_LABELS } from '../expenses/expense';
+import { ENERGY_DEFINITIONS } from '../fuel/energyType';
 import type { Vehicle } from '../vehicles/vehicle';
 import { escapeFormula } from './csvFormula';
 import type { HistoryEntry } from './historyEntry';
@@ -20,12 +21,13 @@ function formatTextCell(text: string | null): string {
   return text ? `"${escapeFormula(text).replaceAll('"', '""')}"` : '';
 }
 
-function formatFillFlags({ category, isFullTank, hasMissedFill, isSecondaryFuel }: HistoryEntry): string[] {
-  if (category !== 'fuel') return ['', '', ''];
+function formatFillFlags({ energyType, isFullTank, hasMissedFill }: HistoryEntry): string[] {
+  if (energyType === null) return ['', '', ''];
+  const isSecondaryFuel = energyType === 'secondFuel' || energyType === 'adblue';
   return [isFullTank, hasMissedFill, isSecondaryFuel].map((flag) => (flag ? 'Yes' : 'No'));
 }
 
-/** Returns the fills, expenses and maintenance records, with the separators that a spreadsheet in `region` expects. */
+/** Returns the fills, expenses and service records, with the separators that a spreadsheet in `region` expects. */
 export function createHistoryCsv(
   entries: HistoryEntry[],
   { vehicle, volumeUnit, region }: CsvContext,
@@ -43,7 +45,7 @@ export function createHistoryCsv(
       : (amountHundredths / 100).toFixed(2).replace('.', decimalSeparator);
   }
 
-  const records = [
+  const rows = [
     [
       'Date',
       'Vehicle',
@@ -63,7 +65,10 @@ export function createHistoryCsv(
   ];
   for (const entry of entries) {
     if (entry.category === 'reading') continue;
-    records.push([
+    const { energyType, quantity } = entry;
+    const quantities =
+      energyType && quantity ? { [ENERGY_DEFINITIONS[energyType].storedUnit]: quantity } : {};
+    rows.push([
       entry.date,
       formatTextCell(vehicle.nickname),
       EXPENSE_CATEGORY_LABELS[entry.category],
@@ -71,12 +76,14 @@ export function createHistoryCsv(
       formatAmountCell(entry.amountHundredths),
       entry.currency,
       formatNumberCell(entry.odometer),
-      formatNumberCell(entry.liters && convertVolume(entry.liters, 'liter', volumeUnit)),
-      formatNumberCell(entry.kilowattHours),
-      formatNumberCell(entry.kilograms),
+      formatNumberCell(
+        quantities.liters === undefined ? null : convertVolume(quantities.liters, 'liter', volumeUnit),
+      ),
+      formatNumberCell(quantities.kilowattHours ?? null),
+      formatNumberCell(quantities.kilograms ?? null),
       ...formatFillFlags(entry),
       formatTextCell(entry.note),
     ]);
   }
-  return BYTE_ORDER_MARK + records.map((cells) => `${cells.join(delimiter)}\r\n`).join('');
+  return BYTE_ORDER_MARK + rows.map((cells) => `${cells.join(delimiter)}\r\n`).join('');
 }

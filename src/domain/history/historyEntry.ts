@@ -1,17 +1,21 @@
 import type { Expense, ExpenseCategory } from '../expenses/expense';
 import type { Vehicle } from '../vehicles/vehicle';
 
-/**
- * An expense, a maintenance record with its cost, or an odometer reading: one row of a CSV file.
- * A `fuel` entry without an amount is a missed fill, which is stored as an odometer reading.
- */
-export interface HistoryEntry extends Omit<
+/** An expense, a service record with its cost, or an odometer reading: one row of a CSV file. */
+export interface HistoryEntry extends Pick<
   Expense,
-  'id' | 'vehicleId' | 'createdAt' | 'maintenanceRecordId' | 'category' | 'amountHundredths'
+  | 'date'
+  | 'amountHundredths'
+  | 'currency'
+  | 'odometer'
+  | 'energyType'
+  | 'quantity'
+  | 'isFullTank'
+  | 'hasMissedFill'
+  | 'note'
 > {
   category: ExpenseCategory | 'reading';
-  amountHundredths: number | null;
-  /** Set exactly when the entry is a maintenance record. */
+  /** The jobs of a service record. */
   title: string | null;
 }
 

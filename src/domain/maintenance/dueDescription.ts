@@ -29,6 +29,8 @@ function describeRemainingDays(remainingDays: number): Remainder {
 
 /** Describes what remains until the limit that is reached first. */
 export function describeRemainder(status: DueStatus, unit: DistanceUnit, formatter: Formatter): Remainder {
+  if (status.remainingDays === null && status.remainingDistance === null)
+    return { value: 'No', unit: 'reading yet' };
   if (status.firstLimit === 'date') return describeRemainingDays(status.remainingDays ?? 0);
   const remainingDistance = status.remainingDistance ?? 0;
   if (remainingDistance === 0) return { value: 'Due', unit: 'now' };
@@ -97,6 +99,7 @@ export function getElapsedFraction({
   const intervalDistance = reminder.repeatDistance ?? DEFAULT_INTERVAL.distance;
   const [remaining, interval] =
     firstLimit === 'date' ? [remainingDays, intervalDays] : [remainingDistance, intervalDistance];
-  if (remaining === null || remaining <= 0) return 1;
+  if (remaining === null) return 0;
+  if (remaining <= 0) return 1;
   return remaining >= interval ? 0 : 1 - remaining / interval;
 }

@@ -24,7 +24,7 @@ export interface DueStatus {
   state: DueState;
   /** Negative past the due date. */
   remainingDays: number | null;
-  /** Negative past the due odometer. */
+  /** Negative past the due odometer. Null also when the vehicle has no reading. */
   remainingDistance: number | null;
   /** The forecast date of the due odometer. It precedes today when the last reading is stale. */
   estimatedDate: CalendarDate | null;
@@ -76,15 +76,20 @@ function getDistanceUrgency(
 /** Sorts the most urgent first. */
 export function compareUrgency(first: Urgency, second: Urgency): number {
   const stateOrder = DUE_STATES.indexOf(first.state) - DUE_STATES.indexOf(second.state);
-  return stateOrder || first.expectedDays - second.expectedDays;
+  // The difference of two infinite `expectedDays` is NaN.
+  return stateOrder || first.expectedDays - second.expectedDays || 0;
 }
 
 export function getDueStatus(reminder: Reminder, context: DueContext): DueStatus {
   const { vehicle, today, forecast } = context;
   const { dueDate, dueOdometer } = reminder;
   const remainingDays = dueDate === null ? null : countDaysBetween(today, dueDate);
-  const remainingDistance = dueOdometer === null ? null : dueOdometer - vehicle.odometer;
-  const canEstimate = forecast !== null && dueOdometer !== null && dueOdometer >= vehicle.odometer;
+  // Both distances are displayed as whole numbers, so a difference that the owner cannot see is none.
+  const remainingDistance =
+    dueOdometer === null || vehicle.odometer === null
+      ? null
+      : Math.round(dueOdometer) - Math.round(vehicle.odometer);
+  const canEstimate = forecast !== null && dueOdometer !== null && (remainingDistance ?? -1) >= 0;
   const estimatedDate = canEstimate ? estimateDateAtOdometer(forecast, dueOdometer) : null;
 
   const dateUrgency = getDateUrgency(remainingDays);

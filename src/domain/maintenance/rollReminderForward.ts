@@ -1,5 +1,4 @@
 import { addMonths, getNextRecurrence, type CalendarDate } from '../common/calendarDate';
-import type { OdometerReading } from '../odometer/odometer';
 import { getReminderKind, type Reminder } from './reminder';
 
 function getNextDates(
@@ -16,11 +15,24 @@ function getNextDates(
   return { dueDate: getNextRecurrence(startDate, repeatMonths, afterDate), recurrenceStartDate: startDate };
 }
 
-/** Returns the reminder after `completion`. A limit with no repeat is dropped; with no repeat at all, it is done. */
-export function rollReminderForward(reminder: Reminder, completion: OdometerReading): Reminder {
+/** The date of a job, and its reading if one is known. */
+export interface Completion {
+  date: CalendarDate;
+  odometer: number | null;
+}
+
+/**
+ * Returns the reminder after `completion`. A limit with no repeat is dropped; with no repeat at all, it is done.
+ * A reminder that repeats only by distance cannot move without `completion.odometer`.
+ */
+export function rollReminderForward(reminder: Reminder, completion: Completion): Reminder {
+  const { repeatMonths, repeatDistance } = reminder;
+  if (repeatMonths === null && repeatDistance === null) return { ...reminder, isDone: true };
+
   const { dueDate, recurrenceStartDate } = getNextDates(reminder, completion.date);
-  const dueOdometer = reminder.repeatDistance === null ? null : completion.odometer + reminder.repeatDistance;
-  if (dueDate === null && dueOdometer === null) return { ...reminder, isDone: true };
+  const dueOdometer =
+    repeatDistance === null || completion.odometer === null ? null : completion.odometer + repeatDistance;
+  if (dueDate === null && dueOdometer === null) return reminder;
 
   return {
     ...reminder,

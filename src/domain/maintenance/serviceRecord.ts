@@ -1,55 +1,36 @@
-import { z } from 'zod';
-import type { CalendarDate } from '../common/calendarDate';
-import {
-  allowBlank,
-  createAmountSchema,
-  createNameSchema,
-  findMinorUnitError,
-  noteSchema,
-  odometerSchema,
-} from '../common/fieldSchemas';
+import type { CalendarDate, Timestamp } from '../common/calendarDate';
 import type { Money } from '../common/money';
-import type { Region } from '../common/region';
+import { EXPENSE_CATEGORY_LABELS, type ExpenseCategory } from '../expenses/expense';
 
-/** Completed service work. Its cost is the expense whose `maintenanceRecordId` is this record's `id`. */
-export interface MaintenanceRecord {
+/** One visit to a workshop, or one renewal. */
+export interface ServiceRecord {
   id: string;
   vehicleId: string;
-  reminderId: string | null;
-  title: string;
   date: CalendarDate;
   odometer: number | null;
+  isOdometerConfirmed: boolean;
+  /** The category of the cost: `service`, or for a renewal such as a policy, its own. */
+  category: ExpenseCategory;
+  workshop: string | null;
   notes: string | null;
+  importBatchId: string | null;
+  createdAt: Timestamp;
 }
 
-export interface RecordWithCost extends MaintenanceRecord {
+export interface ServiceJob {
+  title: string;
+  /** The reminder that this job completes. */
+  reminderId: string | null;
+}
+
+/** A service record with its jobs and its cost, which is stored as one linked expense. */
+export interface ServiceVisit extends ServiceRecord {
+  /** Empty for a Service expense that names no job. */
+  jobs: ServiceJob[];
   cost: Money | null;
 }
 
-export type RecordDetails = Omit<RecordWithCost, 'id' | 'vehicleId' | 'reminderId'>;
-
-export type RecordFields = Record<keyof RecordDetails | 'currency', string>;
-
-const ZERO_AMOUNT_PATTERN = /^\s*0+([.,]0*)?\s*$/;
-
-export function createRecordSchema(region: Region): z.ZodType<RecordDetails, RecordFields> {
-  return z
-    .object({
-      title: createNameSchema('Enter what was done.'),
-      date: z.iso.date(),
-      odometer: allowBlank(odometerSchema),
-      // A cost of 0, as for a recall repair, means that there is no expense.
-      cost: z
-        .string()
-        .transform((text) => text.replace(ZERO_AMOUNT_PATTERN, ''))
-        .pipe(allowBlank(createAmountSchema(region))),
-      currency: z.string(),
-      notes: noteSchema,
-    })
-    .transform(({ cost, currency, ...details }, context) => {
-      if (cost === null) return { ...details, cost };
-      const message = findMinorUnitError(cost, currency);
-      if (message) context.addIssue({ code: 'custom', path: ['cost'], message });
-      return { ...details, cost: { amountHundredths: cost, currency } };
-    });
+/** Returns `Oil and filter, Tire rotation`, or the category's label for a visit without jobs. */
+export function formatVisitTitle({ jobs, category }: Pick<ServiceVisit, 'jobs' | 'category'>): string {
+  return jobs.map(({ title }) => title).join(', ') || EXPENSE_CATEGORY_LABELS[category];
 }

@@ -1,7 +1,5 @@
 import { addDays, countDaysBetween, type CalendarDate } from '../common/calendarDate';
-import { convertDistance } from '../common/units';
-import type { Vehicle } from '../vehicles/vehicle';
-import { MAX_PLAUSIBLE_KM_PER_DAY, type OdometerReading } from './odometer';
+import type { OdometerReading } from './odometer';
 
 /** The number of most recent days with a reading that a forecast uses. */
 export const FORECAST_READING_COUNT = 20;
@@ -18,31 +16,30 @@ export interface DistanceForecast {
 }
 
 /**
- * Estimates the daily distance as the median rate over all pairs of `readings` (Theil-Sen), which one
- * mistyped reading cannot skew. Returns null without two recent readings at least 14 days apart.
+ * Estimates the daily distance as the median rate over all pairs of `readings` (Theil-Sen), which one long
+ * trip cannot skew. `readings` must fit together, with no restart among them.
+ * Returns null without two recent readings at least 14 days apart.
  */
 export function estimateDistanceForecast(
-  vehicle: Pick<Vehicle, 'odometer' | 'odometerUnit'>,
   readings: OdometerReading[],
   today: CalendarDate,
 ): DistanceForecast | null {
   const samples = readings
     .map(({ date, odometer }) => ({ odometer, ageDays: countDaysBetween(date, today) }))
-    .filter(({ odometer, ageDays }) => odometer <= vehicle.odometer && ageDays <= MAX_READING_AGE_DAYS);
-  const maxRate = convertDistance(MAX_PLAUSIBLE_KM_PER_DAY, 'km', vehicle.odometerUnit);
+    .filter(({ ageDays }) => ageDays <= MAX_READING_AGE_DAYS);
   const rates = samples
     .flatMap((earlier) =>
       samples
         .filter((later) => earlier.ageDays - later.ageDays >= MIN_INTERVAL_DAYS)
         .map((later) => (later.odometer - earlier.odometer) / (earlier.ageDays - later.ageDays)),
     )
-    .filter((rate) => rate >= 0 && rate <= maxRate)
     .sort((first, second) => first - second);
 
   const dailyDistance = rates[Math.floor(rates.length / 2)];
   if (!dailyDistance) return null;
   const originAgeDays = Math.min(...samples.map(({ ageDays }) => ageDays));
-  return { dailyDistance, origin: { date: addDays(today, -originAgeDays), odometer: vehicle.odometer } };
+  const odometer = Math.max(...samples.map((sample) => sample.odometer));
+  return { dailyDistance, origin: { date: addDays(today, -originAgeDays), odometer } };
 }
 
 /** Returns the date on which the vehicle is expected to reach `odometer`, or null beyond ten years. */

@@ -1,9 +1,5 @@
-import { countDaysBetween, type CalendarDate } from '../common/calendarDate';
-import { convertDistance } from '../common/units';
-import type { Vehicle } from '../vehicles/vehicle';
+import type { CalendarDate, Timestamp } from '../common/calendarDate';
 
-/** The `odometer` of a vehicle whose owner has entered no reading. */
-export const UNKNOWN_ODOMETER = 0;
 export const MAX_ODOMETER = 9_999_999;
 export const MAX_PLAUSIBLE_KM_PER_DAY = 2000;
 
@@ -12,13 +8,27 @@ export interface OdometerReading {
   odometer: number;
 }
 
-/** Returns whether `reading` exceeds the vehicle's by more than can be driven since `lastReadingDate`. */
-export function isImplausibleJump(
-  vehicle: Pick<Vehicle, 'odometer' | 'odometerUnit'>,
-  lastReadingDate: CalendarDate,
-  reading: OdometerReading,
-): boolean {
-  const dayCount = Math.max(1, countDaysBetween(lastReadingDate, reading.date));
-  const distanceKm = convertDistance(reading.odometer - vehicle.odometer, vehicle.odometerUnit, 'km');
-  return distanceKm > MAX_PLAUSIBLE_KM_PER_DAY * dayCount;
+/** The reading of a manual entry, an expense or a service record, with that entry's `id`. */
+export interface EntryReading extends OdometerReading {
+  id: string;
+  /** Whether the reading did not fit when it was entered, and the owner said that it is right. */
+  isOdometerConfirmed: boolean;
+  createdAt: Timestamp;
+}
+
+/** A reading that belongs to no expense or service record. */
+export interface ManualReading extends EntryReading {
+  vehicleId: string;
+  importBatchId: string | null;
+}
+
+/**
+ * A `mistyped` reading counts in no figure. A `restart` is the first reading of a replaced or corrected odometer, so no
+ * distance spans from an earlier reading to it.
+ */
+export type OdometerMark = 'mistyped' | 'restart';
+
+export interface HistoryReading extends EntryReading {
+  source: 'manual' | 'expense' | 'serviceRecord';
+  mark: OdometerMark | null;
 }

@@ -1,7 +1,8 @@
 import { addMonths, type CalendarDate } from '../common/calendarDate';
 import type { DistanceUnit } from '../common/units';
+import type { FuelType } from '../fuel/fuelType';
 import { getReminderKind, type ReminderDetails } from '../maintenance/reminder';
-import type { FuelType, Vehicle } from '../vehicles/vehicle';
+import type { Vehicle } from '../vehicles/vehicle';
 
 interface Preset {
   title: string;
@@ -48,7 +49,7 @@ export function listPresetReminders(vehicle: Vehicle, today: CalendarDate): Remi
     const repeatDistance = preset.distance?.[vehicle.odometerUnit] ?? null;
     const limits = {
       dueDate: repeatMonths === null ? null : addMonths(today, repeatMonths),
-      dueOdometer: repeatDistance === null ? null : vehicle.odometer + repeatDistance,
+      dueOdometer: repeatDistance === null ? null : (vehicle.odometer ?? 0) + repeatDistance,
     };
     return {
       ...limits,

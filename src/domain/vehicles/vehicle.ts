@@ -1,18 +1,7 @@
 import type { Timestamp } from '../common/calendarDate';
 import type { CurrencyCode } from '../common/money';
 import type { DistanceUnit } from '../common/units';
-
-export const FUEL_TYPES = ['petrol', 'diesel', 'hybrid', 'electric', 'cng', 'other'] as const;
-export type FuelType = (typeof FUEL_TYPES)[number];
-
-export const FUEL_TYPE_LABELS: Record<FuelType, string> = {
-  petrol: 'Petrol',
-  diesel: 'Diesel',
-  hybrid: 'Hybrid',
-  electric: 'Electric',
-  cng: 'CNG',
-  other: 'Other',
-};
+import type { FuelType } from '../fuel/fuelType';
 
 export const BODY_TYPES = ['sedan', 'hatchback', 'wagon', 'suv', 'pickup', 'van', 'motorcycle'] as const;
 export type BodyType = (typeof BODY_TYPES)[number];
@@ -29,13 +18,19 @@ export interface Vehicle {
   year: number | null;
   plate: string | null;
   color: VehicleColor;
+  bodyType: BodyType;
   fuelType: FuelType;
-  /** The current reading. Every distance stored for this vehicle is in `odometerUnit`. */
-  odometer: number;
+  /** The current reading, which is derived from the history. Null when the history has no reading. */
+  odometer: number | null;
+  /** The unit of every distance that is stored for this vehicle. */
   odometerUnit: DistanceUnit;
   currency: CurrencyCode;
   createdAt: Timestamp;
   archivedAt: Timestamp | null;
+  /** When the owner closed the Dashboard's setup card. */
+  setupDismissedAt: Timestamp | null;
+  /** The import that created this vehicle. */
+  importBatchId: string | null;
 }
 
 /** Returns `2019 Honda Civic`, or an empty string when no part is known. */

@@ -7,14 +7,17 @@ import {
   odometerSchema,
 } from '../common/fieldSchemas';
 import { DISTANCE_UNITS } from '../common/units';
-import { UNKNOWN_ODOMETER } from '../odometer/odometer';
+import { FUEL_TYPES } from '../fuel/fuelType';
 import { vinSchema } from '../vin/vinSchema';
-import { FUEL_TYPES, VEHICLE_COLORS, type Vehicle } from './vehicle';
+import { BODY_TYPES, VEHICLE_COLORS, type Vehicle } from './vehicle';
 
 const MIN_MODEL_YEAR = 1886;
 const MAX_PLATE_LENGTH = 16;
 
-export type VehicleDetails = Omit<Vehicle, 'id' | 'createdAt' | 'archivedAt'>;
+export type VehicleDetails = Omit<
+  Vehicle,
+  'id' | 'createdAt' | 'archivedAt' | 'setupDismissedAt' | 'importBatchId'
+>;
 
 const fieldsSchema = z.object({
   nickname: z.string(),
@@ -24,6 +27,7 @@ const fieldsSchema = z.object({
   year: z.string(),
   plate: z.string(),
   color: z.enum(VEHICLE_COLORS),
+  bodyType: z.enum(BODY_TYPES),
   fuelType: z.enum(FUEL_TYPES),
   odometer: z.string(),
   odometerUnit: z.enum(DISTANCE_UNITS),
@@ -56,6 +60,6 @@ export function createVehicleSchema(currentYear: number): z.ZodType<VehicleDetai
     model: allowBlank(createTextSchema(MAX_NAME_LENGTH)),
     year: allowBlank(createYearSchema(currentYear + 1)),
     plate: allowBlank(createTextSchema(MAX_PLATE_LENGTH)),
-    odometer: allowBlank(odometerSchema).transform((odometer) => odometer ?? UNKNOWN_ODOMETER),
+    odometer: allowBlank(odometerSchema),
   });
 }

@@ -1,5 +1,5 @@
 import modelCodeGroups from '../../data/vinModelCodes.json';
-import type { FuelType } from '../vehicles/vehicle';
+import type { FuelType } from '../fuel/fuelType';
 import { findLatestYear } from './modelYear';
 import { splitVin } from './vinFormat';
 import type { VinMaker } from './vinMaker';

@@ -1,4 +1,4 @@
-import type { FuelType } from '../vehicles/vehicle';
+import type { FuelType } from '../fuel/fuelType';
 
 // The tables store each list as one string, which is parsed when it is first needed. docs/vin.md has examples.
 

@@ -32,7 +32,7 @@ it('reads the second fuel of a row as another fill', () => {
 
   expect(plans[0].entries).toMatchObject([
     { amountHundredths: 6000, isSecondaryFuel: false },
-    { amountHundredths: 2400, liters: 30, isSecondaryFuel: true },
+    { amountHundredths: 2400, quantity: 30, energyType: 'secondFuel' },
   ]);
 });
 

@@ -80,13 +80,15 @@ it.each([
 it('reads the fills of an electric vehicle as kWh', () => {
   const { plans } = previewFuelio({ log: ['2026-03-10,50000,42,1,12,,0,1,0,0'], tankType: 600 });
 
-  expect(plans[0].entries).toMatchObject([{ kilowattHours: 42, liters: null }]);
+  expect(plans[0].entries).toMatchObject([{ energyType: 'electricity', quantity: 42 }]);
 });
 
 it('reads a tank in kilograms as a CNG vehicle', () => {
   const { plans } = previewFuelio({ log: ['2026-03-10,50000,14,1,20,,0,1,0,0'], tankType: 500, fuelUnit: 4 });
 
-  expect(plans).toMatchObject([{ target: { fuelType: 'cng' }, entries: [{ kilograms: 14, liters: null }] }]);
+  expect(plans).toMatchObject([
+    { target: { fuelType: 'cng' }, entries: [{ energyType: 'cng', quantity: 14 }] },
+  ]);
 });
 
 it('maps built-in cost types by id and the owner’s own by name', () => {

@@ -71,7 +71,7 @@ it.each([
       'Date;Odometer;Trip;Quantity;Total price;Currency;Type;Fuel',
       '13.03.2026;50000;300;45,5;13,65;EUR;2;19',
     ],
-    [{ kilowattHours: 45.5, liters: null, isFullTank: false }],
+    [{ energyType: 'electricity', quantity: 45.5, isFullTank: false }],
   ],
   [
     'Spritmonitor with CNG and petrol',
@@ -80,10 +80,7 @@ it.each([
       '13.03.2026;50000;300;14,2;18,65;EUR;1;13',
       '14.03.2026;50100;100;9,5;16,20;EUR;1;7',
     ],
-    [
-      { kilograms: 14.2, liters: null },
-      { kilograms: null, liters: 9.5 },
-    ],
+    [{ energyType: 'cng', quantity: 14.2 }, { quantity: 9.5 }],
   ],
   [
     'LubeLogger fuel',
@@ -91,7 +88,7 @@ it.each([
       'Date,Odometer,FuelConsumed,Cost,FuelEconomy,IsFillToFull,MissedFuelUp',
       '3/13/2026,50000,40.125,60.25,6.5,False,True',
     ],
-    [{ liters: 40.125, amountHundredths: 6025, isFullTank: false, hasMissedFill: true }],
+    [{ quantity: 40.125, amountHundredths: 6025, isFullTank: false, hasMissedFill: true }],
   ],
   [
     'LubeLogger services',
@@ -123,7 +120,7 @@ it.each([
       'Start Date,Start Odometer,Purpose,Client,Rate,Deduction',
       '3/16/2026,50300,Work,,0.5,12',
     ],
-    [{ liters: expect.closeTo(45.46), isFullTank: true }, { category: 'insurance' }],
+    [{ quantity: expect.closeTo(45.46), isFullTank: true }, { category: 'insurance' }],
   ],
   [
     'Simply Auto, whose date has three columns',
@@ -146,12 +143,12 @@ it.each([
       'Date;Fillup volume;Odometer;Total price;Currency;Fuel;Tank status after fillup',
       '3/13/2026;40.5;50000;60.25;USD;2;P',
     ],
-    [{ liters: 40.5, amountHundredths: 6025, currency: 'USD', isFullTank: false }],
+    [{ quantity: 40.5, amountHundredths: 6025, currency: 'USD', isFullTank: false }],
   ],
   [
     'a list of parts, whose quantity is not fuel',
     ['Date,Odometer,Item,Qty,Cost', '2026-03-10,50000,Spark plugs,4,32'],
-    [{ category: 'service', liters: null }],
+    [{ category: 'service' }],
   ],
   [
     'a spreadsheet that marks only its full tanks',
@@ -171,7 +168,7 @@ it.each([
   [
     'a fill above 500 liters, without its quantity',
     ['Date,Liters,Total', '2026-03-10,4050,60'],
-    [{ liters: null, warnings: [expect.stringContaining('4050')] }],
+    [{ quantity: null, warnings: [expect.stringContaining('4050')] }],
   ],
 ])('reads %s', (_name, lines, expectedEntries) => {
   expect(previewLines(lines)).toMatchObject({ questions: [], plans: [{ entries: expectedEntries }] });

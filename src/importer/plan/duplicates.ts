@@ -1,19 +1,14 @@
 import { convertDistance } from '../../domain/common/units';
 import type { HistoryEntry } from '../../domain/history/historyEntry';
 
-type Entry = Pick<
-  HistoryEntry,
-  'date' | 'category' | 'amountHundredths' | 'title' | 'odometer' | 'isSecondaryFuel'
->;
+type Entry = Pick<HistoryEntry, 'date' | 'category' | 'amountHundredths' | 'title' | 'odometer'>;
 
 /** Allows for the rounding of a unit conversion. */
 const ODOMETER_TOLERANCE = 2;
 
 // The currency is not part of the key: a file imported again with another currency has the same rows.
-function getEntryKey({ date, category, amountHundredths, title, isSecondaryFuel }: Entry): string {
-  // An unpriced fill of a secondary fuel is stored as a plain reading.
-  const storedCategory = isSecondaryFuel && amountHundredths === null ? 'reading' : category;
-  return `${date} ${storedCategory} ${amountHundredths ?? title}`;
+function getEntryKey({ date, category, amountHundredths, title }: Entry): string {
+  return `${date} ${category} ${amountHundredths ?? title}`;
 }
 
 /** Returns whether both can be the same reading, in the same unit or in different units. */

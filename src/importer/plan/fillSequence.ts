@@ -1,5 +1,5 @@
 import { compareByDate } from '../../domain/common/calendarDate';
-import { getQuantityField } from '../../domain/fuel/fuelUnit';
+import { getMainEnergyType } from '../../domain/fuel/fuelType';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { ImportRow, PlannedEntry, SkippedRow } from '../rows/importRow';
 import { compareEntries } from './entryOrder';
@@ -39,27 +39,13 @@ function listSkippedFillSuccessors(fills: PlannedEntry[], skippedRows: SkippedRo
   return successors;
 }
 
-/** Marks each fill of the main fuel that follows a skipped or unpriced one. `entries` are oldest first. */
+/** Marks each fill of the main fuel that follows a skipped one. `entries` are oldest first. */
 export function markMissedFills(
   entries: PlannedEntry[],
   skippedRows: SkippedRow[],
   vehicle: Pick<Vehicle, 'fuelType'>,
 ): PlannedEntry[] {
-  const isMainFill = (entry: PlannedEntry): boolean =>
-    entry.category === 'fuel' &&
-    !entry.isSecondaryFuel &&
-    getQuantityField(vehicle, entry) === getQuantityField(vehicle);
-  const fills = entries.filter(isMainFill);
-  const successors = new Set([
-    ...listSkippedFillSuccessors(fills, skippedRows),
-    ...fills.filter((_, index) => fills[index - 1]?.amountHundredths === null),
-  ]);
-
-  return entries.map((entry) => {
-    if (successors.has(entry)) return { ...entry, hasMissedFill: true };
-    // A free charge of a plug-in hybrid leaves no gap in its petrol economy.
-    const isOtherUnpricedFill =
-      entry.category === 'fuel' && entry.amountHundredths === null && !isMainFill(entry);
-    return isOtherUnpricedFill ? { ...entry, isSecondaryFuel: true } : entry;
-  });
+  const fills = entries.filter(({ energyType }) => energyType === getMainEnergyType(vehicle));
+  const successors = new Set(listSkippedFillSuccessors(fills, skippedRows));
+  return entries.map((entry) => (successors.has(entry) ? { ...entry, hasMissedFill: true } : entry));
 }

@@ -1,6 +1,6 @@
 import { countDaysBetween } from '../../domain/common/calendarDate';
-import type { DistanceUnit } from '../../domain/common/units';
-import { isImplausibleJump, type OdometerReading } from '../../domain/odometer/odometer';
+import { convertDistance, type DistanceUnit } from '../../domain/common/units';
+import { MAX_PLAUSIBLE_KM_PER_DAY, type OdometerReading } from '../../domain/odometer/odometer';
 import { compareEntries } from './entryOrder';
 
 const MIN_RATE_READING_COUNT = 3;
@@ -42,8 +42,7 @@ function omitJumps<Reading extends OdometerReading>(
       const neighbor = acceptedReadings.at(-1) ?? reading;
       const [earlier, later] =
         neighbor.odometer <= reading.odometer ? [neighbor, reading] : [reading, neighbor];
-      if (!isImplausibleJump({ odometer: earlier.odometer, odometerUnit }, earlier.date, later))
-        acceptedReadings.push(reading);
+      if (!isImplausibleJump(earlier, later, odometerUnit)) acceptedReadings.push(reading);
     }
     return acceptedReadings;
   }
@@ -76,4 +75,13 @@ export function listSuspectReadings<Reading extends OdometerReading>(
   const sequence = findLongestRisingSequence([...readings].sort(compareEntries));
   const consistentReadings = new Set(omitFinalOutlier(omitJumps(sequence, odometerUnit)));
   return readings.filter((reading) => !consistentReadings.has(reading));
+}
+
+export function isImplausibleJump(
+  earlier: OdometerReading,
+  later: OdometerReading,
+  unit: DistanceUnit,
+): boolean {
+  const dayCount = Math.max(1, countDaysBetween(earlier.date, later.date));
+  return convertDistance(later.odometer - earlier.odometer, unit, 'km') > MAX_PLAUSIBLE_KM_PER_DAY * dayCount;
 }

@@ -1,8 +1,9 @@
 import { getYear, type CalendarDate } from '../../domain/common/calendarDate';
 import { MAX_NAME_LENGTH } from '../../domain/common/fieldSchemas';
+import type { FuelType } from '../../domain/fuel/fuelType';
 import type { VehicleHistory } from '../../domain/history/historyEntry';
 import type { Settings } from '../../domain/settings/settings';
-import { findActiveVehicle, type FuelType, type VehicleColor } from '../../domain/vehicles/vehicle';
+import { findActiveVehicle, type VehicleColor } from '../../domain/vehicles/vehicle';
 import {
   createVehicleSchema,
   type VehicleDetails,
@@ -93,6 +94,7 @@ export function createVehicleDetails(
     plate: '',
     odometer: '',
     color,
+    bodyType: 'sedan',
     fuelType: inferFuelType(rows, units),
     odometerUnit: findMostFrequent(rows.map(units.distanceUnit.getRowUnit)) ?? units.distanceUnit.unit,
     currency: findMostFrequent(rows.map(units.currency.getRowUnit)) ?? units.currency.unit,

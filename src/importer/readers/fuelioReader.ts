@@ -3,7 +3,7 @@ import { findUnits, type QuantityUnit } from '../../domain/common/unitNames';
 import type { DistanceUnit } from '../../domain/common/units';
 import { toKey } from '../../domain/common/words';
 import type { ExpenseCategory } from '../../domain/expenses/expense';
-import type { FuelType } from '../../domain/vehicles/vehicle';
+import type { FuelType } from '../../domain/fuel/fuelType';
 import { toCode } from '../cells/codeCells';
 import { parseSmallNumber } from '../cells/numberCells';
 import { findColumnIndex, mapNamedColumns } from '../columns/headerNames';

@@ -1,5 +1,4 @@
 import type { StatedUnits } from '../../domain/common/unitNames';
-import type { QuantityField } from '../../domain/fuel/fuelUnit';
 import type { HistoryEntry } from '../../domain/history/historyEntry';
 import type valueSynonyms from '../data/valueSynonyms.json';
 
@@ -10,11 +9,12 @@ export interface RowNotice {
 }
 
 /** A row of any format, in the units of the file. */
-export interface ImportRow extends Omit<HistoryEntry, 'currency' | QuantityField>, StatedUnits {
+export interface ImportRow extends Omit<HistoryEntry, 'currency' | 'energyType'>, StatedUnits {
   lineNumber: number;
   /** An empty string when the file names no vehicle. */
   vehicleName: string;
-  quantity: number | null;
+  /** Whether the file marks this fill as one of a second tank. */
+  isSecondaryFuel: boolean;
   /** Undefined for petrol, diesel and unnamed fuels. */
   fuelKind: keyof typeof valueSynonyms.fuelKinds | undefined;
   /** Whether nothing in the row indicates its `category`. */

@@ -28,11 +28,11 @@ function findImpliedQuantityUnit(
   readCell: FieldReader,
   fuelKind: ImportRow['fuelKind'],
 ): QuantityUnit | undefined {
-  const quantityField = selectQuantityField(readCell);
-  if (fuelKind === 'electricity' || quantityField === 'energy') return 'kilowattHour';
+  const storedUnit = selectQuantityField(readCell);
+  if (fuelKind === 'electricity' || storedUnit === 'energy') return 'kilowattHour';
   // Some countries sell CNG by volume, so its name must state the unit.
   const isWeighedGas = fuelKind === 'cng' && findUnits(readCell('fuelName')).quantityUnit === 'kilogram';
-  return isWeighedGas || quantityField === 'weight' ? 'kilogram' : undefined;
+  return isWeighedGas || storedUnit === 'weight' ? 'kilogram' : undefined;
 }
 
 /** Returns a function that finds a row's units: from its reader, else in its cells, else in the headers. */

@@ -38,9 +38,9 @@ function VehicleList({ vehicles, formatter }: { vehicles: Vehicle[]; formatter: 
       {vehicles.slice(0, MAX_LISTED_VEHICLES).map((vehicle) => (
         <RowContent
           key={vehicle.id}
-          leading={<VehicleDrawing bodyType="sedan" color={vehicle.color} width={64} />}
+          leading={<VehicleDrawing bodyType={vehicle.bodyType} color={vehicle.color} width={64} />}
           title={vehicle.nickname}
-          caption={formatter.formatDistance(vehicle.odometer, vehicle.odometerUnit)}
+          caption={formatter.formatOdometer(vehicle)}
         />
       ))}
       {unlistedCount > 0 && <RowContent title={`And ${formatCount(unlistedCount, 'more vehicle')}`} />}

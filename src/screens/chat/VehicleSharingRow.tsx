@@ -17,7 +17,10 @@ export function VehicleSharingRow(switchProps: VehicleSharingRowProps): ReactNod
   const vehicle = useActiveVehicle();
   const { formatDistance } = useFormatter();
   const caption = vehicle
-    ? joinLabels([formatVehicleModel(vehicle), formatDistance(vehicle.odometer, vehicle.odometerUnit)])
+    ? joinLabels([
+        formatVehicleModel(vehicle),
+        vehicle.odometer !== null && formatDistance(vehicle.odometer, vehicle.odometerUnit),
+      ])
     : 'Make, model, year and odometer, once you add a vehicle';
   return <SwitchRow title="Share vehicle data" caption={caption} color="info" {...switchProps} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { getCurrencyFractionDigits } from '../../domain/common/money';
-import { getQuantityField } from '../../domain/fuel/fuelUnit';
+import { getStoredUnit } from '../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -13,15 +13,15 @@ import { useFuelEntry } from './useFuelEntry';
 
 function VehicleFuelPanel({ vehicle, onClose }: { vehicle: Vehicle; onClose: () => void }): ReactNode {
   const { formatMoney } = useFormatter();
-  const { amountText, error, isUndone, savedExpense, pressKey, saveEntry, undoEntry } = useFuelEntry(vehicle);
-  const { label } = getCategoryAppearance('fuel', getQuantityField(vehicle));
+  const { amountText, error, isUndone, savedAmount, pressKey, saveEntry, undoEntry } = useFuelEntry(vehicle);
+  const { label } = getCategoryAppearance('fuel', getStoredUnit(vehicle));
 
-  if (savedExpense) {
+  if (savedAmount) {
     return (
       <DrivingMessage
         icon={error ? 'exclamation' : 'check'}
         color={error ? 'danger' : 'success'}
-        title={formatMoney(savedExpense)}
+        title={formatMoney(savedAmount)}
         message={error ?? `${label} logged for ${vehicle.nickname}`}
         secondaryAction={{ label: 'Undo', onPress: undoEntry }}
         primaryAction={{ label: 'Done', onPress: onClose }}

@@ -1,19 +1,17 @@
 import { useState } from 'react';
-import { deleteExpenseRow } from '../../db/expenses/expenseRepository';
 import { createAmountSchema } from '../../domain/common/fieldSchemas';
-import { getCurrencyFractionDigits } from '../../domain/common/money';
+import { getCurrencyFractionDigits, type Money } from '../../domain/common/money';
 import { applyKey, type KeypadKey } from '../../domain/driving/amountKeypad';
-import type { Expense } from '../../domain/expenses/expense';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useRuntime';
-import { saveExpense } from '../../services/expenses/expenseService';
+import { deleteExpense, saveExpense } from '../../services/expenses/expenseService';
 import { useDrivingAction } from './useDrivingAction';
 
 interface FuelEntry {
   amountText: string;
   error: string | null;
-  savedExpense: Expense | null;
+  savedAmount: Money | null;
   /** True from an undo until the next key press. */
   isUndone: boolean;
   pressKey: (key: KeypadKey) => void;
@@ -29,7 +27,7 @@ export function useFuelEntry({ id: vehicleId, currency }: Vehicle): FuelEntry {
   // One id for the whole entry, so that a double tap on Save stores one expense.
   const [expenseId] = useState(services.generateId);
   const [amountText, setAmountText] = useState('');
-  const [savedExpense, setSavedExpense] = useState<Expense | null>(null);
+  const [savedAmount, setSavedAmount] = useState<Money | null>(null);
   const [isUndone, setIsUndone] = useState(false);
 
   function pressKey(key: KeypadKey): void {
@@ -41,7 +39,7 @@ export function useFuelEntry({ id: vehicleId, currency }: Vehicle): FuelEntry {
   async function saveEntry(): Promise<void> {
     const amount = createAmountSchema(services.region).safeParse(amountText);
     if (!amount.success) return setError(amount.error.issues[0]?.message ?? null);
-    const expense = await saveExpense(services, {
+    await saveExpense(services, {
       id: expenseId,
       vehicleId,
       date: today,
@@ -51,19 +49,19 @@ export function useFuelEntry({ id: vehicleId, currency }: Vehicle): FuelEntry {
       isFullTank: true,
     });
     services.system.playSuccessHaptic();
-    setSavedExpense(expense);
+    setSavedAmount({ amountHundredths: amount.data, currency });
   }
 
   async function undoEntry(): Promise<void> {
-    await services.database.write((sql) => deleteExpenseRow(sql, expenseId));
-    setSavedExpense(null);
+    await deleteExpense(services, expenseId);
+    setSavedAmount(null);
     setIsUndone(true);
   }
 
   return {
     amountText,
     error,
-    savedExpense,
+    savedAmount,
     isUndone,
     pressKey,
     saveEntry: () => runAction(saveEntry),

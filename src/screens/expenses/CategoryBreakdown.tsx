@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { SpendingSummary } from '../../domain/expenses/spendingSummary';
-import { getQuantityField } from '../../domain/fuel/fuelUnit';
+import { getStoredUnit } from '../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
@@ -23,7 +23,7 @@ export function CategoryBreakdown({
     <Card>
       <SectionHeader title="By category" />
       {summary.categoryTotals.map((total) => {
-        const { label, color } = getCategoryAppearance(total.category, vehicle && getQuantityField(vehicle));
+        const { label, color } = getCategoryAppearance(total.category, vehicle && getStoredUnit(vehicle));
         const fraction = total.amountHundredths / summary.total.amountHundredths;
         return (
           <View key={total.category} accessible style={styles.category}>

@@ -5,7 +5,7 @@ import { SearchField } from '../../components/form/SearchField';
 import { IconButton } from '../../components/IconButton';
 import type { Option } from '../../components/option';
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../../domain/expenses/expense';
-import { getQuantityField } from '../../domain/fuel/fuelUnit';
+import { getStoredUnit } from '../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { SPACING } from '../../theme/metrics';
 import { getCategoryAppearance } from './categoryAppearance';
@@ -31,7 +31,7 @@ export function ExpenseFilterBar({
     { value: 'all', label: 'All' },
     ...EXPENSE_CATEGORIES.map((value) => ({
       value,
-      label: getCategoryAppearance(value, vehicle && getQuantityField(vehicle)).label,
+      label: getCategoryAppearance(value, vehicle && getStoredUnit(vehicle)).label,
     })),
   ];
 

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import type { ExpenseEntry } from '../../db/expenses/expenseQueries';
-import { findRecordWithCost } from '../../db/maintenance/serviceRecordRepository';
 import { joinDetails } from '../../domain/common/text';
-import { findDisplayQuantity, getFuelUnit, getQuantityField } from '../../domain/fuel/fuelUnit';
+import { findCost } from '../../domain/expenses/expense';
+import { findDisplayQuantity, getFuelUnit, getStoredUnit } from '../../domain/fuel/fuelUnit';
 import { useSettings } from '../../hooks/useAppState';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
 import { getFuelTerms } from '../fuel/fuelTerms';
 import { useEconomyFormatter } from '../fuel/useEconomyFormatter';
@@ -20,31 +18,30 @@ export function ExpenseRow({
   entry: ExpenseEntry;
   showsVehicle: boolean;
 }): ReactNode {
-  const { expense, vehicle, tankInterval } = entry;
+  const { expense, description, vehicle, tankInterval } = entry;
   const navigation = useAppNavigation();
-  const { database } = useServices();
-  const { runAction } = useFeedback();
   const { formatAmount, formatDistance, formatMoney, formatNumber, formatDay } = useFormatter();
   const formatEconomy = useEconomyFormatter(vehicle);
 
-  const fuelUnit = getFuelUnit(getQuantityField(vehicle, expense), useSettings().volumeUnit);
+  const fuelUnit = getFuelUnit(getStoredUnit(vehicle, expense), useSettings().volumeUnit);
   const quantity = findDisplayQuantity(expense, fuelUnit);
-  const { label, icon, color } = getCategoryAppearance(expense.category, fuelUnit.quantityField);
+  const { label, icon, color } = getCategoryAppearance(expense.category, fuelUnit.storedUnit);
   const isIncompleteFill = expense.category === 'fuel' && quantity === null && expense.odometer === null;
   const odometerText = expense.odometer !== null && formatDistance(expense.odometer, vehicle.odometerUnit);
 
-  /** The cost of a maintenance record is edited in that record's form. */
-  async function openForm(): Promise<void> {
-    const recordId = expense.maintenanceRecordId;
-    const record = recordId && (await database.read((sql) => findRecordWithCost(sql, recordId)));
-    if (record)
-      navigation.navigate('ServiceRecordForm', { vehicleId: vehicle.id, serviceRecordId: record.id });
-    else navigation.navigate('ExpenseForm', { vehicleId: vehicle.id, expenseId: expense.id });
+  const cost = findCost(expense);
+  const formatCost = showsVehicle || expense.currency !== vehicle.currency ? formatMoney : formatAmount;
+
+  /** The cost of a service record is edited in that record's form. */
+  function openForm(): void {
+    const { id: expenseId, vehicleId, serviceRecordId } = expense;
+    if (serviceRecordId) navigation.navigate('ServiceRecordForm', { vehicleId, serviceRecordId });
+    else navigation.navigate('ExpenseForm', { vehicleId, expenseId });
   }
 
   return (
     <ListRow
-      title={expense.note ?? label}
+      title={description ?? label}
       caption={joinDetails([
         formatDay(expense.date),
         showsVehicle && vehicle.nickname,
@@ -56,13 +53,11 @@ export function ExpenseRow({
           ? { label: getFuelTerms(vehicle).incompleteFillPrompt, color: 'accentText' }
           : undefined
       }
-      amount={
-        showsVehicle || expense.currency !== vehicle.currency ? formatMoney(expense) : formatAmount(expense)
-      }
+      amount={cost ? formatCost(cost) : undefined}
       icon={icon}
       color={color}
       trailing={null}
-      onPress={() => runAction(openForm)}
+      onPress={openForm}
     />
   );
 }

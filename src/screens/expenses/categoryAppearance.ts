@@ -1,7 +1,7 @@
 import type { IconName } from '../../components/Icon';
 import type { IconAppearance } from '../../components/IconBadge';
 import { EXPENSE_CATEGORY_LABELS, type ExpenseCategory } from '../../domain/expenses/expense';
-import type { QuantityField } from '../../domain/fuel/fuelUnit';
+import type { StoredUnit } from '../../domain/fuel/energyType';
 
 const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = {
   fuel: 'gas-pump',
@@ -10,15 +10,17 @@ const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = {
   parking: 'parking',
   toll: 'road',
   tax: 'landmark',
+  loan: 'file-invoice-dollar',
+  wash: 'soap',
   other: 'receipt',
 };
 
 /** Fuel that is measured in kWh is presented as Charging. */
 export function getCategoryAppearance(
   category: ExpenseCategory,
-  quantityField: QuantityField | null,
+  storedUnit: StoredUnit | null,
 ): IconAppearance & { label: string } {
-  if (category === 'fuel' && quantityField === 'kilowattHours')
+  if (category === 'fuel' && storedUnit === 'kilowattHours')
     return { label: 'Charging', icon: 'charging-station', color: category };
   return { label: EXPENSE_CATEGORY_LABELS[category], icon: CATEGORY_ICONS[category], color: category };
 }

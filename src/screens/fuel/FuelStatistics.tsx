@@ -8,7 +8,7 @@ import { findFuelReport } from '../../db/fuel/fillQueries';
 import { getCurrencyFractionDigits } from '../../domain/common/money';
 import { getPeriodRange, type ReportPeriod } from '../../domain/expenses/reportPeriod';
 import type { FuelReport } from '../../domain/fuel/fuelReport';
-import { getFuelUnit, getQuantityField } from '../../domain/fuel/fuelUnit';
+import { getFuelUnit, getStoredUnit } from '../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useSettings, useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -34,7 +34,7 @@ function FuelCards({ vehicle, report }: { vehicle: Vehicle; report: FuelReport }
   const { currency, odometerUnit } = vehicle;
   const { formatNumber } = useFormatter();
   const formatEconomy = useEconomyFormatter(vehicle);
-  const fuelUnit = getFuelUnit(getQuantityField(vehicle), useSettings().volumeUnit);
+  const fuelUnit = getFuelUnit(getStoredUnit(vehicle), useSettings().volumeUnit);
   const terms = getFuelTerms(vehicle);
   const priceFractionDigits = getCurrencyFractionDigits(currency) + 1;
 
@@ -76,7 +76,7 @@ export function FuelStatistics({ vehicle, period }: { vehicle: Vehicle; period: 
       [vehicle, period, today],
     ),
   );
-  const { label } = getCategoryAppearance('fuel', getQuantityField(vehicle));
+  const { label } = getCategoryAppearance('fuel', getStoredUnit(vehicle));
 
   return (
     <QueryView query={query}>

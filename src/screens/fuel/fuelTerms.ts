@@ -1,4 +1,4 @@
-import { getQuantityField } from '../../domain/fuel/fuelUnit';
+import { getStoredUnit } from '../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 
 const LIQUID_FUEL_TERMS = {
@@ -36,7 +36,7 @@ const CNG_TERMS: typeof LIQUID_FUEL_TERMS = {
   },
 };
 
-const TERMS_BY_QUANTITY_FIELD = {
+const TERMS_BY_STORED_UNIT = {
   liters: LIQUID_FUEL_TERMS,
   kilowattHours: ELECTRIC_TERMS,
   kilograms: CNG_TERMS,
@@ -44,5 +44,5 @@ const TERMS_BY_QUANTITY_FIELD = {
 
 /** Returns the wording for filling a tank, or for charging an electric vehicle. */
 export function getFuelTerms(vehicle: Vehicle): typeof LIQUID_FUEL_TERMS {
-  return TERMS_BY_QUANTITY_FIELD[getQuantityField(vehicle)];
+  return TERMS_BY_STORED_UNIT[getStoredUnit(vehicle)];
 }

@@ -5,7 +5,7 @@ import { RowContent } from '../../components/ListRow';
 import type { SqlReader } from '../../db/database';
 import { findDocumentByReminder } from '../../db/documents/documentRepository';
 import { findReminder } from '../../db/maintenance/reminderRepository';
-import { findLastReadingDate } from '../../db/odometer/odometerRepository';
+import { findLastReadingDate } from '../../db/odometer/readingQueries';
 import { getVehicle } from '../../db/vehicles/vehicleRepository';
 import { countDaysBetween, type CalendarDate } from '../../domain/common/calendarDate';
 import { odometerSchema } from '../../domain/common/fieldSchemas';
@@ -13,8 +13,7 @@ import type { VehicleDocument } from '../../domain/documents/document';
 import { describeLimits } from '../../domain/maintenance/dueDescription';
 import type { Reminder } from '../../domain/maintenance/reminder';
 import { rollReminderForward } from '../../domain/maintenance/rollReminderForward';
-import type { RecordDetails } from '../../domain/maintenance/serviceRecord';
-import { UNKNOWN_ODOMETER } from '../../domain/odometer/odometer';
+import type { RecordDetails } from '../../domain/maintenance/serviceRecordForm';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -22,9 +21,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
 import {
-  completeReminder,
-  undoCompletion,
-  type Completion,
+  createEmptyVisit,
+  deleteServiceRecord,
+  saveServiceRecord,
 } from '../../services/maintenance/serviceRecordService';
 import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
@@ -36,8 +35,8 @@ import { getMaintenanceIcon } from './reminderAppearance';
 // An older reading, stored under today's date, would skew the distance forecast.
 const MAX_PREFILLED_READING_AGE_DAYS = 7;
 
-function needsReadingToRepeat({ repeatDistance }: Reminder, odometer: number): boolean {
-  return repeatDistance !== null && odometer === UNKNOWN_ODOMETER;
+function needsReadingToRepeat({ repeatDistance }: Reminder, odometer: number | null): boolean {
+  return repeatDistance !== null && odometer === null;
 }
 
 function NextDuePreview({
@@ -47,7 +46,7 @@ function NextDuePreview({
 }: RecordFieldsProps & { reminder: Reminder }): ReactNode {
   const formatter = useFormatter();
   const [date, odometerText] = useWatch({ control, name: ['date', 'odometer'] });
-  const odometer = odometerSchema.safeParse(odometerText).data ?? vehicle.odometer;
+  const odometer = odometerSchema.safeParse(odometerText).data ?? null;
 
   function describeNextDue(): string {
     if (needsReadingToRepeat(reminder, odometer)) return 'Enter the odometer to see when it’s next due';
@@ -82,32 +81,40 @@ function MarkDoneForm({
     lastReadingDate !== null && countDaysBetween(lastReadingDate, today) <= MAX_PREFILLED_READING_AGE_DAYS;
   const services = useServices();
   const { runAction, showSuccess } = useFeedback();
-  const { confirmEntryReading } = useOdometerChecks();
+  const { checkEntryReading } = useOdometerChecks();
   const offerRenewal = useRenewalOffer();
   const form = useRecordForm(vehicle, {
     title: reminder.title,
     odometer: hasRecentReading && reminder.kind !== 'date' ? vehicle.odometer : null,
   });
 
-  async function announceCompletion(completion: Completion, document: VehicleDocument | null): Promise<void> {
+  async function announceCompletion(recordId: string, document: VehicleDocument | null): Promise<void> {
     // A renewal gets no Undo, which would restore a due date that the document no longer has.
     if (document && (await offerRenewal(vehicle, document))) return;
     showSuccess('Marked done', {
       label: 'Undo',
-      onPress: () => runAction(() => undoCompletion(services, completion)),
+      onPress: () => runAction(() => deleteServiceRecord(services, recordId)),
     });
   }
 
-  async function submitCompletion(details: RecordDetails): Promise<FormOutcome> {
-    if (needsReadingToRepeat(reminder, details.odometer ?? vehicle.odometer)) {
+  async function submitCompletion({ title, ...details }: RecordDetails): Promise<FormOutcome> {
+    if (needsReadingToRepeat(reminder, details.odometer)) {
       form.setError('odometer', { message: 'Enter the odometer reading.' }, { shouldFocus: true });
       return 'cancelled';
     }
-    if (!(await confirmEntryReading(vehicle, details))) return 'cancelled';
+    const check = await checkEntryReading(vehicle, details);
+    if (!check) return 'cancelled';
     const document = await services.database.read((sql) => findDocumentByReminder(sql, reminder.id));
-    const completion = await completeReminder(services, reminder, details);
+    const visit = {
+      ...createEmptyVisit(services, vehicle.id, details.date),
+      ...details,
+      ...check,
+      category: reminder.expenseCategory,
+      jobs: [{ title, reminderId: reminder.id }],
+    };
+    await saveServiceRecord(services, visit);
     // Not awaited, so that this form closes before the document's form opens.
-    void announceCompletion(completion, document);
+    void announceCompletion(visit.id, document);
     return 'done';
   }
 

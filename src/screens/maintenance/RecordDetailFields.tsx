@@ -7,7 +7,7 @@ import {
   createRecordSchema,
   type RecordDetails,
   type RecordFields,
-} from '../../domain/maintenance/serviceRecord';
+} from '../../domain/maintenance/serviceRecordForm';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';

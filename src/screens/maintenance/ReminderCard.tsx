@@ -6,7 +6,6 @@ import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
-import { upsertReminder } from '../../db/maintenance/reminderRepository';
 import { joinLabels } from '../../domain/common/text';
 import {
   describeDuePoint,
@@ -20,6 +19,7 @@ import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
+import { reopenReminder } from '../../services/maintenance/reminderService';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
 import { DUE_STATE_COLORS, getMaintenanceIcon } from './reminderAppearance';
@@ -29,7 +29,7 @@ import { useOpenReminder } from './useOpenReminder';
 export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: DueStatus }): ReactNode {
   const { reminder, state } = status;
   const openMarkDone = useOpenMarkDone();
-  const { database } = useServices();
+  const services = useServices();
   const formatter = useFormatter();
   const { runAction } = useFeedback();
   const openReminder = useOpenReminder();
@@ -42,8 +42,8 @@ export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: Du
     ? `was due ${describeLimits(reminder, vehicle.odometerUnit, formatter)}`
     : (describeEstimate(status, formatter) ?? describeDuePoint(status, vehicle.odometerUnit, formatter));
 
-  function reopenReminder(): Promise<void> {
-    return runAction(() => database.write((sql) => upsertReminder(sql, { ...reminder, isDone: false })));
+  function reopenDoneReminder(): Promise<void> {
+    return runAction(() => reopenReminder(services, reminder.id));
   }
 
   return (
@@ -72,7 +72,7 @@ export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: Du
             icon="undo"
             variant="raised"
             accessibilityLabel={`Reopen ${reminder.title}`}
-            onPress={reopenReminder}
+            onPress={reopenDoneReminder}
           />
         ) : (
           <IconButton

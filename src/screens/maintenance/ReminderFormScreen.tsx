@@ -2,14 +2,9 @@ import { useCallback, type ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import type { SqlReader } from '../../db/database';
-import { deleteReminderRow, findReminder, upsertReminder } from '../../db/maintenance/reminderRepository';
+import { findReminder } from '../../db/maintenance/reminderRepository';
 import { getVehicle } from '../../db/vehicles/vehicleRepository';
-import {
-  createReminder,
-  editReminder,
-  type Reminder,
-  type ReminderDetails,
-} from '../../domain/maintenance/reminder';
+import type { Reminder, ReminderDetails } from '../../domain/maintenance/reminder';
 import { reminderSchema, toReminderFields } from '../../domain/maintenance/reminderForm';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -17,27 +12,26 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { addReminders, deleteReminder, editReminder } from '../../services/maintenance/reminderService';
 import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { PresetChips } from '../plan/PresetChips';
 import { ReminderLimitFields } from './ReminderLimitFields';
 
 function ReminderForm({ vehicle, reminder }: { vehicle: Vehicle; reminder?: Reminder }): ReactNode {
-  const { database, generateId } = useServices();
+  const services = useServices();
   const { requestConfirmation } = useDialogs();
   const { showSuccess } = useFeedback();
   const form = useSchemaForm(reminderSchema, toReminderFields(reminder ?? {}, useFormatter()));
 
   async function submitReminder(details: ReminderDetails): Promise<FormOutcome> {
-    const savedReminder = reminder
-      ? editReminder(reminder, details)
-      : createReminder(generateId(), vehicle.id, details);
-    await database.write((sql) => upsertReminder(sql, savedReminder));
+    if (reminder) await editReminder(services, reminder.id, details);
+    else await addReminders(services, vehicle.id, [details]);
     showSuccess('Reminder saved');
     return 'done';
   }
 
-  async function deleteReminder({ id, title }: Reminder): Promise<FormOutcome> {
+  async function confirmAndDeleteReminder({ id, title }: Reminder): Promise<FormOutcome> {
     const isConfirmed = await requestConfirmation({
       title: `Delete “${title}”?`,
       message: 'This removes the reminder and its notifications. Your service history stays.',
@@ -45,7 +39,7 @@ function ReminderForm({ vehicle, reminder }: { vehicle: Vehicle; reminder?: Remi
       isDestructive: true,
     });
     if (!isConfirmed) return 'cancelled';
-    await database.write((sql) => deleteReminderRow(sql, id));
+    await deleteReminder(services, id);
     showSuccess('Reminder deleted');
     return 'done';
   }
@@ -57,7 +51,7 @@ function ReminderForm({ vehicle, reminder }: { vehicle: Vehicle; reminder?: Remi
       form={form}
       submitLabel="Save reminder"
       onSubmit={submitReminder}
-      onDelete={reminder && (() => deleteReminder(reminder))}
+      onDelete={reminder && (() => confirmAndDeleteReminder(reminder))}
     >
       <TextField
         control={form.control}

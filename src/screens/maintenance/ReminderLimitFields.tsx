@@ -65,7 +65,7 @@ export function ReminderLimitFields({ control, vehicle }: ReminderLimitFieldsPro
             name="dueOdometer"
             label="Due odometer"
             suffix={unit}
-            hint={`Now ${formatDistance(vehicle.odometer, unit)}`}
+            hint={vehicle.odometer === null ? undefined : `Now ${formatDistance(vehicle.odometer, unit)}`}
             inputMode="numeric"
           />
           <TextField

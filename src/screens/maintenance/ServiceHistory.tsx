@@ -5,10 +5,10 @@ import { SearchField } from '../../components/form/SearchField';
 import { ListRow } from '../../components/ListRow';
 import { ScreenScrollView } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
-import { listRecordsWithCost } from '../../db/maintenance/serviceRecordRepository';
+import { listServiceVisits } from '../../db/maintenance/serviceRecordRepository';
 import { getYear } from '../../domain/common/calendarDate';
 import { joinDetails } from '../../domain/common/text';
-import type { RecordWithCost } from '../../domain/maintenance/serviceRecord';
+import { formatVisitTitle, type ServiceVisit } from '../../domain/maintenance/serviceRecord';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePageLimit } from '../../hooks/usePageLimit';
@@ -18,18 +18,18 @@ import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
 import { getMaintenanceIcon } from './reminderAppearance';
 
-function RecordRow({ vehicle, record }: { vehicle: Vehicle; record: RecordWithCost }): ReactNode {
+function RecordRow({ vehicle, record }: { vehicle: Vehicle; record: ServiceVisit }): ReactNode {
   const navigation = useAppNavigation();
   const { formatDistance, formatMoney, formatDay } = useFormatter();
   return (
     <ListRow
-      title={record.title}
+      title={formatVisitTitle(record)}
       caption={joinDetails([
         formatDay(record.date),
         record.odometer !== null && formatDistance(record.odometer, vehicle.odometerUnit),
       ])}
       amount={record.cost ? formatMoney(record.cost) : undefined}
-      icon={getMaintenanceIcon(record.title)}
+      icon={getMaintenanceIcon(formatVisitTitle(record))}
       color="service"
       trailing={null}
       onPress={() =>
@@ -46,7 +46,7 @@ export function ServiceHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const vehicleId = vehicle.id;
   const query = useQuery(
     useCallback(
-      (sql) => listRecordsWithCost(sql, { vehicleId, searchText }, rowLimit),
+      (sql) => listServiceVisits(sql, { vehicleId, searchText }, rowLimit),
       [vehicleId, searchText, rowLimit],
     ),
   );

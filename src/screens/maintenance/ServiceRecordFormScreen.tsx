@@ -2,41 +2,47 @@ import { useCallback, type ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import type { SqlReader } from '../../db/database';
-import { deleteMaintenanceRecord, findRecordWithCost } from '../../db/maintenance/serviceRecordRepository';
+import { findServiceVisit } from '../../db/maintenance/serviceRecordRepository';
 import { getVehicle } from '../../db/vehicles/vehicleRepository';
-import type { RecordDetails, RecordWithCost } from '../../domain/maintenance/serviceRecord';
+import { formatVisitTitle, type ServiceVisit } from '../../domain/maintenance/serviceRecord';
+import type { RecordDetails } from '../../domain/maintenance/serviceRecordForm';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
-import { saveMaintenanceRecord } from '../../services/maintenance/serviceRecordService';
+import {
+  createEmptyVisit,
+  deleteServiceRecord,
+  saveServiceRecord,
+} from '../../services/maintenance/serviceRecordService';
 import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { useOdometerChecks } from '../odometer/useOdometerChecks';
 import { RecordDetailFields, useRecordForm } from './RecordDetailFields';
 
-function ServiceRecordForm({ vehicle, record }: { vehicle: Vehicle; record?: RecordWithCost }): ReactNode {
+function ServiceRecordForm({ vehicle, record }: { vehicle: Vehicle; record?: ServiceVisit }): ReactNode {
   const services = useServices();
   const { formatMoney } = useFormatter();
   const { requestConfirmation } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { confirmEntryReading, offerRollback } = useOdometerChecks();
-  const form = useRecordForm(vehicle, record ?? {});
+  const { checkEntryReading } = useOdometerChecks();
+  const form = useRecordForm(vehicle, record ? { ...record, title: formatVisitTitle(record) } : {});
 
-  async function submitRecord(details: RecordDetails): Promise<FormOutcome> {
-    if (!(await confirmEntryReading(vehicle, details))) return 'cancelled';
-    const identity = record ?? { id: services.generateId(), vehicleId: vehicle.id, reminderId: null };
-    await saveMaintenanceRecord(services, { ...identity, ...details });
+  async function submitRecord({ title, ...details }: RecordDetails): Promise<FormOutcome> {
+    const check = await checkEntryReading(vehicle, details, record);
+    if (!check) return 'cancelled';
+    const identity = record ?? createEmptyVisit(services, vehicle.id, details.date);
+    const jobs = [{ title, reminderId: record?.jobs[0]?.reminderId ?? null }];
+    await saveServiceRecord(services, { ...identity, ...details, ...check, jobs });
     showSuccess('Service record saved');
-    if (record) await offerRollback(record);
     return 'done';
   }
 
-  async function deleteRecord(storedRecord: RecordWithCost): Promise<FormOutcome> {
-    const { id, title, cost } = storedRecord;
+  async function deleteRecord(storedRecord: ServiceVisit): Promise<FormOutcome> {
+    const { id, cost } = storedRecord;
     const isConfirmed = await requestConfirmation({
-      title: `Delete “${title}”?`,
+      title: `Delete “${formatVisitTitle(storedRecord)}”?`,
       message: cost
         ? `This removes it from the service history, along with its ${formatMoney(cost)} expense.`
         : 'This removes it from the service history.',
@@ -44,9 +50,8 @@ function ServiceRecordForm({ vehicle, record }: { vehicle: Vehicle; record?: Rec
       isDestructive: true,
     });
     if (!isConfirmed) return 'cancelled';
-    await services.database.write((sql) => deleteMaintenanceRecord(sql, id));
+    await deleteServiceRecord(services, id);
     showSuccess('Service record deleted');
-    await offerRollback(storedRecord);
     return 'done';
   }
 
@@ -75,7 +80,7 @@ export function ServiceRecordFormScreen({ route }: ScreenProps<'ServiceRecordFor
   const { vehicleId, serviceRecordId } = route.params;
   const loadData = useCallback(
     async (sql: SqlReader) => {
-      const record = serviceRecordId ? await findRecordWithCost(sql, serviceRecordId) : undefined;
+      const record = serviceRecordId ? await findServiceVisit(sql, serviceRecordId) : undefined;
       return record === null ? null : { vehicle: await getVehicle(sql, vehicleId), record };
     },
     [vehicleId, serviceRecordId],

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { FieldBinding } from '../../components/form/fieldBinding';
 import { TextField } from '../../components/form/TextField';
-import { UNKNOWN_ODOMETER } from '../../domain/odometer/odometer';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
 
@@ -18,7 +17,7 @@ export function EntryOdometerField<Input extends FieldValues, Output>({
       label="Odometer"
       placeholder="Optional"
       suffix={odometerUnit}
-      hint={odometer === UNKNOWN_ODOMETER ? undefined : `Last reading ${formatNumber(odometer)}`}
+      hint={odometer === null ? undefined : `Last reading ${formatNumber(odometer)}`}
       inputMode="numeric"
       selectTextOnFocus
     />

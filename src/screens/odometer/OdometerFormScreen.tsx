@@ -5,14 +5,13 @@ import { LargeNumberField } from '../../components/form/LargeNumberField';
 import type { SqlReader } from '../../db/database';
 import { getVehicle } from '../../db/vehicles/vehicleRepository';
 import { odometerSchema } from '../../domain/common/fieldSchemas';
-import { UNKNOWN_ODOMETER } from '../../domain/odometer/odometer';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { saveOdometerReading } from '../../services/vehicles/vehicleService';
+import { saveOdometerReading } from '../../services/odometer/odometerService';
 import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { useOdometerChecks } from './useOdometerChecks';
@@ -23,12 +22,13 @@ function OdometerForm({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const services = useServices();
   const { formatDistance } = useFormatter();
   const { showSuccess } = useFeedback();
-  const { confirmManualReading } = useOdometerChecks();
+  const { checkCurrentReading } = useOdometerChecks();
   const form = useSchemaForm(readingSchema, { odometer: '' });
 
   async function submitReading({ odometer }: { odometer: number }): Promise<FormOutcome> {
-    if (!(await confirmManualReading(vehicle, odometer))) return 'cancelled';
-    await saveOdometerReading(services, vehicle.id, odometer);
+    const check = await checkCurrentReading(vehicle, odometer);
+    if (!check) return 'cancelled';
+    await saveOdometerReading(services, vehicle.id, odometer, check.isOdometerConfirmed);
     showSuccess('Odometer updated');
     return 'done';
   }
@@ -42,7 +42,7 @@ function OdometerForm({ vehicle }: { vehicle: Vehicle }): ReactNode {
         inputMode="numeric"
         autoFocus
         hint={
-          vehicle.odometer === UNKNOWN_ODOMETER
+          vehicle.odometer === null
             ? `${vehicle.nickname} has no reading yet.`
             : `${vehicle.nickname} last read ${formatDistance(vehicle.odometer, vehicle.odometerUnit)}.`
         }

@@ -1,99 +1,84 @@
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import { findHighestReading, findLastReadingDate } from '../../db/odometer/odometerRepository';
-import { getVehicle, updateVehicle } from '../../db/vehicles/vehicleRepository';
-import { addDays, type CalendarDate } from '../../domain/common/calendarDate';
-import { isImplausibleJump, type OdometerReading } from '../../domain/odometer/odometer';
+import { findReadingConflict } from '../../db/odometer/readingQueries';
+import type { DistanceUnit } from '../../domain/common/units';
+import type { EntryReading, OdometerReading } from '../../domain/odometer/odometer';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 
+/** An entry as its form is about to save it. A new entry has no `id` and no `createdAt` yet. */
+type EnteredReading = Pick<EntryReading, 'date'> &
+  Partial<Omit<EntryReading, 'odometer'>> & { odometer: number | null };
+
+/** The value to store with the entry, or null when the owner chose to correct the reading instead of saving. */
+type ReadingCheck = Pick<EntryReading, 'isOdometerConfirmed'> | null;
+
 interface OdometerChecks {
-  /** Asks about an implausible reading on an expense or a record. Resolves to whether to save. */
-  confirmEntryReading: (
+  /** Asks about a reading that does not fit the history, unless its date and value are those of `storedEntry`. */
+  checkEntryReading: (
     vehicle: Vehicle,
-    entry: { date: CalendarDate; odometer: number | null },
-  ) => Promise<boolean>;
-  /** Also asks before the odometer decreases. */
-  confirmManualReading: (vehicle: Vehicle, odometer: number) => Promise<boolean>;
-  /** Offers the previous reading after the entry that set the current one was edited or deleted. */
-  offerRollback: (formerEntry: { vehicleId: string; odometer: number | null }) => Promise<void>;
+    entry: EnteredReading,
+    storedEntry?: EnteredReading,
+  ) => Promise<ReadingCheck>;
+  /** Checks a new current reading. It also asks before any decrease, even below a reading of the same day. */
+  checkCurrentReading: (vehicle: Vehicle, odometer: number) => Promise<ReadingCheck>;
 }
 
 export function useOdometerChecks(): OdometerChecks {
-  const { database } = useServices();
+  const { clock, database, generateId } = useServices();
   const { requestConfirmation } = useDialogs();
-  const { runAction } = useFeedback();
-  const { formatDistance } = useFormatter();
+  const { formatDate, formatDistance } = useFormatter();
   const today = useToday();
 
-  async function describeImplausibility(vehicle: Vehicle, reading: OdometerReading): Promise<string | null> {
-    const lastReadingDate = await database.read((sql) => findLastReadingDate(sql, vehicle.id));
-    if (lastReadingDate === null) return null;
-    if (isImplausibleJump(vehicle, lastReadingDate, reading)) {
-      const increase = formatDistance(reading.odometer - vehicle.odometer, vehicle.odometerUnit);
-      return `That is ${increase} more than the last reading, which is a long way in that time.`;
-    }
-
-    if (reading.date < lastReadingDate && reading.odometer > vehicle.odometer) {
-      return `The odometer read only ${formatDistance(vehicle.odometer, vehicle.odometerUnit)} after that day.`;
-    }
-
-    // A back-dated reading is expected to be lower, and the readings of one day can be entered in any order.
-    if (reading.date < lastReadingDate || reading.odometer >= vehicle.odometer) return null;
-    const earlierOdometer = await database.read((sql) =>
-      findHighestReading(sql, vehicle, addDays(reading.date, -1)),
-    );
-    if (earlierOdometer === null || reading.odometer >= earlierOdometer) return null;
-    return `The odometer already read ${formatDistance(earlierOdometer, vehicle.odometerUnit)} before that day.`;
+  function describeConflict(reading: OdometerReading, conflict: OdometerReading, unit: DistanceUnit): string {
+    const conflictText = `${formatDistance(conflict.odometer, unit)} on ${formatDate(conflict.date)}`;
+    const difference = reading.odometer - conflict.odometer;
+    if (difference < 0 && conflict.date < reading.date) return `The odometer already read ${conflictText}.`;
+    if (difference > 0 && conflict.date > reading.date) return `The odometer read only ${conflictText}.`;
+    const differenceText = `${formatDistance(Math.abs(difference), unit)} ${difference > 0 ? 'more' : 'less'}`;
+    return `That is ${differenceText} than the ${conflictText}, which is a long way in that time.`;
   }
 
-  const confirmEntryReading: OdometerChecks['confirmEntryReading'] = async (vehicle, { date, odometer }) => {
-    if (odometer === null) return true;
-    const message = await describeImplausibility(vehicle, { date, odometer });
-    if (message === null) return true;
-    return requestConfirmation({
+  const checkEntryReading: OdometerChecks['checkEntryReading'] = async (
+    vehicle,
+    { date, odometer },
+    storedEntry,
+  ) => {
+    if (odometer === null) return { isOdometerConfirmed: false };
+    if (date === storedEntry?.date && odometer.toFixed(1) === storedEntry.odometer?.toFixed(1)) {
+      return { isOdometerConfirmed: storedEntry.isOdometerConfirmed ?? false };
+    }
+
+    const candidate = {
+      id: storedEntry?.id ?? generateId(),
+      date,
+      odometer,
+      isOdometerConfirmed: false,
+      createdAt: storedEntry?.createdAt ?? clock.getNow().toISOString(),
+    };
+    const conflict = await database.read((sql) => findReadingConflict(sql, vehicle, candidate, today));
+    if (!conflict) return { isOdometerConfirmed: false };
+    const isConfirmed = await requestConfirmation({
       title: `Is ${formatDistance(odometer, vehicle.odometerUnit)} right?`,
-      message,
+      message: describeConflict(candidate, conflict, vehicle.odometerUnit),
       confirmLabel: 'Yes, save it',
       cancelLabel: 'Correct it',
     });
+    return isConfirmed ? { isOdometerConfirmed: true } : null;
   };
 
-  const confirmManualReading: OdometerChecks['confirmManualReading'] = (vehicle, odometer) => {
-    if (odometer >= vehicle.odometer) return confirmEntryReading(vehicle, { date: today, odometer });
-    const [currentText, newText] = [vehicle.odometer, odometer].map((reading) =>
-      formatDistance(reading, vehicle.odometerUnit),
-    );
-    return requestConfirmation({
+  const checkCurrentReading: OdometerChecks['checkCurrentReading'] = async (vehicle, odometer) => {
+    const { odometer: currentOdometer, odometerUnit } = vehicle;
+    if (currentOdometer === null || Math.round(odometer) >= Math.round(currentOdometer))
+      return checkEntryReading(vehicle, { date: today, odometer });
+    const isConfirmed = await requestConfirmation({
       title: 'Lower the odometer?',
-      message: `It reads ${currentText} now. Reminders will count from ${newText} instead.`,
+      message: `It reads ${formatDistance(currentOdometer, odometerUnit)} now. Reminders will count from ${formatDistance(odometer, odometerUnit)} instead.`,
       confirmLabel: 'Lower it',
     });
+    return isConfirmed ? { isOdometerConfirmed: true } : null;
   };
 
-  const offerRollback: OdometerChecks['offerRollback'] = async ({ vehicleId, odometer }) => {
-    const vehicle = await database.read((sql) => getVehicle(sql, vehicleId));
-    if (odometer !== vehicle.odometer) return;
-    const previousOdometer = (await database.read((sql) => findHighestReading(sql, vehicle))) ?? 0;
-    if (previousOdometer === odometer) return;
-
-    const isAccepted = await requestConfirmation({
-      title: 'Go back to the previous reading?',
-      message: `This entry had set the odometer of ${vehicle.nickname} to ${formatDistance(odometer, vehicle.odometerUnit)}.`,
-      confirmLabel: `Use ${formatDistance(previousOdometer, vehicle.odometerUnit)}`,
-      cancelLabel: `Keep ${formatDistance(odometer, vehicle.odometerUnit)}`,
-    });
-    if (isAccepted)
-      await database.write((sql) => updateVehicle(sql, vehicleId, { odometer: previousOdometer }));
-  };
-
-  return {
-    confirmEntryReading,
-    confirmManualReading,
-    // The entry is already saved, so a failure here must not be reported as a failed save.
-    offerRollback: (formerEntry) =>
-      runAction(() => offerRollback(formerEntry), 'The odometer couldn’t be changed.'),
-  };
+  return { checkEntryReading, checkCurrentReading };
 }

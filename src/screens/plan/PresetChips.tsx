@@ -4,7 +4,6 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { Footnote } from '../../components/Footnote';
 import type { ReminderDetails } from '../../domain/maintenance/reminder';
 import { toReminderFields, type ReminderFields } from '../../domain/maintenance/reminderForm';
-import { UNKNOWN_ODOMETER } from '../../domain/odometer/odometer';
 import { listPresetReminders, PRESET_DISCLAIMER } from '../../domain/plan/presets';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
@@ -24,7 +23,7 @@ export function PresetChips({ form, vehicle }: PresetChipsProps): ReactNode {
 
   function getPresetFields(title: string | null): ReminderFields {
     const fields = toReminderFields(presets.find((preset) => preset.title === title) ?? {}, formatter);
-    return vehicle.odometer === UNKNOWN_ODOMETER ? { ...fields, dueOdometer: '' } : fields;
+    return vehicle.odometer === null ? { ...fields, dueOdometer: '' } : fields;
   }
 
   function applyPreset(title: string): void {

@@ -7,11 +7,8 @@ import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { screenContentStyles, ScreenScrollView } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { upsertReminder } from '../../db/maintenance/reminderRepository';
 import { formatCount } from '../../domain/common/text';
 import { describeRepeat } from '../../domain/maintenance/dueDescription';
-import { createReminder } from '../../domain/maintenance/reminder';
-import { UNKNOWN_ODOMETER } from '../../domain/odometer/odometer';
 import { listPresetReminders, PRESET_DISCLAIMER } from '../../domain/plan/presets';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
@@ -20,13 +17,14 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
+import { addReminders } from '../../services/maintenance/reminderService';
 import { SPACING } from '../../theme/metrics';
 import { getMaintenanceIcon } from '../maintenance/reminderAppearance';
 
 /** The empty reminder list, with typical reminders to select. */
 export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const navigation = useAppNavigation();
-  const { database, generateId } = useServices();
+  const services = useServices();
   const formatter = useFormatter();
   const today = useToday();
   const { runAction, showSuccess } = useFeedback();
@@ -34,8 +32,7 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { isRunning: isSaving, runExclusively } = useExclusiveAction();
   const presets = listPresetReminders(vehicle, today);
   const selectedPresets = presets.filter(({ title }) => selectedTitles.includes(title));
-  const needsReading =
-    vehicle.odometer === UNKNOWN_ODOMETER && selectedPresets.some(({ kind }) => kind !== 'date');
+  const needsReading = vehicle.odometer === null && selectedPresets.some(({ kind }) => kind !== 'date');
   const countText = formatCount(selectedTitles.length, 'reminder');
 
   function togglePreset(title: string): void {
@@ -48,10 +45,7 @@ export function PresetPicker({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
   async function addSelectedPresets(): Promise<void> {
     await runAction(async () => {
-      await database.write(async (sql) => {
-        for (const preset of selectedPresets)
-          await upsertReminder(sql, createReminder(generateId(), vehicle.id, preset));
-      });
+      await addReminders(services, vehicle.id, selectedPresets);
       setSelectedTitles([]);
       showSuccess(`${countText} added`);
     });

@@ -6,8 +6,9 @@ import { Figure } from '../../components/Figure';
 import { RadialFill } from '../../components/GradientFill';
 import { Tag, TagRow, type TagProps } from '../../components/Tag';
 import { VehicleDrawing } from '../../components/VehicleDrawing';
+import { FUEL_TYPE_LABELS } from '../../domain/fuel/fuelType';
 import { VEHICLE_PAINTS } from '../../domain/vehicles/drawing/paints';
-import { formatVehicleModel, FUEL_TYPE_LABELS, type Vehicle } from '../../domain/vehicles/vehicle';
+import { formatVehicleModel, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../theme/useScaledWidth';
@@ -39,10 +40,12 @@ export function VehicleCard({ vehicle, isActive, reminderTag }: VehicleCardProps
           <AppText variant="caption" numberOfLines={2}>
             {formatVehicleModel(vehicle)}
           </AppText>
-          <Figure value={formatNumber(vehicle.odometer)} unit={vehicle.odometerUnit} />
+          {vehicle.odometer !== null && (
+            <Figure value={formatNumber(vehicle.odometer)} unit={vehicle.odometerUnit} />
+          )}
         </View>
         {!isSingleColumn && (
-          <VehicleDrawing bodyType="sedan" color={vehicle.color} width={illustrationWidth} />
+          <VehicleDrawing bodyType={vehicle.bodyType} color={vehicle.color} width={illustrationWidth} />
         )}
       </View>
       <TagRow>

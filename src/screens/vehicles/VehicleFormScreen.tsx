@@ -4,7 +4,7 @@ import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { createOptions } from '../../components/option';
 import { DISTANCE_UNIT_LABELS, DISTANCE_UNITS } from '../../domain/common/units';
-import { FUEL_TYPE_LABELS, FUEL_TYPES } from '../../domain/vehicles/vehicle';
+import { FUEL_TYPE_LABELS, FUEL_TYPES } from '../../domain/fuel/fuelType';
 import { useAppState } from '../../hooks/useAppState';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormScreen } from '../common/FormScreen';

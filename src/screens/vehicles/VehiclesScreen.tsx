@@ -22,14 +22,14 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactNo
   const vehicles = useAppState((state) => state.vehicles);
   const activeVehicle = useActiveVehicle();
   const reminderTags = useReminderTags();
-  const { formatDistance } = useFormatter();
+  const { formatOdometer } = useFormatter();
   const confirmAndDeleteVehicle = useDeleteVehicle();
   const archivedVehicles = vehicles.filter((vehicle) => !isUnarchived(vehicle));
 
   function renderVehicle(vehicle: Vehicle): ReactNode {
     const isActive = vehicle.id === activeVehicle?.id;
     const reminderTag = reminderTags.get(vehicle.id);
-    const odometerText = formatDistance(vehicle.odometer, vehicle.odometerUnit);
+    const odometerText = formatOdometer(vehicle);
     return (
       <SwipeToDelete
         key={vehicle.id}

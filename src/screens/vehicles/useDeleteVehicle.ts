@@ -4,7 +4,7 @@ import { formatCount, formatList } from '../../domain/common/text';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
-import { deleteVehicle } from '../../services/vehicles/deleteVehicle';
+import { deleteVehicle } from '../../services/vehicles/vehicleService';
 
 /** Returns a function that deletes a vehicle after a confirmation that shows the affected counts. */
 export function useDeleteVehicle(onDeleted?: () => void): (vehicle: Vehicle) => Promise<void> {

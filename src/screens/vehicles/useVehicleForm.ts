@@ -34,6 +34,7 @@ function useInitialFields(vehicle: Vehicle | undefined): VehicleFields {
     year: formatNumberInput(vehicle?.year),
     plate: vehicle?.plate ?? '',
     color: vehicle?.color ?? VEHICLE_COLORS.find((color) => !usedColors.includes(color)) ?? 'amber',
+    bodyType: vehicle?.bodyType ?? 'sedan',
     fuelType: vehicle?.fuelType ?? 'petrol',
     odometer: formatNumberInput(vehicle?.odometer),
     odometerUnit: vehicle?.odometerUnit ?? settings.distanceUnit,
@@ -41,33 +42,34 @@ function useInitialFields(vehicle: Vehicle | undefined): VehicleFields {
   };
 }
 
-function convertOdometer({ odometer, odometerUnit }: Vehicle, targetUnit: DistanceUnit): number {
-  return Math.round(convertDistance(odometer, odometerUnit, targetUnit));
-}
-
 export function useVehicleForm(
   vehicle: Vehicle | undefined,
   recoveredFields: VehicleFields | undefined,
 ): VehicleForm {
   const services = useServices();
-  const { formatDistance } = useFormatter();
+  const { formatDistance, formatNumberInput } = useFormatter();
   const { requestChoice } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { confirmManualReading } = useOdometerChecks();
+  const { checkCurrentReading } = useOdometerChecks();
   const form = useSchemaForm(
     createVehicleSchema(getYear(useToday())),
     useInitialFields(vehicle),
     recoveredFields,
   );
 
-  /** Resolves to whether the stored distances are to be converted, or to null when cancelled. */
-  async function chooseConversion(storedVehicle: Vehicle, unit: DistanceUnit): Promise<boolean | null> {
-    if (unit === storedVehicle.odometerUnit) return false;
-    const currentText = formatDistance(storedVehicle.odometer, storedVehicle.odometerUnit);
-    const convertedText = formatDistance(convertOdometer(storedVehicle, unit), unit);
+  /** Resolves to whether the distances are to be converted, or to null when cancelled. */
+  async function chooseConversion(
+    { odometer, odometerUnit }: Vehicle,
+    unit: DistanceUnit,
+  ): Promise<boolean | null> {
+    if (unit === odometerUnit) return false;
+    const effect =
+      odometer === null
+        ? 'Converting changes the distances of its reminders.'
+        : `Converting turns ${formatDistance(odometer, odometerUnit)} into ${formatDistance(convertDistance(odometer, odometerUnit, unit), unit)}, and does the same for its history and reminders.`;
     return requestChoice({
       title: `Switch to ${DISTANCE_UNIT_LABELS[unit].toLowerCase()}?`,
-      message: `Converting turns ${currentText} into ${convertedText}, and does the same for its history and reminders. Keep the numbers if only the unit was wrong.`,
+      message: `${effect} Keep the numbers if only the unit was wrong.`,
       choices: [
         { label: 'Convert readings', value: true },
         { label: 'Keep the numbers', value: false, variant: 'secondary' },
@@ -76,22 +78,18 @@ export function useVehicleForm(
   }
 
   async function submitChanges(storedVehicle: Vehicle, details: VehicleDetails): Promise<FormOutcome> {
-    const { odometerUnit } = details;
-    const convertsDistances = await chooseConversion(storedVehicle, odometerUnit);
-    if (convertsDistances === null) return 'cancelled';
-
-    const currentOdometer = convertsDistances
-      ? convertOdometer(storedVehicle, odometerUnit)
-      : storedVehicle.odometer;
-    const isOdometerEdited = form.getValues('odometer') !== form.formState.defaultValues?.odometer;
-    const odometer = isOdometerEdited ? details.odometer : currentOdometer;
-    const isConfirmed = await confirmManualReading(
-      { ...storedVehicle, odometerUnit, odometer: currentOdometer },
-      odometer,
+    const isOdometerEdited =
+      formatNumberInput(details.odometer) !== formatNumberInput(storedVehicle.odometer);
+    const odometer = isOdometerEdited ? details.odometer : null;
+    const convertsDistances = await chooseConversion(
+      { ...storedVehicle, odometer: odometer ?? storedVehicle.odometer },
+      details.odometerUnit,
     );
-    if (!isConfirmed) return 'cancelled';
+    if (convertsDistances === null) return 'cancelled';
+    const check = odometer === null ? {} : await checkCurrentReading(storedVehicle, odometer);
+    if (!check) return 'cancelled';
 
-    await editVehicle(services, storedVehicle.id, { ...details, odometer }, { convertsDistances });
+    await editVehicle(services, storedVehicle.id, { ...details, odometer }, { convertsDistances, ...check });
     showSuccess('Vehicle saved');
     return 'done';
   }

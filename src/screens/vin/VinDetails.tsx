@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { DetailRow } from '../../components/ListRow';
-import { FUEL_TYPE_LABELS } from '../../domain/vehicles/vehicle';
+import { FUEL_TYPE_LABELS } from '../../domain/fuel/fuelType';
 import type { VinDecode } from '../../domain/vin/decodeVin';
 import { VinBreakdown } from './VinBreakdown';
 import { VinSummaryCard } from './VinSummaryCard';

@@ -8,7 +8,7 @@ import { Tag, TagRow } from '../../components/Tag';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { joinDetails } from '../../domain/common/text';
-import { FUEL_TYPE_LABELS } from '../../domain/vehicles/vehicle';
+import { FUEL_TYPE_LABELS } from '../../domain/fuel/fuelType';
 import type { VinDecode } from '../../domain/vin/decodeVin';
 import { requiresCheckDigit } from '../../domain/vin/vinOrigin';
 import { SPACING } from '../../theme/metrics';

@@ -16,6 +16,7 @@ import { getDefaultSettings } from '../../domain/settings/settings';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { createProgressReporter, type TaskMonitor } from '../../lib/taskMonitor';
 import type { Adapters } from '../../platform/adapters';
+import { getToday } from '../services';
 import { createArchiveReader, matchesDigest, type ArchiveReader } from './archiveReader';
 import { assertAvailableStorage } from './assertAvailableStorage';
 
@@ -54,6 +55,7 @@ async function validateSnapshot(
     await adapters.openInMemoryConnection(),
     snapshotJson,
     manifest.schemaVersion,
+    getToday(adapters),
   );
   const archivedPaths = new Set(manifest.files.map(({ path }) => path));
   try {

@@ -4,13 +4,14 @@ import { toCalendarDate } from '../../domain/common/calendarDate';
 import type { TaskMonitor } from '../../lib/taskMonitor';
 import type { Adapters } from '../../platform/adapters';
 import { listStoredPaths, measureFiles } from '../common/storedFiles';
+import { getToday } from '../services';
 import { DATABASE_PATHS, replaceDatabaseFiles } from './databaseFiles';
 import { applyArchive } from './restoreArchive';
 import { discardStagedFiles, type StagedArchive } from './stageArchive';
 import { writeZipFile, ZIP_MIME_TYPE } from './zipWriter';
 
 async function createDatabaseFromArchive(adapters: Adapters, archive: StagedArchive): Promise<void> {
-  const { database } = await openDatabase(await adapters.openSqlConnection());
+  const { database } = await openDatabase(await adapters.openSqlConnection(), getToday(adapters));
   try {
     await applyArchive({ ...adapters, database }, archive);
   } finally {

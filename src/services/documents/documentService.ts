@@ -1,11 +1,12 @@
 import type { SqlWriter } from '../../db/database';
 import { deleteDocumentRow, getDocument, upsertDocument } from '../../db/documents/documentRepository';
 import { deleteReminderRow, findReminder, upsertReminder } from '../../db/maintenance/reminderRepository';
+import { clearReplacedDuePoints } from '../../db/maintenance/serviceJobRepository';
 import type { VehicleDocument } from '../../domain/documents/document';
 import type { DocumentDetails } from '../../domain/documents/documentForm';
 import { createReminder, type ReminderDetails } from '../../domain/maintenance/reminder';
 import { deletePhoto, storePhoto } from '../attachments/photoFiles';
-import type { Services } from '../services';
+import { getToday, type Services } from '../services';
 
 const EXPIRY_REMINDER_DETAILS: Omit<ReminderDetails, 'title' | 'dueDate'> = {
   kind: 'date',
@@ -19,7 +20,7 @@ const EXPIRY_REMINDER_DETAILS: Omit<ReminderDetails, 'title' | 'dueDate'> = {
 /** Creates, updates or deletes the document's reminder, and returns its id. A new date reopens a done reminder. */
 async function synchronizeReminder(
   sql: SqlWriter,
-  { generateId }: Services,
+  services: Services,
   { vehicleId, reminderId, title, expiryDate }: VehicleDocument,
 ): Promise<string | null> {
   if (expiryDate === null) {
@@ -27,13 +28,14 @@ async function synchronizeReminder(
     return null;
   }
 
-  const id = reminderId ?? generateId();
+  const id = reminderId ?? services.generateId();
   const storedReminder = await findReminder(sql, id);
   if (storedReminder?.dueDate === expiryDate) {
     await upsertReminder(sql, { ...storedReminder, title });
   } else {
     const details = { ...EXPIRY_REMINDER_DETAILS, title, dueDate: expiryDate };
-    await upsertReminder(sql, createReminder(id, vehicleId, details));
+    await clearReplacedDuePoints(sql, id);
+    await upsertReminder(sql, createReminder(id, vehicleId, details, getToday(services)));
   }
   return id;
 }

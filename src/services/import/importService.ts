@@ -1,23 +1,23 @@
 import type { SqlWriter } from '../../db/database';
 import { insertExpenses } from '../../db/expenses/expenseRepository';
-import { insertMaintenanceRecords } from '../../db/maintenance/serviceRecordRepository';
-import {
-  insertManualReadings,
-  raiseOdometer,
-  type ManualReading,
-} from '../../db/odometer/odometerRepository';
+import { changeVehicleHistory } from '../../db/history/changeVehicleHistory';
+import { replaceJobs } from '../../db/maintenance/serviceJobRepository';
+import { insertServiceRecords } from '../../db/maintenance/serviceRecordRepository';
+import { insertManualReadings } from '../../db/odometer/odometerRepository';
 import { updateSettings } from '../../db/settings/settingsRepository';
 import { insertVehicle } from '../../db/vehicles/vehicleRepository';
-import type { Expense } from '../../domain/expenses/expense';
+import { MIN_DATE } from '../../domain/common/calendarDate';
+import { EMPTY_EXPENSE_DETAILS, findCost, type Expense } from '../../domain/expenses/expense';
 import type { HistoryEntry } from '../../domain/history/historyEntry';
-import type { MaintenanceRecord } from '../../domain/maintenance/serviceRecord';
+import type { ServiceRecord, ServiceVisit } from '../../domain/maintenance/serviceRecord';
+import type { ManualReading } from '../../domain/odometer/odometer';
 import { isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
 import { assertFileSize } from '../../importer/importError';
 import { countNewEntries, type VehiclePlan } from '../../importer/plan/vehiclePlan';
 import { readSourceFile } from '../../importer/readSourceFile';
 import type { SourceFile } from '../../importer/sourceFile';
 import { createRecordExpense } from '../maintenance/serviceRecordService';
-import type { Services } from '../services';
+import { getToday, type Services } from '../services';
 
 const ENTRIES_PER_PROGRESS_STEP = 500;
 
@@ -56,28 +56,47 @@ async function insertEntries(
   entries: HistoryEntry[],
 ): Promise<void> {
   const createdAt = clock.getNow().toISOString();
-  const records: MaintenanceRecord[] = [];
+  const records: ServiceRecord[] = [];
+  const recordJobs: Pick<ServiceVisit, 'id' | 'jobs'>[] = [];
   const expenses: Expense[] = [];
   const readings: ManualReading[] = [];
 
   for (const entry of entries) {
     const { date, odometer, category, title, note, amountHundredths, currency } = entry;
-    const { liters, kilowattHours, kilograms, isFullTank, hasMissedFill, isSecondaryFuel } = entry;
-    const common = { id: generateId(), vehicleId, date, odometer };
-    const cost = amountHundredths === null ? null : { amountHundredths, currency };
-    if (title !== null) {
-      const record = { ...common, reminderId: null, title, notes: note };
+    const common = {
+      id: generateId(),
+      vehicleId,
+      date,
+      odometer,
+      isOdometerConfirmed: false,
+      importBatchId: null,
+      createdAt,
+    };
+    if (category === 'service') {
+      const record = { ...common, category, workshop: null, notes: note };
+      const cost = findCost(entry);
       records.push(record);
-      if (cost) expenses.push(createRecordExpense(record, cost, { id: generateId(), createdAt }));
-    } else if (cost && category !== 'reading') {
-      const fill = { liters, kilowattHours, kilograms, isFullTank, hasMissedFill, isSecondaryFuel };
-      expenses.push({ ...common, ...cost, ...fill, category, note, maintenanceRecordId: null, createdAt });
+      if (title !== null) recordJobs.push({ id: record.id, jobs: [{ title, reminderId: null }] });
+      if (cost) expenses.push(createRecordExpense(record, cost, generateId()));
+    } else if (category !== 'reading') {
+      const { energyType, quantity, isFullTank, hasMissedFill } = entry;
+      const fill = { energyType, quantity, isFullTank, hasMissedFill };
+      expenses.push({
+        ...EMPTY_EXPENSE_DETAILS,
+        ...common,
+        ...fill,
+        category,
+        amountHundredths,
+        currency,
+        note,
+      });
     } else if (odometer !== null) {
-      readings.push({ ...common, odometer, isMissedFill: category === 'fuel' && !isSecondaryFuel });
+      readings.push({ ...common, odometer });
     }
   }
 
-  await insertMaintenanceRecords(sql, records);
+  await insertServiceRecords(sql, records);
+  await replaceJobs(sql, recordJobs);
   await insertExpenses(sql, expenses);
   await insertManualReadings(sql, readings);
 }
@@ -88,7 +107,14 @@ async function ensureVehicle(
   target: VehiclePlan['target'],
 ): Promise<Vehicle> {
   if ('id' in target) return target;
-  const vehicle = { ...target, id: generateId(), createdAt: clock.getNow().toISOString(), archivedAt: null };
+  const vehicle = {
+    ...target,
+    id: generateId(),
+    createdAt: clock.getNow().toISOString(),
+    archivedAt: null,
+    setupDismissedAt: null,
+    importBatchId: null,
+  };
   await insertVehicle(sql, vehicle);
   return vehicle;
 }
@@ -103,19 +129,21 @@ export function importPlans(
   return services.database.write(async (sql) => {
     const vehicles: Vehicle[] = [];
     let insertedCount = 0;
-    for (const { target, newEntries, odometer } of plans) {
+    for (const { target, newEntries } of plans) {
       if (newEntries.length === 0) continue;
       const vehicle = await ensureVehicle(sql, services, target);
       vehicles.push(vehicle);
-      for (let startIndex = 0; startIndex < newEntries.length; startIndex += ENTRIES_PER_PROGRESS_STEP) {
-        const entries = newEntries.slice(startIndex, startIndex + ENTRIES_PER_PROGRESS_STEP);
-        await insertEntries(sql, services, vehicle.id, entries);
-        insertedCount += entries.length;
-        onProgress?.(insertedCount / totalCount);
-        if (signal?.aborted)
-          throw new Error(`Import aborted after ${insertedCount} of ${totalCount} entries`);
-      }
-      await raiseOdometer(sql, vehicle.id, odometer);
+      const change = { vehicleId: vehicle.id, changeDate: MIN_DATE, today: getToday(services) };
+      await changeVehicleHistory(sql, change, async () => {
+        for (let startIndex = 0; startIndex < newEntries.length; startIndex += ENTRIES_PER_PROGRESS_STEP) {
+          const entries = newEntries.slice(startIndex, startIndex + ENTRIES_PER_PROGRESS_STEP);
+          await insertEntries(sql, services, vehicle.id, entries);
+          insertedCount += entries.length;
+          onProgress?.(insertedCount / totalCount);
+          if (signal?.aborted)
+            throw new Error(`Import aborted after ${insertedCount} of ${totalCount} entries`);
+        }
+      });
     }
     const activeVehicle = vehicles.find(isUnarchived);
     if (activeVehicle) await updateSettings(sql, { activeVehicleId: activeVehicle.id });

@@ -1,104 +1,91 @@
 import type { SqlWriter } from '../../db/database';
 import { deleteExpenseRow, findRecordExpense, upsertExpense } from '../../db/expenses/expenseRepository';
-import { upsertReminder } from '../../db/maintenance/reminderRepository';
+import { changeVehicleHistory } from '../../db/history/changeVehicleHistory';
+import { replaceJobs } from '../../db/maintenance/serviceJobRepository';
 import {
-  deleteMaintenanceRecord,
-  upsertMaintenanceRecord,
+  deleteServiceRecordRow,
+  findServiceVisit,
+  upsertServiceRecord,
 } from '../../db/maintenance/serviceRecordRepository';
-import { raiseOdometerForEntry } from '../../db/odometer/odometerRepository';
-import { getVehicle, updateVehicle } from '../../db/vehicles/vehicleRepository';
+import { getEarlierDate, type CalendarDate } from '../../domain/common/calendarDate';
 import type { Money } from '../../domain/common/money';
 import { EMPTY_EXPENSE_DETAILS, type Expense } from '../../domain/expenses/expense';
-import type { Reminder } from '../../domain/maintenance/reminder';
-import { rollReminderForward } from '../../domain/maintenance/rollReminderForward';
-import type {
-  MaintenanceRecord,
-  RecordDetails,
-  RecordWithCost,
-} from '../../domain/maintenance/serviceRecord';
-import type { Services } from '../services';
-
-/** What `undoCompletion` needs to reverse a `completeReminder` call. */
-export interface Completion {
-  record: RecordWithCost;
-  previousReminder: Reminder;
-  previousOdometer: number;
-}
+import type { ServiceRecord, ServiceVisit } from '../../domain/maintenance/serviceRecord';
+import { getToday, type Services } from '../services';
 
 /** Returns the expense that holds the `cost` of `record`. */
-export function createRecordExpense(
-  record: MaintenanceRecord,
-  cost: Money,
-  { id, createdAt }: Pick<Expense, 'id' | 'createdAt'>,
-): Expense {
+export function createRecordExpense(record: ServiceRecord, cost: Money, expenseId: string): Expense {
+  const { id: serviceRecordId, vehicleId, date, category, importBatchId, createdAt } = record;
   return {
     ...EMPTY_EXPENSE_DETAILS,
     ...cost,
-    id,
+    id: expenseId,
+    serviceRecordId,
+    vehicleId,
+    date,
+    category,
+    importBatchId,
     createdAt,
-    vehicleId: record.vehicleId,
-    date: record.date,
-    category: 'service',
-    odometer: record.odometer,
-    note: record.title,
-    maintenanceRecordId: record.id,
   };
 }
 
-async function writeRecord(
-  sql: SqlWriter,
+/** Returns a visit on `date` that has no job, reading or cost yet. */
+export function createEmptyVisit(
   { clock, generateId }: Services,
-  { cost, ...record }: RecordWithCost,
-): Promise<void> {
-  await raiseOdometerForEntry(sql, 'maintenanceRecords', record);
-  await upsertMaintenanceRecord(sql, record);
-
-  const storedExpense = await findRecordExpense(sql, record.id);
-  if (!cost) {
-    if (storedExpense) await deleteExpenseRow(sql, storedExpense.id);
-    return;
-  }
-  const identity = storedExpense ?? { id: generateId(), createdAt: clock.getNow().toISOString() };
-  await upsertExpense(sql, createRecordExpense(record, cost, identity));
-}
-
-/** Inserts or replaces the record, and creates, updates or deletes the expense that holds its cost. */
-export function saveMaintenanceRecord(services: Services, record: RecordWithCost): Promise<void> {
-  return services.database.write((sql) => writeRecord(sql, services, record));
-}
-
-/** Creates the record of the work, and rolls the reminder forward or marks it done. */
-export function completeReminder(
-  services: Services,
-  reminder: Reminder,
-  details: RecordDetails,
-): Promise<Completion> {
-  const record = {
-    ...details,
-    id: services.generateId(),
-    vehicleId: reminder.vehicleId,
-    reminderId: reminder.id,
+  vehicleId: string,
+  date: CalendarDate,
+): ServiceVisit {
+  return {
+    id: generateId(),
+    vehicleId,
+    date,
+    odometer: null,
+    isOdometerConfirmed: false,
+    category: 'service',
+    workshop: null,
+    notes: null,
+    importBatchId: null,
+    createdAt: clock.getNow().toISOString(),
+    jobs: [],
+    cost: null,
   };
+}
+
+async function writeCost(
+  sql: SqlWriter,
+  { generateId }: Services,
+  record: ServiceRecord,
+  cost: Money | null,
+): Promise<void> {
+  const storedExpense = await findRecordExpense(sql, record.id);
+  if (cost) await upsertExpense(sql, createRecordExpense(record, cost, storedExpense?.id ?? generateId()));
+  else if (storedExpense) await deleteExpenseRow(sql, storedExpense.id);
+}
+
+/** Inserts or replaces the visit with its jobs and its cost, and moves the reminders that the jobs complete. */
+export function saveServiceRecord(services: Services, visit: ServiceVisit): Promise<void> {
+  const { jobs, cost, ...record } = visit;
   return services.database.write(async (sql) => {
-    const vehicle = await getVehicle(sql, reminder.vehicleId);
-    await writeRecord(sql, services, record);
-    await upsertReminder(
+    const storedVisit = await findServiceVisit(sql, record.id);
+    const changeDate = getEarlierDate(record.date, storedVisit?.date);
+    await changeVehicleHistory(
       sql,
-      rollReminderForward(reminder, { date: record.date, odometer: record.odometer ?? vehicle.odometer }),
+      { vehicleId: record.vehicleId, changeDate, today: getToday(services) },
+      async () => {
+        await upsertServiceRecord(sql, record);
+        await replaceJobs(sql, [{ id: record.id, jobs }]);
+        await writeCost(sql, services, record, cost);
+      },
     );
-    return { record, previousReminder: reminder, previousOdometer: vehicle.odometer };
   });
 }
 
-export function undoCompletion(
-  { database }: Services,
-  { record, previousReminder, previousOdometer }: Completion,
-): Promise<void> {
-  return database.write(async (sql) => {
-    await deleteMaintenanceRecord(sql, record.id);
-    await upsertReminder(sql, previousReminder);
-    const vehicle = await getVehicle(sql, record.vehicleId);
-    if (vehicle.odometer === record.odometer)
-      await updateVehicle(sql, vehicle.id, { odometer: previousOdometer });
+/** Deletes the visit and its cost, and restores the due points that its jobs replaced. */
+export function deleteServiceRecord(services: Services, recordId: string): Promise<void> {
+  return services.database.write(async (sql) => {
+    const visit = await findServiceVisit(sql, recordId);
+    if (!visit) return;
+    const change = { vehicleId: visit.vehicleId, changeDate: visit.date, today: getToday(services) };
+    await changeVehicleHistory(sql, change, () => deleteServiceRecordRow(sql, recordId));
   });
 }

@@ -1,32 +1,22 @@
 import type { SqlWriter } from '../../db/database';
-import {
-  deleteManualReadingsAbove,
-  insertManualReadings,
-  scaleDistances,
-} from '../../db/odometer/odometerRepository';
+import { listDocuments } from '../../db/documents/documentRepository';
+import { changeVehicleHistory } from '../../db/history/changeVehicleHistory';
+import { scaleDistances } from '../../db/odometer/odometerRepository';
 import { updateSettings } from '../../db/settings/settingsRepository';
-import { getVehicle, insertVehicle, listVehicles, updateVehicle } from '../../db/vehicles/vehicleRepository';
-import { toCalendarDate } from '../../domain/common/calendarDate';
+import {
+  deleteVehicleRow,
+  getVehicle,
+  insertVehicle,
+  listVehicles,
+  updateVehicle,
+} from '../../db/vehicles/vehicleRepository';
+import { MIN_DATE } from '../../domain/common/calendarDate';
 import { convertDistance, type DistanceUnit } from '../../domain/common/units';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { VehicleDetails } from '../../domain/vehicles/vehicleForm';
-import type { Services } from '../services';
-
-/** Sets the current reading. A lower one is a correction, so it replaces the manual readings above it. */
-async function writeManualReading(
-  sql: SqlWriter,
-  { clock, generateId }: Services,
-  vehicleId: string,
-  odometer: number,
-): Promise<void> {
-  await deleteManualReadingsAbove(sql, vehicleId, odometer);
-  await updateVehicle(sql, vehicleId, { odometer });
-  // An odometer of 0 means that none was entered.
-  if (odometer === 0) return;
-  await insertManualReadings(sql, [
-    { id: generateId(), vehicleId, date: toCalendarDate(clock.getNow()), odometer },
-  ]);
-}
+import { deletePhoto } from '../attachments/photoFiles';
+import { writeCurrentReading } from '../odometer/odometerService';
+import { getToday, type Services } from '../services';
 
 async function convertVehicleDistances(
   sql: SqlWriter,
@@ -46,33 +36,44 @@ export function addVehicle(services: Services, details: VehicleDetails): Promise
     id: generateId(),
     createdAt: clock.getNow().toISOString(),
     archivedAt: null,
+    setupDismissedAt: null,
+    importBatchId: null,
   };
   return database.write(async (sql) => {
     await insertVehicle(sql, vehicle);
-    await writeManualReading(sql, services, vehicle.id, vehicle.odometer);
+    const { id: vehicleId, odometer } = vehicle;
+    if (odometer !== null)
+      await writeCurrentReading(sql, services, { vehicleId, odometer, isOdometerConfirmed: false });
     await updateSettings(sql, { activeVehicleId: vehicle.id });
     return vehicle;
   });
 }
 
-/** `details.odometer` is in `details.odometerUnit`. `convertsDistances` converts the stored history to that unit. */
+interface VehicleEditOptions {
+  /** Whether the stored distances, and `details.odometer` with them, are converted to `details.odometerUnit`. */
+  convertsDistances: boolean;
+  isOdometerConfirmed?: boolean;
+}
+
+/** Updates the vehicle. Unless `details.odometer` is null, it is added to the history as a new reading. */
 export function editVehicle(
   services: Services,
   vehicleId: string,
   { odometer, ...details }: VehicleDetails,
-  { convertsDistances }: { convertsDistances: boolean },
+  { convertsDistances, isOdometerConfirmed = false }: VehicleEditOptions,
 ): Promise<void> {
   return services.database.write(async (sql) => {
-    if (convertsDistances)
-      await convertVehicleDistances(sql, await getVehicle(sql, vehicleId), details.odometerUnit);
-    await updateVehicle(sql, vehicleId, details);
     const storedVehicle = await getVehicle(sql, vehicleId);
-    if (odometer !== storedVehicle.odometer) await writeManualReading(sql, services, vehicleId, odometer);
+    if (odometer !== null)
+      await writeCurrentReading(sql, services, { vehicleId, odometer, isOdometerConfirmed });
+    if (convertsDistances) await convertVehicleDistances(sql, storedVehicle, details.odometerUnit);
+    // The limit of 2,000 km a day depends on the unit, so a new unit can change which readings fit.
+    const today = getToday(services);
+    const changeDate = details.odometerUnit === storedVehicle.odometerUnit ? today : MIN_DATE;
+    await changeVehicleHistory(sql, { vehicleId, changeDate, today }, () =>
+      updateVehicle(sql, vehicleId, details),
+    );
   });
-}
-
-export function saveOdometerReading(services: Services, vehicleId: string, odometer: number): Promise<void> {
-  return services.database.write((sql) => writeManualReading(sql, services, vehicleId, odometer));
 }
 
 /** Sets the default unit, and converts every vehicle's distances to it. */
@@ -89,4 +90,14 @@ export function archiveVehicle({ clock, database }: Services, vehicleId: string)
 
 export function unarchiveVehicle({ database }: Services, vehicleId: string): Promise<void> {
   return database.write((sql) => updateVehicle(sql, vehicleId, { archivedAt: null }));
+}
+
+/** Deletes the vehicle with its reminders, records, expenses, documents and their photos. */
+export async function deleteVehicle(services: Services, vehicleId: string): Promise<void> {
+  const deletedDocuments = await services.database.write(async (sql) => {
+    const documents = await listDocuments(sql, vehicleId);
+    await deleteVehicleRow(sql, vehicleId);
+    return documents;
+  });
+  for (const { filePath } of deletedDocuments) await deletePhoto(services, filePath);
 }

@@ -1,5 +1,5 @@
 import { createTestServices, seedVehicle, type TestServices } from '../../../../testing/seeds';
-import { deleteVehicle } from '../../../services/vehicles/deleteVehicle';
+import { deleteVehicle } from '../../../services/vehicles/vehicleService';
 import { findLastChecklistRun, listChecklistRuns, replaceChecklistRun } from '../checklistRepository';
 
 function seedRun({ database, generateId }: TestServices, vehicleId: string, finishedAt: string) {

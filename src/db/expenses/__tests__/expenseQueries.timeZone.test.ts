@@ -38,26 +38,27 @@ it('totals a whole month when the page ends inside it', async () => {
 
 it('gives the last fill of a page its economy from fills beyond the page', async () => {
   await seedExpenses([
-    { date: '2026-08-01', odometer: 1000, liters: 40, isFullTank: true },
-    { date: '2026-09-01', odometer: 1300, liters: 10 },
-    { date: '2026-10-01', odometer: 1600, liters: 26, isFullTank: true },
+    { date: '2026-08-01', odometer: 1000, quantity: 40, isFullTank: true },
+    { date: '2026-09-01', odometer: 1300, quantity: 10 },
+    { date: '2026-10-01', odometer: 1600, quantity: 26, isFullTank: true },
   ]);
 
   expect((await readPage({}, 1)).entries[0].tankInterval).toMatchObject({ distance: 600, quantity: 36 });
 });
 
-it.each([{ liters: 10, isSecondaryFuel: true }, { kilowattHours: 10 }, { kilograms: 10 }])(
-  'excludes %j from the economy of the main fuel',
-  async (otherFuel) => {
-    await seedExpenses([
-      { odometer: 1000, liters: 40, isFullTank: true },
-      otherFuel,
-      { odometer: 1500, liters: 30, isFullTank: true },
-    ]);
+it.each([
+  { quantity: 10, energyType: 'secondFuel' },
+  { energyType: 'electricity', quantity: 10 },
+  { energyType: 'cng', quantity: 10 },
+])('excludes %j from the economy of the main fuel', async (otherFuel) => {
+  await seedExpenses([
+    { odometer: 1000, quantity: 40, isFullTank: true },
+    otherFuel,
+    { odometer: 1500, quantity: 30, isFullTank: true },
+  ]);
 
-    expect((await readPage()).entries[0].tankInterval.quantity).toBe(30);
-  },
-);
+  expect((await readPage()).entries[0].tankInterval.quantity).toBe(30);
+});
 
 it('finds a note in any letter case, including non-ASCII letters', async () => {
   await seedExpenses([{ note: 'Ölwechsel' }, { note: 'Parking' }]);

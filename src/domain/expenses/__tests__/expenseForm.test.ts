@@ -15,10 +15,10 @@ const FIELDS = {
   note: '',
 };
 
-function parseFields(fields, { quantityField = 'liters', volumeUnit = 'liter', storedExpense } = {}) {
+function parseFields(fields, { storedUnit = 'liters', volumeUnit = 'liter', storedExpense } = {}) {
   const schema = createExpenseSchema({
     region: US_REGION,
-    getVehicleFuelUnit: () => getFuelUnit(quantityField, volumeUnit),
+    getVehicleFuelUnit: () => getFuelUnit(storedUnit, volumeUnit),
     storedExpense,
   });
   return schema.safeParse({ ...FIELDS, ...fields });
@@ -29,7 +29,7 @@ it.each([
   ['11.308', 11.308],
   ['500', 500],
 ])('reads the volume %j as %d liters', (quantity, expected) => {
-  expect(parseFields({ quantity }).data.liters).toBe(expected);
+  expect(parseFields({ quantity }).data.quantity).toBe(expected);
 });
 
 it.each([
@@ -43,27 +43,24 @@ it.each([
 });
 
 it('stores gallons as liters', () => {
-  expect(parseFields({ quantity: '10' }, { volumeUnit: 'ukGallon' }).data.liters).toBeCloseTo(45.4609, 4);
+  expect(parseFields({ quantity: '10' }, { volumeUnit: 'ukGallon' }).data.quantity).toBeCloseTo(45.4609, 4);
 });
 
 it('keeps the stored liters when their rounded value in gallons is saved again', () => {
-  const context = { volumeUnit: 'usGallon', storedExpense: buildExpense({ liters: 36.2 }) };
+  const context = { volumeUnit: 'usGallon', storedExpense: buildExpense({ quantity: 36.2 }) };
 
-  expect(parseFields({ quantity: '9.563' }, context).data.liters).toBe(36.2);
+  expect(parseFields({ quantity: '9.563' }, context).data.quantity).toBe(36.2);
 });
 
 it('stores a charge in kWh regardless of the volume unit', () => {
-  const { data } = parseFields(
-    { quantity: '42' },
-    { quantityField: 'kilowattHours', volumeUnit: 'usGallon' },
-  );
+  const { data } = parseFields({ quantity: '42' }, { storedUnit: 'kilowattHours', volumeUnit: 'usGallon' });
 
-  expect(data).toMatchObject({ kilowattHours: 42, liters: null });
+  expect(data).toMatchObject({ quantity: 42 });
 });
 
 it('ignores the hidden fuel fields of another category', () => {
   expect(parseFields({ category: 'parking', quantity: 'abc' }).data).toMatchObject({
-    liters: null,
+    quantity: null,
     isFullTank: false,
   });
 });

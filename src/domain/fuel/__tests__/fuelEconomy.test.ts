@@ -1,5 +1,6 @@
 import { buildVehicle, TODAY } from '../../../../testing/builders';
 import { convertVolume } from '../../common/units';
+import { fitReadings } from '../../odometer/fitReadings';
 import { calculateEconomy, listTankIntervals, sumConsumption } from '../fuelEconomy';
 import { createFuelReport } from '../fuelReport';
 
@@ -86,8 +87,9 @@ it.each([
   const fills = odometers.map((odometer, index) =>
     buildFill(odometer, 35, { date: `2027-01-0${index + 1}` }),
   );
+  const { marks } = fitReadings(fills, 'km', TODAY);
 
-  expect(calculateAverage(fills)).toBeCloseTo(7);
+  expect(calculateAverage(fills.map((fill) => ({ ...fill, mark: marks.get(fill.id) })))).toBeCloseTo(7);
 });
 
 it('orders fills of the same day by odometer', () => {

@@ -1,5 +1,5 @@
-import { buildReminder } from '../../../../testing/builders';
-import { editReminder } from '../reminder';
+import { buildReminder, TODAY } from '../../../../testing/builders';
+import { applyReminderDetails } from '../reminder';
 import { rollReminderForward } from '../rollReminderForward';
 
 function rollForward(reminder, date = '2025-03-05') {
@@ -40,7 +40,7 @@ describe('a renewal on the 31st that fell due on 28 February', () => {
     [{ dueDate: '2026-03-10' }, '2026-09-10'],
     [{ repeatMonths: 12 }, '2027-02-28'],
   ])('after the edit %j is next due on %s', (changes, expected) => {
-    const editedRenewal = editReminder(renewal, { ...renewal, ...changes });
+    const editedRenewal = applyReminderDetails(renewal, { ...renewal, ...changes }, TODAY);
 
     expect(rollForward(editedRenewal, '2026-02-20').dueDate).toBe(expected);
   });

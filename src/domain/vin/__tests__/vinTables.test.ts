@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import countryRanges from '../../../data/vinCountries.json';
 import makePrefixes from '../../../data/vinMakes.json';
-import { FUEL_TYPES } from '../../vehicles/vehicle';
+import { FUEL_TYPES } from '../../fuel/fuelType';
 import { listVpicSchemas, loadStoredWmis } from '../vpicTables';
 
 it('takes at most 2 MB in total', () => {

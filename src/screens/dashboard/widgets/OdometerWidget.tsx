@@ -28,7 +28,7 @@ export function OdometerWidget({ vehicle }: WidgetProps): ReactNode {
         <FigureTile
           gradient="slate"
           title="Odometer"
-          value={formatNumber(vehicle.odometer)}
+          value={vehicle.odometer === null ? '–' : formatNumber(vehicle.odometer)}
           unit={vehicle.odometerUnit}
           caption={getCaption(summary)}
           onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { launchApp, openTab, pickDate, pressButton, runInApp } from '../../../../testing/appDriver';
 import { seedDocument } from '../../../../testing/documentSeeds';
 import { createTestServices, readTable, seedVehicle, type TestServices } from '../../../../testing/seeds';
+import { findDocument } from '../../../db/documents/documentRepository';
 import type { VehicleDocument } from '../../../domain/documents/document';
 
 let services: TestServices;
@@ -58,7 +59,7 @@ it('can undo the completion after the offer is declined', async () => {
   await pressButton('Undo');
 
   expect(await readTable(services, 'reminders')).toMatchObject([{ dueDate: '2027-01-20', isDone: 0 }]);
-  expect(await readTable(services, 'documents')).toEqual([document]);
+  expect(await services.database.read((sql) => findDocument(sql, document.id))).toEqual(document);
 });
 
 it('offers no Undo while the new expiry date is entered', async () => {

@@ -46,7 +46,7 @@ function ExpenseForm(props: ExpenseFormProps): ReactNode {
         label="Category"
         options={EXPENSE_CATEGORIES.map((value) => ({
           value,
-          ...getCategoryAppearance(value, fuelUnit.quantityField),
+          ...getCategoryAppearance(value, fuelUnit.storedUnit),
         }))}
         value={categoryField.value}
         onChange={categoryField.onChange}
@@ -63,7 +63,7 @@ function ExpenseForm(props: ExpenseFormProps): ReactNode {
         {isFuel && <QuantityField control={control} fuelUnit={fuelUnit} />}
         <EntryOdometerField control={control} name="odometer" vehicle={vehicle} />
       </Columns>
-      {isFuel && !expense?.isSecondaryFuel && (
+      {isFuel && expense?.energyType !== 'adblue' && (
         <FillSwitches control={control} vehicle={vehicle} fuelUnit={fuelUnit} expenseId={expense?.id} />
       )}
       <Columns>

@@ -6,7 +6,7 @@ import { listFills } from '../../../db/fuel/fillQueries';
 import { odometerSchema } from '../../../domain/common/fieldSchemas';
 import { quantitySchema } from '../../../domain/expenses/expenseForm';
 import { listTankIntervals, type Fill, type TankInterval } from '../../../domain/fuel/fuelEconomy';
-import { getQuantityField, type FuelUnit } from '../../../domain/fuel/fuelUnit';
+import { getStoredUnit, type FuelUnit } from '../../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../../domain/vehicles/vehicle';
 import { useQuery } from '../../../hooks/useQuery';
 import { getFuelTerms } from '../../fuel/fuelTerms';
@@ -37,11 +37,12 @@ function useDraftInterval({
   );
   const quantity = quantitySchema.safeParse(quantityText).data;
   const odometer = odometerSchema.safeParse(odometerText).data;
-  const isMainFuel = fuelUnit.quantityField === getQuantityField(vehicle);
+  const isMainFuel = fuelUnit.storedUnit === getStoredUnit(vehicle);
   if (query.status !== 'loaded' || !quantity || !odometer || !isMainFuel) return undefined;
 
   const draft: Fill = {
     id: expenseId,
+    mark: null,
     date,
     odometer,
     quantity: quantity * fuelUnit.storedQuantityPerUnit,

@@ -9,7 +9,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useRuntime';
 import type { ExpenseControl } from './useExpenseForm';
 
-const LABELS: Record<FuelUnit['quantityField'], string> = {
+const LABELS: Record<FuelUnit['storedUnit'], string> = {
   liters: 'Volume',
   kilowattHours: 'Energy',
   kilograms: 'Weight',
@@ -40,7 +40,7 @@ export function QuantityField({
     <TextField
       control={control}
       name="quantity"
-      label={LABELS[fuelUnit.quantityField]}
+      label={LABELS[fuelUnit.storedUnit]}
       placeholder="Optional"
       suffix={fuelUnit.symbol}
       hint={unitPrice ? `${unitPrice} ${currency} per ${fuelUnit.symbol}` : undefined}

@@ -1,7 +1,7 @@
 import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useDialogs } from '../../../components/overlay/DialogProvider';
 import { deleteExpenseRow } from '../../../db/expenses/expenseRepository';
-import type { Expense, ExpenseCategory } from '../../../domain/expenses/expense';
+import { findCost, type Expense, type ExpenseCategory } from '../../../domain/expenses/expense';
 import {
   createExpenseSchema,
   QUANTITY_FRACTION_DIGITS,
@@ -11,7 +11,7 @@ import {
 import {
   findDisplayQuantity,
   getFuelUnit,
-  getQuantityField,
+  getStoredUnit,
   type FuelUnit,
 } from '../../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../../domain/vehicles/vehicle';
@@ -54,7 +54,9 @@ export function useExpenseForm({
   const { formatAmountInput, formatDate, formatMoney, formatNumberInput } = useFormatter();
   const { requestConfirmation } = useDialogs();
   const { showSuccess } = useFeedback();
-  const { confirmEntryReading, offerRollback } = useOdometerChecks();
+  const { checkEntryReading } = useOdometerChecks();
+
+  const storedCost = expense && findCost(expense);
 
   function getVehicle(vehicleId: string): Vehicle {
     return vehicles.find(({ id }) => id === vehicleId) ?? initialVehicle;
@@ -62,7 +64,7 @@ export function useExpenseForm({
 
   function getVehicleFuelUnit(vehicleId: string): FuelUnit {
     return getFuelUnit(
-      getQuantityField(getVehicle(vehicleId), vehicleId === expense?.vehicleId ? expense : undefined),
+      getStoredUnit(getVehicle(vehicleId), vehicleId === expense?.vehicleId ? expense : undefined),
       volumeUnit,
     );
   }
@@ -73,7 +75,7 @@ export function useExpenseForm({
       vehicleId: initialVehicle.id,
       date: expense?.date ?? today,
       category: expense?.category ?? category,
-      amount: expense ? formatAmountInput(expense) : '',
+      amount: storedCost ? formatAmountInput(storedCost) : '',
       currency: expense?.currency ?? initialVehicle.currency,
       quantity: formatNumberInput(
         expense && findDisplayQuantity(expense, getVehicleFuelUnit(expense.vehicleId)),
@@ -94,24 +96,27 @@ export function useExpenseForm({
   }
 
   async function submitExpense(details: ExpenseDetails): Promise<FormOutcome> {
-    if (!(await confirmEntryReading(vehicle, details))) return 'cancelled';
-    await saveExpense(services, { ...expense, ...details });
+    const check = await checkEntryReading(
+      vehicle,
+      details,
+      vehicle.id === expense?.vehicleId ? expense : undefined,
+    );
+    if (!check) return 'cancelled';
+    await saveExpense(services, { ...expense, ...details, ...check });
     showSuccess('Expense saved');
-    if (expense) await offerRollback(expense);
     return 'done';
   }
 
   async function confirmAndDeleteExpense(storedExpense: Expense): Promise<FormOutcome> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this expense?',
-      message: `This removes ${formatMoney(storedExpense)} on ${formatDate(storedExpense.date)} from your list and totals.`,
+      message: `This removes ${storedCost ? formatMoney(storedCost) : 'the fill'} on ${formatDate(storedExpense.date)} from your list and totals.`,
       confirmLabel: 'Delete expense',
       isDestructive: true,
     });
     if (!isConfirmed) return 'cancelled';
     await services.database.write((sql) => deleteExpenseRow(sql, storedExpense.id));
     showSuccess('Expense deleted');
-    await offerRollback(storedExpense);
     return 'done';
   }
 

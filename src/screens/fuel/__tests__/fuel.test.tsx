@@ -12,11 +12,11 @@ import { convertVolume } from '../../../domain/common/units';
 const FIRST_FILL = {
   date: '2027-01-01',
   odometer: 44_000,
-  liters: 40,
+  quantity: 40,
   amountHundredths: 8000,
   isFullTank: true,
 };
-const SECOND_FILL = { odometer: 44_500, liters: 32, amountHundredths: 6400, isFullTank: true };
+const SECOND_FILL = { odometer: 44_500, quantity: 32, amountHundredths: 6400, isFullTank: true };
 
 let services;
 
@@ -107,7 +107,9 @@ it('logs Charging in kWh for an electric vehicle', async () => {
 });
 
 it('shows the economy of a CNG vehicle in kilograms', async () => {
-  await launchWithFills([{ odometer: 45_000, kilograms: 15, isFullTank: true }], { fuelType: 'cng' });
+  await launchWithFills([{ odometer: 45_000, energyType: 'cng', quantity: 15, isFullTank: true }], {
+    fuelType: 'cng',
+  });
 
   await pressButton('Add fuel');
   await fillField('Amount', '20');
@@ -121,7 +123,7 @@ it('shows the economy of a CNG vehicle in kilograms', async () => {
 
 it('keeps 10.65 gal unchanged when the fill is opened and saved ten times', async () => {
   await seedSettings(services, { volumeUnit: 'usGallon' });
-  await launchWithFills([{ liters: convertVolume(10.65, 'usGallon', 'liter') }]);
+  await launchWithFills([{ quantity: convertVolume(10.65, 'usGallon', 'liter') }]);
   const expectedRows = await readTable(services, 'expenses');
   await openTab('Expenses');
 

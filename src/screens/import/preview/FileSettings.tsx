@@ -103,7 +103,7 @@ export function DetectedSettings(props: CorrectionProps): ReactNode {
   const unitRows = useUnitRows(props, 'stated');
   const needsCngFuelType = preview.plans.some(
     ({ target, newEntries }) =>
-      target.fuelType !== 'cng' && newEntries.some(({ kilograms }) => kilograms !== null),
+      target.fuelType !== 'cng' && newEntries.some(({ energyType }) => energyType === 'cng'),
   );
   return (
     <>

@@ -17,7 +17,7 @@ function SampleRow({ row, units }: { row: ImportRow; units: ImportUnits }): Reac
   const { category, amountHundredths, odometer, quantity } = row;
   const fuelUnit = getRowFuelUnit(row, units);
   const { label, icon, color } =
-    category === 'reading' ? READING_APPEARANCE : getCategoryAppearance(category, fuelUnit.quantityField);
+    category === 'reading' ? READING_APPEARANCE : getCategoryAppearance(category, fuelUnit.storedUnit);
   return (
     <RowContent
       icon={icon}

@@ -44,7 +44,7 @@ export function VehicleTargets({ preview: { plans }, answers, onChange }: Correc
           />
           {odometer > 0 && (
             <DetailRow
-              label={odometer > target.odometer ? 'Odometer becomes' : 'Odometer stays at'}
+              label={odometer > (target.odometer ?? 0) ? 'Odometer becomes' : 'Odometer stays at'}
               value={formatDistance(odometer, target.odometerUnit)}
             />
           )}

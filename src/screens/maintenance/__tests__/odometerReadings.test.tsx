@@ -24,7 +24,7 @@ async function openMarkDone() {
 
 describe('a vehicle with no reading', () => {
   beforeEach(async () => {
-    vehicle = await seedVehicle(services, { odometer: 0 });
+    vehicle = await seedVehicle(services, { odometer: null });
   });
 
   it('gets one before a distance preset is added', async () => {

@@ -40,7 +40,7 @@ it('leaves no deleted text in the database file', async () => {
   await deleteAllData(services);
 
   const fileText = Buffer.from(appDatabase.export()).toString();
-  expect(fileText).toContain('CREATE TABLE expenses');
+  expect(fileText).toContain('CREATE TABLE settings');
   expect(fileText.match(/secret|Weekend|1HGCM|Insurance card|brakes squeal/g)).toBeNull();
 });
 

@@ -22,7 +22,7 @@ const photoArbitrary = fc
 
 const expenseArbitrary = fc.record({
   amountHundredths: fc.integer({ min: 1, max: 100_000_000 }),
-  liters: fc.option(fc.double({ min: 0.001, max: 500, noNaN: true })),
+  quantity: fc.option(fc.double({ min: 0.001, max: 500, noNaN: true })),
   note: fc.option(fc.string({ unit: 'grapheme' })),
   isFullTank: fc.boolean(),
 });

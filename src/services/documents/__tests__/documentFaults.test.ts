@@ -2,7 +2,7 @@ import { seedDocument } from '../../../../testing/documentSeeds';
 import { createTestServices, readTable, seedVehicle, type TestServices } from '../../../../testing/seeds';
 import { PHOTO_DIRECTORY } from '../../../domain/common/storedFiles';
 import { startServices } from '../../startServices';
-import { deleteVehicle } from '../../vehicles/deleteVehicle';
+import { deleteVehicle } from '../../vehicles/vehicleService';
 import { addDocument, deleteDocument, editDocument } from '../documentService';
 
 async function createFixture() {
@@ -22,7 +22,11 @@ type Operation = (fixture: Awaited<ReturnType<typeof createFixture>>) => Promise
 /** Returns the reminders, and the documents with the content of their files. */
 async function readState(services: TestServices) {
   const { fileStore } = services;
-  const documents = await readTable(services, 'documents');
+  const documents = await services.database.read((sql) =>
+    sql.selectRows(
+      'SELECT documents.*, filePath FROM documents JOIN attachments ON documentId = documents.id',
+    ),
+  );
   return {
     documents: documents.map((row) => ({
       ...row,

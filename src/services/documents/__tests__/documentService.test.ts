@@ -4,7 +4,7 @@ import type { DocumentDetails } from '../../../domain/documents/documentForm';
 import type { Vehicle } from '../../../domain/vehicles/vehicle';
 import { sharePhoto } from '../../attachments/photoFiles';
 import { reconcileNotifications } from '../../notifications/reconcileNotifications';
-import { deleteVehicle } from '../../vehicles/deleteVehicle';
+import { deleteVehicle } from '../../vehicles/vehicleService';
 import { deleteDocument, editDocument } from '../documentService';
 
 const SEEDED_DETAILS: DocumentDetails = {
@@ -50,7 +50,7 @@ describe('the photo', () => {
 
     await editDocument(services, document.id, { ...SEEDED_DETAILS, photoUri });
 
-    const [{ filePath }] = await readTable(services, 'documents');
+    const [{ filePath }] = await readTable(services, 'attachments');
     expect(fileStore.files.get(fileStore.getDocumentUri(filePath))).toEqual(Uint8Array.of(9));
     expect(fileStore.files.has(fileStore.getDocumentUri(document.filePath))).toBe(false);
   });

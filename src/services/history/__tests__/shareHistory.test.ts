@@ -20,7 +20,7 @@ let vehicle: Vehicle;
 
 beforeEach(async () => {
   services = await createTestServices();
-  vehicle = await seedVehicle(services, { nickname: 'Mum’s / Škoda', odometer: 0, odometerUnit: 'mi' });
+  vehicle = await seedVehicle(services, { nickname: 'Mum’s / Škoda', odometer: null, odometerUnit: 'mi' });
 });
 
 async function shareLines(volumeUnit: VolumeUnit = 'liter') {
@@ -32,16 +32,21 @@ async function seedEveryKindOfEntry() {
   await seedExpense(services, vehicle, {
     date: '2026-03-01',
     odometer: 50_000.5,
-    liters: 11.308,
+    quantity: 11.308,
     isFullTank: true,
     note: '=1+1',
   });
-  await seedExpense(services, vehicle, { date: '2026-03-02', kilowattHours: 9.5, hasMissedFill: true });
-  await seedExpense(services, vehicle, { date: '2026-03-02', kilograms: 14.25 });
+  await seedExpense(services, vehicle, {
+    date: '2026-03-02',
+    energyType: 'electricity',
+    quantity: 9.5,
+    hasMissedFill: true,
+  });
+  await seedExpense(services, vehicle, { date: '2026-03-02', energyType: 'cng', quantity: 14.25 });
   await seedExpense(services, vehicle, {
     date: '2026-03-03',
-    liters: 10,
-    isSecondaryFuel: true,
+    quantity: 10,
+    energyType: 'secondFuel',
     currency: 'JPY',
     amountHundredths: 123_400,
   });
@@ -59,7 +64,7 @@ async function seedEveryKindOfEntry() {
 
 async function readEntries({ database }: TestServices) {
   const [{ entries }] = await database.read(listVehicleHistories);
-  return entries.map((entry) => ({ ...entry, liters: entry.liters?.toFixed(4) }));
+  return entries.map((entry) => ({ ...entry, quantity: entry.quantity?.toFixed(4) }));
 }
 
 it('shares a UTF-8 file with a byte order mark and one row for a record and its cost', async () => {
@@ -87,7 +92,7 @@ it('names the file after the vehicle, without path separators', async () => {
 
 it('uses semicolons and decimal commas in a region with a decimal comma', async () => {
   services.region = { ...services.region, decimalSeparator: ',' };
-  await seedExpense(services, vehicle, { liters: 36.2 });
+  await seedExpense(services, vehicle, { quantity: 36.2 });
 
   expect((await shareLines())[1]).toContain(';40,00;EUR;;36,2;');
 });

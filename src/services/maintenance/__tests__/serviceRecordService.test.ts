@@ -1,4 +1,3 @@
-import { TODAY } from '../../../../testing/builders';
 import {
   createTestServices,
   readTable,
@@ -6,17 +5,10 @@ import {
   seedReminder,
   seedVehicle,
 } from '../../../../testing/seeds';
-import { deleteReminderRow } from '../../../db/maintenance/reminderRepository';
-import { completeReminder, saveMaintenanceRecord, undoCompletion } from '../serviceRecordService';
+import { deleteReminder } from '../reminderService';
+import { deleteServiceRecord, saveServiceRecord } from '../serviceRecordService';
 
 const COST = { amountHundredths: 12_000, currency: 'EUR' };
-const COMPLETION_DETAILS = {
-  title: 'Oil and filter',
-  date: TODAY,
-  odometer: 44_900,
-  notes: null,
-  cost: COST,
-};
 
 let services;
 let vehicle;
@@ -28,9 +20,13 @@ beforeEach(async () => {
   reminder = await seedReminder(services, vehicle, { dueOdometer: 45_000, repeatDistance: 10_000 });
 });
 
+function logJob() {
+  return seedRecord(services, vehicle, { reminderId: reminder.id, odometer: 44_900, cost: COST });
+}
+
 function readAffectedTables() {
   return Promise.all(
-    ['vehicles', 'reminders', 'maintenanceRecords', 'expenses'].map((table) => readTable(services, table)),
+    ['vehicles', 'reminders', 'serviceRecords', 'expenses'].map((table) => readTable(services, table)),
   );
 }
 
@@ -43,17 +39,17 @@ it('stores no expense for a record without a cost', async () => {
 it('keeps one linked expense when the cost of a record changes', async () => {
   const record = await seedRecord(services, vehicle, { cost: COST });
 
-  await saveMaintenanceRecord(services, { ...record, cost: { ...COST, amountHundredths: 9900 } });
+  await saveServiceRecord(services, { ...record, cost: { ...COST, amountHundredths: 9900 } });
 
   expect(await readTable(services, 'expenses')).toMatchObject([
-    { category: 'service', amountHundredths: 9900, maintenanceRecordId: record.id },
+    { category: 'service', amountHundredths: 9900, serviceRecordId: record.id },
   ]);
 });
 
 it('deletes the linked expense when the cost is removed', async () => {
   const record = await seedRecord(services, vehicle, { cost: COST });
 
-  await saveMaintenanceRecord(services, { ...record, cost: null });
+  await saveServiceRecord(services, { ...record, cost: null });
 
   expect(await readTable(services, 'expenses')).toEqual([]);
 });
@@ -61,7 +57,7 @@ it('deletes the linked expense when the cost is removed', async () => {
 it('restores every row when a completion is undone', async () => {
   const expectedRows = await readAffectedTables();
 
-  await undoCompletion(services, await completeReminder(services, reminder, COMPLETION_DETAILS));
+  await deleteServiceRecord(services, (await logJob()).id);
 
   expect(await readAffectedTables()).toEqual(expectedRows);
 });
@@ -70,15 +66,15 @@ it('changes nothing when the last statement of a completion fails', async () => 
   const expectedRows = await readAffectedTables();
   services.sqlFaults.failWhen((statement) => statement.startsWith('INSERT INTO reminders'));
 
-  await expect(completeReminder(services, reminder, COMPLETION_DETAILS)).rejects.toThrow('Injected failure');
+  await expect(logJob()).rejects.toThrow('Injected failure');
 
   expect(await readAffectedTables()).toEqual(expectedRows);
 });
 
 it('keeps the service history when its reminder is deleted', async () => {
-  await completeReminder(services, reminder, COMPLETION_DETAILS);
+  await logJob();
 
-  await services.database.write((sql) => deleteReminderRow(sql, reminder.id));
+  await deleteReminder(services, reminder.id);
 
-  expect(await readTable(services, 'maintenanceRecords')).toMatchObject([{ reminderId: null }]);
+  expect(await readTable(services, 'serviceJobs')).toMatchObject([{ reminderId: null }]);
 });

@@ -1,0 +1,7 @@
+export const IMPORT_CHANGES = `
+  CREATE TABLE importBatches (
+    id TEXT PRIMARY KEY,
+    fileName TEXT NOT NULL,
+    importedAt TEXT NOT NULL
+  ) STRICT;
+`;

@@ -1,0 +1,122 @@
+import {
+  addDays,
+  MAX_DATE,
+  MIN_DATE,
+  type CalendarDate,
+  type DateRange,
+} from '../../domain/common/calendarDate';
+import {
+  estimateDistanceForecast,
+  FORECAST_READING_COUNT,
+  type DistanceForecast,
+} from '../../domain/odometer/distanceForecast';
+import { findContradictedReading, fitReadings } from '../../domain/odometer/fitReadings';
+import type { EntryReading, HistoryReading } from '../../domain/odometer/odometer';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
+import type { SqlReader } from '../database';
+import { selectValue, type StoredRow } from '../rows';
+
+// Bounds the scan for a vehicle that has many entries a day.
+const MAX_FORECAST_ROW_COUNT = 120;
+
+// Whether a reading fits depends on its neighbors. One changed reading cannot outweigh this many on each side.
+const NEIGHBOR_COUNT = 50;
+
+const READING_COLUMNS = 'id, source, date, odometer, isOdometerConfirmed, createdAt, mark';
+const FROM_FITTING_READINGS = "FROM odometerHistory WHERE vehicleId = ? AND mark IS NOT 'mistyped'";
+
+function toReading(row: StoredRow<HistoryReading>): HistoryReading {
+  return { ...row, isOdometerConfirmed: Boolean(row.isOdometerConfirmed) };
+}
+
+/** Returns every reading in `range`, the mistyped ones too, the earliest first. */
+export async function listReadings(
+  sql: SqlReader,
+  vehicleId: string,
+  { startDate, endDate }: DateRange,
+): Promise<HistoryReading[]> {
+  const rows = await sql.selectRows<StoredRow<HistoryReading>>(
+    `SELECT ${READING_COLUMNS} FROM odometerHistory
+     WHERE vehicleId = ? AND date BETWEEN ? AND ? ORDER BY date, odometer`,
+    [vehicleId, startDate, endDate],
+  );
+  return rows.map(toReading);
+}
+
+/** Returns the dates around `date` whose readings decide whether a reading on `date` fits. */
+export async function getNeighborRange(
+  sql: SqlReader,
+  vehicleId: string,
+  date: CalendarDate,
+): Promise<DateRange> {
+  function findBoundary(clauses: string): Promise<CalendarDate | null> {
+    return selectValue(sql, `SELECT date ${FROM_FITTING_READINGS} AND ${clauses} LIMIT 1 OFFSET ?`, [
+      vehicleId,
+      date,
+      NEIGHBOR_COUNT,
+    ]);
+  }
+
+  return {
+    startDate: (await findBoundary('date < ? ORDER BY date DESC')) ?? MIN_DATE,
+    endDate: (await findBoundary('date > ? ORDER BY date')) ?? MAX_DATE,
+  };
+}
+
+/** Returns the stored reading that `candidate` contradicts. The stored reading with the same `id` is ignored. */
+export async function findReadingConflict(
+  sql: SqlReader,
+  vehicle: Vehicle,
+  candidate: EntryReading,
+  today: CalendarDate,
+): Promise<EntryReading | null> {
+  const readings = await listReadings(
+    sql,
+    vehicle.id,
+    await getNeighborRange(sql, vehicle.id, candidate.date),
+  );
+  return findContradictedReading(
+    candidate,
+    readings.filter(({ id }) => id !== candidate.id),
+    vehicle.odometerUnit,
+    today,
+  );
+}
+
+/** Returns the date of the vehicle's current reading. */
+export function findLastReadingDate(sql: SqlReader, vehicleId: string): Promise<CalendarDate | null> {
+  return selectValue(sql, `SELECT date ${FROM_FITTING_READINGS} ORDER BY date DESC LIMIT 1`, [vehicleId]);
+}
+
+/** Returns the fitting reading that is closest to `date`, if it is at most `maxDayCount` days from it. */
+export function findNearestOdometer(
+  sql: SqlReader,
+  vehicleId: string,
+  date: CalendarDate,
+  maxDayCount: number,
+): Promise<number | null> {
+  return selectValue(
+    sql,
+    `SELECT odometer ${FROM_FITTING_READINGS} AND date BETWEEN ? AND ?
+     ORDER BY abs(julianday(date) - julianday(?)), date, odometer DESC LIMIT 1`,
+    [vehicleId, addDays(date, -maxDayCount), addDays(date, maxDayCount), date],
+  );
+}
+
+/** Uses the latest fitting readings since the odometer's last restart. */
+export async function findDistanceForecast(
+  sql: SqlReader,
+  vehicle: Vehicle,
+  today: CalendarDate,
+): Promise<DistanceForecast | null> {
+  const rows = await sql.selectRows<StoredRow<HistoryReading>>(
+    `SELECT ${READING_COLUMNS} ${FROM_FITTING_READINGS} ORDER BY date DESC LIMIT ?`,
+    [vehicle.id, MAX_FORECAST_ROW_COUNT],
+  );
+  const { fittingReadings, marks } = fitReadings(rows.map(toReading), vehicle.odometerUnit, today);
+  const restartIndex = fittingReadings.findLastIndex(({ id }) => marks.has(id));
+  const lastReadingsByDate = new Map(
+    fittingReadings.slice(Math.max(0, restartIndex)).map((reading) => [reading.date, reading]),
+  );
+  return estimateDistanceForecast([...lastReadingsByDate.values()].slice(-FORECAST_READING_COUNT), today);
+}
