@@ -4,6 +4,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapProvider } from './components/DoubleTapGuard';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { DialogProvider } from './components/overlay/DialogProvider';
 import { OverlayHost } from './components/overlay/Overlay';
@@ -24,11 +25,13 @@ function ThemedProviders({ themeName, children }: { themeName: ThemeName; childr
   return (
     <ThemeContext value={themeName}>
       <SystemBars />
-      <ToastProvider>
-        <OverlayHost>
-          <DialogProvider>{children}</DialogProvider>
-        </OverlayHost>
-      </ToastProvider>
+      <DoubleTapProvider>
+        <ToastProvider>
+          <OverlayHost>
+            <DialogProvider>{children}</DialogProvider>
+          </OverlayHost>
+        </ToastProvider>
+      </DoubleTapProvider>
     </ThemeContext>
   );
 }

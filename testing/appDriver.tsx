@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import initSqlJs from 'sql.js';
 import type { FakeDevice } from '../dev/fakes/FakeDevice';
@@ -65,8 +65,19 @@ export function pressButtonTwice(name: Name) {
   });
 }
 
-export function openTab(name: string) {
-  return pressControl('tab', name);
+/** On iOS a tab is a button, which differs from other buttons by its selection state. */
+export function getTab(name: string) {
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  const tab = screen
+    .getAllByRole(role, { name })
+    .find(({ props }) => props.accessibilityState.selected !== undefined);
+  if (!tab) throw new Error(`No tab is named ${name}`);
+  return tab;
+}
+
+export async function openTab(name: string) {
+  const tab = await waitFor(() => getTab(name));
+  await runInApp(() => void fireEvent.press(tab));
 }
 
 export function fillField(label: Name, text: string) {

@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../theme/metrics';
+import { ADD_BUTTON_OVERHANG, SPACING, TAB_BAR_HEIGHT } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
+import { ScreenToast } from './overlay/Toast';
 
 interface ScreenProps {
   /** Fixed above the content. */
@@ -17,7 +18,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The root of every screen. It handles the safe area, scrolling and the keyboard. */
+/** The root of every screen. It handles the safe area, scrolling, the keyboard and the toast. */
 export function Screen({
   header,
   footer,
@@ -45,16 +46,14 @@ export function Screen({
           children
         )}
       </View>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottom }}>
-          <View
-            style={styles.footer}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      <KeyboardStickyView
+        offset={{ opened: bottom + (hasTabBar ? TAB_BAR_HEIGHT : 0) }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={styles.bottomArea}
+      >
+        <ScreenToast marginBottom={SPACING.tiny + (hasTabBar ? ADD_BUTTON_OVERHANG : 0)} />
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardStickyView>
     </View>
   );
 }
@@ -96,10 +95,6 @@ const useStyles = createStylesHook((palette) => ({
     paddingBottom: SPACING.medium,
   },
   body: { flex: 1 },
-  footer: {
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.large,
-    paddingVertical: SPACING.medium,
-    backgroundColor: palette.background,
-  },
+  bottomArea: { backgroundColor: palette.background },
+  footer: { gap: SPACING.small, paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { MAX_DISPLAY_FONT_SCALE } from '../theme/typography';
+import { useIsNarrowLayout } from '../theme/useScaledWidth';
 import { AppText } from './AppText';
 import type { SelectionProps } from './option';
 import { Touchable } from './Touchable';
@@ -14,6 +15,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SelectionProps<Value>): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map((option) => {
@@ -25,7 +27,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isNarrow && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
@@ -52,7 +54,9 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  // The width follows the label, because an equal share of a narrow control can be shorter than one word.
+  target: { flexGrow: 1, flexShrink: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  equalWidth: { flexBasis: 0 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: SPACING.tiny, borderRadius: 10 },
   selectedSegment: { backgroundColor: palette.border },
   label: { fontSize: 15, textAlign: 'center' },

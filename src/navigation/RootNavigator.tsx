@@ -1,7 +1,8 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { DefaultTheme, findFocusedRoute, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { useAppState } from '../hooks/useAppState';
 import { useColorSchemeName, usePalette } from '../theme/theme';
 import { APP_SCREENS } from './areas/appRoutes';
@@ -64,6 +65,12 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator
         initialRouteName={hasCompletedOnboarding ? 'Tabs' : 'Onboarding'}
         screenOptions={SCREEN_OPTIONS}
+        layout={({ state, children }) => (
+          <>
+            {children}
+            <DoubleTapGuard key={findFocusedRoute(state)?.key} />
+          </>
+        )}
       >
         {SCREEN_NAMES.map((name) => renderScreen(name, isMotionReduced))}
       </Stack.Navigator>

@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type Role, type ViewProps } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { RADIUS } from '../theme/metrics';
+import { ADD_BUTTON_OVERHANG, RADIUS, TAB_BAR_HEIGHT } from '../theme/metrics';
 import { createStylesHook } from '../theme/theme';
 import { useIsNarrowLayout } from '../theme/useScaledWidth';
 import { QuickAddSheet } from './QuickAddSheet';
@@ -19,6 +19,11 @@ const TABS: { name: keyof TabParams; icon: IconName }[] = [
 
 const ADD_BUTTON_SIZE = 60;
 
+// React Native maps `tab` and `tablist` to no iOS trait. UIKit's tabs are buttons in a view with the tab bar trait.
+const TAB_ROLE: Role = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
@@ -27,13 +32,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} collapsable={false} style={styles.tabs}>
         {TABS.map(({ name, icon }) => {
           const color = name === currentTab ? 'accentText' : 'textMuted';
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={name === currentTab}
               accessibilityLabel={name}
               // The labels have a fixed size; iOS magnifies them on a long press, as in its own tab bars.
@@ -70,12 +75,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const useStyles = createStylesHook((palette) => ({
   bar: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  tab: { flex: 1, height: TAB_BAR_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 3 },
   tabBeforeAddButton: { marginRight: ADD_BUTTON_SIZE },
   narrowLabel: { fontSize: 11 },
   addButton: {
     position: 'absolute',
-    top: -18,
+    top: -ADD_BUTTON_OVERHANG,
     alignSelf: 'center',
     width: ADD_BUTTON_SIZE,
     height: ADD_BUTTON_SIZE,

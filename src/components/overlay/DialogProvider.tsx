@@ -1,10 +1,12 @@
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Button, type ButtonVariant } from '../Button';
 import { Overlay } from './Overlay';
+import { OverlayToast } from './Toast';
 
 interface DialogText {
   title: string;
@@ -49,9 +51,13 @@ function Dialog({
   onCancel,
 }: DialogProps): ReactNode {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const [toastHeight, setToastHeight] = useState(0);
+  // Equal margins keep the dialog centered, so that its buttons do not move when a toast appears.
+  const marginVertical = Math.max(toastHeight, top + SPACING.large, bottom + SPACING.large);
   return (
     <Overlay accessibilityLabel={title} onClose={onCancel}>
-      <View style={styles.dialog}>
+      <View style={[styles.dialog, { marginVertical }]}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="heading">
             {title}
@@ -65,6 +71,7 @@ function Dialog({
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
         </ScrollView>
       </View>
+      <OverlayToast onHeightChange={setToastHeight} />
     </Overlay>
   );
 }
@@ -117,7 +124,7 @@ const useStyles = createStylesHook((palette) => ({
   dialog: {
     width: '88%',
     maxWidth: 380,
-    maxHeight: '84%',
+    flexShrink: 1,
     alignSelf: 'center',
     borderRadius: RADIUS.sheet,
     borderWidth: 1,

@@ -1,7 +1,7 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import {
   createContext,
-  useContext,
+  use,
   useEffect,
   useId,
   useState,
@@ -16,21 +16,31 @@ import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Touchable } from '../Touchable';
 import { useAndroidBack } from '../useAndroidBack';
 
-const OverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
+const SetOverlayIdsContext = createContext<Dispatch<SetStateAction<string[]>>>(() => undefined);
+// In both contexts, undefined is the layer of the navigator's screens.
+const TopOverlayIdContext = createContext<string | undefined>(undefined);
+const ParentOverlayIdContext = createContext<string | undefined>(undefined);
+
+/** Returns false while an overlay covers the calling component. */
+export function useIsInTopLayer(): boolean {
+  return use(ParentOverlayIdContext) === use(TopOverlayIdContext);
+}
 
 const FADE_DURATION_MS = 150;
 
 /** Renders overlays above `children`, and hides `children` from screen readers while one is open. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
   return (
-    <OverlayCountContext value={setOverlayCount}>
-      <PortalProvider>
-        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-      </PortalProvider>
-    </OverlayCountContext>
+    <SetOverlayIdsContext value={setOverlayIds}>
+      <TopOverlayIdContext value={overlayIds.at(-1)}>
+        <PortalProvider>
+          <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+        </PortalProvider>
+      </TopOverlayIdContext>
+    </SetOverlayIdsContext>
   );
 }
 
@@ -46,21 +56,21 @@ interface OverlayProps {
  * a second modal while one is being dismissed. `children` render at the host, outside any screen's context.
  */
 export function Overlay({ accessibilityLabel, onClose, children }: OverlayProps): ReactNode {
-  const portalKey = useId();
-  const setOverlayCount = useContext(OverlayCountContext);
+  const overlayId = useId();
+  const setOverlayIds = use(SetOverlayIdsContext);
 
   useEffect(() => {
     Keyboard.dismiss();
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, [overlayId, setOverlayIds]);
 
   useAndroidBack(onClose);
 
   return (
     <Portal>
       <Animated.View
-        key={portalKey}
+        key={overlayId}
         role="dialog"
         aria-modal
         aria-label={accessibilityLabel}
@@ -70,8 +80,8 @@ export function Overlay({ accessibilityLabel, onClose, children }: OverlayProps)
         style={styles.overlay}
       >
         <Touchable accessibilityLabel="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
-        {children}
-        <DoubleTapGuard />
+        <ParentOverlayIdContext value={overlayId}>{children}</ParentOverlayIdContext>
+        <DoubleTapGuard key={accessibilityLabel} />
       </Animated.View>
     </Portal>
   );

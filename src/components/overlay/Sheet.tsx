@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
@@ -8,12 +9,13 @@ import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
 import { IconBadge } from '../IconBadge';
 import { Overlay } from './Overlay';
+import { OverlayToast } from './Toast';
 
 interface SheetProps {
   title: string;
   icon?: IconName;
   onClose: () => void;
-  /** True for content whose height changes while the keyboard is open. */
+  /** True for content with a text input. The end of the content then scrolls to above the keyboard. */
   isFullHeight?: boolean;
   /** True for content with native drag gestures, which the sheet's own pan gesture would intercept. */
   hasOwnGestures?: boolean;
@@ -21,6 +23,8 @@ interface SheetProps {
 }
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+// A one-line toast fits in this margin, so it does not resize the sheet.
+const MIN_TOP_MARGIN = 64;
 
 // The library's own background and handle are announced as adjustable controls.
 function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactNode {
@@ -44,6 +48,9 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [toastHeight, setToastHeight] = useState(0);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomInset = Math.max(insets.bottom, isFullHeight ? keyboardHeight : 0);
   return (
     <Overlay accessibilityLabel={title} onClose={onClose}>
       <BottomSheet
@@ -55,13 +62,13 @@ export function Sheet({
         enableContentPanningGesture={!hasOwnGestures}
         enableDynamicSizing={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={insets.top + SPACING.extraLarge * 2}
+        topInset={Math.max(insets.top + MIN_TOP_MARGIN, toastHeight)}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.large }]}>
+          <View style={[styles.content, { paddingBottom: bottomInset + SPACING.large }]}>
             {icon && <IconBadge icon={icon} color="accentText" size={56} />}
             <AppText role="heading" variant="heading">
               {title}
@@ -70,6 +77,7 @@ export function Sheet({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      <OverlayToast onHeightChange={setToastHeight} />
     </Overlay>
   );
 }

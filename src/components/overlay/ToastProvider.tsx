@@ -1,19 +1,12 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
-import { getTint } from '../../theme/palettes';
-import { createStylesHook, ThemeContext } from '../../theme/theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 export interface ToastAction {
   label: string;
   onPress: () => void;
 }
 
-interface ToastContent {
+export interface ToastContent {
   kind: 'success' | 'error';
   message: string;
   action?: ToastAction;
@@ -21,52 +14,18 @@ interface ToastContent {
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 7000;
-// Clears the tab bar's raised button and a screen's footer.
-const BOTTOM_OFFSET = 88;
 
-const ToastContext = createContext<((toast: ToastContent) => void) | null>(null);
+const SetToastContext = createContext<((toast: ToastContent | null) => void) | null>(null);
+export const CurrentToastContext = createContext<ToastContent | null>(null);
 
-export function useToast(): (toast: ToastContent) => void {
-  const showToast = useContext(ToastContext);
-  if (!showToast) throw new Error('useToast requires a ToastProvider');
-  return showToast;
+/** Returns a function that replaces the current toast. Null dismisses it. */
+export function useToast(): (toast: ToastContent | null) => void {
+  const setToast = use(SetToastContext);
+  if (!setToast) throw new Error('useToast requires a ToastProvider');
+  return setToast;
 }
 
-function Toast({ kind, message, action, onDismiss }: ToastContent & { onDismiss: () => void }): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      role="status"
-      style={[styles.toast, !action && styles.passive, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-    >
-      {kind === 'success' ? (
-        <Icon name="check-circle" color="success" />
-      ) : (
-        <Icon name="exclamation-circle" color="danger" />
-      )}
-      <AppText variant="strong" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable
-          accessibilityLabel={action.label}
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-          style={styles.action}
-        >
-          <AppText variant="emphasis" color="accentText">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
-    </View>
-  );
-}
-
-/** Shows the most recent toast above `children`. */
+/** Holds and announces the most recent toast. `ScreenToast` and `OverlayToast` render it. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<ToastContent | null>(null);
 
@@ -79,36 +38,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   }, [toast]);
 
   return (
-    <ToastContext value={setToast}>
-      {children}
-      <ThemeContext value="dark">
-        {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
-      </ThemeContext>
-    </ToastContext>
+    <SetToastContext value={setToast}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </SetToastContext>
   );
 }
-
-const useStyles = createStylesHook((palette) => ({
-  toast: {
-    position: 'absolute',
-    left: SPACING.large,
-    right: SPACING.large,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.medium,
-    paddingHorizontal: SPACING.large,
-    borderRadius: RADIUS.button,
-    borderWidth: 1,
-    borderColor: getTint(palette.text),
-    backgroundColor: palette.border,
-    boxShadow: '0 6px 20px #00000055',
-  },
-  passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: 14 },
-  action: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
-}));

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, launchApp, pressButton, pressButtonTwice } from '../../../../testing/appDriver';
+import { fillField, getTab, launchApp, pressButton, pressButtonTwice } from '../../../../testing/appDriver';
 import { createTestServices, readTable, seedVehicle } from '../../../../testing/seeds';
 
 let services;
@@ -68,7 +68,7 @@ it('closes an unchanged form without a question', async () => {
 
   await pressButton('Close');
 
-  expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+  expect(getTab('Dashboard')).toBeOnTheScreen();
 });
 
 it.each([
