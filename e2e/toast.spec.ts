@@ -39,7 +39,7 @@ for (const { width, height, fontScale } of [
 
     test('covers no control of a list', async ({ page }) => {
       await openTab(page, 'Expenses');
-      await getControl(page, 'button', /EUR/).first().waitFor();
+      await getControl(page, 'button', /^Fuel/).first().waitFor();
 
       expect(await findCoveredControls(page)).toEqual([]);
     });
