@@ -7,6 +7,9 @@ const INPUTS = {
   invalid: '1HGCM82633AOO435I',
   'unknown-maker': 'ZZZAB12C4DE123456',
   europe: 'WDD2052371F123456',
+  'two-years': 'WVWZZZ1JZWW123456',
+  'chance-check-digit': 'VF3CCHMZ6GT123408',
+  pickup: '1FT7W2BT0KE123456',
   motorcycle: '1HD1FC416AB123456',
   valid: '1HGCM82633A004352',
 };
@@ -41,6 +44,24 @@ test('VIN scan in the vehicle form', async ({ page }) => {
   await captureScreen(page, 'vin-scan-candidates');
   await tapButton(page, INPUTS.valid);
   await captureScreen(page, 'vin-form-decoded');
+});
+
+test('VIN conflicts in the vehicle form', async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, 'Add your first vehicle');
+  await fillField(page, 'Nickname', 'Daily');
+  await fillField(page, 'Make', 'Mercedes-Benz');
+  await fillField(page, 'Model', 'E 220 d All-Terrain 4MATIC');
+  await fillField(page, 'Year', '2019');
+  await fillField(page, 'VIN', INPUTS['two-years']);
+  await tapButton(page, 'Decode');
+  await captureScreen(page, 'vin-conflicts');
+  await tapButton(page, 'Use selected');
+  await captureScreen(page, 'vin-form-two-years');
+  await tapButton(page, 'Save vehicle');
+  await openVinDecoder(page);
+  await fillField(page, 'VIN', INPUTS['two-years']);
+  await captureScreen(page, 'vin-duplicate');
 });
 
 for (const [name, devAction] of [

@@ -23,7 +23,7 @@ const MODEL_NAMES: Record<string, string> = {
   'Town and Country': 'Town & Country',
 };
 
-/** Brands that vPIC files as the first word of their owner's models. */
+/** vPIC files these brands under their parent company, as the first word of the model name. */
 const SUB_BRANDS = ['Scion', 'Vespa'];
 
 export function getBrandName(make: string): string {

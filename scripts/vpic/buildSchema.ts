@@ -1,11 +1,12 @@
 import type { StoredSchema } from '../../src/domain/vin/vpicTables';
+import { buildBodyPatterns } from './bodyPatterns';
 import { getBadgeNames, getBrandName } from './brandNames';
 import { formatEntries } from './formatEntries';
 import { buildFuelPatterns } from './fuelPatterns';
-import { mergePatterns } from './patternKeys';
+import { buildUnionPattern, mergePatterns } from './patternKeys';
 import { ELEMENT_IDS, type PatternRow } from './vpicDatabase';
 
-/** Gross weight classes 6 to 8, from 19,501 lb. */
+/** vPIC's ids for the gross weight classes 6 to 8, which start at 19,501 lb. */
 const HEAVY_WEIGHT_CLASS_IDS = ['7', '8', '9'];
 
 /** Returns the make of each model pattern in `rows`. */
@@ -35,20 +36,20 @@ function buildModelPatterns(rows: PatternRow[], defaultMake: string | null): str
   );
 }
 
-/** Returns the characters that position 11 can have, or undefined when `rows` do not list them. */
-function listPlantCodes(rows: PatternRow[]): string | undefined {
-  const codes = rows
-    .filter(({ elementId }) => elementId === ELEMENT_IDS.plantCountry)
-    .map(({ keys }) => /^\*{5}\|\*(\w)$/.exec(keys)?.[1]);
-  return codes.length > 0 && codes.every(Boolean) ? [...new Set(codes)].sort().join('') : undefined;
-}
-
-/** `rows` belong to one schema. Returns null when it describes heavy vehicles, or no model and no fuel. */
-export function buildSchema(rows: PatternRow[], includesPlants: boolean): StoredSchema | null {
+/**
+ * Converts the `rows` of one schema to its stored form. Returns null when the schema describes heavy
+ * vehicles, or has neither a model nor a fuel.
+ */
+export function buildSchema(rows: PatternRow[], includesLayout: boolean): StoredSchema | null {
   if (isHeavyVehicleSchema(rows)) return null;
   const make = findMostFrequentMake(listMakes(rows));
   const fuels = buildFuelPatterns(rows);
   if (!make && fuels.length === 0) return null;
-  const plants = includesPlants ? listPlantCodes(rows) : undefined;
-  return { make, models: formatEntries(buildModelPatterns(rows, make)), fuels: formatEntries(fuels), plants };
+  return {
+    make,
+    models: formatEntries(buildModelPatterns(rows, make)),
+    fuels: formatEntries(fuels),
+    bodies: formatEntries(buildBodyPatterns(rows)),
+    layout: includesLayout ? buildUnionPattern(rows.map(({ keys }) => keys)) : undefined,
+  };
 }

@@ -1,6 +1,8 @@
 import type { Database } from 'sql.js';
 
+/** The vPIC elements that are read. `plantCountry` contributes only its keys, to a schema's `layout`. */
 export const ELEMENT_IDS = {
+  bodyClass: 5,
   engineModel: 18,
   primaryFuel: 24,
   weightClass: 25,
@@ -33,11 +35,11 @@ export interface PatternRow {
   schemaId: number;
   keys: string;
   elementId: number;
-  /** The name of a model or fuel, or the free text of another element. */
+  /** The name of a model, fuel or body class, or the free text of another element. */
   value: string;
-  /** Set for a model. */
+  /** The make of a model row. It is null in the rows of other elements. */
   make: string | null;
-  /** Set for an engine model whose fuel vPIC lists separately. */
+  /** The fuel of an engine model row, when vPIC lists it in `EngineModelPattern`. */
   engineFuel: string | null;
 }
 
@@ -56,11 +58,12 @@ const WMI_QUERY = `
   GROUP BY Wmi.Id
   ORDER BY Wmi`;
 
-// vPIC never closed the ranges of some makers of the 1980s, whose WMIs now carry other vehicles.
-// The distributor of the database adds schemas of its own, which are not NHTSA data.
+// vPIC has no `YearTo` for some makers that left the United States before 1995 and still use their WMIs
+// elsewhere, so those ranges are ended in 1999. Schemas marked "Community contribution" are omitted, because
+// they come from the distributor of the database and not from NHTSA.
 const RANGE_QUERY = `
   SELECT Wmi AS wmi, VinSchemaId AS schemaId, YearFrom AS firstYear,
-    coalesce(YearTo, iif(YearFrom < 1990, 1999, NULL)) AS lastYear
+    coalesce(YearTo, iif(YearFrom < 1995, 1999, NULL)) AS lastYear
   FROM Wmi_VinSchema
   JOIN Wmi ON Wmi.Id = WmiId
   JOIN VinSchema ON VinSchema.Id = VinSchemaId
@@ -69,13 +72,15 @@ const RANGE_QUERY = `
 
 const PATTERN_QUERY = `
   SELECT VinSchemaId AS schemaId, Keys AS keys, Pattern.ElementId AS elementId, Make.Name AS make,
-    trim(coalesce(Model.Name, FuelType.Name, Pattern.AttributeId)) AS value, EngineFuel.Name AS engineFuel
+    trim(coalesce(Model.Name, FuelType.Name, BodyStyle.Name, Pattern.AttributeId)) AS value,
+    EngineFuel.Name AS engineFuel
   FROM Pattern
   LEFT JOIN Model ON Pattern.ElementId = ${ELEMENT_IDS.model} AND Model.Id = Pattern.AttributeId
   LEFT JOIN Make_Model ON Make_Model.ModelId = Model.Id
   LEFT JOIN Make ON Make.Id = Make_Model.MakeId
   LEFT JOIN FuelType ON Pattern.ElementId IN (${ELEMENT_IDS.primaryFuel}, ${ELEMENT_IDS.secondaryFuel})
     AND FuelType.Id = Pattern.AttributeId
+  LEFT JOIN BodyStyle ON Pattern.ElementId = ${ELEMENT_IDS.bodyClass} AND BodyStyle.Id = Pattern.AttributeId
   LEFT JOIN EngineModel ON Pattern.ElementId = ${ELEMENT_IDS.engineModel}
     AND EngineModel.Name = Pattern.AttributeId
   LEFT JOIN EngineModelPattern ON EngineModelPattern.EngineModelId = EngineModel.Id
@@ -92,7 +97,7 @@ function selectRows<Row>(database: Database, query: string): Row[] {
   return rows;
 }
 
-/** Ranges and patterns are in precedence order. */
+/** Returns the ranges and patterns in NHTSA's order of precedence, in which the first match applies. */
 export function readVpicRows(database: Database): VpicRows {
   return {
     wmis: selectRows(database, WMI_QUERY),

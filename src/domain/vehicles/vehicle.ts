@@ -6,6 +6,16 @@ import type { FuelType } from '../fuel/fuelType';
 export const BODY_TYPES = ['sedan', 'hatchback', 'wagon', 'suv', 'pickup', 'van', 'motorcycle'] as const;
 export type BodyType = (typeof BODY_TYPES)[number];
 
+export const BODY_TYPE_LABELS: Record<BodyType, string> = {
+  sedan: 'Sedan',
+  hatchback: 'Hatchback',
+  wagon: 'Wagon',
+  suv: 'SUV',
+  pickup: 'Pickup',
+  van: 'Van',
+  motorcycle: 'Motorcycle',
+};
+
 export const VEHICLE_COLORS = ['amber', 'blue', 'red', 'green', 'silver', 'white', 'black'] as const;
 export type VehicleColor = (typeof VEHICLE_COLORS)[number];
 

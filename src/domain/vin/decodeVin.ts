@@ -1,14 +1,23 @@
-import { inferModelYear, listModelYears } from './modelYear';
+import { inferModelYears, listModelYears, sortYearsByPosition7 } from './modelYear';
 import { computeCheckDigit, findVinError, normalizeVin, splitVin } from './vinFormat';
 import { getMaker, type VinMaker } from './vinMaker';
 import { findVpicModel, findWorldModel, type VehicleIdentity } from './vinModel';
+import { requiresCheckDigit } from './vinOrigin';
 
 export interface VinDecode
-  extends VehicleIdentity, Pick<VinMaker, 'wmi' | 'region' | 'country' | 'isMotorcycle'> {
+  extends Omit<VehicleIdentity, 'years'>, Pick<VinMaker, 'wmi' | 'region' | 'country'> {
   vin: string;
   valid: true;
-  /** A mismatch leaves the VIN valid: many makers outside North America compute no check digit. */
+  /** A mismatch leaves the VIN valid, because many makers outside North America compute no check digit. */
   checkDigitOk: boolean;
+  /**
+   * True for a VIN that was issued in North America or China, or that follows a pattern filed with NHTSA.
+   * In any other VIN, the check digit can match by chance.
+   */
+  isCheckDigitExpected: boolean;
+  modelYear: number | null;
+  /** The year 30 years before or after `modelYear`, when nothing in the VIN rules it out. */
+  alternativeYear: number | null;
   plant: string;
   serial: string;
 }
@@ -19,22 +28,13 @@ interface InvalidVin {
   errorMessage: string;
 }
 
-function identifyVehicle(
-  vin: string,
-  maker: VinMaker,
-  years: number[],
-  checkDigitOk: boolean,
-): VehicleIdentity {
-  // A vehicle built elsewhere for North America has a check digit. Without one, a vPIC match is accidental.
-  const usesVpicLayout = maker.region === 'North America' || checkDigitOk;
-  const identity =
-    findWorldModel(vin, maker, years) ?? (usesVpicLayout ? findVpicModel(vin, maker, years) : null);
-  if (identity) return identity;
+function identifyByMaker(vin: string, maker: VinMaker, years: number[]): VehicleIdentity {
   return {
     manufacturer: maker.make,
     model: null,
-    modelYear: inferModelYear(vin, maker, years, checkDigitOk),
+    years: inferModelYears(vin, maker, years),
     fuelType: null,
+    bodyType: null,
   };
 }
 
@@ -44,10 +44,36 @@ export function decodeVin(input: string, currentYear: number): VinDecode | Inval
   const errorMessage = findVinError(vin);
   if (errorMessage) return { vin, valid: false, errorMessage };
 
+  const maker = getMaker(vin);
+  const codedYears = listModelYears(vin, currentYear);
+  const worldIdentity = findWorldModel(vin, maker, codedYears);
+  const vpicIdentity = findVpicModel(vin, maker, sortYearsByPosition7(vin, maker, codedYears));
+  const { manufacturer, model, years, fuelType, bodyType } =
+    worldIdentity ?? vpicIdentity ?? identifyByMaker(vin, maker, codedYears);
+
   const { checkDigit, plant, serial } = splitVin(vin);
   const checkDigitOk = checkDigit === computeCheckDigit(vin);
-  const maker = getMaker(vin);
-  const { wmi, region, country, isMotorcycle } = maker;
-  const identity = identifyVehicle(vin, maker, listModelYears(vin, maker, currentYear), checkDigitOk);
-  return { vin, valid: true, checkDigitOk, wmi, region, country, isMotorcycle, ...identity, plant, serial };
+  return {
+    vin,
+    valid: true,
+    checkDigitOk,
+    isCheckDigitExpected: requiresCheckDigit(vin) || vpicIdentity !== null,
+    wmi: maker.wmi,
+    region: maker.region,
+    country: maker.country,
+    manufacturer,
+    model,
+    modelYear: years[0] ?? null,
+    alternativeYear: years[1] ?? null,
+    fuelType,
+    bodyType: maker.isMotorcycle ? 'motorcycle' : bodyType,
+    plant,
+    serial,
+  };
+}
+
+/** Swaps the two years of `decode` if `year` is its `alternativeYear`, and otherwise returns it unchanged. */
+export function selectModelYear(decode: VinDecode, year: number | null): VinDecode {
+  if (year === null || year !== decode.alternativeYear) return decode;
+  return { ...decode, modelYear: year, alternativeYear: decode.modelYear };
 }

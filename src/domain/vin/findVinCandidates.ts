@@ -6,6 +6,8 @@ export interface VinCandidate {
   decode: VinDecode;
   /** The indexes at which `decode.vin` differs from the recognized text. */
   repairedIndexes: number[];
+  /** Whether the check digit matches in a VIN that is expected to have one. */
+  isCheckDigitVerified: boolean;
 }
 
 interface ScoredCandidate extends VinCandidate {
@@ -15,11 +17,12 @@ interface ScoredCandidate extends VinCandidate {
 /** Valid characters that text recognition mistakes for each other. */
 const CONFUSED_PAIRS = ['L1', 'S5', 'B8', 'Z2', 'G6', 'D0'];
 
-// One in 11 arbitrary repairs satisfies the check digit, so a repair costs more than that match gains.
+// A candidate's score is the sum of the entries that apply to it. `confusionRepair` outweighs
+// `verifiedCheckDigit`, because one in 11 wrong repairs satisfies the check digit by chance.
 const SCORES = {
   knownMake: 6,
   knownModel: 3,
-  matchingCheckDigit: 3,
+  verifiedCheckDigit: 3,
   missingRequiredCheckDigit: -4,
   zzzFiller: 5,
   letterAtPosition12: -1,
@@ -32,6 +35,9 @@ const SCORES = {
   confusionRepair: -4,
 };
 
+/** ISO 3779 requires the last four characters of a VIN to be digits. */
+const FINAL_DIGITS = /\d{4}$/;
+
 const MIN_SCORE = 3;
 const MAX_SCORE_GAP = 5;
 const MAX_CANDIDATE_COUNT = 3;
@@ -40,7 +46,7 @@ function replaceIllegalLetters(text: string): string {
   return text.replace(/[OQ]/g, '0').replace(/I/g, '1');
 }
 
-/** Returns each text that differs from `text` by one confusion. */
+/** Returns every copy of `text` in which one character is replaced by its partner in `CONFUSED_PAIRS`. */
 function listRepairs(text: string): string[] {
   return [...text].flatMap((character, index) => {
     const pair = CONFUSED_PAIRS.find((characters) => characters.includes(character));
@@ -48,11 +54,14 @@ function listRepairs(text: string): string[] {
   });
 }
 
-function scoreDecode({ vin, manufacturer, model, checkDigitOk }: VinDecode): number {
+function scoreDecode(
+  { vin, manufacturer, model, checkDigitOk }: VinDecode,
+  isCheckDigitVerified: boolean,
+): number {
   return (
     (manufacturer ? SCORES.knownMake : 0) +
     (model ? SCORES.knownModel : 0) +
-    (checkDigitOk ? SCORES.matchingCheckDigit : 0) +
+    (isCheckDigitVerified ? SCORES.verifiedCheckDigit : 0) +
     (requiresCheckDigit(vin) && !checkDigitOk ? SCORES.missingRequiredCheckDigit : 0) +
     (/\D/.test(vin.charAt(11)) ? SCORES.letterAtPosition12 : 0) +
     (/\D/.test(vin.charAt(12)) ? SCORES.letterAtPosition13 : 0) +
@@ -70,19 +79,32 @@ function scoreLayout({ text, followsLabel, hasEdgeInsideWord, splitCount }: Text
   );
 }
 
+/** Returns whether `text` is already a plausible VIN of a maker that needs no check digit. */
+function isVinWithoutCheckDigit(text: string, currentYear: number): boolean {
+  if (!FINAL_DIGITS.test(text)) return false;
+  const decode = decodeVin(text, currentYear);
+  return decode.valid && decode.manufacturer !== null && !decode.isCheckDigitExpected;
+}
+
 function listWindowCandidates(textWindow: TextWindow, currentYear: number): ScoredCandidate[] {
   const legalText = replaceIllegalLetters(textWindow.text);
   const layoutScore = scoreLayout(textWindow);
-  // ISO 3779 requires four final digits.
-  const vins = [legalText, ...listRepairs(legalText)].filter((vin) => /\d{4}$/.test(vin));
+  // A repair can make a VIN from another market resemble a North American one, and then satisfy the
+  // check digit by chance.
+  const ignoresCheckDigit = isVinWithoutCheckDigit(legalText, currentYear);
+  const vins = [legalText, ...listRepairs(legalText)].filter((vin) => FINAL_DIGITS.test(vin));
   return vins.flatMap((vin) => {
     const decode = decodeVin(vin, currentYear);
     if (!decode.valid) return [];
     const repairedIndexes = [...vin].flatMap((character, index) =>
       character === textWindow.text[index] ? [] : [index],
     );
-    const score = layoutScore + scoreDecode(decode) + (vin === legalText ? 0 : SCORES.confusionRepair);
-    return [{ decode, repairedIndexes, score }];
+    const isCheckDigitVerified = decode.checkDigitOk && decode.isCheckDigitExpected && !ignoresCheckDigit;
+    const score =
+      layoutScore +
+      scoreDecode(decode, isCheckDigitVerified) +
+      (vin === legalText ? 0 : SCORES.confusionRepair);
+    return [{ decode, repairedIndexes, isCheckDigitVerified, score }];
   });
 }
 
@@ -94,9 +116,9 @@ export function findVinCandidates(recognizedText: string, currentYear: number): 
   const minScore = Math.max(MIN_SCORE, (candidates[0]?.score ?? 0) - MAX_SCORE_GAP);
 
   const candidatesByVin = new Map<string, VinCandidate>();
-  for (const { decode, repairedIndexes, score } of candidates) {
+  for (const { score, ...candidate } of candidates) {
     if (score < minScore || candidatesByVin.size === MAX_CANDIDATE_COUNT) break;
-    if (!candidatesByVin.has(decode.vin)) candidatesByVin.set(decode.vin, { decode, repairedIndexes });
+    if (!candidatesByVin.has(candidate.decode.vin)) candidatesByVin.set(candidate.decode.vin, candidate);
   }
   return [...candidatesByVin.values()];
 }

@@ -1,5 +1,6 @@
 import { splitVin } from './vinFormat';
 import type { VinMaker } from './vinMaker';
+import { requiresCheckDigit } from './vinOrigin';
 
 /** The codes of position 10, which repeat every 30 years. */
 export const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
@@ -7,51 +8,54 @@ export const FIRST_CODED_YEAR = 1980;
 
 /** VIN layouts used outside North America whose position 10 is not a year. */
 const LAYOUTS_WITHOUT_YEAR: { makes: (string | null)[]; layout: RegExp }[] = [
-  // A six-digit type number, then the side of the steering wheel.
+  // Positions 4-9 are a type number, and position 10 is the side of the steering wheel.
   { makes: ['Mercedes-Benz', 'smart'], layout: /^.{3}\d{6}/ },
-  // The model, with the year at position 11.
+  // Position 10 is the model, and the year is at position 11.
   { makes: ['Ford'], layout: /^(WF0|6FPAAA|.{4}XX)/ },
-  // A serial of eight digits.
+  // Position 10 is the first digit of an eight-digit serial.
   {
     makes: ['Alfa Romeo', 'Citroën', 'Dacia', 'Fiat', 'Iveco', 'Lancia', 'Mazda', 'Peugeot', 'Renault'],
     layout: /\d{8}$/,
   },
-  // A chassis code such as J11, then a market letter.
+  // Positions 7-9 are a chassis code such as J11, and position 10 is the market.
   { makes: ['Nissan', 'Infiniti'], layout: /^.{6}[A-Z].\d[AUZ]/ },
-  // The gearbox, the side of the steering wheel or the emission standard.
+  // Position 10 is the gearbox, the side of the steering wheel or the emission standard.
   { makes: ['Jaguar', 'Rover'], layout: /^(SAJJ|SAX)/ },
-  // A revision letter, in a layout that was used for more than 30 years.
+  // Position 10 is the revision of the model.
   { makes: ['Land Rover'], layout: /^SALL.{5}[A-Z]/ },
-  // Numbers that New Zealand and Australia assign to imported vehicles.
-  { makes: [null], layout: /^(7A8|7AT|6U9|6ZZ)/ },
+  // Position 10 belongs to the type code when position 9 is a letter that cannot be a check digit.
+  { makes: ['Triumph'], layout: /^.{8}[^\dX]/ },
 ];
 
-/** For these, only a matching check digit shows that the VIN has a year code. Null is an unknown maker. */
-const MAKES_WITH_OPTIONAL_YEAR = [null, 'Triumph'];
-
-/** These makers fill positions 4-6 with ZZZ, except for North America. */
+/** These makers fill positions 4-6 with ZZZ, except on vehicles built for North America. */
 const ZZZ_FILLER_MAKES: (string | null)[] = ['Audi', 'Porsche', 'Volkswagen'];
 
 /**
- * Returns the years up to `currentYear + 1` that position 10 can mean, the likeliest first. On a North
- * American car or light truck, position 7 is a digit until 2009 and a letter from 2010.
+ * Returns the years up to `currentYear + 1` that position 10 can mean, the latest first. The exception is
+ * `currentYear + 1`, which comes last because few vehicles of that model year have been sold.
  */
-export function listModelYears(vin: string, maker: VinMaker, currentYear: number): number[] {
+export function listModelYears(vin: string, currentYear: number): number[] {
   const codeIndex = YEAR_CODES.indexOf(splitVin(vin).yearCode);
   if (codeIndex < 0) return [];
   const years: number[] = [];
   for (let year = FIRST_CODED_YEAR + codeIndex; year <= currentYear + 1; year += YEAR_CODES.length) {
-    years.push(year);
+    if (year > currentYear) years.push(year);
+    else years.unshift(year);
   }
-  return /\d/.test(vin.charAt(6)) && !maker.isMotorcycle ? years : years.reverse();
+  return years;
 }
 
-export function hasSameYearCode(year: number, modelYear: number | null): boolean {
-  return modelYear !== null && year >= FIRST_CODED_YEAR && (modelYear - year) % YEAR_CODES.length === 0;
+/** On a North American car or light truck, position 7 is a digit until 2009 and a letter from 2010. */
+function agreesWithPosition7(vin: string, year: number): boolean {
+  const isInFirstCycle = year < FIRST_CODED_YEAR + YEAR_CODES.length;
+  return /\d/.test(vin.charAt(6)) === isInFirstCycle;
 }
 
-export function findLatestYear(years: number[]): number | null {
-  return years.length > 0 ? Math.max(...years) : null;
+/** Moves the `years` that agree with position 7 to the front. Motorcycles do not follow that rule. */
+export function sortYearsByPosition7(vin: string, maker: VinMaker, years: number[]): number[] {
+  if (maker.isMotorcycle) return years;
+  const agreeingYears = years.filter((year) => agreesWithPosition7(vin, year));
+  return [...new Set([...agreeingYears, ...years])];
 }
 
 function isBuiltForNorthAmerica(vin: string, { region, country, make }: VinMaker): boolean {
@@ -59,17 +63,13 @@ function isBuiltForNorthAmerica(vin: string, { region, country, make }: VinMaker
   return country === 'Germany' && ZZZ_FILLER_MAKES.includes(make) && !vin.startsWith('ZZZ', 3);
 }
 
-/** Chooses among `years` for a VIN whose model is unknown. */
-export function inferModelYear(
-  vin: string,
-  maker: VinMaker,
-  years: number[],
-  checkDigitOk: boolean,
-): number | null {
-  if (isBuiltForNorthAmerica(vin, maker)) return years[0] ?? null;
-  if (MAKES_WITH_OPTIONAL_YEAR.includes(maker.make) && !checkDigitOk) return null;
+/** Returns which of `years` are possible for a `vin` whose model is unknown, the likeliest first. */
+export function inferModelYears(vin: string, maker: VinMaker, years: number[]): number[] {
+  if (isBuiltForNorthAmerica(vin, maker)) return sortYearsByPosition7(vin, maker, years);
+  // The laws that require a check digit also require a year code. Elsewhere, an unknown maker may use none.
+  if (maker.make === null) return requiresCheckDigit(vin) ? years : [];
   const hasNoYear = LAYOUTS_WITHOUT_YEAR.some(
     ({ makes, layout }) => makes.includes(maker.make) && layout.test(vin),
   );
-  return hasNoYear ? null : findLatestYear(years);
+  return hasNoYear ? [] : years;
 }

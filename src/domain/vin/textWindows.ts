@@ -3,23 +3,27 @@ import { VIN_LENGTH } from './vinFormat';
 /** 17 consecutive letters and digits of a recognized text. */
 export interface TextWindow {
   text: string;
-  /** The number of spaces, hyphens and line breaks that were inside it. */
+  /** The number of spaces, hyphens and line breaks that were removed from `text`. */
   splitCount: number;
-  /** Whether it starts or ends in the middle of a word. */
+  /** Whether `text` starts or ends in the middle of a word. */
   hasEdgeInsideWord: boolean;
-  /** Whether "VIN" precedes it. */
+  /** Whether the label "VIN" precedes `text`. */
   followsLabel: boolean;
 }
 
 const MAX_SPLIT_COUNT = 6;
 
-// A `*` around a stamped VIN is read as X, and a barcode's text starts with I for "import".
+// A word may have an extra X at either end, because the `*` around a stamped VIN is often read as X.
+// It may also start with an extra I, which a VIN barcode adds to mark an import.
 const START_OF_WORD = /(^|[^A-Z0-9]|VIN)[IX]?$/;
 const END_OF_WORD = /^X?([^A-Z0-9]|$)/;
 const VIN_LABEL = /V\W?[I1L]\W?N\W{0,4}[IX]?$/;
 const CONTEXT_LENGTH = 12;
 
-/** Returns the windows that start or end at the edge of a word, and that span no punctuation but hyphens. */
+/**
+ * Returns each run of 17 letters and digits in `recognizedText` that starts or ends at a word boundary.
+ * A run may span whitespace and hyphens, but no other punctuation.
+ */
 export function listTextWindows(recognizedText: string): TextWindow[] {
   const text = recognizedText.toUpperCase();
   const offsets = [...text.matchAll(/[A-Z0-9]/g)].map(({ index }) => index);

@@ -1,7 +1,7 @@
 import { formatList } from '../common/text';
 
 export const VIN_LENGTH = 17;
-/** In the order of ISO 3780, which the country ranges follow. */
+/** The characters that a VIN can contain, in the order that ISO 3780 uses for its country ranges. */
 export const VIN_CHARACTERS = 'ABCDEFGHJKLMNPRSTUVWXYZ1234567890';
 
 /** The check digit value of the character at the same index of `VIN_CHARACTERS`. */

@@ -2,7 +2,7 @@ import makePrefixes from '../../data/vinMakes.json';
 import { findCountry, findRegion, type VinRegion } from './vinOrigin';
 import { loadStoredWmis } from './vpicTables';
 
-/** What the world manufacturer identifier (WMI) of a VIN tells. */
+/** The facts that follow from a VIN's world manufacturer identifier (WMI). */
 export interface VinMaker {
   wmi: string;
   region: VinRegion | null;
@@ -12,7 +12,7 @@ export interface VinMaker {
   isMotorcycle: boolean;
 }
 
-/** A brand that shares a WMI is listed under longer prefixes, which take precedence. */
+/** Longer prefixes are tried first, because they identify a brand that shares its WMI with another brand. */
 const PREFIX_LENGTHS = [8, 7, 6, 5, 4, 3];
 
 let makesByPrefix: Map<string, string> | undefined;

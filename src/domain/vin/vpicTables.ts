@@ -1,4 +1,5 @@
 import type { FuelType } from '../fuel/fuelType';
+import type { BodyType } from '../vehicles/vehicle';
 
 // The tables store each list as one string, which is parsed when it is first needed. docs/vin.md has examples.
 
@@ -6,29 +7,39 @@ export interface StoredWmi {
   /** Null when several makes share the WMI and none dominates. */
   make: string | null;
   isMotorcycle?: true;
-  /** `FIRST_YEAR-LAST_YEAR=SCHEMA_ID` entries, without `LAST_YEAR` while the schema is in use. */
+  /**
+   * `YEARS=SCHEMA_IDS` entries. `YEARS` is one year (`2019`), a range (`2015-2019`) or a range that has not
+   * ended (`2015-`). `SCHEMA_IDS` are separated by spaces.
+   */
   schemas?: string;
 }
 
 /** How one maker built its VINs in a range of years. A pattern is a regular expression from position 4. */
 export interface StoredSchema {
-  /** The make of each model that names none. Null in a schema that lists only engines. */
+  /** The make of each entry of `models` that has no `MAKE`. It is null when the schema has no models. */
   make: string | null;
   /** `PATTERN=MODEL` or `PATTERN=MODEL=MAKE` entries. */
   models?: string;
   /** `PATTERN=FUEL_TYPE` entries. */
   fuels?: string;
-  /** The codes of position 11. They tell an old import from a new vehicle for another market. */
-  plants?: string;
+  /** `PATTERN=BODY_TYPE` entries. */
+  bodies?: string;
+  /**
+   * A pattern of the characters that the maker filed for each position. Only the old schemas of imported
+   * vehicles have it, to reject a VIN with the same year code from 30 years later and another market.
+   */
+  layout?: string;
 }
 
-export const ENTRY_SEPARATOR = '; ';
+export const ENTRY_SEPARATOR = ';';
 export const FIELD_SEPARATOR = '=';
 
-/** The lists are in precedence order. */
-interface VpicSchema extends Pick<StoredSchema, 'plants'> {
+/** A parsed schema. In each list, the first pattern that matches a VIN applies. */
+interface VpicSchema {
+  layout: RegExp;
   models: { pattern: RegExp; model: string; make: string | null }[];
   fuels: { pattern: RegExp; fuelType: FuelType }[];
+  bodies: { pattern: RegExp; bodyType: BodyType }[];
 }
 
 interface SchemaRange {
@@ -40,7 +51,7 @@ interface SchemaRange {
 const rangesByWmi: Record<string, SchemaRange[]> = {};
 const schemasById: Record<string, VpicSchema> = {};
 
-// Each `require` evaluates its table on the first call, which keeps both out of the app's launch.
+// The tables are loaded with `require` inside functions, so that the app does not evaluate them at launch.
 
 export function loadStoredWmis(): Record<string, StoredWmi> {
   return require('../../data/generated/vpicWmis.json') as Record<string, StoredWmi>;
@@ -59,7 +70,7 @@ function parsePattern(pattern = ''): RegExp {
 }
 
 function parseSchema(schemaId: string): VpicSchema {
-  const { make: defaultMake = null, models, fuels, plants } = loadStoredSchemas()[schemaId] ?? {};
+  const { make: defaultMake = null, models, fuels, bodies, layout } = loadStoredSchemas()[schemaId] ?? {};
   return {
     models: parseEntries(models).map(([pattern, model = '', make]) => ({
       pattern: parsePattern(pattern),
@@ -70,14 +81,22 @@ function parseSchema(schemaId: string): VpicSchema {
       pattern: parsePattern(pattern),
       fuelType: fuelType as FuelType,
     })),
-    plants,
+    bodies: parseEntries(bodies).map(([pattern, bodyType]) => ({
+      pattern: parsePattern(pattern),
+      bodyType: bodyType as BodyType,
+    })),
+    layout: parsePattern(layout),
   };
 }
 
 function parseRanges(wmi: string): SchemaRange[] {
-  return parseEntries(loadStoredWmis()[wmi]?.schemas).map(([years = '', schemaId = '']) => {
-    const [firstYear, lastYear] = years.split('-');
-    return { schemaId, firstYear: Number(firstYear), lastYear: lastYear ? Number(lastYear) : Infinity };
+  return parseEntries(loadStoredWmis()[wmi]?.schemas).flatMap(([years = '', schemaIds = '']) => {
+    const [firstYear, lastYear = firstYear] = years.split('-');
+    return schemaIds.split(' ').map((schemaId) => ({
+      schemaId,
+      firstYear: Number(firstYear),
+      lastYear: lastYear ? Number(lastYear) : Infinity,
+    }));
   });
 }
 

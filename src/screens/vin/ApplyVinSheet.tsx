@@ -26,7 +26,7 @@ export function ApplyVinSheet({ vehicles, onSelect, onClose }: ApplyVinSheetProp
             key={vehicle.id}
             title={vehicle.nickname}
             caption={formatVehicleModel(vehicle)}
-            leading={<VehicleDrawing bodyType="sedan" color={vehicle.color} width={64} />}
+            leading={<VehicleDrawing bodyType={vehicle.bodyType} color={vehicle.color} width={64} />}
             onPress={() => onSelect(vehicle)}
           />
         ))}

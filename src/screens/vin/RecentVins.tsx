@@ -37,7 +37,7 @@ export function RecentVins({ onSelect }: { onSelect: (vin: string) => void }): R
       decode && (
         <ListRow
           key={vin}
-          icon={decode.isMotorcycle ? 'motorcycle' : 'car'}
+          icon={decode.bodyType === 'motorcycle' ? 'motorcycle' : 'car'}
           title={formatDecodedVehicle(decode)}
           caption={vin}
           onPress={() => onSelect(vin)}

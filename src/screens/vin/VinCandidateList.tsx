@@ -18,18 +18,18 @@ interface VinCandidateListProps {
   onSelect: (vin: string) => void;
 }
 
-function getCandidateLabel({ decode, repairedIndexes }: VinCandidate): string {
+function getCandidateLabel({ decode, repairedIndexes, isCheckDigitVerified }: VinCandidate): string {
   const positions = repairedIndexes.map((index) => String(index + 1));
   return joinLabels([
     decode.vin,
     formatDecodedVehicle(decode),
-    decode.checkDigitOk && 'Check digit OK',
+    isCheckDigitVerified && 'Check digit OK',
     positions.length > 0 && `Corrected at position ${formatList(positions)}`,
   ]);
 }
 
 function CandidateRow({ candidate, onPress }: { candidate: VinCandidate; onPress: () => void }): ReactNode {
-  const { decode, repairedIndexes } = candidate;
+  const { decode, repairedIndexes, isCheckDigitVerified } = candidate;
 
   function renderCharacter(character: string, index: number): ReactNode {
     if (!repairedIndexes.includes(index)) return character;
@@ -54,7 +54,7 @@ function CandidateRow({ candidate, onPress }: { candidate: VinCandidate; onPress
         </AppText>
         <AppText variant="caption">{formatDecodedVehicle(decode)}</AppText>
         <TagRow>
-          {decode.checkDigitOk && <Tag icon="check" color="success" label="Check digit OK" />}
+          {isCheckDigitVerified && <Tag icon="check" color="success" label="Check digit OK" />}
           {repairedIndexes.length > 0 && (
             <Tag color="warning" label={formatCount(repairedIndexes.length, 'correction')} />
           )}

@@ -6,6 +6,7 @@ import { TextBox } from '../../components/form/TextBox';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
+import { selectModelYear } from '../../domain/vin/decodeVin';
 import { findVinError, isIncompleteVin, normalizeVin } from '../../domain/vin/vinFormat';
 import { useUnarchivedVehicles } from '../../hooks/useAppState';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,6 +14,7 @@ import { SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
 import { StackHeader } from '../common/StackHeader';
 import { ApplyVinSheet } from './ApplyVinSheet';
+import { DuplicateVinWarning } from './DuplicateVinWarning';
 import { RecentVins } from './RecentVins';
 import { useVinDecoder } from './useVinDecoder';
 import { VinDetails } from './VinDetails';
@@ -27,15 +29,18 @@ export function VinDecodeScreen({ navigation, route }: ScreenProps<'VinDecode'>)
   const inputRef = useRef<TextInput>(null);
   const [input, setInput] = useState(formVin ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [selectedYear, setSelectedYear] = useState<number | null>(null);
   const [openSheet, setOpenSheet] = useState<'scan' | 'apply' | null>(null);
 
   const vin = normalizeVin(input);
-  const decode = findDecode(vin);
+  const defaultDecode = findDecode(vin);
+  const decode = defaultDecode && selectModelYear(defaultDecode, selectedYear);
   const errorMessage = isIncompleteVin(vin) && !isSubmitted ? null : findVinError(vin);
 
   function changeInput(text: string): void {
     setInput(text);
     setIsSubmitted(false);
+    setSelectedYear(null);
     const newDecode = findDecode(text);
     if (!newDecode) return;
     Keyboard.dismiss();
@@ -85,7 +90,12 @@ export function VinDecodeScreen({ navigation, route }: ScreenProps<'VinDecode'>)
         <Button label="Scan" icon="camera" variant="secondary" onPress={() => setOpenSheet('scan')} />
       </View>
       <FieldMessage error={errorMessage ?? undefined} />
-      {decode ? <VinDetails decode={decode} /> : <RecentVins onSelect={changeInput} />}
+      {formVin === undefined && <DuplicateVinWarning vin={vin} vehicleId={null} />}
+      {decode ? (
+        <VinDetails decode={decode} onSelectYear={setSelectedYear} />
+      ) : (
+        <RecentVins onSelect={changeInput} />
+      )}
       {openSheet === 'scan' && (
         <VinScanSheet
           onSelect={changeInput}

@@ -3,17 +3,24 @@ import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { DetailRow } from '../../components/ListRow';
 import { FUEL_TYPE_LABELS } from '../../domain/fuel/fuelType';
+import { BODY_TYPE_LABELS } from '../../domain/vehicles/vehicle';
 import type { VinDecode } from '../../domain/vin/decodeVin';
 import { VinBreakdown } from './VinBreakdown';
 import { VinSummaryCard } from './VinSummaryCard';
 
 const UNKNOWN = 'Unknown';
 
-export function VinDetails({ decode }: { decode: VinDecode }): ReactNode {
-  const { vin, wmi, manufacturer, model, modelYear, fuelType, region, country, plant, serial } = decode;
+interface VinDetailsProps {
+  decode: VinDecode;
+  onSelectYear: (year: number) => void;
+}
+
+export function VinDetails({ decode, onSelectYear }: VinDetailsProps): ReactNode {
+  const { vin, wmi, manufacturer, model, modelYear, fuelType, bodyType, region, country, plant, serial } =
+    decode;
   return (
     <>
-      <VinSummaryCard decode={decode}>
+      <VinSummaryCard decode={decode} onSelectYear={onSelectYear}>
         <VinBreakdown vin={vin} hasYear={modelYear !== null} />
       </VinSummaryCard>
       <ListGroup>
@@ -21,6 +28,7 @@ export function VinDetails({ decode }: { decode: VinDecode }): ReactNode {
         <DetailRow label="Model" value={model ?? UNKNOWN} />
         <DetailRow label="Model year" value={modelYear?.toString() ?? UNKNOWN} />
         <DetailRow label="Fuel type" value={fuelType ? FUEL_TYPE_LABELS[fuelType] : UNKNOWN} />
+        <DetailRow label="Body type" value={bodyType ? BODY_TYPE_LABELS[bodyType] : UNKNOWN} />
         <DetailRow label="Region" value={region ?? UNKNOWN} />
         <DetailRow label="Country" value={country ?? UNKNOWN} />
         <DetailRow label="Plant code" value={plant} />

@@ -8,11 +8,13 @@ import { TextField } from '../../components/form/TextField';
 import { Touchable } from '../../components/Touchable';
 import { joinDetails, joinLabels } from '../../domain/common/text';
 import type { VehicleDetails, VehicleFields } from '../../domain/vehicles/vehicleForm';
-import type { VinDecode } from '../../domain/vin/decodeVin';
+import { selectModelYear, type VinDecode } from '../../domain/vin/decodeVin';
 import { findVinError, normalizeVin } from '../../domain/vin/vinFormat';
 import { useAppNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
-import { useAppliedDecode } from './useAppliedDecode';
+import { DecodeConflictSheet } from './DecodeConflictSheet';
+import { DuplicateVinWarning } from './DuplicateVinWarning';
+import { SET_VALUE_OPTIONS, useAppliedDecode } from './useAppliedDecode';
 import { useVinDecoder } from './useVinDecoder';
 import { formatCharacterCount, VIN_INPUT_PROPS } from './vinPresentation';
 import { VinScanSheet } from './VinScanSheet';
@@ -27,11 +29,15 @@ interface VinFieldsProps {
   onDecode: (decode: VinDecode) => void;
 }
 
-function DecodeResult({ decode }: { decode: VinDecode }): ReactNode {
+function DecodeResult({ form, decode }: Pick<VinFieldsProps, 'form'> & { decode: VinDecode }): ReactNode {
   const navigation = useAppNavigation();
+  const formYear = useWatch({ control: form.control, name: 'year' });
   const { vin, region, country } = decode;
   return (
-    <VinSummaryCard decode={decode}>
+    <VinSummaryCard
+      decode={selectModelYear(decode, Number(formYear))}
+      onSelectYear={(year) => form.setValue('year', String(year), SET_VALUE_OPTIONS)}
+    >
       <Touchable
         accessibilityLabel={joinLabels(['Details', region, country])}
         onPress={() => navigation.navigate('VinDecode', { formVin: vin })}
@@ -54,7 +60,7 @@ export function VinFields({ vehicleId, form, decode, onDecode }: VinFieldsProps)
   const { findDecode, saveRecentVin } = useVinDecoder();
   const input = useWatch({ control, name: 'vin' });
   const [isScanOpen, setIsScanOpen] = useState(false);
-  useAppliedDecode(form, decode);
+  const { pendingProposal, applyFields, dismissProposal } = useAppliedDecode(form, decode, vehicleId);
 
   // The form itself revalidates on change only after a submit.
   useEffect(() => {
@@ -68,7 +74,7 @@ export function VinFields({ vehicleId, form, decode, onDecode }: VinFieldsProps)
       return;
     }
     Keyboard.dismiss();
-    onDecode(newDecode);
+    onDecode(selectModelYear(newDecode, Number(form.getValues('year'))));
     void saveRecentVin(newDecode.vin);
   }
 
@@ -82,12 +88,15 @@ export function VinFields({ vehicleId, form, decode, onDecode }: VinFieldsProps)
         placeholder="Optional"
         suffix={formatCharacterCount(input)}
       />
+      <DuplicateVinWarning vin={normalizeVin(input)} vehicleId={vehicleId} />
       <Columns>
         <Button label="Decode" icon="barcode" variant="secondary" onPress={() => decodeText(input)} />
-
         <Button label="Scan VIN" icon="camera" variant="secondary" onPress={() => setIsScanOpen(true)} />
       </Columns>
-      {decode?.vin === normalizeVin(input) && <DecodeResult decode={decode} />}
+      {decode?.vin === normalizeVin(input) && <DecodeResult form={form} decode={decode} />}
+      {pendingProposal && (
+        <DecodeConflictSheet proposal={pendingProposal} onApply={applyFields} onClose={dismissProposal} />
+      )}
       {isScanOpen && (
         <VinScanSheet
           getDraft={() => ({ vehicleId, fields: form.getValues() })}

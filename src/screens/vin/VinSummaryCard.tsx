@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
-import { Icon } from '../../components/Icon';
 import { Tag, TagRow } from '../../components/Tag';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { VehicleDrawing } from '../../components/VehicleDrawing';
@@ -13,22 +12,27 @@ import type { VinDecode } from '../../domain/vin/decodeVin';
 import { requiresCheckDigit } from '../../domain/vin/vinOrigin';
 import { SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
+import { ModelYearChoice } from './ModelYearChoice';
 import { formatDecodedVehicle } from './vinPresentation';
 
-function describeCheckDigitMismatch(vin: string): string {
+interface VinSummaryCardProps {
+  decode: VinDecode;
+  onSelectYear: (year: number) => void;
+  children: ReactNode;
+}
+
+function describeUnverifiedCheckDigit({ vin, checkDigitOk }: VinDecode): string {
+  if (checkDigitOk)
+    return 'This VIN needs no check digit, so typos can’t be detected. Compare it with the label.';
   return requiresCheckDigit(vin)
     ? 'A character is probably mistyped. Compare it with the label. You can still use this VIN.'
     : 'Many makers outside North America don’t use a check digit. You can still use this VIN.';
 }
 
-function VehicleIllustration({ isMotorcycle }: { isMotorcycle: boolean }): ReactNode {
-  if (isMotorcycle) return <Icon name="motorcycle" color="textMuted" size={44} />;
-  return <VehicleDrawing bodyType="sedan" color="silver" width={112} />;
-}
-
 /** The vehicle that a VIN names and the result of its checks, above `children`. */
-export function VinSummaryCard({ decode, children }: { decode: VinDecode; children: ReactNode }): ReactNode {
-  const { vin, modelYear, fuelType, checkDigitOk, isMotorcycle } = decode;
+export function VinSummaryCard({ decode, onSelectYear, children }: VinSummaryCardProps): ReactNode {
+  const { modelYear, fuelType, bodyType, checkDigitOk, isCheckDigitExpected } = decode;
+  const isCheckDigitVerified = checkDigitOk && isCheckDigitExpected;
   const isNarrow = useIsNarrowLayout();
   const overline = joinDetails([modelYear?.toString(), fuelType && FUEL_TYPE_LABELS[fuelType]]);
   const title = formatDecodedVehicle({ ...decode, modelYear: null });
@@ -42,17 +46,17 @@ export function VinSummaryCard({ decode, children }: { decode: VinDecode; childr
             {overline ? <AppText variant="label">{overline}</AppText> : null}
             <AppText variant="heading">{title}</AppText>
           </View>
-          {!isNarrow && <VehicleIllustration isMotorcycle={isMotorcycle} />}
+          {!isNarrow && <VehicleDrawing bodyType={bodyType ?? 'sedan'} color="silver" width={112} />}
         </View>
         <TagRow>
           <Tag icon="check" color="success" label="Valid VIN" />
-          {checkDigitOk ? (
-            <Tag icon="check" color="success" label="Check digit OK" />
-          ) : (
+          {isCheckDigitVerified && <Tag icon="check" color="success" label="Check digit OK" />}
+          {!checkDigitOk && (
             <Tag icon="exclamation-triangle" color="warning" label="Check digit doesn’t match" />
           )}
         </TagRow>
-        {!checkDigitOk && <Footnote text={describeCheckDigitMismatch(vin)} />}
+        {!isCheckDigitVerified && <Footnote text={describeUnverifiedCheckDigit(decode)} />}
+        <ModelYearChoice decode={decode} onSelect={onSelectYear} />
         {children}
       </View>
     </Card>

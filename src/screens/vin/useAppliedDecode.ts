@@ -1,24 +1,59 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { VehicleDetails, VehicleFields } from '../../domain/vehicles/vehicleForm';
-import { applyDecode } from '../../domain/vin/decodedFields';
+import {
+  DECODED_FIELD_NAMES,
+  proposeDecode,
+  type DecodedFields,
+  type DecodeProposal,
+} from '../../domain/vin/decodedFields';
 import type { VinDecode } from '../../domain/vin/decodeVin';
+import { useAppState } from '../../hooks/useAppState';
+import { useVinDecoder } from './useVinDecoder';
 
-const DECODED_FIELD_NAMES = ['vin', 'make', 'model', 'year', 'fuelType'] as const;
+interface AppliedDecode {
+  /** The proposal whose conflicts the owner has not resolved yet. */
+  pendingProposal: DecodeProposal | null;
+  applyFields: (fields: DecodedFields) => void;
+  dismissProposal: () => void;
+}
 
-/** Fills the vehicle form each time `decode` is a new object. */
+export const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+/**
+ * Fills the vehicle form each time `decode` is a new object. When that would replace a value that the owner
+ * entered, it sets only the VIN and returns a `pendingProposal`.
+ */
 export function useAppliedDecode(
   { getValues, setValue }: UseFormReturn<VehicleFields, unknown, VehicleDetails>,
   decode: VinDecode | null,
-): void {
-  const previousDecodeRef = useRef<VinDecode | null>(null);
+  vehicleId: string | null,
+): AppliedDecode {
+  const { findDecode } = useVinDecoder();
+  const savedVin = useAppState(({ vehicles }) => vehicles.find(({ id }) => id === vehicleId)?.vin ?? '');
+  const appliedDecodeRef = useRef<VinDecode | null>(null);
+  const [pendingProposal, setPendingProposal] = useState<DecodeProposal | null>(null);
+
+  function applyFields(fields: DecodedFields): void {
+    for (const name of DECODED_FIELD_NAMES) setValue(name, fields[name], SET_VALUE_OPTIONS);
+    appliedDecodeRef.current = decode;
+    setPendingProposal(null);
+  }
+
+  const receiveDecode = useEffectEvent((newDecode: VinDecode) => {
+    setValue('vin', newDecode.vin, SET_VALUE_OPTIONS);
+    const proposal = proposeDecode(newDecode, {
+      fields: getValues(),
+      previousDecode: appliedDecodeRef.current ?? findDecode(savedVin),
+      isSaved: vehicleId !== null,
+    });
+    if (proposal.conflictNames.length > 0) setPendingProposal(proposal);
+    else applyFields(proposal.proposedFields);
+  });
 
   useEffect(() => {
-    if (!decode) return;
-    const fields = applyDecode(getValues(), decode, previousDecodeRef.current);
-    previousDecodeRef.current = decode;
-    for (const name of DECODED_FIELD_NAMES) {
-      setValue(name, fields[name], { shouldDirty: true, shouldValidate: true });
-    }
-  }, [decode, getValues, setValue]);
+    if (decode) receiveDecode(decode);
+  }, [decode]);
+
+  return { pendingProposal, applyFields, dismissProposal: () => setPendingProposal(null) };
 }

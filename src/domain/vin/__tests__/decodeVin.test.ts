@@ -15,14 +15,16 @@ it('decodes every field', () => {
     vin: ACCORD_VIN,
     valid: true,
     checkDigitOk: true,
+    isCheckDigitExpected: true,
     wmi: '1HG',
     region: 'North America',
     country: 'United States',
     manufacturer: 'Honda',
     model: 'Accord',
     modelYear: 2003,
+    alternativeYear: null,
     fuelType: 'petrol',
-    isMotorcycle: false,
+    bodyType: 'sedan',
     plant: 'A',
     serial: '004352',
   });
@@ -133,10 +135,15 @@ describe('model year', () => {
   });
 
   it.each([
-    [2026, 1998],
-    [2027, 2028],
-  ])('in %i reads W as %i', (currentYear, expectedYear) => {
-    expect(decodeTemplate('KNAPM81A0W7123456', currentYear).modelYear).toBe(expectedYear);
+    [2026, 1998, null],
+    [2027, 1998, 2028],
+    [2028, 2028, 1998],
+  ])('in %i reads W as %i, with the alternative %p', (currentYear, modelYear, alternativeYear) => {
+    expect(decodeTemplate('WVWZZZ1JZWW123456', currentYear)).toMatchObject({ modelYear, alternativeYear });
+  });
+
+  it('reads W as next year for a model that did not exist 30 years earlier', () => {
+    expect(decodeTemplate('WVWZZZCDZWW123456')).toMatchObject({ modelYear: 2028, alternativeYear: null });
   });
 
   it.each([
@@ -157,7 +164,9 @@ describe('model and fuel', () => {
     ['5YJ3E1EA?KF123456', 'Model 3', 'electric'],
     ['1FT7W2BT?KE123456', 'F-250', 'diesel'],
     ['JTDKN3DU?A0123456', 'Prius', 'hybrid'],
-    ['1G1RD6E4?EU123456', 'Volt', 'hybrid'],
+    ['1G1RD6E4?EU123456', 'Volt', 'pluginHybrid'],
+    ['1C4JJXP6?MW123456', 'Wrangler', 'pluginHybrid'],
+    ['19XFB5F50CE000001', 'Civic', 'cng'],
     ['1HGCY2F5?RA123456', 'Accord', 'hybrid'],
     ['JTDBVRBD?HA123456', 'Mirai', 'other'],
     ['1HD1YCJ1?JC123456', 'Deluxe', 'petrol'],
@@ -167,11 +176,61 @@ describe('model and fuel', () => {
     expect(decodeTemplate(template)).toMatchObject({ model, fuelType });
   });
 
-  it('ignores vPIC for a VIN from another region without a check digit', () => {
+  it('ignores vPIC for a VIN from another region with a letter at position 9', () => {
     expect(decodeTemplate('JTDKN3DUZA0123456').model).toBeNull();
   });
 
   it('ignores an old import’s pattern for a VIN from another plant', () => {
     expect(decodeTemplate('SAJAC05M?FP123456')).toMatchObject({ model: null, modelYear: 2015 });
+  });
+});
+
+describe('body type', () => {
+  it.each([
+    ['JTDKN3DU?A0123456', 'hatchback'],
+    ['3VWH17AU?HM123456', 'wagon'],
+    ['1C4RDJEG?DC123456', 'suv'],
+    ['1FT7W2BT?KE123456', 'pickup'],
+    ['5FNRL6H7?JB123456', 'van'],
+    ['1HD1YCJ1?JC123456', 'motorcycle'],
+    ['WVWZZZ1JZWW123456', null],
+  ])('of %s is %p', (template, expectedBodyType) => {
+    expect(decodeTemplate(template).bodyType).toBe(expectedBodyType);
+  });
+});
+
+describe('a check digit that matches by chance', () => {
+  it('does not make a Peugeot 208 a 505', () => {
+    expect(decodeTemplate('VF3CCHMZ6GT123408')).toMatchObject({
+      checkDigitOk: true,
+      model: null,
+      modelYear: 2016,
+    });
+  });
+
+  it('does not make a 2022 Hyundai Tucson a 1992 Elantra', () => {
+    expect(decodeTemplate('KMHJB81D?NU123456')).toMatchObject({ model: null, modelYear: 2022 });
+  });
+
+  it.each([
+    ['a European VIN', 'VF3CCHMZ6GT123408', false],
+    ['a Japanese VIN with a filed pattern', 'JTDKN3DU?A0123456', true],
+    ['a Chinese VIN', 'LRWYHCEK?PC123456', true],
+  ])('is told apart from an expected one in %s', (_, template, isCheckDigitExpected) => {
+    expect(decodeTemplate(template)).toMatchObject({ checkDigitOk: true, isCheckDigitExpected });
+  });
+
+  it('changes no decoded field', () => {
+    const templates = fc.stringMatching(/^(VF3|KMH|WBA|SMT|JTM|RLT)[A-H0-9]{5}\?[A-HJ-N][A-H][0-9]{6}$/);
+
+    fc.assert(
+      fc.property(templates, (template) => {
+        const decode = decodeTemplate(template);
+        const mismatchedVin = template.replace('?', decode.vin[8] === '0' ? '1' : '0');
+
+        expect(decodeTemplate(mismatchedVin)).toEqual({ ...decode, vin: mismatchedVin, checkDigitOk: false });
+      }),
+      { seed: 1 },
+    );
   });
 });

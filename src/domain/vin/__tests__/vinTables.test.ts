@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import countryRanges from '../../../data/vinCountries.json';
 import makePrefixes from '../../../data/vinMakes.json';
 import { FUEL_TYPES } from '../../fuel/fuelType';
+import { BODY_TYPES } from '../../vehicles/vehicle';
 import { listVpicSchemas, loadStoredWmis } from '../vpicTables';
 
 it('takes at most 2 MB in total', () => {
@@ -24,9 +25,10 @@ it('has a valid pattern and a known value in every entry', () => {
   );
 
   const malformedSchemas = [...schemas].filter(
-    ({ models, fuels }) =>
+    ({ models, fuels, bodies }) =>
       models.some(({ make, model }) => !make || !model) ||
-      fuels.some(({ fuelType }) => !FUEL_TYPES.includes(fuelType)),
+      fuels.some(({ fuelType }) => !FUEL_TYPES.includes(fuelType)) ||
+      bodies.some(({ bodyType }) => !BODY_TYPES.includes(bodyType)),
   );
 
   expect(schemas.size).toBeGreaterThan(5000);

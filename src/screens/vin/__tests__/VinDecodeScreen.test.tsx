@@ -1,20 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, launchApp, pressButton, restartApp } from '../../../../testing/appDriver';
+import { fillField, launchApp, pressButton, pressControl, restartApp } from '../../../../testing/appDriver';
 import { createTestServices, readTable, seedVehicle, type TestServices } from '../../../../testing/seeds';
+import { openVinDecoder } from '../../../../testing/vinDriver';
 
 const ACCORD_VIN = '1HGCM82633A004352';
 
 let services: TestServices;
 
-async function openVinDecoder() {
-  await pressButton('Switch vehicle, Daily');
-  await pressButton('Manage vehicles');
-  await pressButton('Decode a VIN');
-}
-
 beforeEach(async () => {
   services = await createTestServices();
-  await seedVehicle(services, { nickname: 'Daily' });
+  await seedVehicle(services, { nickname: 'Daily', make: null, model: null, year: null });
   await launchApp(services);
   await openVinDecoder();
 });
@@ -89,6 +84,16 @@ it('applies to a new vehicle', async () => {
   await pressButton('Save vehicle');
 
   expect(screen.getByRole('button', { name: /^Weekend, 2003 Honda Accord/ })).toBeOnTheScreen();
+});
+
+it('applies the model year that the owner selects', async () => {
+  await fillField('VIN', 'WVWZZZ1JZWW123456');
+
+  await pressControl('radio', '2028');
+  await pressButton('Apply to vehicle');
+  await pressButton('New vehicle');
+
+  expect(screen.getByLabelText('Year')).toHaveDisplayValue('2028');
 });
 
 it('reopens a recent VIN after a restart', async () => {
