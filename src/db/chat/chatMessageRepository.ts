@@ -12,7 +12,13 @@ export async function listChatMessages(
     'SELECT * FROM chatMessages WHERE position <= ? ORDER BY position DESC LIMIT ?',
     [maxPosition, rowLimit],
   );
-  return rows.reverse().map((row) => ({ ...row, isExcludedFromContext: Boolean(row.isExcludedFromContext) }));
+  return rows
+    .reverse()
+    .map((row) => ({
+      ...row,
+      isExcludedFromContext: Boolean(row.isExcludedFromContext),
+      isReported: Boolean(row.isReported),
+    }));
 }
 
 export async function countChatMessages(sql: SqlReader): Promise<number> {

@@ -46,14 +46,14 @@ export function buildChatRequest({
   if (!consent.sharesVehicleData || !activeVehicle) return chatRequestSchema.parse({ messages });
 
   const { make, model, year, odometer, odometerUnit } = activeVehicle;
+  const reading = odometer === null ? {} : { odometer: Math.round(odometer), odometerUnit };
   return chatRequestSchema.parse({
     messages,
     vehicle: {
       make: make && sanitizeText(make, MAX_VEHICLE_NAME_LENGTH, storedVins),
       model: model && sanitizeText(model, MAX_VEHICLE_NAME_LENGTH, storedVins),
       year,
-      odometer: odometer === null ? undefined : Math.round(odometer),
-      odometerUnit,
+      ...reading,
     },
   });
 }

@@ -20,5 +20,7 @@ export interface ChatMessage {
   /** Null for a failed message whose request was cancelled, or interrupted by a restart. */
   failureReason: ChatFailureReason | null;
   isExcludedFromContext: boolean;
+  /** True for an answer whose report the server has received. */
+  isReported: boolean;
   createdAt: Timestamp;
 }

@@ -46,6 +46,16 @@ function ReportAction({ onPress }: { onPress: () => void }): ReactNode {
   );
 }
 
+function ReportedLabel(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.action, styles.report]}>
+      <Icon name="check" color="success" size={11} />
+      <AppText variant="caption">Reported</AppText>
+    </View>
+  );
+}
+
 function VinNotice(): ReactNode {
   const styles = useStyles();
   return (
@@ -88,7 +98,8 @@ export function MessageRow({ message, canRetry, onReport }: MessageRowProps): Re
         </AppText>
         {hasRemovedVin && <VinNotice />}
       </View>
-      {!isQuestion && onReport && <ReportAction onPress={() => onReport(message)} />}
+      {message.isReported && <ReportedLabel />}
+      {!isQuestion && !message.isReported && onReport && <ReportAction onPress={() => onReport(message)} />}
       {message.status === 'pending' && (
         <View style={styles.progress}>
           <View style={[styles.bubble, styles.reply]}>

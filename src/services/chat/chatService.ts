@@ -26,6 +26,7 @@ function createMessage(
     id: generateId(),
     failureReason: null,
     isExcludedFromContext: false,
+    isReported: false,
     createdAt: clock.getNow().toISOString(),
   };
 }

@@ -1,4 +1,5 @@
 import { getAiConsent } from '../../db/chat/aiConsentRepository';
+import { updateChatMessage } from '../../db/chat/chatMessageRepository';
 import { listStoredVins } from '../../db/chat/chatRequestQuery';
 import { buildAnswerReport } from '../../domain/chat/buildChatRequest';
 import type { ChatMessage } from '../../domain/chat/chat';
@@ -17,5 +18,9 @@ export async function reportAnswer(
   const consent = await database.read(getAiConsent);
   if (!chatClient || !consent.isGranted) return null;
 
-  return chatClient.sendReport(buildAnswerReport(answer, reason, storedVins), signal);
+  const result = await chatClient.sendReport(buildAnswerReport(answer, reason, storedVins), signal);
+  if (result.status === 'received') {
+    await database.write((sql) => updateChatMessage(sql, answer.id, { isReported: true }));
+  }
+  return result;
 }

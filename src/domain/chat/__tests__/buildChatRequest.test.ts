@@ -34,6 +34,14 @@ it('shares only the make, model, year and odometer, as the consent sheet shows t
   });
 });
 
+it('has no odometer for a vehicle without a reading', () => {
+  const activeVehicle = buildVehicle({ odometer: null });
+
+  const { vehicle } = buildRequest(['Hello'], { consent: SHARING_CONSENT, activeVehicle });
+
+  expect(vehicle).toStrictEqual({ make: 'Honda', model: 'Civic', year: 2019 });
+});
+
 it('has no vehicle when sharing is on and none exists', () => {
   expect(buildRequest(['Hello'], { consent: SHARING_CONSENT, activeVehicle: null }).vehicle).toBeUndefined();
 });

@@ -163,6 +163,13 @@ describe('the report sheet', () => {
     expect(screen.getByText('Report sent. Thank you.')).toBeOnTheScreen();
   });
 
+  it('replaces the report action of a reported answer', async () => {
+    await sendReport();
+
+    expect(screen.getByText('Reported')).toBeOnTheScreen();
+    expect(screen.queryByText('Report this answer')).not.toBeOnTheScreen();
+  });
+
   it('sends nothing on Cancel', async () => {
     await pressControl('radio', 'Dangerous advice');
 

@@ -60,3 +60,12 @@ it('shortens an answer to the 8,000 characters that the server accepts', async (
 
   expect(services.chatClient.reports[0].answer).toBe('🚗'.repeat(8000));
 });
+
+it('does not mark the answer as reported when sending fails', async () => {
+  await receiveAnswer();
+  services.chatClient.failureReason = 'offline';
+
+  await sendReport();
+
+  expect((await readAnswer()).isReported).toBe(false);
+});
