@@ -15,12 +15,17 @@ export interface ModelClient {
   generateReply: (request: ChatRequest, signals: AbortSignals) => Promise<string>;
 }
 
+/** `instanceof` alone would narrow `status` to `any`. */
+function isProviderError(error: unknown): error is APIError {
+  return error instanceof APIError;
+}
+
 /** A provider's error message can quote the key or the prompt, so only its status is kept. */
 function convertProviderError(error: unknown, { deadline, disconnect }: AbortSignals): ApiError {
   if (disconnect.aborted) return new ApiError('client_disconnected', 'The client closed the connection');
   if (deadline.aborted) return new ApiError('model_timeout', 'The model did not answer before the deadline');
 
-  const { status, code, type }: Partial<APIError> = error instanceof APIError ? error : {};
+  const { status, code, type }: Partial<APIError> = isProviderError(error) ? error : {};
   // This error has status 429 too, but it lasts until the operator adds credit to the provider account.
   if (code === 'insufficient_quota' || type === 'insufficient_quota') {
     return new ProviderRejection('model_quota_exhausted', 'The model provider account has no quota left');
