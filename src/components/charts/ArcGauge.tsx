@@ -9,22 +9,29 @@ interface ArcGaugeProps {
   fraction: number;
   color: ColorName;
   width: number;
+  strokeWidth?: number;
   /** From 180 to 360. */
   sweepDegrees?: number;
   /** Shown inside the arc, aligned to its lower end. */
   children: ReactNode;
 }
 
-const STROKE_WIDTH = 9;
 const TICK_INTERVAL_COUNT = 12;
 
 /** A decorative dial, hidden from screen readers. */
-export function ArcGauge({ fraction, color, width, sweepDegrees = 240, children }: ArcGaugeProps): ReactNode {
+export function ArcGauge({
+  fraction,
+  color,
+  width,
+  strokeWidth = 9,
+  sweepDegrees = 240,
+  children,
+}: ArcGaugeProps): ReactNode {
   const palette = useFillPalette();
   const center = width / 2;
-  const radius = center - STROKE_WIDTH / 2;
+  const radius = center - strokeWidth / 2;
   const sweepRadians = (sweepDegrees * Math.PI) / 180;
-  const height = center - radius * Math.cos(sweepRadians / 2) + STROKE_WIDTH / 2;
+  const height = center - radius * Math.cos(sweepRadians / 2) + strokeWidth / 2;
 
   function getPoint(arcFraction: number, distance: number): string {
     const angle = sweepRadians * (arcFraction - 0.5);
@@ -39,10 +46,10 @@ export function ArcGauge({ fraction, color, width, sweepDegrees = 240, children 
   const ticksPath = Array.from({ length: TICK_INTERVAL_COUNT + 1 }, (_, index) => index / TICK_INTERVAL_COUNT)
     .map(
       (tickFraction) =>
-        `M${getPoint(tickFraction, radius * 0.92 - STROKE_WIDTH)} L${getPoint(tickFraction, radius * 0.99 - STROKE_WIDTH)}`,
+        `M${getPoint(tickFraction, radius * 0.92 - strokeWidth)} L${getPoint(tickFraction, radius * 0.99 - strokeWidth)}`,
     )
     .join(' ');
-  const arcProps = { fill: 'none', strokeWidth: STROKE_WIDTH, strokeLinecap: 'round' } as const;
+  const arcProps = { fill: 'none', strokeWidth, strokeLinecap: 'round' } as const;
 
   return (
     <View aria-hidden style={{ width, height }}>

@@ -17,6 +17,11 @@ const SELECT_VISITS = `
   ) AS jobsJson
   FROM serviceRecords AS record LEFT JOIN expenses AS expense ON expense.serviceRecordId = record.id`;
 
+const SELECT_REMINDER_VISITS = `${SELECT_VISITS}
+  JOIN serviceJobs AS job ON job.serviceRecordId = record.id WHERE job.reminderId = ?`;
+
+const NEWEST_FIRST = 'ORDER BY record.date DESC, record.odometer DESC, record.rowid DESC';
+
 function toVisit({ amountHundredths, currency, jobsJson, ...record }: VisitRow): ServiceVisit {
   return {
     ...record,
@@ -41,6 +46,23 @@ export function deleteServiceRecordRow(sql: SqlWriter, recordId: string): Promis
 
 export async function findServiceVisit(sql: SqlReader, recordId: string): Promise<ServiceVisit | null> {
   const row = await selectRow<VisitRow>(sql, `${SELECT_VISITS} WHERE record.id = ?`, [recordId]);
+  return row && toVisit(row);
+}
+
+/** Returns the visits that have a job for the reminder, the newest first. */
+export async function listReminderVisits(sql: SqlReader, reminderId: string): Promise<ServiceVisit[]> {
+  const rows = await sql.selectRows<VisitRow>(`${SELECT_REMINDER_VISITS} ${NEWEST_FIRST}`, [reminderId]);
+  return rows.map(toVisit);
+}
+
+/** Returns the latest visit with a job that the reminder follows. */
+export async function findCompletingVisit(sql: SqlReader, reminderId: string): Promise<ServiceVisit | null> {
+  const row = await selectRow<VisitRow>(
+    sql,
+    `${SELECT_REMINDER_VISITS} AND coalesce(job.replacedDueDate, job.replacedDueOdometer) IS NOT NULL
+     ${NEWEST_FIRST} LIMIT 1`,
+    [reminderId],
+  );
   return row && toVisit(row);
 }
 

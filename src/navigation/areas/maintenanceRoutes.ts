@@ -1,12 +1,14 @@
-import { MarkDoneScreen } from '../../screens/maintenance/MarkDoneScreen';
+import { ReminderDetailScreen } from '../../screens/maintenance/detail/ReminderDetailScreen';
 import { ReminderFormScreen } from '../../screens/maintenance/ReminderFormScreen';
 import { ServiceRecordFormScreen } from '../../screens/maintenance/ServiceRecordFormScreen';
 import type { ScreenDefinitions } from '../routes';
 
 export type MaintenanceParams = {
   ReminderForm: { vehicleId: string; reminderId?: string };
-  MarkDone: { vehicleId: string; reminderId: string };
-  ServiceRecordForm: { vehicleId: string; serviceRecordId?: string };
+  /** For a reminder that belongs to all vehicles, `vehicleId` is the vehicle that a job is logged for. */
+  ReminderDetail: { vehicleId: string; reminderId: string };
+  /** `serviceRecordId` edits a stored record. `reminderId` selects that reminder in a new one. */
+  ServiceRecordForm: { vehicleId: string; serviceRecordId?: string; reminderId?: string };
 };
 
 export const MAINTENANCE_SCREENS: ScreenDefinitions<keyof MaintenanceParams> = {
@@ -15,6 +17,6 @@ export const MAINTENANCE_SCREENS: ScreenDefinitions<keyof MaintenanceParams> = {
     isModal: true,
     getId: ({ params }) => params.reminderId,
   },
-  MarkDone: { getComponent: () => MarkDoneScreen, isModal: true },
+  ReminderDetail: { getComponent: () => ReminderDetailScreen, getId: ({ params }) => params.reminderId },
   ServiceRecordForm: { getComponent: () => ServiceRecordFormScreen, isModal: true },
 };

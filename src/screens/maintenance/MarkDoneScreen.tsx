@@ -19,7 +19,6 @@ import { useToday } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useRuntime';
-import type { ScreenProps } from '../../navigation/routes';
 import {
   createEmptyVisit,
   deleteServiceRecord,
@@ -132,8 +131,13 @@ function MarkDoneForm({
   );
 }
 
-export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>): ReactNode {
-  const { vehicleId, reminderId } = route.params;
+export function MarkDoneScreen({
+  vehicleId,
+  reminderId,
+}: {
+  vehicleId: string;
+  reminderId: string;
+}): ReactNode {
   const loadData = useCallback(
     async (sql: SqlReader) => {
       const reminder = await findReminder(sql, reminderId);

@@ -16,25 +16,21 @@ import {
 } from '../../domain/maintenance/dueDescription';
 import { DUE_STATE_LABELS, type DueStatus } from '../../domain/maintenance/dueStatus';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useRuntime';
-import { reopenReminder } from '../../services/maintenance/reminderService';
+import { useAppNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
 import { DUE_STATE_COLORS, getMaintenanceIcon } from './reminderAppearance';
-import { useOpenMarkDone } from './useOpenMarkDone';
-import { useOpenReminder } from './useOpenReminder';
+import { useReopenReminder } from './useReopenReminder';
 
 export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: DueStatus }): ReactNode {
   const { reminder, state } = status;
-  const openMarkDone = useOpenMarkDone();
-  const services = useServices();
+  const navigation = useAppNavigation();
   const formatter = useFormatter();
-  const { runAction } = useFeedback();
-  const openReminder = useOpenReminder();
+  const confirmAndReopenReminder = useReopenReminder();
   const isNarrow = useIsNarrowLayout();
 
+  const routeParams = { vehicleId: vehicle.id, reminderId: reminder.id };
   const color = DUE_STATE_COLORS[state];
   const remainder = describeRemainder(status, vehicle.odometerUnit, formatter);
   const remainderText = reminder.isDone ? 'Completed' : `${remainder.value} ${remainder.unit}`;
@@ -42,16 +38,12 @@ export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: Du
     ? `was due ${describeLimits(reminder, vehicle.odometerUnit, formatter)}`
     : (describeEstimate(status, formatter) ?? describeDuePoint(status, vehicle.odometerUnit, formatter));
 
-  function reopenDoneReminder(): Promise<void> {
-    return runAction(() => reopenReminder(services, reminder.id));
-  }
-
   return (
     <Card>
       <View style={styles.row}>
         <Touchable
           accessibilityLabel={joinLabels([reminder.title, DUE_STATE_LABELS[state], remainderText, duePoint])}
-          onPress={() => openReminder(vehicle, reminder)}
+          onPress={() => navigation.navigate('ReminderDetail', routeParams)}
           style={[styles.row, styles.body]}
         >
           {!isNarrow && <IconBadge icon={getMaintenanceIcon(reminder.title)} color={color} />}
@@ -72,14 +64,14 @@ export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: Du
             icon="undo"
             variant="raised"
             accessibilityLabel={`Reopen ${reminder.title}`}
-            onPress={reopenDoneReminder}
+            onPress={() => confirmAndReopenReminder(reminder)}
           />
         ) : (
           <IconButton
             icon="check"
             variant="raised"
             accessibilityLabel={`Mark done: ${reminder.title}`}
-            onPress={() => openMarkDone(vehicle, reminder)}
+            onPress={() => navigation.navigate('ServiceRecordForm', routeParams)}
           />
         )}
       </View>

@@ -19,6 +19,7 @@ import {
 import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { useOdometerChecks } from '../odometer/useOdometerChecks';
+import { MarkDoneScreen } from './MarkDoneScreen';
 import { RecordDetailFields, useRecordForm } from './RecordDetailFields';
 
 function ServiceRecordForm({ vehicle, record }: { vehicle: Vehicle; record?: ServiceVisit }): ReactNode {
@@ -77,7 +78,7 @@ function ServiceRecordForm({ vehicle, record }: { vehicle: Vehicle; record?: Ser
 }
 
 export function ServiceRecordFormScreen({ route }: ScreenProps<'ServiceRecordForm'>): ReactNode {
-  const { vehicleId, serviceRecordId } = route.params;
+  const { vehicleId, serviceRecordId, reminderId } = route.params;
   const loadData = useCallback(
     async (sql: SqlReader) => {
       const record = serviceRecordId ? await findServiceVisit(sql, serviceRecordId) : undefined;
@@ -85,5 +86,6 @@ export function ServiceRecordFormScreen({ route }: ScreenProps<'ServiceRecordFor
     },
     [vehicleId, serviceRecordId],
   );
+  if (reminderId) return <MarkDoneScreen vehicleId={vehicleId} reminderId={reminderId} />;
   return <FormLoader loadData={loadData}>{(data) => <ServiceRecordForm {...data} />}</FormLoader>;
 }

@@ -5,7 +5,6 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
 import { saveSettings } from '../../services/settings/settingsService';
-import { useOpenReminder } from '../maintenance/useOpenReminder';
 
 /** Opens the reminder of a tapped notification, and makes its vehicle the active one. */
 export function useNotificationTaps(): void {
@@ -13,7 +12,6 @@ export function useNotificationTaps(): void {
   const services = useServices();
   const { database, notificationScheduler } = services;
   const { runAction } = useFeedback();
-  const openReminder = useOpenReminder();
 
   useEffect(() => {
     async function openTappedReminder(reminderId: string): Promise<void> {
@@ -26,11 +24,11 @@ export function useNotificationTaps(): void {
       // A screen above the tabs may hold unsaved input, so it stays in the stack.
       if (navigation.isFocused())
         navigation.navigate('Tabs', { screen: 'Maintenance', params: { segment: 'reminders' } });
-      await openReminder(vehicle, reminder);
+      navigation.navigate('ReminderDetail', { vehicleId, reminderId });
     }
 
     return notificationScheduler.subscribeToTaps((reminderId) =>
       runAction(() => openTappedReminder(reminderId), 'That reminder couldn’t be opened.'),
     );
-  }, [database, navigation, notificationScheduler, openReminder, runAction, services]);
+  }, [database, navigation, notificationScheduler, runAction, services]);
 }

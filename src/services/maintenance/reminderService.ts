@@ -1,5 +1,6 @@
 import { deleteReminderRow, findReminder, upsertReminder } from '../../db/maintenance/reminderRepository';
 import { clearReplacedDuePoints } from '../../db/maintenance/serviceJobRepository';
+import { findCompletingVisit } from '../../db/maintenance/serviceRecordRepository';
 import { updateRow } from '../../db/rows';
 import {
   applyReminderDetails,
@@ -8,6 +9,7 @@ import {
   type ReminderDetails,
 } from '../../domain/maintenance/reminder';
 import { getToday, type Services } from '../services';
+import { deleteServiceRecord, saveServiceRecord } from './serviceRecordService';
 
 /** Adds all of the reminders or, on failure, none. */
 export function addReminders(
@@ -39,12 +41,14 @@ export function editReminder(
   });
 }
 
-/** Makes a done reminder due again. */
-export function reopenReminder({ database }: Services, reminderId: string): Promise<void> {
-  return database.write(async (sql) => {
-    await clearReplacedDuePoints(sql, reminderId);
-    await updateRow(sql, 'reminders', reminderId, { isDone: false });
-  });
+/** Makes a done reminder due again by removing the job that completed it. A record with no other job is deleted. */
+export async function reopenReminder(services: Services, reminderId: string): Promise<void> {
+  const { database } = services;
+  const visit = await database.read((sql) => findCompletingVisit(sql, reminderId));
+  if (!visit) return database.write((sql) => updateRow(sql, 'reminders', reminderId, { isDone: false }));
+  const jobs = visit.jobs.filter((job) => job.reminderId !== reminderId);
+  if (jobs.length === 0) await deleteServiceRecord(services, visit.id);
+  else await saveServiceRecord(services, { ...visit, jobs });
 }
 
 /** The reminder's jobs stay in the service history. */

@@ -22,7 +22,6 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { SPACING } from '../../../theme/metrics';
 import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../../theme/useScaledWidth';
 import { DUE_STATE_COLORS } from '../../maintenance/reminderAppearance';
-import { useOpenMarkDone } from '../../maintenance/useOpenMarkDone';
 import type { WidgetProps } from './widgetProps';
 import { WidgetQueryView } from './WidgetQueryView';
 
@@ -50,7 +49,7 @@ function NoReminderCard({ vehicle }: WidgetProps): ReactNode {
 function NextReminderCard({ vehicle, status }: WidgetProps & { status: DueStatus }): ReactNode {
   const { reminder, state } = status;
   const navigation = useAppNavigation();
-  const openMarkDone = useOpenMarkDone();
+  const routeParams = { vehicleId: vehicle.id, reminderId: reminder.id };
   const formatter = useFormatter();
   const gaugeWidth = useIsNarrowLayout() ? 100 : 114;
   const hasGauge = !useIsSingleColumnLayout();
@@ -88,7 +87,12 @@ function NextReminderCard({ vehicle, status }: WidgetProps & { status: DueStatus
         <AppText variant="caption">{duePoint}</AppText>
       </Touchable>
       <View style={styles.action}>
-        <TextButton isPadded label="Mark done" icon="check" onPress={() => openMarkDone(vehicle, reminder)} />
+        <TextButton
+          isPadded
+          label="Mark done"
+          icon="check"
+          onPress={() => navigation.navigate('ServiceRecordForm', routeParams)}
+        />
       </View>
       {hasGauge && (
         <View style={styles.gauge}>

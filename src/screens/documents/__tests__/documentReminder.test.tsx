@@ -23,12 +23,14 @@ it('opens the document from its reminder', async () => {
   await openTab('Maintenance');
 
   await pressButton(/^Policy, Due soon/);
+  await pressButton('Open document');
 
   expect(screen.getByLabelText('Photo of Policy')).toBeOnTheScreen();
 });
 
 it('opens the document from its notification', async () => {
   await runInApp(() => services.notificationScheduler.emitTap(document.reminderId));
+  await pressButton('Open document');
 
   expect(screen.getByLabelText('Photo of Policy')).toBeOnTheScreen();
 });

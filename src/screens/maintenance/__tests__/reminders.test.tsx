@@ -164,6 +164,7 @@ it('deletes a reminder after a confirmation', async () => {
   await openReminders();
 
   await pressButton(/^Oil and filter,/);
+  await pressButton('Edit reminder');
   await pressButton('Delete');
   await pressButton('Delete reminder');
 

@@ -94,7 +94,7 @@ it('opens the reminder of a tapped notification on its vehicle', async () => {
 
   await runInApp(() => scheduler.emitTap(reminder.id));
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Oil and filter');
-  await pressButton('Close');
+  expect(screen.getByRole('heading', { name: 'Oil and filter' })).toBeOnTheScreen();
+  await pressButton('Back');
   expect(screen.getByRole('button', { name: 'Switch vehicle, Daily' })).toBeOnTheScreen();
 });
