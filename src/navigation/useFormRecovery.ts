@@ -1,7 +1,9 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '../hooks/useRuntime';
+import type { RecoveryParams } from '../screens/common/useFormDraft';
+import { recoverForm } from '../services/common/recoverForm';
 import { recoverDocumentForm } from '../services/documents/documentDraft';
-import { recoverVehicleForm } from '../services/vin/scanVin';
 import { useAppNavigation } from './routes';
 
 /** Reopens the form that was waiting for a photo when Android ended the app. */
@@ -13,8 +15,10 @@ export function useFormRecovery(): void {
     async function reopenForm(): Promise<void> {
       const documentForm = await recoverDocumentForm(services);
       if (documentForm) navigation.push('DocumentForm', documentForm);
-      const vehicleForm = await recoverVehicleForm(services);
-      if (vehicleForm) navigation.push('VehicleForm', vehicleForm);
+      const recoveredForm = documentForm ? null : await recoverForm(services);
+      if (!recoveredForm) return;
+      const params: RecoveryParams = { ...recoveredForm.routeParams, recoveredForm };
+      navigation.dispatch(StackActions.push(recoveredForm.routeName, params));
     }
 
     reopenForm().catch(services.system.logError);

@@ -6,7 +6,7 @@ export interface PickedFile {
 
 export interface DocumentPicker {
   /** Resolves to null when cancelled. */
-  pickFile: (mimeType: string) => Promise<PickedFile | null>;
+  pickFile: (mimeType: string | string[]) => Promise<PickedFile | null>;
 }
 
 /** The subdirectory of the cache directory that holds the copies, on iOS and on Android. */

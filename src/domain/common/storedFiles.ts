@@ -5,6 +5,9 @@ export const SOUND_DIRECTORY = 'sounds';
 /** The subdirectory of the cache directory for files passed to the share sheet. It is emptied at launch. */
 export const SHARED_FILE_DIRECTORY = 'shared';
 
+/** The subdirectory of the cache directory for the fields and the picked files of an unsaved form. */
+export const DRAFT_DIRECTORY = 'formDraft';
+
 // At up to 4 bytes a character, this keeps a file name below the limit of 255 bytes.
 const MAX_NAME_CHARACTER_COUNT = 50;
 

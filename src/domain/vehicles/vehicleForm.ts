@@ -36,11 +36,6 @@ const fieldsSchema = z.object({
 
 export type VehicleFields = z.infer<typeof fieldsSchema>;
 
-/** The unvalidated state of an open form. `vehicleId` is null for a new vehicle. */
-export const vehicleDraftSchema = z.object({ vehicleId: z.string().nullable(), fields: fieldsSchema });
-
-export type VehicleDraft = z.infer<typeof vehicleDraftSchema>;
-
 function createYearSchema(maxYear: number): z.ZodType<number, string> {
   const message = `Enter a year from ${MIN_MODEL_YEAR} to ${maxYear}.`;
   return z

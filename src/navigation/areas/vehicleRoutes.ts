@@ -1,4 +1,3 @@
-import type { VehicleFields } from '../../domain/vehicles/vehicleForm';
 import type { VinDecode } from '../../domain/vin/decodeVin';
 import { WidgetEditorScreen } from '../../screens/dashboard/WidgetEditorScreen';
 import { VehicleDetailScreen } from '../../screens/vehicles/VehicleDetailScreen';
@@ -10,7 +9,7 @@ import type { ScreenDefinitions } from '../routes';
 export type VehicleParams = {
   Vehicles: undefined;
   VehicleDetail: { vehicleId: string };
-  VehicleForm: { vehicleId?: string; decode?: VinDecode | null; recoveredFields?: VehicleFields } | undefined;
+  VehicleForm: { vehicleId?: string; decode?: VinDecode | null } | undefined;
   /** `formVin` is the VIN in the open vehicle form, which then receives the result. */
   VinDecode: { formVin: string } | undefined;
   WidgetEditor: undefined;

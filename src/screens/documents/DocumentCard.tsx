@@ -11,7 +11,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
-import { Photo, usePhotoSource } from './Photo';
+import { Photo, usePhotoSource } from '../attachments/Photo';
 import { useExpiryTag } from './useExpiryTag';
 
 export function DocumentCard({ document }: { document: VehicleDocument }): ReactNode {

@@ -13,12 +13,12 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { usePhotoSource } from '../attachments/Photo';
+import { ZoomablePhoto } from '../attachments/ZoomablePhoto';
 import { QueryView } from '../common/QueryView';
 import { StackHeader } from '../common/StackHeader';
 import { DocumentActions } from './DocumentActions';
-import { usePhotoSource } from './Photo';
 import { useExpiryTag } from './useExpiryTag';
-import { ZoomablePhoto } from './ZoomablePhoto';
 
 function ExpirySummary({ document }: { document: VehicleDocument }): ReactNode {
   const { formatDate } = useFormatter();
@@ -63,7 +63,12 @@ function DocumentViewer({ document }: { document: VehicleDocument }): ReactNode 
       isScrollable={false}
     >
       {source ? (
-        <ZoomablePhoto key={source.uri} source={source} label={`Photo of ${document.title}`} />
+        <ZoomablePhoto
+          onSwipe={() => undefined}
+          key={source.uri}
+          source={source}
+          label={`Photo of ${document.title}`}
+        />
       ) : (
         <ScreenScrollView>
           <EmptyState

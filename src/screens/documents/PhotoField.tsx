@@ -12,7 +12,7 @@ import { SPACING } from '../../theme/metrics';
 import { PHOTO_BACKDROP_COLOR } from '../../theme/palettes';
 import { createStylesHook, usePalette } from '../../theme/theme';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
-import { Photo, usePhotoSource } from './Photo';
+import { Photo, usePhotoSource } from '../attachments/Photo';
 import { PhotoFailureBanner } from './PhotoFailureBanner';
 import type { DocumentForm, PhotoPicker } from './useDocumentForm';
 

@@ -18,7 +18,7 @@ const DISTANCE_UNIT_OPTIONS = createOptions(DISTANCE_UNITS, DISTANCE_UNIT_LABELS
 
 export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>): ReactNode {
   const vehicle = useAppState(({ vehicles }) => vehicles.find(({ id }) => id === route.params?.vehicleId));
-  const { form, submitVehicle } = useVehicleForm(vehicle, route.params?.recoveredFields);
+  const { form, submitVehicle } = useVehicleForm(vehicle);
   const { control } = form;
   const currencyOptions = useCurrencyOptions();
 

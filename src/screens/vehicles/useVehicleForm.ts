@@ -42,20 +42,13 @@ function useInitialFields(vehicle: Vehicle | undefined): VehicleFields {
   };
 }
 
-export function useVehicleForm(
-  vehicle: Vehicle | undefined,
-  recoveredFields: VehicleFields | undefined,
-): VehicleForm {
+export function useVehicleForm(vehicle: Vehicle | undefined): VehicleForm {
   const services = useServices();
   const { formatDistance, formatNumberInput } = useFormatter();
   const { requestChoice } = useDialogs();
   const { showSuccess } = useFeedback();
   const { checkCurrentReading } = useOdometerChecks();
-  const form = useSchemaForm(
-    createVehicleSchema(getYear(useToday())),
-    useInitialFields(vehicle),
-    recoveredFields,
-  );
+  const form = useSchemaForm(createVehicleSchema(getYear(useToday())), useInitialFields(vehicle));
 
   /** Resolves to whether the distances are to be converted, or to null when cancelled. */
   async function chooseConversion(

@@ -12,6 +12,7 @@ import { selectModelYear, type VinDecode } from '../../domain/vin/decodeVin';
 import { findVinError, normalizeVin } from '../../domain/vin/vinFormat';
 import { useAppNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { useFormDraft } from '../common/useFormDraft';
 import { DecodeConflictSheet } from './DecodeConflictSheet';
 import { DuplicateVinWarning } from './DuplicateVinWarning';
 import { SET_VALUE_OPTIONS, useAppliedDecode } from './useAppliedDecode';
@@ -60,6 +61,7 @@ export function VinFields({ vehicleId, form, decode, onDecode }: VinFieldsProps)
   const { findDecode, saveRecentVin } = useVinDecoder();
   const input = useWatch({ control, name: 'vin' });
   const [isScanOpen, setIsScanOpen] = useState(false);
+  const { getDraft } = useFormDraft(form);
   const { pendingProposal, applyFields, dismissProposal } = useAppliedDecode(form, decode, vehicleId);
 
   // The form itself revalidates on change only after a submit.
@@ -99,7 +101,7 @@ export function VinFields({ vehicleId, form, decode, onDecode }: VinFieldsProps)
       )}
       {isScanOpen && (
         <VinScanSheet
-          getDraft={() => ({ vehicleId, fields: form.getValues() })}
+          getDraft={() => getDraft('scanVin')}
           onSelect={decodeText}
           onEnterManually={() => setFocus('vin')}
           onClose={() => setIsScanOpen(false)}

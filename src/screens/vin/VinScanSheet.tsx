@@ -2,19 +2,19 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Footnote } from '../../components/Footnote';
 import { Sheet } from '../../components/overlay/Sheet';
-import type { VehicleDraft } from '../../domain/vehicles/vehicleForm';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import type { ImageSource } from '../../platform/imagePicker';
+import type { FormDraft } from '../../services/common/formDraft';
 import { scanVin, type VinScanFailure, type VinScanResult } from '../../services/vin/scanVin';
+import { RecognitionDisclosure } from '../common/RecognitionDisclosure';
 import { VinCandidateList } from './VinCandidateList';
 import { VIN_LOCATION_HINT } from './vinPresentation';
 
 interface VinScanSheetProps {
   /** Returns the vehicle form to recover if the app ends during the scan. */
-  getDraft?: () => VehicleDraft;
+  getDraft?: () => FormDraft;
   onSelect: (vin: string) => void;
   onEnterManually: () => void;
   onClose: () => void;
@@ -97,10 +97,7 @@ export function VinScanSheet({ getDraft, onSelect, onEnterManually, onClose }: V
       {result && (
         <Button label="Enter manually" icon="keyboard" variant="secondary" onPress={enterManually} />
       )}
-      <Footnote
-        icon="lock"
-        text="The photo stays on this phone; Google’s text recognition library reports usage statistics."
-      />
+      <RecognitionDisclosure />
     </Sheet>
   );
 }

@@ -1,15 +1,28 @@
 import { strFromU8, strToU8 } from 'fflate';
-import type { z } from 'zod';
+import { z } from 'zod';
+import { attachmentsSchema, PICK_PURPOSES } from '../../domain/attachments/attachment';
+import { DRAFT_DIRECTORY } from '../../domain/common/storedFiles';
 import type { Adapters } from '../../platform/adapters';
+
+const DRAFT_FILE_PATH = `${DRAFT_DIRECTORY}/draft.json`;
+
+const formDraftSchema = z.object({
+  routeName: z.string(),
+  routeParams: z.looseObject({}),
+  fields: z.looseObject({ attachments: attachmentsSchema.optional() }),
+  purpose: z.enum(PICK_PURPOSES),
+});
+
+/** The route and the unvalidated fields of a form that has opened a picker. */
+export type FormDraft = z.infer<typeof formDraftSchema>;
 
 /** Keeps `draft` in the cache while `task` runs, because Android may end the app while the picker is open. */
 export async function runWithDraft<Result>(
   { fileStore, system }: Adapters,
-  draftPath: string,
-  draft: object,
+  draft: FormDraft,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  const draftUri = fileStore.getCacheUri(draftPath);
+  const draftUri = fileStore.getCacheUri(DRAFT_FILE_PATH);
   try {
     await fileStore.writeBytes(draftUri, strToU8(JSON.stringify(draft)));
     return await task();
@@ -19,14 +32,10 @@ export async function runWithDraft<Result>(
 }
 
 /** Returns, once, the draft of a `runWithDraft` call that did not finish. */
-export async function takeDraft<Draft>(
-  { fileStore }: Adapters,
-  draftPath: string,
-  schema: z.ZodType<Draft>,
-): Promise<Draft | null> {
-  const draftUri = fileStore.getCacheUri(draftPath);
+export async function takeDraft({ fileStore }: Adapters): Promise<FormDraft | null> {
+  const draftUri = fileStore.getCacheUri(DRAFT_FILE_PATH);
   if ((await fileStore.findFileSize(draftUri)) === null) return null;
   const bytes = await fileStore.readBytes(draftUri);
   await fileStore.deleteFile(draftUri);
-  return schema.parse(JSON.parse(strFromU8(bytes)));
+  return formDraftSchema.parse(JSON.parse(strFromU8(bytes)));
 }

@@ -5,8 +5,8 @@ import {
 } from '../../domain/documents/documentForm';
 import { PICKED_IMAGE_DIRECTORY, type ImageSource } from '../../platform/imagePicker';
 import { isStorageFull } from '../attachments/photoFiles';
-import { runWithDraft, takeDraft } from '../common/formDraft';
 import type { Services } from '../services';
+import { runWithDraft, takeDraft } from './documentDraftFile';
 
 /** The subdirectory of the cache directory for the photo and the fields of an unsaved form. */
 const DRAFT_DIRECTORY = 'documentDraft';

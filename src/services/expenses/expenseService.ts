@@ -1,11 +1,14 @@
+import { moveAttachmentsToRecord, replaceAttachments } from '../../db/attachments/attachmentRepository';
 import type { SqlWriter } from '../../db/database';
 import { deleteExpenseRow, findExpense, upsertExpense } from '../../db/expenses/expenseRepository';
 import { changeVehicleHistory } from '../../db/history/changeVehicleHistory';
 import { upsertServiceRecord } from '../../db/maintenance/serviceRecordRepository';
 import { getVehicle } from '../../db/vehicles/vehicleRepository';
+import type { Attachment } from '../../domain/attachments/attachment';
 import { getEarlierDate } from '../../domain/common/calendarDate';
 import { EMPTY_EXPENSE_DETAILS, type Expense } from '../../domain/expenses/expense';
 import { getMainEnergyType } from '../../domain/fuel/fuelType';
+import { deleteWithAttachments, writeWithAttachments } from '../attachments/attachmentService';
 import { getToday, type Services } from '../services';
 
 type RequiredExpenseField = 'vehicleId' | 'date' | 'category' | 'amountHundredths' | 'currency';
@@ -36,15 +39,16 @@ async function addServiceRecordFor(
 
 /**
  * Inserts the expense, or replaces the one with its `id`. A fill without an `energyType` gets the vehicle's main one.
- * The cost of a stored service record is changed with `saveServiceRecord` instead.
+ * The cost of a stored service record is changed with `saveServiceRecord` instead. Omitting `attachments` keeps them.
  */
 export function saveExpense(
   services: Services,
   details: Pick<Expense, RequiredExpenseField> & Partial<Expense>,
+  attachments?: Attachment[],
 ): Promise<Expense> {
-  const { clock, database, generateId } = services;
+  const { clock, generateId } = services;
   const today = getToday(services);
-  return database.write(async (sql) => {
+  return writeWithAttachments(services, attachments, async (sql) => {
     const vehicle = await getVehicle(sql, details.vehicleId);
     let expense: Expense = {
       id: generateId(),
@@ -67,13 +71,16 @@ export function saveExpense(
         ? changeVehicleHistory(sql, { vehicleId: storedExpense.vehicleId, changeDate, today }, writeExpense)
         : writeExpense(),
     );
+    const { id: expenseId, serviceRecordId } = expense;
+    if (serviceRecordId) await moveAttachmentsToRecord(sql, expenseId, serviceRecordId);
+    await replaceAttachments(sql, serviceRecordId ? { serviceRecordId } : { expenseId }, attachments);
     return expense;
   });
 }
 
 /** Does nothing when the expense is already deleted. */
 export function deleteExpense(services: Services, expenseId: string): Promise<void> {
-  return services.database.write(async (sql) => {
+  return deleteWithAttachments(services, async (sql) => {
     const expense = await findExpense(sql, expenseId);
     if (!expense) return;
     const change = { vehicleId: expense.vehicleId, changeDate: expense.date, today: getToday(services) };

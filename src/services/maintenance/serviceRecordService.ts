@@ -1,3 +1,4 @@
+import { replaceAttachments } from '../../db/attachments/attachmentRepository';
 import type { SqlWriter } from '../../db/database';
 import { deleteExpenseRow, findRecordExpense, upsertExpense } from '../../db/expenses/expenseRepository';
 import { changeVehicleHistory } from '../../db/history/changeVehicleHistory';
@@ -7,10 +8,12 @@ import {
   findServiceVisit,
   upsertServiceRecord,
 } from '../../db/maintenance/serviceRecordRepository';
+import type { Attachment } from '../../domain/attachments/attachment';
 import { getEarlierDate, type CalendarDate } from '../../domain/common/calendarDate';
 import type { Money } from '../../domain/common/money';
 import { EMPTY_EXPENSE_DETAILS, type Expense } from '../../domain/expenses/expense';
 import type { ServiceRecord, ServiceVisit } from '../../domain/maintenance/serviceRecord';
+import { deleteWithAttachments, writeWithAttachments } from '../attachments/attachmentService';
 import { getToday, type Services } from '../services';
 
 /** Returns the expense that holds the `cost` of `record`. */
@@ -63,9 +66,13 @@ async function writeCost(
 }
 
 /** Inserts or replaces the visit with its jobs and its cost, and moves the reminders that the jobs complete. */
-export function saveServiceRecord(services: Services, visit: ServiceVisit): Promise<void> {
+export function saveServiceRecord(
+  services: Services,
+  visit: ServiceVisit,
+  attachments?: Attachment[],
+): Promise<void> {
   const { jobs, cost, ...record } = visit;
-  return services.database.write(async (sql) => {
+  return writeWithAttachments(services, attachments, async (sql) => {
     const storedVisit = await findServiceVisit(sql, record.id);
     const changeDate = getEarlierDate(record.date, storedVisit?.date);
     await changeVehicleHistory(
@@ -75,6 +82,7 @@ export function saveServiceRecord(services: Services, visit: ServiceVisit): Prom
         await upsertServiceRecord(sql, record);
         await replaceJobs(sql, [{ id: record.id, jobs }]);
         await writeCost(sql, services, record, cost);
+        await replaceAttachments(sql, { serviceRecordId: record.id }, attachments);
       },
     );
   });
@@ -82,7 +90,7 @@ export function saveServiceRecord(services: Services, visit: ServiceVisit): Prom
 
 /** Deletes the visit and its cost, and restores the due points that its jobs replaced. */
 export function deleteServiceRecord(services: Services, recordId: string): Promise<void> {
-  return services.database.write(async (sql) => {
+  return deleteWithAttachments(services, async (sql) => {
     const visit = await findServiceVisit(sql, recordId);
     if (!visit) return;
     const change = { vehicleId: visit.vehicleId, changeDate: visit.date, today: getToday(services) };

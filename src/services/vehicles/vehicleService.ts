@@ -1,5 +1,5 @@
+import { replaceAttachments } from '../../db/attachments/attachmentRepository';
 import type { SqlWriter } from '../../db/database';
-import { listDocuments } from '../../db/documents/documentRepository';
 import { changeVehicleHistory } from '../../db/history/changeVehicleHistory';
 import { scaleDistances } from '../../db/odometer/odometerRepository';
 import { updateSettings } from '../../db/settings/settingsRepository';
@@ -10,11 +10,12 @@ import {
   listVehicles,
   updateVehicle,
 } from '../../db/vehicles/vehicleRepository';
+import type { Attachment } from '../../domain/attachments/attachment';
 import { MIN_DATE } from '../../domain/common/calendarDate';
 import { convertDistance, type DistanceUnit } from '../../domain/common/units';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { VehicleDetails } from '../../domain/vehicles/vehicleForm';
-import { deletePhoto } from '../attachments/photoFiles';
+import { deleteWithAttachments, writeWithAttachments } from '../attachments/attachmentService';
 import { writeCurrentReading } from '../odometer/odometerService';
 import { getToday, type Services } from '../services';
 
@@ -28,9 +29,13 @@ async function convertVehicleDistances(
   await updateVehicle(sql, vehicle.id, { odometerUnit });
 }
 
-/** Stores a new vehicle and makes it the active one. */
-export function addVehicle(services: Services, details: VehicleDetails): Promise<Vehicle> {
-  const { clock, database, generateId } = services;
+/** Stores a new vehicle and makes it the active one. `attachments` holds its photo, if it has one. */
+export function addVehicle(
+  services: Services,
+  details: VehicleDetails,
+  attachments?: Attachment[],
+): Promise<Vehicle> {
+  const { clock, generateId } = services;
   const vehicle: Vehicle = {
     ...details,
     id: generateId(),
@@ -39,8 +44,9 @@ export function addVehicle(services: Services, details: VehicleDetails): Promise
     setupDismissedAt: null,
     importBatchId: null,
   };
-  return database.write(async (sql) => {
+  return writeWithAttachments(services, attachments, async (sql) => {
     await insertVehicle(sql, vehicle);
+    await replaceAttachments(sql, { vehicleId: vehicle.id }, attachments);
     const { id: vehicleId, odometer } = vehicle;
     if (odometer !== null)
       await writeCurrentReading(sql, services, { vehicleId, odometer, isOdometerConfirmed: false });
@@ -53,6 +59,8 @@ interface VehicleEditOptions {
   /** Whether the stored distances, and `details.odometer` with them, are converted to `details.odometerUnit`. */
   convertsDistances: boolean;
   isOdometerConfirmed?: boolean;
+  /** Replaces the vehicle's photo. An empty list removes it. */
+  attachments?: Attachment[];
 }
 
 /** Updates the vehicle. Unless `details.odometer` is null, it is added to the history as a new reading. */
@@ -60,10 +68,11 @@ export function editVehicle(
   services: Services,
   vehicleId: string,
   { odometer, ...details }: VehicleDetails,
-  { convertsDistances, isOdometerConfirmed = false }: VehicleEditOptions,
+  { convertsDistances, isOdometerConfirmed = false, attachments }: VehicleEditOptions,
 ): Promise<void> {
-  return services.database.write(async (sql) => {
+  return writeWithAttachments(services, attachments, async (sql) => {
     const storedVehicle = await getVehicle(sql, vehicleId);
+    await replaceAttachments(sql, { vehicleId }, attachments);
     if (odometer !== null)
       await writeCurrentReading(sql, services, { vehicleId, odometer, isOdometerConfirmed });
     if (convertsDistances) await convertVehicleDistances(sql, storedVehicle, details.odometerUnit);
@@ -92,12 +101,7 @@ export function unarchiveVehicle({ database }: Services, vehicleId: string): Pro
   return database.write((sql) => updateVehicle(sql, vehicleId, { archivedAt: null }));
 }
 
-/** Deletes the vehicle with its reminders, records, expenses, documents and their photos. */
-export async function deleteVehicle(services: Services, vehicleId: string): Promise<void> {
-  const deletedDocuments = await services.database.write(async (sql) => {
-    const documents = await listDocuments(sql, vehicleId);
-    await deleteVehicleRow(sql, vehicleId);
-    return documents;
-  });
-  for (const { filePath } of deletedDocuments) await deletePhoto(services, filePath);
+/** Deletes the vehicle with its reminders, records, expenses, documents and their attachments. */
+export function deleteVehicle(services: Services, vehicleId: string): Promise<void> {
+  return deleteWithAttachments(services, (sql) => deleteVehicleRow(sql, vehicleId));
 }

@@ -1,10 +1,7 @@
-import { vehicleDraftSchema, type VehicleDraft, type VehicleFields } from '../../domain/vehicles/vehicleForm';
 import { findVinCandidates, type VinCandidate } from '../../domain/vin/findVinCandidates';
 import type { ImageSource } from '../../platform/imagePicker';
-import { runWithDraft, takeDraft } from '../common/formDraft';
+import { runWithDraft, type FormDraft } from '../common/formDraft';
 import type { Services } from '../services';
-
-const DRAFT_FILE_PATH = 'vehicleDraft.json';
 
 export type VinScanFailure = 'noCandidate' | 'failed' | 'permissionDenied';
 
@@ -27,12 +24,12 @@ async function recognizeAndDeleteImage(
 export async function scanVin(
   services: Services,
   source: ImageSource,
-  draft?: VehicleDraft,
+  draft?: FormDraft,
 ): Promise<VinScanResult> {
   const { clock, imagePicker, system } = services;
   try {
     const pickResult = draft
-      ? await runWithDraft(services, DRAFT_FILE_PATH, draft, () => imagePicker.pickImage(source))
+      ? await runWithDraft(services, draft, () => imagePicker.pickImage(source))
       : await imagePicker.pickImage(source);
     if (pickResult.status !== 'picked') return pickResult;
     const text = await recognizeAndDeleteImage(services, pickResult.uri);
@@ -42,12 +39,4 @@ export async function scanVin(
     system.logError(error);
     return { status: 'failed' };
   }
-}
-
-/** Returns the vehicle form whose scan was waiting for the picker when the app ended. */
-export async function recoverVehicleForm(
-  services: Services,
-): Promise<{ vehicleId?: string; recoveredFields: VehicleFields } | null> {
-  const draft = await takeDraft(services, DRAFT_FILE_PATH, vehicleDraftSchema);
-  return draft && { vehicleId: draft.vehicleId ?? undefined, recoveredFields: draft.fields };
 }

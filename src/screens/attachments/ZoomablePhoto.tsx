@@ -9,9 +9,17 @@ import { Photo, type PhotoSource } from './Photo';
 
 // Shows a stored photo at about its full resolution on a phone.
 const MAX_SCALE = 4;
+const MIN_SWIPE_DISTANCE = 48;
+
+interface ZoomablePhotoProps {
+  source: PhotoSource;
+  label: string;
+  /** Called for a horizontal swipe while the photo is not zoomed. `offset` is 1 for leftward and -1 for rightward. */
+  onSwipe: (offset: number) => void;
+}
 
 /** Fills the remaining space with a photo that zooms by pinch, double tap or button. */
-export function ZoomablePhoto({ source, label }: { source: PhotoSource; label: string }): ReactNode {
+export function ZoomablePhoto({ source, label, onSwipe }: ZoomablePhotoProps): ReactNode {
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [viewportSize, setViewportSize] = useState<Size>({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
@@ -21,6 +29,11 @@ export function ZoomablePhoto({ source, label }: { source: PhotoSource; label: s
     if (isZoomed) zoomRef.current?.reset();
     else zoomRef.current?.zoom(MAX_SCALE / 2);
     setIsZoomed(!isZoomed);
+  }
+
+  function detectSwipe({ translationX, translationY }: { translationX: number; translationY: number }): void {
+    const isSwipe = Math.abs(translationX) > Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY));
+    if (isSwipe && !isZoomed) onSwipe(-Math.sign(translationX));
   }
 
   return (
@@ -34,6 +47,8 @@ export function ZoomablePhoto({ source, label }: { source: PhotoSource; label: s
         ref={zoomRef}
         maxScale={MAX_SCALE}
         extendGestures
+        panMode={isZoomed ? 'clamp' : 'friction'}
+        onPanEnd={detectSwipe}
         onGestureEnd={() => setIsZoomed((zoomRef.current?.getState().scale ?? 1) > 1)}
       >
         <Photo

@@ -20,7 +20,7 @@ interface PhotoProps extends Omit<ImageProps, 'source' | 'cachePolicy' | 'onErro
   source: PhotoSource;
 }
 
-/** Shows a document's photo without the default disk cache, whose copy would outlive the document. */
+/** Shows a photo without the default disk cache, whose copy would remain after the photo is deleted. */
 export function Photo({ source: { uri, onError }, ...imageProps }: PhotoProps): ReactNode {
   return <Image {...imageProps} source={{ uri }} recyclingKey={uri} cachePolicy="memory" onError={onError} />;
 }

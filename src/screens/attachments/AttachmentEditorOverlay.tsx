@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Overlay } from '../../components/overlay/Overlay';
+import { Screen } from '../../components/Screen';
+import { SPACING } from '../../theme/metrics';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/typography';
+import { AttachmentToolbar } from './AttachmentToolbar';
+import { AttachmentViewer } from './AttachmentViewer';
+import { ShowOverlay } from './ShowOverlay';
+import type { AttachmentEditor } from './useAttachments';
+import { useShareAttachment } from './useShareAttachment';
+
+interface AttachmentEditorOverlayProps {
+  editor: AttachmentEditor;
+  title: string;
+  initialIndex?: number;
+  onClose: () => void;
+}
+
+/** The viewer above a form. It is an overlay instead of a route, because it edits the form's unsaved field. */
+export function AttachmentEditorOverlay({
+  editor,
+  title,
+  initialIndex = 0,
+  onClose,
+}: AttachmentEditorOverlayProps): ReactNode {
+  const shareAttachment = useShareAttachment();
+  const [index, setIndex] = useState(initialIndex);
+  const [isShowing, setIsShowing] = useState(false);
+  const attachment = editor.attachments[index];
+  const viewerProps = { attachments: editor.attachments, title, index, onIndexChange: setIndex };
+  if (!attachment) return null;
+  if (isShowing) return <ShowOverlay {...viewerProps} onClose={() => setIsShowing(false)} />;
+
+  return (
+    <Overlay accessibilityLabel={title} onClose={onClose}>
+      <Screen
+        header={
+          <View style={styles.header}>
+            <IconButton icon="expand" accessibilityLabel="Show" onPress={() => setIsShowing(true)} />
+            <AppText
+              role="heading"
+              variant="subheading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <IconButton
+              icon="share-alt"
+              accessibilityLabel="Share"
+              onPress={() => shareAttachment(attachment, title)}
+            />
+          </View>
+        }
+        footer={
+          <>
+            <AttachmentToolbar
+              editor={editor}
+              attachment={attachment}
+              onIndexChange={setIndex}
+              onEmpty={onClose}
+            />
+            <Button label="Done" onPress={onClose} />
+          </>
+        }
+        isScrollable={false}
+      >
+        <AttachmentViewer {...viewerProps} />
+      </Screen>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
+  title: { flex: 1, textAlign: 'center' },
+});
