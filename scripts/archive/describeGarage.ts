@@ -6,6 +6,7 @@ import { countVehicleRows, listVehicles } from '../../src/db/vehicles/vehicleRep
 import { MAX_DATE, MIN_DATE } from '../../src/domain/common/calendarDate';
 import { sumByCurrency, toHundredths } from '../../src/domain/common/money';
 import { listTankIntervals, sumConsumption } from '../../src/domain/fuel/fuelEconomy';
+import { getMainEnergyType } from '../../src/domain/fuel/fuelType';
 import type { Reminder } from '../../src/domain/maintenance/reminder';
 import type { Vehicle } from '../../src/domain/vehicles/vehicle';
 
@@ -17,7 +18,10 @@ function roundToHundredths(value: number): number {
 
 /** Returns the distance and the quantity of the main fuel over all intervals between full tanks. */
 async function describeFuel(sql: SqlReader, vehicle: Vehicle): Promise<object | null> {
-  const intervals = listTankIntervals(await listFills(sql, vehicle, ALL_DATES));
+  const fills = await listFills(sql, vehicle, ALL_DATES);
+  const intervals = listTankIntervals(
+    fills.filter(({ energyType }) => energyType === getMainEnergyType(vehicle)),
+  );
   if (intervals.length === 0) return null;
   const { distance, quantity } = sumConsumption(intervals);
   return { distance: roundToHundredths(distance), quantity: roundToHundredths(quantity) };

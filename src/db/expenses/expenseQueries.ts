@@ -3,12 +3,11 @@ import type { CurrencyCode, Money } from '../../domain/common/money';
 import type { Expense, ExpenseCategory } from '../../domain/expenses/expense';
 import type { MonthTotal } from '../../domain/expenses/spendingSummary';
 import { listTankIntervals, type TankInterval } from '../../domain/fuel/fuelEconomy';
-import type { OdometerReading } from '../../domain/odometer/odometer';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { SqlReader } from '../database';
 import { listFills } from '../fuel/fillQueries';
 import { JOB_TITLES } from '../maintenance/serviceJobRepository';
-import { selectRow, type StoredRow } from '../rows';
+import type { StoredRow } from '../rows';
 import { createSearchPattern } from '../searchPattern';
 import { listVehicles } from '../vehicles/vehicleRepository';
 import { toExpense } from './expenseRepository';
@@ -34,12 +33,6 @@ export interface ExpensePage {
   entries: ExpenseEntry[];
   /** The totals of the entries' whole months, including rows beyond the page. */
   monthTotals: MonthTotal[];
-}
-
-/** The distance between two readings, and the expenses after the first one's date up to the second one's. */
-export interface DistanceSpending {
-  distance: number;
-  totals: Money[];
 }
 
 // The cost of a service record is described by the record's jobs, or else by its notes.
@@ -131,29 +124,4 @@ export async function getExpensePage(
     }),
     monthTotals: await listMonthTotals(sql, filter, { startDate, endDate }),
   };
-}
-
-/** Uses the first and the last reading in `range`. Returns null when they span no distance. */
-export async function findDistanceSpending(
-  sql: SqlReader,
-  vehicle: Vehicle,
-  range: DateRange,
-): Promise<DistanceSpending | null> {
-  function findReading(dateOrder: 'ASC' | 'DESC'): Promise<OdometerReading | null> {
-    return selectRow(
-      sql,
-      `SELECT date, odometer FROM odometerHistory WHERE vehicleId = ? AND mark IS NOT 'mistyped' AND date BETWEEN ? AND ?
-       ORDER BY date ${dateOrder}, odometer DESC LIMIT 1`,
-      [vehicle.id, range.startDate, range.endDate],
-    );
-  }
-
-  const [firstReading, lastReading] = [await findReading('ASC'), await findReading('DESC')];
-  if (!firstReading || !lastReading || lastReading.odometer <= firstReading.odometer) return null;
-  const totals = await sql.selectRows<Money>(
-    `SELECT currency, sum(amountHundredths) AS amountHundredths FROM expenses
-     WHERE vehicleId = ? AND date > ? AND date <= ? AND amountHundredths > 0 GROUP BY currency`,
-    [vehicle.id, firstReading.date, lastReading.date],
-  );
-  return { distance: lastReading.odometer - firstReading.odometer, totals };
 }

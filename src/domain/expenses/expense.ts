@@ -1,6 +1,6 @@
 import type { CalendarDate, Timestamp } from '../common/calendarDate';
 import type { CurrencyCode, Money } from '../common/money';
-import type { EnergyType } from '../fuel/energyType';
+import { isAdditive, type EnergyType } from '../fuel/energyType';
 
 export const EXPENSE_CATEGORIES = [
   'fuel',
@@ -79,4 +79,10 @@ export function findCost({
   currency,
 }: Pick<Expense, 'amountHundredths' | 'currency'>): Money | null {
   return amountHundredths ? { amountHundredths, currency } : null;
+}
+
+/** Returns whether `expense` is a fill with neither a quantity nor a distance, as Driving Mode logs it. */
+export function isIncompleteFill(expense: Expense): expense is Expense & { energyType: EnergyType } {
+  const { energyType, quantity, odometer, tripDistance } = expense;
+  return energyType !== null && !isAdditive(energyType) && (quantity ?? odometer ?? tripDistance) === null;
 }

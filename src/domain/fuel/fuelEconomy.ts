@@ -1,27 +1,31 @@
-import { compareByDate, type CalendarDate } from '../common/calendarDate';
+import type { CalendarDate } from '../common/calendarDate';
 import { convertDistance, convertVolume, ECONOMY_UNIT_LABELS, type EconomyUnit } from '../common/units';
-import type { Expense } from '../expenses/expense';
-import type { OdometerMark } from '../odometer/odometer';
 import type { Vehicle } from '../vehicles/vehicle';
-import type { StoredUnit } from './energyType';
-import { getStoredUnit } from './fuelUnit';
+import { ENERGY_DEFINITIONS, type EnergyType, type StoredUnit } from './energyType';
+import { listFuels, sortWaypoints, type Fill } from './fill';
+import { findExactTotal, listSegmentFills, listSegments, splitSegments, type Segment } from './segments';
 
-export interface Fill extends Pick<Expense, 'id' | 'date' | 'odometer' | 'isFullTank' | 'hasMissedFill'> {
-  /** In liters, kWh or kg, by the fill's energy type. */
-  quantity: number | null;
-  mark: OdometerMark | null;
-}
-
-/** A distance in the vehicle's unit, and the liters, kWh or kg used for it. */
+/** A distance in the vehicle's unit, and the liters, kWh or kg of `energyType` that were used for it. */
 export interface Consumption {
+  energyType: EnergyType;
   distance: number;
   quantity: number;
 }
 
-/** The consumption between two full tanks, identified by the second one. */
-export interface TankInterval extends Consumption {
-  fillId: string;
+/** The consumption of a period that ends on `date`. */
+export interface DatedConsumption extends Consumption {
   date: CalendarDate;
+}
+
+/** The consumption between two full tanks, identified by the second one. */
+export interface TankInterval extends DatedConsumption {
+  fillId: string;
+}
+
+/** The segments from one full tank to `endFill`, the next full tank of the same fuel. */
+export interface TankSpan {
+  endFill: Fill;
+  segments: Segment[];
 }
 
 export interface Economy {
@@ -35,50 +39,40 @@ const UNIT_LABELS: Record<StoredUnit, Record<EconomyUnit, string>> = {
   kilograms: { litersPer100Km: 'kg/100 km', kmPerLiter: 'km/kg', usMpg: 'mi/kg', ukMpg: 'mi/kg' },
 };
 
-// Beyond even a plug-in hybrid (0.4 L/100 km): the first or the last odometer of the series was mistyped.
+// Even a plug-in hybrid uses more than 0.4 L/100 km, so a higher ratio means a mistyped quantity.
 const MAX_DISTANCE_PER_QUANTITY = 250;
 
-/** Sorts by date, then by odometer. A fill with no odometer keeps its entry position within its day. */
-export function sortFills(fills: Fill[]): Fill[] {
-  const sortedFills = [...fills].sort(compareByDate);
-  const odometerIndexes = sortedFills.flatMap(({ odometer }, index) => (odometer === null ? [] : index));
-  const fillsWithOdometer = sortedFills
-    .filter(({ odometer }) => odometer !== null)
-    .sort(
-      (first, second) => compareByDate(first, second) || Number(first.odometer) - Number(second.odometer),
-    );
-  for (const [rank, fill] of fillsWithOdometer.entries()) sortedFills[odometerIndexes[rank] ?? rank] = fill;
-  return sortedFills;
-}
-
-/** `fills` are in entry order. An interval with a missed fill or an unknown quantity is omitted. */
-export function listTankIntervals(fills: Fill[]): TankInterval[] {
-  const intervals: TankInterval[] = [];
-  // Null while the current interval cannot be measured.
-  let startOdometer: number | null = null;
-  let quantity = 0;
-
-  const sortedFills = sortFills(
-    fills.map((fill) => (fill.mark === 'mistyped' ? { ...fill, odometer: null } : fill)),
-  );
-  for (const [index, fill] of sortedFills.entries()) {
-    if (fill.hasMissedFill || fill.quantity === null || fill.mark === 'restart') startOdometer = null;
-    quantity += fill.quantity ?? 0;
-    // Of consecutive full fills at one odometer, as when a pump stops at a payment limit, the last fills the tank.
-    const nextFill = sortedFills[index + 1];
-    const isToppedUp = nextFill?.isFullTank && nextFill.odometer === fill.odometer;
-    if (!fill.isFullTank || fill.odometer === null || isToppedUp) continue;
-
-    if (startOdometer !== null && fill.odometer > startOdometer) {
-      intervals.push({ fillId: fill.id, date: fill.date, distance: fill.odometer - startOdometer, quantity });
+export function listTankSpans(allSegments: Segment[]): TankSpan[] {
+  return listFuels(listSegmentFills(allSegments)).flatMap((energyType) => {
+    function findFullFill(segment?: Segment): Fill | undefined {
+      return segment?.endFills.findLast((fill) => fill.isFullTank && fill.energyType === energyType);
     }
-    startOdometer = fill.odometer;
-    quantity = 0;
-  }
-  return intervals.filter((interval) => interval.distance / interval.quantity <= MAX_DISTANCE_PER_QUANTITY);
+
+    // The first group ends with the first full tank, so its starting level is unknown.
+    return splitSegments(allSegments, (segment) => findFullFill(segment) !== undefined)
+      .slice(1)
+      .flatMap((segments) => {
+        const endFill = findFullFill(segments.at(-1));
+        return endFill ? { endFill, segments } : [];
+      });
+  });
 }
 
-export function sumConsumption(consumptions: Consumption[]): Consumption {
+/** Returns null for a span with a missed fill, an unknown quantity, an odometer restart or a fill of another fuel. */
+export function findTankInterval({ endFill, segments }: TankSpan): TankInterval | null {
+  const { id: fillId, date, energyType } = endFill;
+  if (listSegmentFills(segments).some((fill) => fill.energyType !== energyType)) return null;
+  const total = findExactTotal(segments, energyType, ({ quantity }) => quantity);
+  if (!total || total.distance / total.value > MAX_DISTANCE_PER_QUANTITY) return null;
+  return { fillId, date, energyType, distance: total.distance, quantity: total.value };
+}
+
+/** Returns the intervals that have a figure of their own. `fills` are in entry order. */
+export function listTankIntervals(fills: Fill[]): TankInterval[] {
+  return listTankSpans(listSegments(sortWaypoints(fills))).flatMap((span) => findTankInterval(span) ?? []);
+}
+
+export function sumConsumption(consumptions: Consumption[]): Omit<Consumption, 'energyType'> {
   return {
     distance: consumptions.reduce((sum, { distance }) => sum + distance, 0),
     quantity: consumptions.reduce((sum, { quantity }) => sum + quantity, 0),
@@ -86,11 +80,11 @@ export function sumConsumption(consumptions: Consumption[]): Consumption {
 }
 
 export function calculateEconomy(
-  { distance, quantity }: Consumption,
-  vehicle: Pick<Vehicle, 'fuelType' | 'odometerUnit'>,
+  { energyType, distance, quantity }: Consumption,
+  vehicle: Pick<Vehicle, 'odometerUnit'>,
   economyUnit: EconomyUnit,
 ): Economy {
-  const storedUnit = getStoredUnit(vehicle);
+  const { storedUnit } = ENERGY_DEFINITIONS[energyType];
   const isVolume = storedUnit === 'liters';
   const kilometers = convertDistance(distance, vehicle.odometerUnit, 'km');
   const miles = convertDistance(distance, vehicle.odometerUnit, 'mi');

@@ -1,4 +1,4 @@
-import type { EnergyType } from './energyType';
+import { isAdditive, type EnergyType } from './energyType';
 
 export const FUEL_TYPES = [
   'petrol',
@@ -16,6 +16,7 @@ export const FUEL_TYPES = [
 /** What a vehicle runs on. */
 export type FuelType = (typeof FUEL_TYPES)[number];
 
+/** Screens use `useFuelLabels`, which applies the region's wording. */
 export const FUEL_TYPE_LABELS: Record<FuelType, string> = {
   petrol: 'Petrol',
   diesel: 'Diesel',
@@ -45,4 +46,13 @@ const ENERGY_TYPES_BY_FUEL_TYPE: Record<FuelType, [EnergyType, ...EnergyType[]]>
 
 export function getMainEnergyType({ fuelType }: { fuelType: FuelType }): EnergyType {
   return ENERGY_TYPES_BY_FUEL_TYPE[fuelType][0];
+}
+
+export function listEnergyTypes({ fuelType }: { fuelType: FuelType }): EnergyType[] {
+  return ENERGY_TYPES_BY_FUEL_TYPE[fuelType];
+}
+
+/** Returns the vehicle's energy types without additives. */
+export function listVehicleFuels(vehicle: { fuelType: FuelType }): EnergyType[] {
+  return listEnergyTypes(vehicle).filter((energyType) => !isAdditive(energyType));
 }

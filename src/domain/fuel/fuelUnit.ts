@@ -1,7 +1,7 @@
 import { convertVolume, VOLUME_UNIT_SYMBOLS, type VolumeUnit } from '../common/units';
 import type { Expense } from '../expenses/expense';
 import type { Vehicle } from '../vehicles/vehicle';
-import { ENERGY_DEFINITIONS, type StoredUnit } from './energyType';
+import { ENERGY_DEFINITIONS, type EnergyType, type StoredUnit } from './energyType';
 import { getMainEnergyType } from './fuelType';
 
 /** The unit in which the quantity of a fill is entered and shown. */
@@ -43,4 +43,8 @@ export function findDisplayQuantity(
   fuelUnit: FuelUnit,
 ): number | null {
   return quantity === null ? null : quantity / fuelUnit.storedQuantityPerUnit;
+}
+
+export function getEnergyUnit(energyType: EnergyType, volumeUnit: VolumeUnit): FuelUnit {
+  return getFuelUnit(ENERGY_DEFINITIONS[energyType].storedUnit, volumeUnit);
 }

@@ -5,13 +5,14 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { Wordmark } from '../../components/Wordmark';
-import { FUEL_TYPE_LABELS } from '../../domain/fuel/fuelType';
 import { formatVehicleModel, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
+import { useFuelLabels } from '../fuel/useFuelLabels';
 import { VehicleSwitcherSheet } from '../vehicles/VehicleSwitcherSheet';
 
 function VehicleTitle({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const { formatFuelType } = useFuelLabels();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   return (
     <>
@@ -26,7 +27,7 @@ function VehicleTitle({ vehicle }: { vehicle: Vehicle }): ReactNode {
           <Icon name="chevron-down" color="accentText" size={15} />
         </View>
         <AppText variant="caption" numberOfLines={1}>
-          {formatVehicleModel(vehicle) || FUEL_TYPE_LABELS[vehicle.fuelType]}
+          {formatVehicleModel(vehicle) || formatFuelType(vehicle.fuelType)}
         </AppText>
       </Touchable>
       {isSwitcherOpen && <VehicleSwitcherSheet onClose={() => setIsSwitcherOpen(false)} />}

@@ -17,13 +17,13 @@ interface ExpenseReportsProps {
   onPeriodChange: (period: ReportPeriod) => void;
 }
 
-function AllVehiclesFuelStatistics({ period }: { period: ReportPeriod }): ReactNode {
+function AllVehiclesFuelStatistics(props: Pick<ExpenseReportsProps, 'period' | 'onPeriodChange'>): ReactNode {
   return useUnarchivedVehicles().map((vehicle) => (
     <Fragment key={vehicle.id}>
       <AppText role="heading" variant="subheading">
         {vehicle.nickname}
       </AppText>
-      <FuelStatistics vehicle={vehicle} period={period} />
+      <FuelStatistics vehicle={vehicle} {...props} />
     </Fragment>
   ));
 }
@@ -37,9 +37,9 @@ export function ExpenseReports({ vehicle, report, period, onPeriodChange }: Expe
       {report === 'summary' && <SpendingReport vehicle={vehicle} period={period} />}
       {report === 'fuel' &&
         (vehicle ? (
-          <FuelStatistics vehicle={vehicle} period={period} />
+          <FuelStatistics vehicle={vehicle} period={period} onPeriodChange={onPeriodChange} />
         ) : (
-          <AllVehiclesFuelStatistics period={period} />
+          <AllVehiclesFuelStatistics period={period} onPeriodChange={onPeriodChange} />
         ))}
     </ScreenScrollView>
   );

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import type { ExpenseEntry } from '../../db/expenses/expenseQueries';
 import { joinDetails } from '../../domain/common/text';
-import { findCost } from '../../domain/expenses/expense';
+import { findCost, isIncompleteFill } from '../../domain/expenses/expense';
 import { findDisplayQuantity, getFuelUnit, getStoredUnit } from '../../domain/fuel/fuelUnit';
 import { useSettings } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppNavigation } from '../../navigation/routes';
 import { getFuelTerms } from '../fuel/fuelTerms';
 import { useEconomyFormatter } from '../fuel/useEconomyFormatter';
+import { useFuelLabels } from '../fuel/useFuelLabels';
 import { getCategoryAppearance } from './categoryAppearance';
 
 export function ExpenseRow({
@@ -26,7 +27,7 @@ export function ExpenseRow({
   const fuelUnit = getFuelUnit(getStoredUnit(vehicle, expense), useSettings().volumeUnit);
   const quantity = findDisplayQuantity(expense, fuelUnit);
   const { label, icon, color } = getCategoryAppearance(expense.category, fuelUnit.storedUnit);
-  const isIncompleteFill = expense.category === 'fuel' && quantity === null && expense.odometer === null;
+  const fuelName = useFuelLabels().findFuelName(vehicle, expense);
   const odometerText = expense.odometer !== null && formatDistance(expense.odometer, vehicle.odometerUnit);
 
   const cost = findCost(expense);
@@ -41,19 +42,21 @@ export function ExpenseRow({
 
   return (
     <ListRow
-      title={description ?? label}
+      title={description ?? fuelName ?? label}
       caption={joinDetails([
         formatDay(expense.date),
         showsVehicle && vehicle.nickname,
+        description && fuelName,
         quantity !== null && `${formatNumber(quantity, 1)} ${fuelUnit.symbol}`,
         tankInterval ? formatEconomy(tankInterval).text : odometerText,
       ])}
       tag={
-        isIncompleteFill
-          ? { label: getFuelTerms(vehicle).incompleteFillPrompt, color: 'accentText' }
+        isIncompleteFill(expense)
+          ? { label: getFuelTerms(expense.energyType).incompleteFillPrompt, color: 'accentText' }
           : undefined
       }
       amount={cost ? formatCost(cost) : undefined}
+      value={expense.amountHundredths === 0 ? 'Free' : undefined}
       icon={icon}
       color={color}
       trailing={null}

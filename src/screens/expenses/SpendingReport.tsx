@@ -5,12 +5,9 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { Figure } from '../../components/Figure';
 import { SectionHeader } from '../../components/SectionHeader';
-import {
-  findDistanceSpending,
-  listMonthTotals,
-  type DistanceSpending,
-} from '../../db/expenses/expenseQueries';
-import { sumByCurrency, sumCurrency, type CurrencyCode } from '../../domain/common/money';
+import { listMonthTotals } from '../../db/expenses/expenseQueries';
+import { findCostPerDistance } from '../../db/fuel/costQueries';
+import { sumByCurrency, type CurrencyCode } from '../../domain/common/money';
 import { joinDetails } from '../../domain/common/text';
 import { getPeriodRange, type ReportPeriod } from '../../domain/expenses/reportPeriod';
 import { summarizeSpending, type MonthTotal } from '../../domain/expenses/spendingSummary';
@@ -30,10 +27,10 @@ interface SpendingReportProps {
 
 interface SpendingCardsProps extends SpendingReportProps {
   monthTotals: MonthTotal[];
-  distanceSpending: DistanceSpending | null;
+  costPerDistance: number | null;
 }
 
-function SpendingCards({ vehicle, period, monthTotals, distanceSpending }: SpendingCardsProps): ReactNode {
+function SpendingCards({ vehicle, period, monthTotals, costPerDistance }: SpendingCardsProps): ReactNode {
   const { formatAmount, formatMoney, formatNumber } = useFormatter();
   const today = useToday();
   const defaultCurrency = useSettings().currency;
@@ -50,10 +47,7 @@ function SpendingCards({ vehicle, period, monthTotals, distanceSpending }: Spend
     );
 
   const summary = summarizeSpending(monthTotals, total.currency, period, today);
-  const costPerDistance = distanceSpending
-    ? sumCurrency(distanceSpending.totals, total.currency).amountHundredths / 100 / distanceSpending.distance
-    : 0;
-  const hasCostPerDistance = total.currency === vehicle?.currency && costPerDistance > 0;
+  const hasCostPerDistance = total.currency === vehicle?.currency && costPerDistance !== null;
 
   return (
     <>
@@ -92,7 +86,7 @@ export function SpendingReport({ vehicle, period }: SpendingReportProps): ReactN
           vehicle,
           period,
           monthTotals,
-          distanceSpending: vehicle && (await findDistanceSpending(sql, vehicle, range)),
+          costPerDistance: vehicle && (await findCostPerDistance(sql, vehicle, range)),
         };
       },
       [vehicle, period, today],

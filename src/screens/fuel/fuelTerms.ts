@@ -1,48 +1,54 @@
-import { getStoredUnit } from '../../domain/fuel/fuelUnit';
-import type { Vehicle } from '../../domain/vehicles/vehicle';
+import { ENERGY_DEFINITIONS, type EnergyType, type StoredUnit } from '../../domain/fuel/energyType';
+import type { MissingFuelData } from '../../domain/fuel/fuelReport';
 
-const LIQUID_FUEL_TERMS = {
-  intervalNoun: 'tank',
-  fullFillTitle: 'Full tank',
-  missedFillTitle: 'I missed logging a fill-up',
-  costTitle: 'Fuel cost',
-  incompleteFillPrompt: 'Add volume and odometer',
-  advice: {
-    needsFirstFullTank: 'Log two full tanks, each with its volume and odometer, to see your economy.',
-    needsSecondFullTank: 'One more full tank, with its volume and odometer, gives you your economy.',
+interface FuelTerms {
+  quantityLabel: string;
+  fillNoun: string;
+  intervalNoun: string;
+  fullFillTitle: string;
+  fullFillQuestion: string;
+  costTitle: string;
+  incompleteFillPrompt: string;
+  advice: Record<MissingFuelData, string>;
+}
+
+function createTankTerms(quantityLabel: string): FuelTerms {
+  const details = `${quantityLabel.toLowerCase()} and odometer`;
+  return {
+    quantityLabel,
+    fillNoun: 'fill-up',
+    intervalNoun: 'tank',
+    fullFillTitle: 'Full tank',
+    fullFillQuestion: 'Was the tank full?',
+    costTitle: 'Fuel cost',
+    incompleteFillPrompt: `Add ${details}`,
+    advice: {
+      needsFirstFullTank: `Log two full tanks, each with its ${details}, to see your economy.`,
+      needsSecondFullTank: `One more full tank, with its ${details}, gives you your economy.`,
+    },
+  };
+}
+
+const TERMS_BY_STORED_UNIT: Record<StoredUnit, FuelTerms> = {
+  liters: createTankTerms('Volume'),
+  kilograms: createTankTerms('Weight'),
+  kilowattHours: {
+    quantityLabel: 'Energy',
+    fillNoun: 'charge',
+    intervalNoun: 'charge',
+    fullFillTitle: 'Charged to my usual limit',
+    fullFillQuestion: 'Did it reach your usual limit?',
+    costTitle: 'Energy cost',
+    incompleteFillPrompt: 'Add energy and odometer',
+    advice: {
+      needsFirstFullTank: 'Log five charges, each with its kWh and odometer, to see your economy.',
+      needsSecondFullTank:
+        'One more charge to your usual limit, with its kWh and odometer, gives you your economy.',
+    },
   },
 };
 
-const ELECTRIC_TERMS: typeof LIQUID_FUEL_TERMS = {
-  intervalNoun: 'charge',
-  fullFillTitle: 'Charged to my usual limit',
-  missedFillTitle: 'I missed logging a charge',
-  costTitle: 'Energy cost',
-  incompleteFillPrompt: 'Add energy and odometer',
-  advice: {
-    needsFirstFullTank:
-      'Log two charges to your usual limit, each with its kWh and odometer, to see your economy.',
-    needsSecondFullTank:
-      'One more charge to your usual limit, with its kWh and odometer, gives you your economy.',
-  },
-};
-
-const CNG_TERMS: typeof LIQUID_FUEL_TERMS = {
-  ...LIQUID_FUEL_TERMS,
-  incompleteFillPrompt: 'Add weight and odometer',
-  advice: {
-    needsFirstFullTank: 'Log two full tanks, each with its weight and odometer, to see your economy.',
-    needsSecondFullTank: 'One more full tank, with its weight and odometer, gives you your economy.',
-  },
-};
-
-const TERMS_BY_STORED_UNIT = {
-  liters: LIQUID_FUEL_TERMS,
-  kilowattHours: ELECTRIC_TERMS,
-  kilograms: CNG_TERMS,
-};
-
-/** Returns the wording for filling a tank, or for charging an electric vehicle. */
-export function getFuelTerms(vehicle: Vehicle): typeof LIQUID_FUEL_TERMS {
-  return TERMS_BY_STORED_UNIT[getStoredUnit(vehicle)];
+/** Returns the wording for filling a tank, or for charging a battery. */
+export function getFuelTerms(energyType: EnergyType): FuelTerms {
+  return TERMS_BY_STORED_UNIT[ENERGY_DEFINITIONS[energyType].storedUnit];
 }

@@ -6,12 +6,12 @@ import { Figure } from '../../components/Figure';
 import { RadialFill } from '../../components/GradientFill';
 import { Tag, TagRow, type TagProps } from '../../components/Tag';
 import { VehicleDrawing } from '../../components/VehicleDrawing';
-import { FUEL_TYPE_LABELS } from '../../domain/fuel/fuelType';
 import { VEHICLE_PAINTS } from '../../domain/vehicles/drawing/paints';
 import { formatVehicleModel, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../theme/useScaledWidth';
+import { useFuelLabels } from '../fuel/useFuelLabels';
 
 interface VehicleCardProps {
   vehicle: Vehicle;
@@ -20,6 +20,7 @@ interface VehicleCardProps {
 }
 
 export function VehicleCard({ vehicle, isActive, reminderTag }: VehicleCardProps): ReactNode {
+  const { formatFuelType } = useFuelLabels();
   const { formatNumber } = useFormatter();
   const isSingleColumn = useIsSingleColumnLayout();
   const illustrationWidth = useIsNarrowLayout() ? 116 : 160;
@@ -49,7 +50,7 @@ export function VehicleCard({ vehicle, isActive, reminderTag }: VehicleCardProps
         )}
       </View>
       <TagRow>
-        <Tag label={FUEL_TYPE_LABELS[vehicle.fuelType]} color="textMuted" />
+        <Tag label={formatFuelType(vehicle.fuelType)} color="textMuted" />
         {vehicle.plate !== null && <Tag label={vehicle.plate} color="textMuted" />}
         {reminderTag && <Tag {...reminderTag} />}
       </TagRow>

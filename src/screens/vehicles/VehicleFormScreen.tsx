@@ -4,19 +4,20 @@ import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { createOptions } from '../../components/option';
 import { DISTANCE_UNIT_LABELS, DISTANCE_UNITS } from '../../domain/common/units';
-import { FUEL_TYPE_LABELS, FUEL_TYPES } from '../../domain/fuel/fuelType';
+import { FUEL_TYPES } from '../../domain/fuel/fuelType';
 import { useAppState } from '../../hooks/useAppState';
 import type { ScreenProps } from '../../navigation/routes';
 import { FormScreen } from '../common/FormScreen';
 import { useCurrencyOptions } from '../common/useCurrencyOptions';
+import { useFuelLabels } from '../fuel/useFuelLabels';
 import { VinFields } from '../vin/VinFields';
 import { useVehicleForm } from './useVehicleForm';
 import { VehicleColorField } from './VehicleColorField';
 
-const FUEL_TYPE_OPTIONS = createOptions(FUEL_TYPES, FUEL_TYPE_LABELS);
 const DISTANCE_UNIT_OPTIONS = createOptions(DISTANCE_UNITS, DISTANCE_UNIT_LABELS);
 
 export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>): ReactNode {
+  const { formatFuelType } = useFuelLabels();
   const vehicle = useAppState(({ vehicles }) => vehicles.find(({ id }) => id === route.params?.vehicleId));
   const { form, submitVehicle } = useVehicleForm(vehicle);
   const { control } = form;
@@ -72,7 +73,12 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
       </Columns>
       <Columns>
         <TextField control={control} name="year" label="Year" placeholder="Optional" inputMode="numeric" />
-        <SelectField control={control} name="fuelType" label="Fuel type" options={FUEL_TYPE_OPTIONS} />
+        <SelectField
+          control={control}
+          name="fuelType"
+          label="Fuel type"
+          options={FUEL_TYPES.map((value) => ({ value, label: formatFuelType(value) }))}
+        />
       </Columns>
       <Columns>
         <TextField

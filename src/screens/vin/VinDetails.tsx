@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { DetailRow } from '../../components/ListRow';
-import { FUEL_TYPE_LABELS } from '../../domain/fuel/fuelType';
 import { BODY_TYPE_LABELS } from '../../domain/vehicles/vehicle';
 import type { VinDecode } from '../../domain/vin/decodeVin';
+import { useFuelLabels } from '../fuel/useFuelLabels';
 import { VinBreakdown } from './VinBreakdown';
 import { VinSummaryCard } from './VinSummaryCard';
 
@@ -16,6 +16,7 @@ interface VinDetailsProps {
 }
 
 export function VinDetails({ decode, onSelectYear }: VinDetailsProps): ReactNode {
+  const { formatFuelType } = useFuelLabels();
   const { vin, wmi, manufacturer, model, modelYear, fuelType, bodyType, region, country, plant, serial } =
     decode;
   return (
@@ -27,7 +28,7 @@ export function VinDetails({ decode, onSelectYear }: VinDetailsProps): ReactNode
         <DetailRow label="Manufacturer" value={`${manufacturer ?? UNKNOWN} (${wmi})`} />
         <DetailRow label="Model" value={model ?? UNKNOWN} />
         <DetailRow label="Model year" value={modelYear?.toString() ?? UNKNOWN} />
-        <DetailRow label="Fuel type" value={fuelType ? FUEL_TYPE_LABELS[fuelType] : UNKNOWN} />
+        <DetailRow label="Fuel type" value={fuelType ? formatFuelType(fuelType) : UNKNOWN} />
         <DetailRow label="Body type" value={bodyType ? BODY_TYPE_LABELS[bodyType] : UNKNOWN} />
         <DetailRow label="Region" value={region ?? UNKNOWN} />
         <DetailRow label="Country" value={country ?? UNKNOWN} />

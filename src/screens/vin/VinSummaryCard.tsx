@@ -7,11 +7,11 @@ import { Tag, TagRow } from '../../components/Tag';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { joinDetails } from '../../domain/common/text';
-import { FUEL_TYPE_LABELS } from '../../domain/fuel/fuelType';
 import type { VinDecode } from '../../domain/vin/decodeVin';
 import { requiresCheckDigit } from '../../domain/vin/vinOrigin';
 import { SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
+import { useFuelLabels } from '../fuel/useFuelLabels';
 import { ModelYearChoice } from './ModelYearChoice';
 import { formatDecodedVehicle } from './vinPresentation';
 
@@ -31,10 +31,11 @@ function describeUnverifiedCheckDigit({ vin, checkDigitOk }: VinDecode): string 
 
 /** The vehicle that a VIN names and the result of its checks, above `children`. */
 export function VinSummaryCard({ decode, onSelectYear, children }: VinSummaryCardProps): ReactNode {
+  const { formatFuelType } = useFuelLabels();
   const { modelYear, fuelType, bodyType, checkDigitOk, isCheckDigitExpected } = decode;
   const isCheckDigitVerified = checkDigitOk && isCheckDigitExpected;
   const isNarrow = useIsNarrowLayout();
-  const overline = joinDetails([modelYear?.toString(), fuelType && FUEL_TYPE_LABELS[fuelType]]);
+  const overline = joinDetails([modelYear?.toString(), fuelType && formatFuelType(fuelType)]);
   const title = formatDecodedVehicle({ ...decode, modelYear: null });
   useAnnouncement(`Valid VIN, ${title}`);
 

@@ -1,33 +1,14 @@
 import { buildVehicle, TODAY } from '../../../../testing/builders';
+import { buildFill, buildPartialFill } from '../../../../testing/fills';
 import { convertVolume } from '../../common/units';
 import { fitReadings } from '../../odometer/fitReadings';
 import { calculateEconomy, listTankIntervals, sumConsumption } from '../fuelEconomy';
-import { createFuelReport } from '../fuelReport';
 
 const TEN_GALLONS = convertVolume(10, 'usGallon', 'liter');
-const TODAY_RANGE = { startDate: TODAY, endDate: TODAY };
-
-function buildFill(odometer, quantity, overrides = {}) {
-  return {
-    id: String(odometer),
-    date: TODAY,
-    odometer,
-    quantity,
-    isFullTank: true,
-    hasMissedFill: false,
-    amountHundredths: 6000,
-    currency: 'EUR',
-    ...overrides,
-  };
-}
-
-function buildPartialFill(odometer, quantity) {
-  return buildFill(odometer, quantity, { isFullTank: false });
-}
 
 function calculateAverage(fills, odometerUnit = 'km', economyUnit = 'litersPer100Km') {
   return calculateEconomy(
-    sumConsumption(listTankIntervals(fills)),
+    { energyType: 'petrol', ...sumConsumption(listTankIntervals(fills)) },
     buildVehicle({ odometerUnit }),
     economyUnit,
   ).value;
@@ -89,7 +70,9 @@ it.each([
   );
   const { marks } = fitReadings(fills, 'km', TODAY);
 
-  expect(calculateAverage(fills.map((fill) => ({ ...fill, mark: marks.get(fill.id) })))).toBeCloseTo(7);
+  expect(
+    calculateAverage(fills.map((fill) => (marks.has(fill.id) ? { ...fill, odometer: null } : fill))),
+  ).toBeCloseTo(7);
 });
 
 it('orders fills of the same day by odometer', () => {
@@ -103,39 +86,55 @@ it('averages total distance against total volume', () => {
 });
 
 it.each([
-  ['electric', 'litersPer100Km', 'km', 20, 'kWh/100 km'],
-  ['electric', 'ukMpg', 'mi', 5, 'mi/kWh'],
+  ['electricity', 'litersPer100Km', 'km', 20, 'kWh/100 km'],
+  ['electricity', 'ukMpg', 'mi', 5, 'mi/kWh'],
   ['cng', 'litersPer100Km', 'km', 20, 'kg/100 km'],
   ['cng', 'usMpg', 'mi', 5, 'mi/kg'],
 ])(
-  'gives the fuel type %s its counterpart of %s',
-  (fuelType, economyUnit, odometerUnit, value, unitLabel) => {
-    const vehicle = buildVehicle({ fuelType, odometerUnit });
+  'gives the energy type %s its counterpart of %s',
+  (energyType, economyUnit, odometerUnit, value, unitLabel) => {
+    const vehicle = buildVehicle({ odometerUnit });
 
-    expect(calculateEconomy({ distance: 200, quantity: 40 }, vehicle, economyUnit)).toEqual({
+    expect(calculateEconomy({ energyType, distance: 200, quantity: 40 }, vehicle, economyUnit)).toEqual({
       value,
       unitLabel,
     });
   },
 );
 
-it('gives an owner who never fills up a long-run estimate', () => {
-  const fills = [1000, 1300, 1600, 1900, 2200].map((odometer) => buildPartialFill(odometer, 20));
+it('gives no figure to an interval in which another fuel was bought', () => {
+  const fills = [
+    buildFill(1000, 40, { energyType: 'lpg' }),
+    buildFill(1350, 20, { energyType: 'petrol' }),
+    buildFill(1400, 30, { energyType: 'lpg' }),
+    buildFill(1800, 36, { energyType: 'lpg' }),
+  ];
 
-  expect(createFuelReport(fills, TODAY_RANGE, 'EUR')).toMatchObject({
-    isEstimate: true,
-    total: { distance: 1200, quantity: 80 },
-  });
+  expect(listTankIntervals(fills)).toMatchObject([{ energyType: 'lpg', distance: 400, quantity: 36 }]);
 });
 
-it('gives no report from two partial fills', () => {
-  expect(createFuelReport([buildPartialFill(1000, 20), buildPartialFill(1300, 20)], TODAY_RANGE, 'EUR')).toBe(
-    'needsFirstFullTank',
-  );
+it('measures intervals from trip distances', () => {
+  const fills = [
+    buildFill(null, 40),
+    buildFill(null, 10, { tripDistance: 200, isFullTank: false }),
+    buildFill(null, 25, { tripDistance: 300 }),
+    buildFill(null, 42, { tripDistance: 600 }),
+  ];
+
+  expect(listTankIntervals(fills)).toMatchObject([
+    { distance: 500, quantity: 35 },
+    { distance: 600, quantity: 42 },
+  ]);
 });
 
-it('excludes other currencies from the average price', () => {
-  const fills = [buildFill(1000, 40), buildFill(1500, 30, { amountHundredths: 1_800_000, currency: 'HUF' })];
+it('omits only the interval whose trip distance is missing', () => {
+  const fills = [500, 400, null, 600].map((tripDistance) => buildFill(null, 30, { tripDistance }));
 
-  expect(createFuelReport(fills, TODAY_RANGE, 'EUR').unitPrice).toBe(1.5);
+  expect(listTankIntervals(fills).map(({ distance }) => distance)).toEqual([400, 600]);
+});
+
+it('measures no distance from a trip log to the first odometer reading', () => {
+  const fills = [buildFill(null, 30, { tripDistance: 500 }), buildFill(900, 30), buildFill(1300, 30)];
+
+  expect(listTankIntervals(fills).map(({ distance }) => distance)).toEqual([400]);
 });

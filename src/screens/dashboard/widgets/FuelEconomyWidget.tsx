@@ -4,8 +4,9 @@ import { AppText } from '../../../components/AppText';
 import { Card, CARD_PADDING } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TextButton } from '../../../components/TextButton';
-import { findFuelReport } from '../../../db/fuel/fillQueries';
+import { findAllTimeReport, findFuelReport } from '../../../db/fuel/fillQueries';
 import { getPeriodRange } from '../../../domain/expenses/reportPeriod';
+import { getMainEnergyType } from '../../../domain/fuel/fuelType';
 import { useToday } from '../../../hooks/useAppState';
 import { useQuery } from '../../../hooks/useQuery';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -18,20 +19,29 @@ export function FuelEconomyWidget({ vehicle }: WidgetProps): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const query = useQuery(
-    useCallback((sql) => findFuelReport(sql, vehicle, getPeriodRange('sixMonths', today)), [vehicle, today]),
+    useCallback(
+      async (sql) => {
+        const range = getPeriodRange('sixMonths', today);
+        const report = await findFuelReport(sql, vehicle, range);
+        const allTimeReport =
+          typeof report === 'string' ? await findAllTimeReport(sql, vehicle, range) : null;
+        return { report: allTimeReport ?? report, title: allTimeReport ? 'All-time economy' : undefined };
+      },
+      [vehicle, today],
+    ),
   );
 
   return (
     <WidgetQueryView query={query} placeholderHeight={240}>
-      {(report) => (
+      {({ report, title }) => (
         <Card isPadded={false}>
           <View style={styles.body}>
             {typeof report === 'object' ? (
-              <EconomyTrend report={report} vehicle={vehicle} chartHeight={112} />
+              <EconomyTrend title={title} report={report} vehicle={vehicle} chartHeight={112} />
             ) : (
               <>
                 <SectionHeader title="Fuel economy" />
-                <AppText color="textMuted">{getFuelTerms(vehicle).advice[report]}</AppText>
+                <AppText color="textMuted">{getFuelTerms(getMainEnergyType(vehicle)).advice[report]}</AppText>
               </>
             )}
           </View>

@@ -5,7 +5,10 @@ import { ListGroup } from '../../../components/ListGroup';
 import { listFills } from '../../../db/fuel/fillQueries';
 import { odometerSchema } from '../../../domain/common/fieldSchemas';
 import { quantitySchema } from '../../../domain/expenses/expenseForm';
-import { listTankIntervals, type Fill, type TankInterval } from '../../../domain/fuel/fuelEconomy';
+import { getPeriodRange } from '../../../domain/expenses/reportPeriod';
+import type { Fill } from '../../../domain/fuel/fill';
+import { listTankIntervals, type TankInterval } from '../../../domain/fuel/fuelEconomy';
+import { getMainEnergyType } from '../../../domain/fuel/fuelType';
 import { getStoredUnit, type FuelUnit } from '../../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../../domain/vehicles/vehicle';
 import { useQuery } from '../../../hooks/useQuery';
@@ -33,7 +36,7 @@ function useDraftInterval({
     name: ['date', 'quantity', 'odometer', 'isFullTank', 'hasMissedFill'],
   });
   const query = useQuery(
-    useCallback((sql) => listFills(sql, vehicle, { startDate: date, endDate: date }), [vehicle, date]),
+    useCallback((sql) => listFills(sql, vehicle, getPeriodRange('sixMonths', date)), [vehicle, date]),
   );
   const quantity = quantitySchema.safeParse(quantityText).data;
   const odometer = odometerSchema.safeParse(odometerText).data;
@@ -42,7 +45,12 @@ function useDraftInterval({
 
   const draft: Fill = {
     id: expenseId,
-    mark: null,
+    createdAt: '',
+    restartCount: query.data.at(-1)?.restartCount ?? 0,
+    energyType: getMainEnergyType(vehicle),
+    tripDistance: null,
+    amountHundredths: null,
+    currency: vehicle.currency,
     date,
     odometer,
     quantity: quantity * fuelUnit.storedQuantityPerUnit,
@@ -57,7 +65,7 @@ export function FillSwitches(props: FillSwitchesProps): ReactNode {
   const { control, vehicle } = props;
   const interval = useDraftInterval(props);
   const formatEconomy = useEconomyFormatter(vehicle);
-  const terms = getFuelTerms(vehicle);
+  const terms = getFuelTerms(getMainEnergyType(vehicle));
   return (
     <ListGroup>
       <SwitchField
@@ -66,7 +74,7 @@ export function FillSwitches(props: FillSwitchesProps): ReactNode {
         title={terms.fullFillTitle}
         caption={interval && `This ${terms.intervalNoun}: ${formatEconomy(interval).text}`}
       />
-      <SwitchField control={control} name="hasMissedFill" title={terms.missedFillTitle} />
+      <SwitchField control={control} name="hasMissedFill" title={`I missed logging a ${terms.fillNoun}`} />
     </ListGroup>
   );
 }

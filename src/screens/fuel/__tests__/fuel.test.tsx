@@ -13,7 +13,7 @@ const FIRST_FILL = {
   date: '2027-01-01',
   odometer: 44_000,
   quantity: 40,
-  amountHundredths: 8000,
+  amountHundredths: 7600,
   isFullTank: true,
 };
 const SECOND_FILL = { odometer: 44_500, quantity: 32, amountHundredths: 6400, isFullTank: true };
@@ -67,12 +67,12 @@ it('shows the economy of a fill in the list', async () => {
   expect(screen.getByText('Today · 32.0 L · 6.4 L/100 km')).toBeOnTheScreen();
 });
 
-it('shows the price per liter and the cost per distance', async () => {
+it('shows the average price and the cost per distance', async () => {
   await launchWithFills([FIRST_FILL, SECOND_FILL]);
 
   await openFuelSegment();
 
-  expect(screen.getByText('2.000 EUR/L')).toBeOnTheScreen();
+  expect(screen.getByText('1.944 EUR/L')).toBeOnTheScreen();
   expect(screen.getByText('0.128 EUR/km')).toBeOnTheScreen();
 });
 

@@ -24,7 +24,7 @@ it('shows every field as soon as the VIN is complete', async () => {
     'Honda (1HG)',
     'Accord',
     '2003',
-    'Petrol',
+    'Gasoline',
     'North America',
     'United States',
     'A',

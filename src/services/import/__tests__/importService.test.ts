@@ -91,7 +91,7 @@ describe('fuel economy', () => {
     expect(await listIntervalDistances()).toEqual(expectedDistances);
   });
 
-  it('ignores a free charge of a plug-in hybrid', async () => {
+  it('gives no figure to a tank during which a plug-in hybrid was charged', async () => {
     await importLines(services, [
       `${FUEL_HEADER},kWh`,
       '2026-03-01,50000,30,45,',
@@ -99,7 +99,7 @@ describe('fuel economy', () => {
       '2026-03-03,50700,30,45,',
     ]);
 
-    expect(await listIntervalDistances()).toEqual([700]);
+    expect(await listIntervalDistances()).toEqual([]);
   });
 });
 

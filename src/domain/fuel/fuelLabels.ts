@@ -1,0 +1,17 @@
+import type { Region } from '../common/region';
+import { ENERGY_DEFINITIONS, type EnergyType } from './energyType';
+import { FUEL_TYPE_LABELS, type FuelType } from './fuelType';
+
+const GASOLINE_COUNTRY_CODES = new Set(['US', 'CA', 'PR']);
+
+function localizeLabel(label: string, { countryCode }: Region): string {
+  return GASOLINE_COUNTRY_CODES.has(countryCode) ? label.replace('Petrol', 'Gasoline') : label;
+}
+
+export function getFuelTypeLabel(fuelType: FuelType, region: Region): string {
+  return localizeLabel(FUEL_TYPE_LABELS[fuelType], region);
+}
+
+export function getEnergyLabel(energyType: EnergyType, region: Region): string {
+  return localizeLabel(ENERGY_DEFINITIONS[energyType].label, region);
+}
