@@ -10,8 +10,10 @@ interface SectionedListProps<Item> {
   getItemKey: (item: Item) => string;
   /** Consecutive items with the same key form one section. */
   getSectionKey: (item: Item) => string;
-  getSectionHeader: (sectionKey: string) => { title: string; value?: string };
+  getSectionHeader: (sectionKey: string, firstItem: Item) => { title: string; value?: string };
   renderRow: (item: Item) => ReactNode;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
   onEndReached: () => void;
 }
 
@@ -22,6 +24,7 @@ export function SectionedList<Item>({
   getSectionKey,
   getSectionHeader,
   renderRow,
+  scrollResetKey,
   onEndReached,
 }: SectionedListProps<Item>): ReactNode {
   const sectionKeys = items.map(getSectionKey);
@@ -29,6 +32,7 @@ export function SectionedList<Item>({
     <ScreenList
       data={items}
       keyExtractor={getItemKey}
+      scrollResetKey={scrollResetKey}
       onEndReached={onEndReached}
       renderItem={({ item, index }) => {
         const sectionKey = getSectionKey(item);
@@ -36,7 +40,7 @@ export function SectionedList<Item>({
         const isLast = sectionKey !== sectionKeys[index + 1];
         return (
           <View style={[styles.item, isLast && styles.lastItem]}>
-            {isFirst && <SectionHeader {...getSectionHeader(sectionKey)} />}
+            {isFirst && <SectionHeader {...getSectionHeader(sectionKey, item)} />}
             <ListGroupCell isFirst={isFirst} isLast={isLast}>
               {renderRow(item)}
             </ListGroupCell>

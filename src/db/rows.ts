@@ -7,6 +7,12 @@ import type { SqlReader, SqlWriter } from './database';
 /** `Entity` as SQLite returns it, with booleans as 0 or 1. */
 export type StoredRow<Entity> = { [Key in keyof Entity]: Entity[Key] extends boolean ? number : Entity[Key] };
 
+/** An SQL expression for a WHERE clause, with the values of its `?` placeholders. */
+export interface SqlCondition {
+  condition: string;
+  parameters: string[];
+}
+
 type Storable<Entity> = { [Key in keyof Entity]: SqlValue | boolean };
 
 // Well below SQLITE_MAX_VARIABLE_NUMBER, which is 32766.

@@ -1,15 +1,76 @@
-function createCharacterPattern(character: string): string {
-  const variants = new Set([character, character.toLowerCase(), character.toUpperCase()]);
-  // A case mapping to several characters, such as ß to SS, cannot be part of a GLOB set.
-  const characters = [...variants].filter((variant) => variant.length === character.length);
-  return characters.length > 1 || '*?['.includes(character) ? `[${characters.join('')}]` : character;
+import type { SqlCondition } from './rows';
+
+// SQLite folds only ASCII letters, and expo-sqlite cannot register a function. Each letter of a search word
+// therefore becomes a GLOB set of its uppercase and accented forms.
+
+/** The code points of accented Latin letters, of Greek and Cyrillic, and of Vietnamese. */
+const LETTER_RANGES = [
+  [0xc0, 0x24f],
+  [0x386, 0x4ff],
+  [0x1e00, 0x1eff],
+] as const;
+
+/** Characters that Unicode normalization does not reduce to the ones that users type for them. */
+const EQUIVALENTS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ħ: 'h', ı: 'i', ς: 'σ', '’': "'" };
+
+/** These change the length of a text, which a GLOB set cannot match, so SQL replaces them in the stored text. */
+const LIGATURES: Record<string, string> = { ß: 'ss', æ: 'ae', Æ: 'ae', œ: 'oe', Œ: 'oe' };
+const COMBINING_MARKS = [
+  0x300, 0x301, 0x302, 0x303, 0x304, 0x306, 0x307, 0x308, 0x309, 0x30a, 0x30b, 0x30c, 0x31b, 0x323, 0x326,
+  0x327, 0x328,
+].map((codePoint) => String.fromCodePoint(codePoint));
+const REPLACED_CHARACTERS = [...Object.keys(LIGATURES), ...COMBINING_MARKS];
+
+const REPLACED_TEXT = `iif(storedText GLOB '*[${REPLACED_CHARACTERS.join('')}]*', ${REPLACED_CHARACTERS.reduce(
+  (expression, character) => `replace(${expression}, '${character}', '${LIGATURES[character] ?? ''}')`,
+  'storedText',
+)}, storedText)`;
+
+/** Returns `text` in lowercase and without accents. */
+function foldText(text: string): string {
+  const characters = [
+    ...text
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .normalize('NFC')
+      .toLowerCase(),
+  ];
+  return characters.map((character) => EQUIVALENTS[character] ?? LIGATURES[character] ?? character).join('');
 }
 
-/** Returns a GLOB pattern that finds the words of `searchText` in order and in any case. LIKE folds only ASCII letters. */
-export function createSearchPattern(searchText: string): string {
-  const wordPatterns = searchText
-    .trim()
-    .split(/\s+/)
-    .map((word) => [...word].map(createCharacterPattern).join(''));
-  return `*${wordPatterns.join('*')}*`;
+/** Maps each folded character to the characters that fold to it. */
+function indexVariants(): Map<string, string> {
+  const characters = Object.keys(EQUIVALENTS);
+  for (const [start, end] of LETTER_RANGES) {
+    for (let codePoint: number = start; codePoint <= end; codePoint += 1)
+      characters.push(String.fromCodePoint(codePoint));
+  }
+  const variants = new Map<string, string>();
+  for (const [index, folded] of foldText(characters.join(' ')).split(' ').entries()) {
+    variants.set(folded, `${variants.get(folded) ?? ''}${characters[index]}`);
+  }
+  return variants;
+}
+
+const VARIANTS = indexVariants();
+
+function createCharacterPattern(character: string): string {
+  const uppercase = character.toUpperCase();
+  const variants = new Set(character + (VARIANTS.get(character) ?? ''));
+  if (uppercase.length === character.length) variants.add(uppercase);
+  return variants.size > 1 || '*?['.includes(character) ? `[${[...variants].join('')}]` : character;
+}
+
+/**
+ * Returns the condition that the SQL `textExpression` contains every word of `searchText`, in any order and
+ * regardless of case and accents. A blank `searchText` matches every row.
+ */
+export function createSearchCondition(textExpression: string, searchText: string): SqlCondition {
+  const words = [...new Set(foldText(searchText).match(/[^\s,]+/g))];
+  if (words.length === 0) return { condition: 'TRUE', parameters: [] };
+  return {
+    condition: `(SELECT ${words.map(() => 'searchedText GLOB ?').join(' AND ')}
+      FROM (SELECT ${REPLACED_TEXT} AS searchedText FROM (SELECT ${textExpression} AS storedText)))`,
+    parameters: words.map((word) => `*${[...word].map(createCharacterPattern).join('')}*`),
+  };
 }

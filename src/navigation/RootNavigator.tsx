@@ -12,6 +12,7 @@ import { EXPENSE_SCREENS } from './areas/expenseRoutes';
 import { IMPORT_SCREENS } from './areas/importRoutes';
 import { MAINTENANCE_SCREENS } from './areas/maintenanceRoutes';
 import { ODOMETER_SCREENS } from './areas/odometerRoutes';
+import { RECURRING_SCREENS } from './areas/recurringRoutes';
 import { VEHICLE_SCREENS } from './areas/vehicleRoutes';
 import type { ScreenDefinition, ScreenDefinitions, StackParams } from './routes';
 
@@ -25,6 +26,7 @@ const SCREENS: ScreenDefinitions<keyof StackParams> = {
   ...IMPORT_SCREENS,
   ...MAINTENANCE_SCREENS,
   ...ODOMETER_SCREENS,
+  ...RECURRING_SCREENS,
   ...VEHICLE_SCREENS,
 };
 const SCREEN_NAMES = Object.keys(SCREENS) as (keyof StackParams)[];

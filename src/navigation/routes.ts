@@ -10,6 +10,7 @@ import type { ExpenseParams } from './areas/expenseRoutes';
 import type { ImportParams } from './areas/importRoutes';
 import type { MaintenanceParams } from './areas/maintenanceRoutes';
 import type { OdometerParams } from './areas/odometerRoutes';
+import type { RecurringParams } from './areas/recurringRoutes';
 import type { VehicleParams } from './areas/vehicleRoutes';
 
 export type ExpensesSegment = 'list' | 'summary' | 'fuel';
@@ -39,6 +40,7 @@ export type StackParams = AppParams &
   ImportParams &
   MaintenanceParams &
   OdometerParams &
+  RecurringParams &
   VehicleParams;
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

@@ -1,5 +1,6 @@
 import { addDays, toCalendarDate, toLocalInstant } from '../domain/common/calendarDate';
 import type { Adapters } from '../platform/adapters';
+import { addDueOccurrences } from '../services/recurring/recurringExpenseService';
 import type { Services } from '../services/services';
 import { startServices } from '../services/startServices';
 import { createAppStore, reloadAppStore, type AppStore } from './appStore';
@@ -23,12 +24,16 @@ function getMillisecondsUntilMidnight(now: Date): number {
 /** Creates the stores, and refreshes them after each write, on foreground and at midnight. */
 async function createRuntime(services: Services): Promise<Runtime> {
   const { clock, database, system } = services;
+  // The first screen must include the due occurrences, but a failed write must not prevent the launch.
+  await addDueOccurrences(services).catch(system.logError);
   const appStore = await createAppStore(services);
   const notificationStore = await createNotificationStore(services);
   const soundStore = createSoundStore(services);
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
 
   function refreshStores(): void {
+    // A write can also make an occurrence due, as a restore or a changed schedule does.
+    addDueOccurrences(services).catch(system.logError);
     reloadAppStore(appStore, services).catch(system.logError);
     notificationStore.getState().synchronizeNotifications().catch(system.logError);
     clearTimeout(midnightTimer);

@@ -1,24 +1,32 @@
 import type { ChatMessage } from '../../domain/chat/chat';
 import type { SqlReader, SqlWriter } from '../database';
+import { FIRST_PAGE, type Page } from '../paging';
 import { insertRows, selectValue, updateRow, type StoredRow } from '../rows';
+
+/** Returns one page of the messages up to `maxPosition`, the latest first. */
+export async function listLatestChatMessages(
+  sql: SqlReader,
+  { rowLimit, rowOffset }: Page,
+  maxPosition = Number.MAX_SAFE_INTEGER,
+): Promise<ChatMessage[]> {
+  const rows = await sql.selectRows<StoredRow<ChatMessage>>(
+    'SELECT * FROM chatMessages WHERE position <= ? ORDER BY position DESC LIMIT ? OFFSET ?',
+    [maxPosition, rowLimit, rowOffset],
+  );
+  return rows.map((row) => ({
+    ...row,
+    isExcludedFromContext: Boolean(row.isExcludedFromContext),
+    isReported: Boolean(row.isReported),
+  }));
+}
 
 /** Returns the last `rowLimit` messages up to `maxPosition`, in conversation order. */
 export async function listChatMessages(
   sql: SqlReader,
   rowLimit: number,
-  maxPosition = Number.MAX_SAFE_INTEGER,
+  maxPosition?: number,
 ): Promise<ChatMessage[]> {
-  const rows = await sql.selectRows<StoredRow<ChatMessage>>(
-    'SELECT * FROM chatMessages WHERE position <= ? ORDER BY position DESC LIMIT ?',
-    [maxPosition, rowLimit],
-  );
-  return rows
-    .reverse()
-    .map((row) => ({
-      ...row,
-      isExcludedFromContext: Boolean(row.isExcludedFromContext),
-      isReported: Boolean(row.isReported),
-    }));
+  return (await listLatestChatMessages(sql, { ...FIRST_PAGE, rowLimit }, maxPosition)).reverse();
 }
 
 export async function countChatMessages(sql: SqlReader): Promise<number> {

@@ -7,6 +7,7 @@ import {
   type ChecklistRunSummary,
 } from '../../domain/checklist/checklist';
 import type { SqlReader, SqlWriter } from '../database';
+import type { Page } from '../paging';
 import { insertRows, selectRow, updateRow, type StoredRow } from '../rows';
 
 const SELECT_RUN_SUMMARIES = `
@@ -50,8 +51,14 @@ export async function replaceChecklistRun(sql: SqlWriter, { items, ...run }: Che
 }
 
 /** Returns the runs of all vehicles, latest first. */
-export function listChecklistRuns(sql: SqlReader, rowLimit: number): Promise<ChecklistRunSummary[]> {
-  return sql.selectRows(`${SELECT_RUN_SUMMARIES} ORDER BY finishedAt DESC LIMIT ?`, [rowLimit]);
+export function listChecklistRuns(
+  sql: SqlReader,
+  { rowLimit, rowOffset }: Page,
+): Promise<ChecklistRunSummary[]> {
+  return sql.selectRows(`${SELECT_RUN_SUMMARIES} ORDER BY finishedAt DESC LIMIT ? OFFSET ?`, [
+    rowLimit,
+    rowOffset,
+  ]);
 }
 
 export function findLastChecklistRun(sql: SqlReader, vehicleId: string): Promise<ChecklistRunSummary | null> {

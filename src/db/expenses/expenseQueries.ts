@@ -1,14 +1,17 @@
 import { toCalendarMonth, type DateRange } from '../../domain/common/calendarDate';
 import type { CurrencyCode, Money } from '../../domain/common/money';
-import type { Expense, ExpenseCategory } from '../../domain/expenses/expense';
+import { EXPENSE_CATEGORY_LABELS, type Expense, type ExpenseCategory } from '../../domain/expenses/expense';
 import type { MonthTotal } from '../../domain/expenses/spendingSummary';
+import { ENERGY_DEFINITIONS } from '../../domain/fuel/energyType';
 import { listTankIntervals, type TankInterval } from '../../domain/fuel/fuelEconomy';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { SqlReader } from '../database';
 import { listFills } from '../fuel/fillQueries';
 import { JOB_TITLES } from '../maintenance/serviceJobRepository';
-import type { StoredRow } from '../rows';
-import { createSearchPattern } from '../searchPattern';
+import { RECORD_SEARCH_TEXT } from '../maintenance/serviceRecordRepository';
+import type { Page } from '../paging';
+import type { SqlCondition, StoredRow } from '../rows';
+import { createSearchCondition } from '../searchPattern';
 import { listVehicles } from '../vehicles/vehicleRepository';
 import { toExpense } from './expenseRepository';
 
@@ -16,45 +19,54 @@ import { toExpense } from './expenseRepository';
 export interface ExpenseFilter {
   vehicleId?: string;
   category?: ExpenseCategory;
-  /** Matches the note. */
+  /** Matches the category, fuel, note, workshop and jobs. */
   searchText?: string;
 }
 
+/** One row of the expense list. The cost of a service record has the description, reading and workshop of the record. */
 export interface ExpenseEntry {
+  id: string;
   expense: Expense;
   description: string | null;
+  odometer: number | null;
+  workshop: string | null;
+  attachmentCount: number;
   vehicle: Vehicle;
   /** The interval that this fill completes. */
   tankInterval: TankInterval | null;
+  /** The filtered totals of the entry's whole month, including rows on other pages. */
+  monthTotals: Money[];
 }
 
-export interface ExpensePage {
-  /** The newest first. */
-  entries: ExpenseEntry[];
-  /** The totals of the entries' whole months, including rows beyond the page. */
-  monthTotals: MonthTotal[];
+interface EntryRow
+  extends StoredRow<Expense>, Pick<ExpenseEntry, 'description' | 'workshop' | 'attachmentCount'> {
+  recordOdometer: number | null;
 }
 
-// The cost of a service record is described by the record's jobs, or else by its notes.
-const DESCRIPTION = `iif(serviceRecordId IS NULL, note, (
-  SELECT coalesce(${JOB_TITLES}, notes) FROM serviceRecords AS record WHERE record.id = expenses.serviceRecordId
-))`;
+/** Returns an SQL expression for the label of the value in `column`. `labels` must be constants. */
+function createLabelExpression(column: string, labels: [value: string, label: string][]): string {
+  return `CASE ${column} ${labels.map(([value, label]) => `WHEN '${value}' THEN '${label}'`).join(' ')} END`;
+}
 
-function createFilterCondition({ vehicleId, category, searchText }: ExpenseFilter): {
-  condition: string;
-  parameters: string[];
-} {
-  const clauses = [
-    { expression: 'vehicleId = ?', parameter: vehicleId ?? '' },
-    { expression: 'category = ?', parameter: category ?? '' },
-    {
-      expression: `${DESCRIPTION} GLOB ?`,
-      parameter: searchText ? createSearchPattern(searchText) : '',
-    },
-  ].filter(({ parameter }) => parameter !== '');
+// The first matching label applies, so petrol is found by the name of either region.
+const ENERGY_LABEL = createLabelExpression('energyType', [
+  ['petrol', 'Petrol Gasoline'],
+  ...Object.entries(ENERGY_DEFINITIONS).map(([value, { label }]): [string, string] => [value, label]),
+]);
+
+const SEARCH_TEXT = `concat_ws(' ', ${createLabelExpression('category', Object.entries(EXPENSE_CATEGORY_LABELS))},
+  ${ENERGY_LABEL}, note,
+  iif(serviceRecordId IS NULL, NULL,
+    (SELECT ${RECORD_SEARCH_TEXT} FROM serviceRecords AS record WHERE record.id = expenses.serviceRecordId)))`;
+
+function createFilterCondition({ vehicleId, category, searchText }: ExpenseFilter): SqlCondition {
+  const clauses: SqlCondition[] = [];
+  if (vehicleId) clauses.push({ condition: 'vehicleId = ?', parameters: [vehicleId] });
+  if (category) clauses.push({ condition: 'category = ?', parameters: [category] });
+  if (searchText) clauses.push(createSearchCondition(SEARCH_TEXT, searchText));
   return {
-    condition: clauses.map(({ expression }) => expression).join(' AND ') || 'TRUE',
-    parameters: clauses.map(({ parameter }) => parameter),
+    condition: clauses.map(({ condition }) => condition).join(' AND ') || 'TRUE',
+    parameters: clauses.flatMap(({ parameters }) => parameters),
   };
 }
 
@@ -89,18 +101,37 @@ export function listVehicleTotals(sql: SqlReader, vehicleId: string): Promise<Mo
   );
 }
 
-export async function getExpensePage(
+function listEntryRows(
   sql: SqlReader,
   filter: ExpenseFilter,
-  rowLimit: number,
-): Promise<ExpensePage> {
+  { rowLimit, previousRowId }: Page,
+): Promise<EntryRow[]> {
   const { condition, parameters } = createFilterCondition(filter);
-  const rows = await sql.selectRows<StoredRow<Expense> & Pick<ExpenseEntry, 'description'>>(
-    `SELECT *, ${DESCRIPTION} AS description FROM expenses WHERE ${condition} ORDER BY date DESC, rowid DESC LIMIT ?`,
-    [...parameters, rowLimit],
+  // Unlike OFFSET, this seeks in the index, so the filter is not evaluated again for the rows of earlier pages.
+  const pageCondition = previousRowId
+    ? '(date, rowid) < (SELECT date, rowid FROM expenses WHERE id = ?)'
+    : '? IS NULL';
+  return sql.selectRows(
+    `SELECT expense.*, coalesce(expense.note, ${JOB_TITLES}, record.notes) AS description,
+       record.odometer AS recordOdometer, record.workshop,
+       (SELECT count(*) FROM attachments WHERE expenseId = expense.id OR serviceRecordId = record.id) AS attachmentCount
+     FROM expenses AS expense LEFT JOIN serviceRecords AS record ON record.id = expense.serviceRecordId
+     WHERE expense.rowid IN (
+       SELECT rowid FROM expenses WHERE ${pageCondition} AND ${condition} ORDER BY date DESC, rowid DESC LIMIT ?)
+     ORDER BY expense.date DESC, expense.rowid DESC`,
+    [previousRowId, ...parameters, rowLimit],
   );
+}
+
+/** Returns one page of the expense list, the newest first. */
+export async function listExpenseEntries(
+  sql: SqlReader,
+  filter: ExpenseFilter,
+  page: Page,
+): Promise<ExpenseEntry[]> {
+  const rows = await listEntryRows(sql, filter, page);
   const [startDate, endDate] = [rows.at(-1)?.date, rows[0]?.date];
-  if (!startDate || !endDate) return { entries: [], monthTotals: [] };
+  if (!startDate || !endDate) return [];
 
   const vehicles = await listVehicles(sql);
   const intervalsByFillId = new Map<string, TankInterval>();
@@ -110,18 +141,24 @@ export async function getExpensePage(
     for (const interval of intervals) intervalsByFillId.set(interval.fillId, interval);
   }
 
-  return {
-    entries: rows.flatMap(({ description, ...row }) => {
-      const vehicle = vehicles.find(({ id }) => id === row.vehicleId);
-      return vehicle
-        ? {
-            expense: toExpense(row),
-            description,
-            vehicle,
-            tankInterval: intervalsByFillId.get(row.id) ?? null,
-          }
-        : [];
-    }),
-    monthTotals: await listMonthTotals(sql, filter, { startDate, endDate }),
-  };
+  const totalsByMonth = new Map<string, Money[]>();
+  for (const total of await listMonthTotals(sql, filter, { startDate, endDate })) {
+    totalsByMonth.set(total.month, [...(totalsByMonth.get(total.month) ?? []), total]);
+  }
+
+  return rows.flatMap(({ description, recordOdometer, workshop, attachmentCount, ...row }) => {
+    const vehicle = vehicles.find(({ id }) => id === row.vehicleId);
+    if (!vehicle) return [];
+    return {
+      id: row.id,
+      expense: toExpense(row),
+      description,
+      odometer: row.odometer ?? recordOdometer,
+      workshop,
+      attachmentCount,
+      vehicle,
+      tankInterval: intervalsByFillId.get(row.id) ?? null,
+      monthTotals: totalsByMonth.get(toCalendarMonth(row.date)) ?? [],
+    };
+  });
 }

@@ -1,7 +1,8 @@
 import type { ServiceJob, ServiceRecord, ServiceVisit } from '../../domain/maintenance/serviceRecord';
 import type { SqlReader, SqlWriter } from '../database';
+import type { Page } from '../paging';
 import { insertRows, selectRow, upsertRow, type StoredRow } from '../rows';
-import { createSearchPattern } from '../searchPattern';
+import { createSearchCondition } from '../searchPattern';
 import { JOB_TITLES } from './serviceJobRepository';
 
 interface VisitRow extends StoredRow<ServiceRecord> {
@@ -19,6 +20,9 @@ const SELECT_VISITS = `
 
 const SELECT_REMINDER_VISITS = `${SELECT_VISITS}
   JOIN serviceJobs AS job ON job.serviceRecordId = record.id WHERE job.reminderId = ?`;
+
+/** An SQL expression for the searchable text of the service record that is aliased `record`. */
+export const RECORD_SEARCH_TEXT = `concat_ws(' ', ${JOB_TITLES}, record.workshop, record.notes)`;
 
 const NEWEST_FIRST = 'ORDER BY record.date DESC, record.odometer DESC, record.rowid DESC';
 
@@ -66,17 +70,18 @@ export async function findCompletingVisit(sql: SqlReader, reminderId: string): P
   return row && toVisit(row);
 }
 
-/** Returns the newest visits whose jobs or notes contain `searchText`. */
+/** Returns the newest visits whose jobs, workshop or notes contain the words of `searchText`. */
 export async function listServiceVisits(
   sql: SqlReader,
   { vehicleId, searchText }: { vehicleId: string; searchText: string },
-  rowLimit: number,
+  { rowLimit, rowOffset }: Page,
 ): Promise<ServiceVisit[]> {
+  const search = createSearchCondition(RECORD_SEARCH_TEXT, searchText);
   const rows = await sql.selectRows<VisitRow>(
     `${SELECT_VISITS}
-     WHERE record.vehicleId = ? AND concat_ws(' ', ${JOB_TITLES}, record.notes) GLOB ?
-     ORDER BY record.date DESC, record.odometer DESC LIMIT ?`,
-    [vehicleId, createSearchPattern(searchText), rowLimit],
+     WHERE record.vehicleId = ? AND ${search.condition}
+     ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
+    [vehicleId, ...search.parameters, rowLimit, rowOffset],
   );
   return rows.map(toVisit);
 }

@@ -72,9 +72,16 @@ export function getNextRecurrence(
   intervalMonths: number,
   afterDate: CalendarDate,
 ): CalendarDate {
-  let monthCount = intervalMonths;
+  let monthCount =
+    Math.max(1, Math.floor(countMonthsBetween(date, afterDate) / intervalMonths)) * intervalMonths;
   while (addMonths(date, monthCount) <= afterDate) monthCount += intervalMonths;
   return addMonths(date, monthCount);
+}
+
+/** Returns the difference between the two calendar months, regardless of the days. */
+export function countMonthsBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  const monthDifference = Number(endDate.slice(5, 7)) - Number(startDate.slice(5, 7));
+  return (getYear(endDate) - getYear(startDate)) * 12 + monthDifference;
 }
 
 /** Returns a negative count when `endDate` precedes `startDate`. */

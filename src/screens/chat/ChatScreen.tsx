@@ -1,12 +1,12 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { getAiConsent } from '../../db/chat/aiConsentRepository';
-import { findPendingMessageId, listChatMessages } from '../../db/chat/chatMessageRepository';
+import { findPendingMessageId, listLatestChatMessages } from '../../db/chat/chatMessageRepository';
 import type { SqlReader } from '../../db/database';
-import type { AiConsent, ChatMessage } from '../../domain/chat/chat';
-import { usePageLimit } from '../../hooks/usePageLimit';
+import type { AiConsent } from '../../domain/chat/chat';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
@@ -21,14 +21,12 @@ import { usePrivacyActions } from './usePrivacyActions';
 
 interface Conversation {
   consent: AiConsent;
-  messages: ChatMessage[];
   isAwaitingReply: boolean;
 }
 
-async function loadConversation(sql: SqlReader, rowLimit: number): Promise<Conversation> {
+async function loadConversation(sql: SqlReader): Promise<Conversation> {
   return {
     consent: await getAiConsent(sql),
-    messages: await listChatMessages(sql, rowLimit),
     isAwaitingReply: (await findPendingMessageId(sql)) !== null,
   };
 }
@@ -60,11 +58,11 @@ function ConsentControls({ consent, providerName }: { consent: AiConsent; provid
 
 function ConversationScreen({ providerName }: { providerName: string }): ReactNode {
   const { offerHistoryDeletion } = usePrivacyActions();
-  const { rowLimit, loadNextPage } = usePageLimit();
-  const query = useQuery(useCallback((sql) => loadConversation(sql, rowLimit), [rowLimit]));
+  const query = useQuery(loadConversation);
+  const { query: messagesQuery, loadNextPage } = usePagedQuery(listLatestChatMessages);
   const conversation = query.status === 'loaded' ? query.data : null;
 
-  const deleteButton = conversation && conversation.messages.length > 0 && (
+  const deleteButton = messagesQuery.status === 'loaded' && messagesQuery.data.length > 0 && (
     <IconButton icon="trash" accessibilityLabel="Delete chat history" onPress={offerHistoryDeletion} />
   );
 
@@ -85,18 +83,22 @@ function ConversationScreen({ providerName }: { providerName: string }): ReactNo
       }
     >
       <QueryView query={query}>
-        {({ consent, messages, isAwaitingReply }) =>
-          messages.length === 0 ? (
-            <StarterQuestions canAsk={consent.isGranted} />
-          ) : (
-            <MessageList
-              messages={messages}
-              canRetry={consent.isGranted && !isAwaitingReply}
-              canReport={consent.isGranted}
-              onStartReached={() => loadNextPage(messages.length)}
-            />
-          )
-        }
+        {({ consent, isAwaitingReply }) => (
+          <QueryView query={messagesQuery}>
+            {(messages) =>
+              messages.length === 0 ? (
+                <StarterQuestions canAsk={consent.isGranted} />
+              ) : (
+                <MessageList
+                  messages={[...messages].reverse()}
+                  canRetry={consent.isGranted && !isAwaitingReply}
+                  canReport={consent.isGranted}
+                  onStartReached={loadNextPage}
+                />
+              )
+            }
+          </QueryView>
+        )}
       </QueryView>
     </Screen>
   );

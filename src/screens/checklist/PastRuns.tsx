@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
@@ -18,8 +18,7 @@ import { toCalendarDate, toCalendarMonth } from '../../domain/common/calendarDat
 import { joinDetails, joinLabels } from '../../domain/common/text';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePageLimit } from '../../hooks/usePageLimit';
-import { useQuery } from '../../hooks/useQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useServices } from '../../hooks/useRuntime';
 import { QueryView } from '../common/QueryView';
 import { RunItemContent } from './RunItemContent';
@@ -54,8 +53,7 @@ export function PastRuns(): ReactNode {
   const { database } = useServices();
   const { formatMonth, formatRelativeDate, formatTime } = useFormatter();
   const { runAction } = useFeedback();
-  const { rowLimit, loadNextPage } = usePageLimit();
-  const query = useQuery(useCallback((sql) => listChecklistRuns(sql, rowLimit), [rowLimit]));
+  const { query, loadNextPage } = usePagedQuery(listChecklistRuns);
   const [openRun, setOpenRun] = useState<RunDetails | null>(null);
 
   function renderRun(run: ChecklistRunSummary): ReactNode {
@@ -101,7 +99,7 @@ export function PastRuns(): ReactNode {
               getSectionKey={({ finishedAt }) => toCalendarMonth(toCalendarDate(finishedAt))}
               getSectionHeader={(month) => ({ title: formatMonth(month, 'longWithYear') })}
               renderRow={renderRun}
-              onEndReached={() => loadNextPage(runs.length)}
+              onEndReached={loadNextPage}
             />
           )
         }

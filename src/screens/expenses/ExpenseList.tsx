@@ -2,15 +2,14 @@ import { useCallback, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
-import { getExpensePage, type ExpenseFilter, type ExpensePage } from '../../db/expenses/expenseQueries';
+import { listExpenseEntries, type ExpenseEntry, type ExpenseFilter } from '../../db/expenses/expenseQueries';
 import { toCalendarMonth } from '../../domain/common/calendarDate';
 import { sumByCurrency } from '../../domain/common/money';
 import { joinDetails } from '../../domain/common/text';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useActiveVehicle, useSettings } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePageLimit } from '../../hooks/usePageLimit';
-import { useQuery } from '../../hooks/useQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { QueryView } from '../common/QueryView';
 import { ExpenseFilterBar } from './ExpenseFilterBar';
@@ -46,12 +45,11 @@ interface ExpenseListProps extends Pick<ExpenseFilter, 'category' | 'searchText'
 export function ExpenseList({ vehicle, category, searchText, onFilterChange }: ExpenseListProps): ReactNode {
   const { formatMoney, formatMonth } = useFormatter();
   const defaultCurrency = useSettings().currency;
-  const { rowLimit, loadNextPage } = usePageLimit();
   const vehicleId = vehicle?.id;
-  const query = useQuery(
+  const { query, loadNextPage } = usePagedQuery(
     useCallback(
-      (sql) => getExpensePage(sql, { vehicleId, category, searchText }, rowLimit),
-      [vehicleId, category, searchText, rowLimit],
+      (sql, page) => listExpenseEntries(sql, { vehicleId, category, searchText }, page),
+      [vehicleId, category, searchText],
     ),
   );
 
@@ -59,7 +57,7 @@ export function ExpenseList({ vehicle, category, searchText, onFilterChange }: E
     onFilterChange({ category: undefined, searchText: undefined });
   }
 
-  function renderPage({ entries, monthTotals }: ExpensePage): ReactNode {
+  function renderEntries(entries: ExpenseEntry[]): ReactNode {
     if (entries.length === 0) {
       return (
         <ScreenScrollView>
@@ -81,15 +79,13 @@ export function ExpenseList({ vehicle, category, searchText, onFilterChange }: E
         items={entries}
         getItemKey={({ expense }) => expense.id}
         getSectionKey={({ expense }) => toCalendarMonth(expense.date)}
-        getSectionHeader={(month) => {
-          const totals = sumByCurrency(
-            monthTotals.filter((total) => total.month === month),
-            vehicle?.currency ?? defaultCurrency,
-          );
+        getSectionHeader={(month, { monthTotals }) => {
+          const totals = sumByCurrency(monthTotals, vehicle?.currency ?? defaultCurrency);
           return { title: formatMonth(month, 'longWithYear'), value: joinDetails(totals.map(formatMoney)) };
         }}
         renderRow={(entry) => <ExpenseRow entry={entry} showsVehicle={vehicle === null} />}
-        onEndReached={() => loadNextPage(entries.length)}
+        scrollResetKey={joinDetails([category, searchText])}
+        onEndReached={loadNextPage}
       />
     );
   }
@@ -103,9 +99,7 @@ export function ExpenseList({ vehicle, category, searchText, onFilterChange }: E
         searchText={searchText}
         onSearchTextChange={(value) => onFilterChange({ searchText: value })}
       />
-      <QueryView key={category} query={query}>
-        {renderPage}
-      </QueryView>
+      <QueryView query={query}>{renderEntries}</QueryView>
     </>
   );
 }

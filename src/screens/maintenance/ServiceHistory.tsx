@@ -11,8 +11,7 @@ import { joinDetails } from '../../domain/common/text';
 import { formatVisitTitle, type ServiceVisit } from '../../domain/maintenance/serviceRecord';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePageLimit } from '../../hooks/usePageLimit';
-import { useQuery } from '../../hooks/useQuery';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
@@ -42,12 +41,11 @@ function RecordRow({ vehicle, record }: { vehicle: Vehicle; record: ServiceVisit
 export function ServiceHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
-  const { rowLimit, loadNextPage } = usePageLimit();
   const vehicleId = vehicle.id;
-  const query = useQuery(
+  const { query, loadNextPage } = usePagedQuery(
     useCallback(
-      (sql) => listServiceVisits(sql, { vehicleId, searchText }, rowLimit),
-      [vehicleId, searchText, rowLimit],
+      (sql, page) => listServiceVisits(sql, { vehicleId, searchText }, page),
+      [vehicleId, searchText],
     ),
   );
 
@@ -86,7 +84,8 @@ export function ServiceHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
               getSectionKey={({ date }) => String(getYear(date))}
               getSectionHeader={(year) => ({ title: year })}
               renderRow={(record) => <RecordRow vehicle={vehicle} record={record} />}
-              onEndReached={() => loadNextPage(records.length)}
+              scrollResetKey={searchText}
+              onEndReached={loadNextPage}
             />
           )
         }

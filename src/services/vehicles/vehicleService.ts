@@ -2,6 +2,7 @@ import { replaceAttachments } from '../../db/attachments/attachmentRepository';
 import type { SqlWriter } from '../../db/database';
 import { changeVehicleHistory } from '../../db/history/changeVehicleHistory';
 import { scaleDistances } from '../../db/odometer/odometerRepository';
+import { stopRecurringExpenses } from '../../db/recurring/recurringExpenseRepository';
 import { updateSettings } from '../../db/settings/settingsRepository';
 import {
   deleteVehicleRow,
@@ -93,8 +94,12 @@ export function convertAllVehicles({ database }: Services, distanceUnit: Distanc
   });
 }
 
-export function archiveVehicle({ clock, database }: Services, vehicleId: string): Promise<void> {
-  return database.write((sql) => updateVehicle(sql, vehicleId, { archivedAt: clock.getNow().toISOString() }));
+/** Also stops the vehicle's recurring expenses, which stay stopped after `unarchiveVehicle`. */
+export function archiveVehicle(services: Services, vehicleId: string): Promise<void> {
+  return services.database.write(async (sql) => {
+    await stopRecurringExpenses(sql, vehicleId, getToday(services));
+    await updateVehicle(sql, vehicleId, { archivedAt: services.clock.getNow().toISOString() });
+  });
 }
 
 export function unarchiveVehicle({ database }: Services, vehicleId: string): Promise<void> {

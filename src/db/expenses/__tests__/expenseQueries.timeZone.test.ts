@@ -1,5 +1,6 @@
 import { createTestServices, seedExpense, seedVehicle } from '../../../../testing/seeds';
-import { getExpensePage } from '../expenseQueries';
+import { FIRST_PAGE } from '../../paging';
+import { listExpenseEntries } from '../expenseQueries';
 
 let services;
 let vehicle;
@@ -14,17 +15,17 @@ async function seedExpenses(expenses) {
 }
 
 function readPage(filter = {}, rowLimit = 50) {
-  return services.database.read((sql) => getExpensePage(sql, filter, rowLimit));
+  return services.database.read((sql) => listExpenseEntries(sql, filter, { ...FIRST_PAGE, rowLimit }));
 }
 
 async function searchNotes(searchText) {
-  return (await readPage({ searchText })).entries.map(({ expense }) => expense.note);
+  return (await readPage({ searchText })).map(({ expense }) => expense.note);
 }
 
 it('counts an expense of 1 September in September', async () => {
   await seedExpenses([{ date: '2026-09-01' }]);
 
-  expect((await readPage()).monthTotals).toMatchObject([{ month: '2026-09' }]);
+  expect((await readPage())[0].monthTotals).toMatchObject([{ month: '2026-09' }]);
 });
 
 it('totals a whole month when the page ends inside it', async () => {
@@ -33,7 +34,7 @@ it('totals a whole month when the page ends inside it', async () => {
     { date: '2026-09-30', amountHundredths: 250 },
   ]);
 
-  expect((await readPage({}, 1)).monthTotals).toMatchObject([{ amountHundredths: 350 }]);
+  expect((await readPage({}, 1))[0].monthTotals).toMatchObject([{ amountHundredths: 350 }]);
 });
 
 it('gives the last fill of a page its economy from fills beyond the page', async () => {
@@ -43,7 +44,7 @@ it('gives the last fill of a page its economy from fills beyond the page', async
     { date: '2026-10-01', odometer: 1600, quantity: 26, isFullTank: true },
   ]);
 
-  expect((await readPage({}, 1)).entries[0].tankInterval).toMatchObject({ distance: 600, quantity: 36 });
+  expect((await readPage({}, 1))[0].tankInterval).toMatchObject({ distance: 600, quantity: 36 });
 });
 
 it('finds a note in any letter case, including non-ASCII letters', async () => {

@@ -75,6 +75,7 @@ const EXPENSES = `
   CREATE INDEX expensesByVehicle ON expenses (vehicleId, date, odometer);
   CREATE INDEX expensesByCategory ON expenses (vehicleId, category, date);
   CREATE INDEX expensesByDate ON expenses (date);
+  CREATE INDEX expensesByRecurringExpense ON expenses (recurringExpenseId) WHERE recurringExpenseId IS NOT NULL;
 
   -- These two cover the month totals, for one vehicle and for all, and are in their GROUP BY order.
   CREATE INDEX expenseTotalsByVehicle

@@ -5,7 +5,7 @@ import type { IconAppearance } from '../../../components/IconBadge';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow, RowContent } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlay/Sheet';
-import { usePageLimit } from '../../../hooks/usePageLimit';
+import { PAGE_SIZE } from '../../../db/paging';
 import type { RowNotice } from '../../../importer/rows/importRow';
 
 interface NoticeRowProps extends IconAppearance {
@@ -17,7 +17,7 @@ interface NoticeRowProps extends IconAppearance {
 /** A row that opens a sheet with one line of the file for each notice. */
 export function NoticeRow({ notices, ...content }: NoticeRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const { rowLimit, loadNextPage } = usePageLimit();
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   return (
     <>
       <ListRow {...content} onPress={() => setIsOpen(true)} />
@@ -30,7 +30,7 @@ export function NoticeRow({ notices, ...content }: NoticeRowProps): ReactNode {
             ))}
           </ListGroup>
           {notices.length > rowLimit && (
-            <Button label="Show more" variant="secondary" onPress={() => loadNextPage(rowLimit)} />
+            <Button label="Show more" variant="secondary" onPress={() => setRowLimit(rowLimit + PAGE_SIZE)} />
           )}
         </Sheet>
       )}
