@@ -1,14 +1,16 @@
-// Prints the default import preview of a CSV file as JSON. Usage: npx tsx scripts/previewImport.ts FILE
+// Prints the default import preview of a CSV, .xlsx or ZIP file as JSON.
+// Usage: npx tsx scripts/previewImport.ts FILE
 import { readFileSync, statSync } from 'node:fs';
 import { toCalendarDate } from '../src/domain/common/calendarDate';
 import { createFormatter } from '../src/domain/common/formatter';
 import type { Region } from '../src/domain/common/region';
 import { getDefaultSettings } from '../src/domain/settings/settings';
 import { assertFileSize } from '../src/importer/importError';
-import { createImportPreview, type ImportPreview } from '../src/importer/importPreview';
-import { summarizeRows } from '../src/importer/importSummary';
-import { listPreviewNotices } from '../src/importer/previewNotices';
-import { readSourceFile } from '../src/importer/readSourceFile';
+import { createPreviewer, type ImportPreview } from '../src/importer/importPreview';
+import { summarizePreview } from '../src/importer/importSummary';
+import { listPreviewNotices, type RowNotice } from '../src/importer/previewNotices';
+import { readSourceFiles } from '../src/importer/readSourceFiles';
+import { createSilentMonitor } from '../src/importer/rowProgress';
 
 const TODAY = toCalendarDate(new Date());
 /** The preview is that of a fresh install in this region, which has metric units. */
@@ -20,21 +22,27 @@ const REGION: Region = {
   uses24HourClock: true,
 };
 
-function previewFile(filePath: string): ImportPreview {
+async function previewFile(filePath: string | undefined): Promise<ImportPreview> {
+  if (!filePath) throw new Error('Usage: npx tsx scripts/previewImport.ts FILE');
   assertFileSize(statSync(filePath).size);
   const context = { histories: [], settings: getDefaultSettings(REGION), today: TODAY };
-  return createImportPreview(readSourceFile(readFileSync(filePath)), {}, context);
+  const monitor = createSilentMonitor();
+  return createPreviewer(await readSourceFiles(readFileSync(filePath), monitor), context)({}, monitor);
+}
+
+function formatNotice({ lineNumber, formatReason }: RowNotice): object {
+  return { lineNumber, reason: formatReason() };
 }
 
 function createReport(preview: ImportPreview): object {
-  const { appName, rows, questions, units } = preview;
-  const { skipped, suspectOdometers, warnings } = listPreviewNotices(preview, createFormatter(REGION, TODAY));
+  const { appName, questions, units } = preview;
+  const { skipped, mistypedReadings, warnings } = listPreviewNotices(preview, createFormatter(REGION, TODAY));
   const unitNames = ['distanceUnit', 'quantityUnit', 'currency'] as const;
   return {
     format: appName ?? 'Spreadsheet',
-    ...summarizeRows(rows),
-    skippedRows: skipped,
-    flaggedRows: [...suspectOdometers, ...warnings],
+    ...summarizePreview(preview),
+    skippedRows: skipped.map(formatNotice),
+    flaggedRows: [...mistypedReadings, ...warnings].map(formatNotice),
     openQuestions: questions.map(({ prompt, example, choices }) => ({
       prompt,
       example,
@@ -46,11 +54,10 @@ function createReport(preview: ImportPreview): object {
   };
 }
 
-const [filePath] = process.argv.slice(2);
-try {
-  if (!filePath) throw new Error('Usage: npx tsx scripts/previewImport.ts FILE');
-  console.log(JSON.stringify(createReport(previewFile(filePath)), null, 2));
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+previewFile(process.argv[2]).then(
+  (preview) => console.log(JSON.stringify(createReport(preview), null, 2)),
+  (error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
+  },
+);

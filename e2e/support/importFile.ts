@@ -8,6 +8,6 @@ export async function openImportScreen(page: Page) {
 
 export async function chooseCsvFile(page: Page, name: string, content: string | Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, /^(Choose a CSV|Choose another|Import another) file$/);
+  await tapButton(page, /^(Choose a|Choose another|Import another) file$/);
   await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }

@@ -8,6 +8,8 @@ import type { ColumnMapping, Field } from './sourceFile';
 
 /** The owner's answers and corrections. They take precedence over what is detected. */
 export interface ImportAnswers {
+  /** The index of the workbook's sheet, or of the ZIP file's entry, to import. */
+  sheetIndex?: number;
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
   distanceUnit?: DistanceUnit;
@@ -15,8 +17,9 @@ export interface ImportAnswers {
   currency?: CurrencyCode;
   /** The category of the rows that name none. */
   defaultCategory?: ExpenseCategory;
-  keepsSuspectOdometers?: boolean;
-  /** In the order given; a later one takes precedence. */
+  /** The category for each `ImportRow.categoryText` that the owner corrected. */
+  categories?: ReadonlyMap<string, ExpenseCategory>;
+  /** In the order in which the owner made them. A later assignment overrides an earlier one. */
   columnAssignments?: ColumnAssignment[];
   /** The id of the target for each vehicle name of the file. Null is a new vehicle. */
   vehicleIds?: ReadonlyMap<string, string | null>;
@@ -29,10 +32,10 @@ export interface ColumnAssignment {
   columnIndex: number | undefined;
 }
 
-/** An ambiguity that has no safe default. Nothing is imported until it is answered. */
+/** An ambiguity that has no safe default. Nothing is imported until the owner has answered every question. */
 export interface Question {
   prompt: string;
-  /** Values from the file. */
+  /** What the file has that raises the question. It completes the sentence "The file has …". */
   example?: string;
   /** The `answers` of a choice include all earlier answers. */
   choices: { label: string; caption?: string; answers: ImportAnswers }[];
@@ -40,6 +43,14 @@ export interface Question {
 
 export function assignColumn(answers: ImportAnswers, assignment: ColumnAssignment): ImportAnswers {
   return { ...answers, columnAssignments: [...(answers.columnAssignments ?? []), assignment] };
+}
+
+export function assignVehicle(
+  answers: ImportAnswers,
+  sourceName: string,
+  vehicleId: string | null,
+): ImportAnswers {
+  return { ...answers, vehicleIds: new Map(answers.vehicleIds).set(sourceName, vehicleId) };
 }
 
 /** A column has one field, so an assignment also removes the column's previous field. */

@@ -1,47 +1,52 @@
 import type { Formatter } from '../domain/common/formatter';
 import type { ImportPreview } from './importPreview';
-import type { RowNotice } from './rows/importRow';
+import type { PlannedEntry } from './rows/importRow';
 
-/** The lines of each kind that the preview lists, in file order. */
+/** A remark for the owner about one line of the file. */
+export interface RowNotice {
+  lineNumber: number;
+  /** It is a function because a file can have thousands of notices, of which only a page is shown. */
+  formatReason: () => string;
+}
+
+/** The notices of each kind that the preview lists, in file order. */
 type PreviewNotices = Record<
-  'skipped' | 'suspectOdometers' | 'warnings' | 'unpricedFills' | 'unpricedServices',
+  'skipped' | 'mistypedReadings' | 'warnings' | 'unpricedFills' | 'unpricedServices',
   RowNotice[]
 >;
-
-function sortNotices(notices: RowNotice[]): RowNotice[] {
-  return notices
-    .map(({ lineNumber, reason }) => ({ lineNumber, reason }))
-    .sort((first, second) => first.lineNumber - second.lineNumber);
-}
 
 export function listPreviewNotices(
   { plans, skippedRows }: ImportPreview,
   { formatDate, formatDistance }: Formatter,
 ): PreviewNotices {
-  const entries = plans.flatMap((plan) => plan.entries);
-
-  function listUnpricedEntries(category: 'fuel' | 'service'): RowNotice[] {
-    return entries
-      .filter((entry) => entry.category === category && entry.amountHundredths === null)
-      .map(({ lineNumber, title, date }) => ({
-        lineNumber,
-        reason: `${title ?? 'Fill-up'} on ${formatDate(date)}`,
-      }));
+  function listEntries(predicate: (entry: PlannedEntry) => boolean): PlannedEntry[] {
+    return plans.flatMap(({ entries }) => entries.filter(predicate));
   }
 
-  const suspectOdometers = plans.flatMap(({ suspectReadings, target }) =>
-    suspectReadings.map(({ lineNumber, odometer, date }) => ({
+  function describeUnpricedEntry({ lineNumber, jobs, date }: PlannedEntry): RowNotice {
+    return {
       lineNumber,
-      reason: `${formatDistance(odometer, target.odometerUnit)} on ${formatDate(date)} doesn’t fit the other readings.`,
-    })),
-  );
-  return {
-    skipped: sortNotices(skippedRows),
-    suspectOdometers: sortNotices(suspectOdometers),
-    warnings: sortNotices(
-      entries.flatMap(({ lineNumber, warnings }) => warnings.map((reason) => ({ lineNumber, reason }))),
+      formatReason: () => `${jobs ? jobs.join(', ') || 'Service' : 'Fill-up'} on ${formatDate(date)}`,
+    };
+  }
+
+  const unpricedEntries = listEntries(({ amountHundredths }) => amountHundredths === null);
+  const notices: PreviewNotices = {
+    skipped: skippedRows.map(({ lineNumber, reason }) => ({ lineNumber, formatReason: () => reason })),
+    mistypedReadings: plans.flatMap(({ mistypedEntries, target }) =>
+      mistypedEntries.map(({ lineNumber, odometer, date }) => ({
+        lineNumber,
+        formatReason: () =>
+          `${formatDistance(odometer, target.odometerUnit)} on ${formatDate(date)} doesn’t fit the other readings.`,
+      })),
     ),
-    unpricedFills: sortNotices(listUnpricedEntries('fuel')),
-    unpricedServices: sortNotices(listUnpricedEntries('service')),
+    warnings: listEntries(({ warnings }) => warnings.length > 0).flatMap(({ lineNumber, warnings }) =>
+      warnings.map((warning) => ({ lineNumber, formatReason: () => warning })),
+    ),
+    unpricedFills: unpricedEntries.filter(({ category }) => category === 'fuel').map(describeUnpricedEntry),
+    unpricedServices: unpricedEntries.filter(({ jobs }) => jobs).map(describeUnpricedEntry),
   };
+  for (const lines of Object.values(notices))
+    lines.sort((first, second) => first.lineNumber - second.lineNumber);
+  return notices;
 }

@@ -1,5 +1,6 @@
 import type { StatedUnits } from '../domain/common/unitNames';
 import type { ExpenseCategory } from '../domain/expenses/expense';
+import type { EnergyType } from '../domain/fuel/energyType';
 import type { VehicleFields } from '../domain/vehicles/vehicleForm';
 import type headerSynonyms from './data/headerSynonyms.json';
 
@@ -9,11 +10,11 @@ export type Field = Exclude<keyof typeof headerSynonyms, 'ignored'> | 'unitPrice
 /** The fields that can hold the quantity of a fill, in order of precedence. */
 export const FILL_QUANTITY_FIELDS: Field[] = ['quantity', 'energy', 'weight'];
 
+/** A table has dates when it has one of these fields. `day` is mapped only together with `month` and `year`. */
+export const DATE_FIELDS: Field[] = ['date', 'day'];
+
 /** The column index of each field that a table has. */
 export type ColumnMapping = Partial<Record<Field, number>>;
-
-/** Returns one row's cell for `field`, or an empty string when the table lacks the field. */
-export type FieldReader = (field: Field) => string;
 
 export interface CsvRow {
   /** The line of the file on which the row starts, from 1. */
@@ -26,8 +27,8 @@ export interface SourceRow extends CsvRow, StatedUnits {
   skipReason?: string;
   vehicleName?: string;
   category?: ExpenseCategory;
-  hasMissedFill?: boolean;
-  isSecondaryFuel?: boolean;
+  restartsEconomy?: boolean;
+  energyType?: EnergyType;
 }
 
 /** A column whose values fit several meanings. `SourceTable.columns` maps it to the first. */
@@ -45,13 +46,15 @@ export interface SourceTable {
   ambiguousColumns: AmbiguousColumn[];
   /** The indexes of the columns whose header is not recognized. */
   unknownColumnIndexes: number[];
-  /** The indexes of the columns that could hold the total, besides the mapped one. */
-  otherTotalIndexes: number[];
+  /** For a mapped field, the indexes of the other columns that could hold it. */
+  alternativeIndexes: Partial<Record<Field, number[]>>;
 }
 
-/** What every reader returns. */
+/** The tables of one CSV file or one sheet of a workbook. */
 export interface SourceFile {
-  /** Null for a spreadsheet. */
+  /** The name of the workbook's sheet or of the ZIP file's entry. */
+  sheetName?: string;
+  /** The app that wrote the file, or null for an owner's own spreadsheet. */
   appName: string | null;
   tables: SourceTable[];
   /** The description of the file's only vehicle, not yet validated. */
@@ -67,9 +70,19 @@ export function listColumnCells(rows: CsvRow[], columnIndex: number | undefined)
   return rows.map(({ cells }) => getCell(cells, columnIndex)).filter(Boolean);
 }
 
-/** Returns the non-empty cells of `field` in all `tables`. */
-export function listFieldCells(tables: SourceTable[], field: Field): string[] {
-  return tables.flatMap(({ rows, columns }) => listColumnCells(rows, columns[field]));
+/** Returns the distinct non-empty cells of `fields` in all `tables`. */
+export function listDistinctCells(tables: SourceTable[], fields: Field[]): string[] {
+  const distinctCells = new Set<string>();
+  for (const { rows, columns } of tables) {
+    for (const columnIndex of fields.flatMap((field) => columns[field] ?? []))
+      rows.forEach(({ cells }) => distinctCells.add(cells[columnIndex] ?? ''));
+  }
+  distinctCells.delete('');
+  return [...distinctCells];
+}
+
+export function countSourceRows({ tables }: SourceFile): number {
+  return tables.reduce((count, { rows }) => count + rows.length, 0);
 }
 
 export function hasAnyField(columns: ColumnMapping, fields: Field[]): boolean {

@@ -1,3 +1,5 @@
+import { normalizeText } from './words';
+
 export type NumberInputResult =
   | { status: 'parsed'; value: number; fractionDigitCount: number }
   | { status: 'ambiguous'; groupedValue: number; decimalValue: number; separator: string }
@@ -17,7 +19,7 @@ const NUMBER_PATTERNS = [
 /** Parses a non-negative number that has a decimal point or a decimal comma, and optional digit grouping. */
 export function parseNumberInput(input: string): NumberInputResult {
   // NFKC maps full-width digits and no-break spaces to ASCII.
-  const text = input.normalize('NFKC').trim();
+  const text = normalizeText(input, 'NFKC').trim();
   if (!/\d/.test(text)) return { status: 'invalid' };
 
   const separator = AMBIGUOUS_PATTERN.exec(text)?.[1];

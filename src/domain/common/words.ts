@@ -1,10 +1,16 @@
 const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 const WORD_PATTERN = /[\p{L}\d]+|\p{Sc}/gu;
+const NON_ASCII_PATTERN = /[^\t-~]/;
+
+/** Skips `normalize` for ASCII text, which no `form` changes. On Android each call crosses into Java. */
+export function normalizeText(text: string, form: 'NFC' | 'NFKC' | 'NFKD'): string {
+  return NON_ASCII_PATTERN.test(text) ? text.normalize(form) : text;
+}
 
 /** Returns the words and currency signs of `text`, in lowercase and without diacritics. */
 export function splitWords(text: string): string[] {
   if (text === '') return [];
-  return text.normalize('NFKD').replace(DIACRITIC_PATTERN, '').toLowerCase().match(WORD_PATTERN) ?? [];
+  return normalizeText(text, 'NFKD').replace(DIACRITIC_PATTERN, '').toLowerCase().match(WORD_PATTERN) ?? [];
 }
 
 /** Puts spaces between the words of `totalKm` and `total_km`. It leaves `kWh` whole. */

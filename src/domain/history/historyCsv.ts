@@ -1,12 +1,13 @@
 import type { Region } from '../common/region';
 import { convertVolume, type VolumeUnit } from '../common/units';
 import { EXPENSE_CATEGORY_LABELS } from '../expenses/expense';
-import { ENERGY_DEFINITIONS } from '../fuel/energyType';
+import { ENERGY_DEFINITIONS, type EnergyType, type StoredUnit } from '../fuel/energyType';
+import { FUEL_TYPE_LABELS } from '../fuel/fuelType';
 import type { Vehicle } from '../vehicles/vehicle';
 import { escapeFormula } from './csvFormula';
-import type { HistoryEntry } from './historyEntry';
+import { JOB_SEPARATOR, type HistoryEntry } from './historyEntry';
 
-// Without it, Excel decodes the file in the system's legacy code page.
+// Without a byte order mark, Excel decodes the file in the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 const MAX_FRACTION_DIGITS = 6;
 const VOLUME_UNIT_NAMES: Record<VolumeUnit, string> = { liter: 'L', usGallon: 'US gal', ukGallon: 'UK gal' };
@@ -21,13 +22,23 @@ function formatTextCell(text: string | null): string {
   return text ? `"${escapeFormula(text).replaceAll('"', '""')}"` : '';
 }
 
-function formatFillFlags({ energyType, isFullTank, hasMissedFill }: HistoryEntry): string[] {
-  if (energyType === null) return ['', '', ''];
-  const isSecondaryFuel = energyType === 'secondFuel' || energyType === 'adblue';
-  return [isFullTank, hasMissedFill, isSecondaryFuel].map((flag) => (flag ? 'Yes' : 'No'));
+function formatFillFlag({ energyType }: HistoryEntry, flag: boolean): string {
+  if (energyType === null) return '';
+  return flag ? 'Yes' : 'No';
 }
 
-/** Returns the fills, expenses and service records, with the separators that a spreadsheet in `region` expects. */
+function formatEnergyType(energyType: EnergyType | null): string {
+  // The label of `other` is "Fuel", which the importer would read as a fill that names no fuel.
+  if (energyType === 'other') return 'Other fuel';
+  return energyType ? ENERGY_DEFINITIONS[energyType].label : '';
+}
+
+/** Returns the quantity of a fill whose energy type is measured in `storedUnit`, and otherwise null. */
+function findQuantity({ energyType, quantity }: HistoryEntry, storedUnit: StoredUnit): number | null {
+  return energyType && ENERGY_DEFINITIONS[energyType].storedUnit === storedUnit ? quantity : null;
+}
+
+/** Returns one row for each of `entries`, with the separators that a spreadsheet in `region` expects. */
 export function createHistoryCsv(
   entries: HistoryEntry[],
   { vehicle, volumeUnit, region }: CsvContext,
@@ -45,45 +56,34 @@ export function createHistoryCsv(
       : (amountHundredths / 100).toFixed(2).replace('.', decimalSeparator);
   }
 
-  const rows = [
-    [
-      'Date',
-      'Vehicle',
-      'Category',
-      'Title',
-      'Amount',
-      'Currency',
-      `Odometer (${vehicle.odometerUnit})`,
-      `Volume (${VOLUME_UNIT_NAMES[volumeUnit]})`,
-      'Energy (kWh)',
-      'Fuel weight (kg)',
-      'Full tank',
-      'Missed fill',
-      'Secondary fuel',
-      'Note',
-    ],
-  ];
-  for (const entry of entries) {
-    if (entry.category === 'reading') continue;
-    const { energyType, quantity } = entry;
-    const quantities =
-      energyType && quantity ? { [ENERGY_DEFINITIONS[energyType].storedUnit]: quantity } : {};
-    rows.push([
-      entry.date,
-      formatTextCell(vehicle.nickname),
-      EXPENSE_CATEGORY_LABELS[entry.category],
-      formatTextCell(entry.title),
-      formatAmountCell(entry.amountHundredths),
-      entry.currency,
-      formatNumberCell(entry.odometer),
-      formatNumberCell(
-        quantities.liters === undefined ? null : convertVolume(quantities.liters, 'liter', volumeUnit),
-      ),
-      formatNumberCell(quantities.kilowattHours ?? null),
-      formatNumberCell(quantities.kilograms ?? null),
-      ...formatFillFlags(entry),
-      formatTextCell(entry.note),
-    ]);
+  function formatVolumeCell(liters: number | null): string {
+    return formatNumberCell(liters && convertVolume(liters, 'liter', volumeUnit));
   }
+
+  const cellFormatters: Record<string, (entry: HistoryEntry) => string> = {
+    Date: ({ date }) => date,
+    Vehicle: () => formatTextCell(vehicle.nickname),
+    Category: ({ category }) =>
+      category === 'reading' ? 'Odometer reading' : EXPENSE_CATEGORY_LABELS[category],
+    Title: ({ jobs }) => formatTextCell(jobs && jobs.join(JOB_SEPARATOR)),
+    Amount: ({ amountHundredths }) => formatAmountCell(amountHundredths),
+    Currency: ({ currency }) => currency,
+    [`Odometer (${vehicle.odometerUnit})`]: ({ odometer }) => formatNumberCell(odometer),
+    [`Volume (${VOLUME_UNIT_NAMES[volumeUnit]})`]: (entry) => formatVolumeCell(findQuantity(entry, 'liters')),
+    'Energy (kWh)': (entry) => formatNumberCell(findQuantity(entry, 'kilowattHours')),
+    'Fuel weight (kg)': (entry) => formatNumberCell(findQuantity(entry, 'kilograms')),
+    'Full tank': (entry) => formatFillFlag(entry, entry.isFullTank),
+    'Missed fill': (entry) => formatFillFlag(entry, entry.hasMissedFill),
+    'Fuel type': ({ energyType }) => formatEnergyType(energyType),
+    Note: ({ note }) => formatTextCell(note),
+    Workshop: ({ workshop }) => formatTextCell(workshop),
+    [`Trip distance (${vehicle.odometerUnit})`]: ({ tripDistance }) => formatNumberCell(tripDistance),
+    'Odometer confirmed': ({ isOdometerConfirmed }) => (isOdometerConfirmed ? 'Yes' : ''),
+    'Vehicle fuel': () => FUEL_TYPE_LABELS[vehicle.fuelType],
+  };
+  const rows = [
+    Object.keys(cellFormatters),
+    ...entries.map((entry) => Object.values(cellFormatters).map((formatCell) => formatCell(entry))),
+  ];
   return BYTE_ORDER_MARK + rows.map((cells) => `${cells.join(delimiter)}\r\n`).join('');
 }

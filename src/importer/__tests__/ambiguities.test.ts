@@ -10,8 +10,8 @@ function createFills(headers: string, getCells: (liters: number, index: number) 
   ];
 }
 
-function listPrompts(lines: string[]) {
-  return previewLines(lines).questions.map(({ prompt }) => prompt);
+async function listPrompts(lines: string[]) {
+  return (await previewLines(lines)).questions.map(({ prompt }) => prompt);
 }
 
 describe('a price column', () => {
@@ -26,8 +26,8 @@ describe('a price column', () => {
       'in pence when the other totals prove it',
       createFills('PPL,Total', (liters, index) => `150,${index ? (liters * 1.5).toFixed(2) : ''}`),
     ],
-  ])('is %s', (_name, lines) => {
-    const { rows, questions } = previewLines(lines);
+  ])('is %s', async (_name, lines) => {
+    const { rows, questions } = await previewLines(lines);
 
     expect([rows[0].amountHundredths, questions]).toEqual([6180, []]);
   });
@@ -42,12 +42,12 @@ describe('a price column', () => {
       createFills('Cost,Total', (_, index) => `50,${50 * (index + 1)}`),
       'Which column has the total paid?',
     ],
-  ])('is asked about when %s', (_name, lines, prompt) => {
-    expect(listPrompts(lines)).toEqual([prompt]);
+  ])('is asked about when %s', async (_name, lines, prompt) => {
+    expect(await listPrompts(lines)).toEqual([prompt]);
   });
 
-  it('follows the answer', () => {
-    const { rows, questions } = previewWithChoices(
+  it('follows the answer', async () => {
+    const { rows, questions } = await previewWithChoices(
       createFills('Price/L', () => 150),
       ['Unit price in pence or cents'],
     );
@@ -61,16 +61,16 @@ describe('a mileage column', () => {
     ['the odometer when it is large', (index: number) => 50_000 + index * 400, 50_000],
     ['the odometer of a new car when it rises', (index: number) => 10 + index * 300, 10],
     ['the trip distance when it goes up and down', (index: number) => 300 + (index % 2) * 80, null],
-  ])('is %s', (_name, getMileage, odometer) => {
-    const { rows, questions } = previewLines(
+  ])('is %s', async (_name, getMileage, odometer) => {
+    const { rows, questions } = await previewLines(
       createFills('Total,Mileage', (_, index) => `50,${getMileage(index)}`),
     );
 
     expect([rows[0].odometer, questions]).toEqual([odometer, []]);
   });
 
-  it('is asked about when two small values fit both meanings', () => {
-    expect(listPrompts(['Date,Total,Mileage', '2026-03-10,50,310', '2026-03-20,50,420'])).toEqual([
+  it('is asked about when two small values fit both meanings', async () => {
+    expect(await listPrompts(['Date,Total,Mileage', '2026-03-10,50,310', '2026-03-20,50,420'])).toEqual([
       'What is in the column “Mileage”?',
     ]);
   });
@@ -79,8 +79,8 @@ describe('a mileage column', () => {
 describe('the date order', () => {
   const AMBIGUOUS_LINES = ['Date,Total', '01/02/2026,10', '03/04/2026,10'];
 
-  it('comes from the whole column', () => {
-    expect(previewLines([...AMBIGUOUS_LINES, '25/04/2026,10'])).toMatchObject({
+  it('comes from the whole column', async () => {
+    expect(await previewLines([...AMBIGUOUS_LINES, '25/04/2026,10'])).toMatchObject({
       dateOrder: 'dayFirst',
       questions: [],
     });
@@ -90,50 +90,52 @@ describe('the date order', () => {
     ['both orders fit', AMBIGUOUS_LINES],
     ['the dates disagree', ['Date,Total', '25/04/2026,10', '26/04/2026,10', '04/27/2026,10']],
     ['a two-digit year can come first', ['Date,Total', '24-03-15,10', '24-04-18,10']],
-  ])('is asked about when %s', (_name, lines) => {
-    expect(listPrompts(lines)).toEqual(['How are the dates written?']);
+  ])('is asked about when %s', async (_name, lines) => {
+    expect(await listPrompts(lines)).toEqual(['How are the dates written?']);
   });
 
   it.each([
     ['Day first', '2026-02-01'],
     ['Month first', '2026-01-02'],
-  ])('follows the answer %s', (choiceLabel, date) => {
-    expect(previewWithChoices(AMBIGUOUS_LINES, [choiceLabel]).rows[0].date).toBe(date);
+  ])('follows the answer %s', async (choiceLabel, date) => {
+    expect((await previewWithChoices(AMBIGUOUS_LINES, [choiceLabel])).rows[0].date).toBe(date);
   });
 });
 
 describe('an amount such as 25.000', () => {
-  it('is grouped when another column has decimal commas', () => {
-    expect(previewLines(['Date;Liters;Total', '2026-03-10;30,5;25.000'])).toMatchObject({
+  it('is grouped when another column has decimal commas', async () => {
+    expect(await previewLines(['Date;Liters;Total', '2026-03-10;30,5;25.000'])).toMatchObject({
       rows: [{ amountHundredths: 2_500_000 }],
       questions: [],
     });
   });
 
-  it('is decimal when its own column has decimal points', () => {
+  it('is decimal when its own column has decimal points', async () => {
     expect(
-      previewLines(['Date,Total', '2026-03-10,25.005', '2026-03-11,12.5']).rows[0].amountHundredths,
+      (await previewLines(['Date,Total', '2026-03-10,25.005', '2026-03-11,12.5'])).rows[0].amountHundredths,
     ).toBe(2501);
   });
 
-  it('is otherwise read as the owner answers', () => {
-    const { rows } = previewWithChoices(['Date,Total', '2026-03-10,25.000'], ['Decimal comma']);
+  it('is otherwise read as the owner answers', async () => {
+    const { rows } = await previewWithChoices(['Date,Total', '2026-03-10,25.000'], ['Decimal comma']);
 
     expect(rows[0].amountHundredths).toBe(2_500_000);
   });
 });
 
-it('asks for each essential column when the headers are in an unknown language', () => {
+it('asks for each essential column of numbers when the headers are in an unknown language', async () => {
   const lines = ['Kuupäev,Läbisõit,Kogus,Maksumus', '2026-03-10,50000,40,60'];
 
-  expect(previewWithChoices(lines, ['Kuupäev', 'Maksumus', 'Kogus', 'Läbisõit'])).toMatchObject({
+  expect(await previewWithChoices(lines, ['Maksumus', 'Kogus', 'Läbisõit'])).toMatchObject({
     questions: [],
     rows: [{ date: '2026-03-10', category: 'fuel', odometer: 50_000, quantity: 40, amountHundredths: 6000 }],
   });
 });
 
-it('needs confirmation only of the units that the file does not state', () => {
-  expect(previewLines(['Date,Odometer (mi),Gallons,Total', '2026-03-10,50000,10,35']).units).toMatchObject({
+it('needs confirmation only of the units that the file does not state', async () => {
+  expect(
+    (await previewLines(['Date,Odometer (mi),Gallons,Total', '2026-03-10,50000,10,35'])).units,
+  ).toMatchObject({
     distanceUnit: { unit: 'mi', needsConfirmation: false },
     quantityUnit: { unit: 'usGallon', needsConfirmation: true },
     currency: { unit: 'EUR', needsConfirmation: true },

@@ -1,12 +1,11 @@
 import fc from 'fast-check';
-import { encodeLines, previewLines } from '../../../testing/importFiles';
-import { readSourceFile } from '../readSourceFile';
+import { previewLines } from '../../../testing/importFiles';
 
 const HEADER = 'Date,Odometer,Liters,Total,Note';
 const CLEAN_TEXT = `${HEADER}\n2026-01-31,44600,36.2,1064.10,Coast\n2026-02-14,45100,30.5,52.00,`;
 
-function readValues(text: string) {
-  const { rows, questions, skippedRows } = previewLines([text]);
+async function readValues(text: string) {
+  const { rows, questions, skippedRows } = await previewLines([text]);
   return {
     questions,
     skippedRows,
@@ -51,8 +50,8 @@ it.each([
     CLEAN_TEXT.replace('2026-01-31', '31-Jan-26').replace('2026-02-14', '"Sat, February 14th, 2026"'),
   ],
   ['serial dates', CLEAN_TEXT.replace('2026-01-31', '46053').replace('2026-02-14', '46067.5')],
-])('reads the same rows from a file with %s', (_name, text) => {
-  expect(readValues(text)).toEqual({
+])('reads the same rows from a file with %s', async (_name, text) => {
+  expect(await readValues(text)).toEqual({
     questions: [],
     skippedRows: [],
     rows: [
@@ -71,24 +70,30 @@ it.each([
   ['2026-01-01,1,1,1000000.01,', 'The amount is over the limit of 1 million.'],
   ['2026-01-01,1,36,2,64,10,', 'It has more values than the header has columns.'],
   ['2026-01-01,,,,', 'It has no price and no odometer.'],
-])('skips the row %s with its reason', (line, reason) => {
-  expect(previewLines([HEADER, line]).skippedRows).toMatchObject([{ lineNumber: 2, reason }]);
+])('skips the row %s with its reason', async (line, reason) => {
+  expect((await previewLines([HEADER, line])).skippedRows).toMatchObject([{ lineNumber: 2, reason }]);
 });
 
-it('counts blank lines and line breaks inside quotes in a line number', () => {
-  const { skippedRows } = previewLines([HEADER, '', '2026-01-31,1,1,10,"First', 'second"', 'Total,,,10,']);
+it('counts blank lines and line breaks inside quotes in a line number', async () => {
+  const { skippedRows } = await previewLines([
+    HEADER,
+    '',
+    '2026-01-31,1,1,10,"First',
+    'second"',
+    'Total,,,10,',
+  ]);
 
   expect(skippedRows).toMatchObject([{ lineNumber: 5 }]);
 });
 
-it('reads quotes that are escaped with a backslash in a note of two lines', () => {
-  const { rows } = previewLines([HEADER, '2026-01-31,1,1,10,"First', 'the \\"second\\""']);
+it('reads quotes that are escaped with a backslash in a note of two lines', async () => {
+  const { rows } = await previewLines([HEADER, '2026-01-31,1,1,10,"First', 'the \\"second\\""']);
 
   expect(rows).toMatchObject([{ note: 'First\nthe "second"' }]);
 });
 
-it('keeps a row whose odometer is unreadable, with a warning', () => {
-  expect(previewLines([HEADER, '2026-01-31,#REF!,36,60,']).rows).toMatchObject([
+it('keeps a row whose odometer is unreadable, with a warning', async () => {
+  expect((await previewLines([HEADER, '2026-01-31,#REF!,36,60,'])).rows).toMatchObject([
     {
       amountHundredths: 6000,
       odometer: null,
@@ -97,36 +102,27 @@ it('keeps a row whose odometer is unreadable, with a warning', () => {
   ]);
 });
 
-it('skips the rows of the 31st vehicle', () => {
+it('skips the rows of the 31st vehicle', async () => {
   const lines = Array.from({ length: 31 }, (_, index) => `2026-01-31,10,Car ${index}`);
 
-  expect(previewLines(['Date,Total,Vehicle', ...lines]).skippedRows).toMatchObject([{ lineNumber: 32 }]);
+  expect((await previewLines(['Date,Total,Vehicle', ...lines])).skippedRows).toMatchObject([
+    { lineNumber: 32 },
+  ]);
 });
 
-it.each([
-  ['Latin-1', Buffer.from('Datum;Währung\n', 'latin1'), 'notUtf8'],
-  ['UTF-16', Buffer.from(`\uFEFF${CLEAN_TEXT}`, 'utf16le'), 'notUtf8'],
-  ['over 20 MB', new Uint8Array(20 * 1024 ** 2 + 1), 'tooLarge'],
-  ['headerless', encodeLines(['2026-01-31,44600,36.2,64.10']), 'noHeader'],
-  ['only a header', encodeLines([HEADER]), 'noRows'],
-  ['empty', new Uint8Array(), 'noRows'],
-])('refuses a file that is %s', (_name, bytes, code) => {
-  expect(() => readSourceFile(bytes)).toThrow(expect.objectContaining({ code }));
-});
-
-it('lists every data line as either a row or a skipped row', () => {
+it('lists every data line as either a row or a skipped row', async () => {
   const cell = fc.oneof(
     fc.string({ maxLength: 8 }),
     fc.double().map(String),
     fc.constantFrom('1,234', '12.5', ''),
   );
-  fc.assert(
-    fc.property(fc.array(fc.tuple(cell, cell, cell), { minLength: 1 }), (csvRows) => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.tuple(cell, cell, cell), { minLength: 1 }), async (csvRows) => {
       const lines = csvRows.map((cells) =>
         ['2026-01-31', ...cells.map((text) => `"${text.replaceAll('"', '""')}"`)].join(),
       );
 
-      const { rows, skippedRows } = previewLines([HEADER, ...lines]);
+      const { rows, skippedRows } = await previewLines([HEADER, ...lines]);
 
       expect(rows.length + skippedRows.length).toBe(lines.length);
     }),

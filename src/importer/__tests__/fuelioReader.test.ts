@@ -3,8 +3,8 @@ import { previewLines } from '../../../testing/importFiles';
 const LOG_HEADER =
   'Data,Odo (mi),Fuel (litres),Full,Price (optional),Notes (optional),Missed,TankNumber,VolumePrice,ExcludeDistance';
 
-function previewFuelio({ log = [] as string[], costs = [] as string[], tankType = 200, fuelUnit = 2 }) {
-  return previewLines([
+async function previewFuelio({ log = [] as string[], costs = [] as string[], tankType = 200, fuelUnit = 2 }) {
+  return await previewLines([
     '"## Vehicle"',
     'Name,DistUnit,FuelUnit,VIN,Make,Model,Year,Tank1Type,FuelUnitTank2',
     `Van,1,${fuelUnit},unknown,Ford,Transit,2018,${tankType},0`,
@@ -24,8 +24,8 @@ function previewFuelio({ log = [] as string[], costs = [] as string[], tankType 
   ]);
 }
 
-it('reads a fill in the units of the vehicle section', () => {
-  const { rows } = previewFuelio({
+it('reads a fill in the units of the vehicle section', async () => {
+  const { rows } = await previewFuelio({
     log: ['"2026-03-10 08:15","50000.0","9.5","0","61.2","Motorway","1","1","6.44","0"'],
   });
 
@@ -44,8 +44,8 @@ it('reads a fill in the units of the vehicle section', () => {
   ]);
 });
 
-it('describes the new vehicle, without its invalid VIN', () => {
-  const { plans } = previewFuelio({ log: ['2026-03-10,50000,9,1,60,,0,1,0,0'] });
+it('describes the new vehicle, without its invalid VIN', async () => {
+  const { plans } = await previewFuelio({ log: ['2026-03-10,50000,9,1,60,,0,1,0,0'] });
 
   expect(plans[0].target).toMatchObject({
     nickname: 'Van',
@@ -59,48 +59,52 @@ it('describes the new vehicle, without its invalid VIN', () => {
 
 it.each([
   [
-    'the second tank as a secondary fuel',
+    'an unnamed second tank as a second fuel',
     '2026-03-10,50000,9,1,60,,0,2,0,0',
-    { isSecondaryFuel: true, quantityUnit: 'liter' },
+    { energyType: 'secondFuel', quantityUnit: 'liter' },
   ],
   [
     'an excluded distance as an interval without economy',
     '2026-03-10,50000,9,1,60,,0,1,0,120',
-    { hasMissedFill: true },
+    { restartsEconomy: true },
   ],
   [
     'an unknown Full code as a partial fill',
     '2026-03-10,50000,9,2,60,,0,1,0,0',
     { isFullTank: false, warnings: [expect.stringContaining('“2”')] },
   ],
-])('reads %s', (_name, line, expectedRow) => {
-  expect(previewFuelio({ log: [line] }).rows).toMatchObject([expectedRow]);
+])('reads %s', async (_name, line, expectedRow) => {
+  expect((await previewFuelio({ log: [line] })).rows).toMatchObject([expectedRow]);
 });
 
-it('reads the fills of an electric vehicle as kWh', () => {
-  const { plans } = previewFuelio({ log: ['2026-03-10,50000,42,1,12,,0,1,0,0'], tankType: 600 });
+it('reads the fills of an electric vehicle as kWh', async () => {
+  const { plans } = await previewFuelio({ log: ['2026-03-10,50000,42,1,12,,0,1,0,0'], tankType: 600 });
 
   expect(plans[0].entries).toMatchObject([{ energyType: 'electricity', quantity: 42 }]);
 });
 
-it('reads a tank in kilograms as a CNG vehicle', () => {
-  const { plans } = previewFuelio({ log: ['2026-03-10,50000,14,1,20,,0,1,0,0'], tankType: 500, fuelUnit: 4 });
+it('reads a tank in kilograms as a CNG vehicle', async () => {
+  const { plans } = await previewFuelio({
+    log: ['2026-03-10,50000,14,1,20,,0,1,0,0'],
+    tankType: 500,
+    fuelUnit: 4,
+  });
 
   expect(plans).toMatchObject([
     { target: { fuelType: 'cng' }, entries: [{ energyType: 'cng', quantity: 14 }] },
   ]);
 });
 
-it('maps built-in cost types by id and the owner’s own by name', () => {
-  const { rows } = previewFuelio({
+it('maps built-in cost types by id and the owner’s own by name', async () => {
+  const { rows } = await previewFuelio({
     costs: ['Airport,2026-03-10,0,5,,30,2011-01-01,0,0', 'Yearly,2026-03-11,0,32,,180,2011-01-01,0,0'],
   });
 
   expect(rows).toMatchObject([{ category: 'parking', odometer: null }, { category: 'tax' }]);
 });
 
-it('skips templates and income', () => {
-  const { skippedRows } = previewFuelio({
+it('skips templates and income', async () => {
+  const { skippedRows } = await previewFuelio({
     costs: ['Garage,2026-03-10,0,5,,30,2011-01-01,1,0', 'Car pool,2026-03-11,0,5,,15,2011-01-01,0,1'],
   });
 
@@ -110,15 +114,15 @@ it('skips templates and income', () => {
   ]);
 });
 
-it('lists the fills below a stray marker as skipped', () => {
-  const { skippedRows } = previewFuelio({ log: ['# Holiday', '2026-03-10,50000,9,1,60,,0,1,0,0'] });
+it('lists the fills below a stray marker as skipped', async () => {
+  const { skippedRows } = await previewFuelio({ log: ['# Holiday', '2026-03-10,50000,9,1,60,,0,1,0,0'] });
 
   expect(skippedRows).toMatchObject([{ lineNumber: 7 }]);
 });
 
-it('recognizes a log that was saved without section markers', () => {
-  expect(previewLines([LOG_HEADER, '2026-03-10,50000,40,1,60,,0,2,1.5,0'])).toMatchObject({
+it('recognizes a log that was saved without section markers', async () => {
+  expect(await previewLines([LOG_HEADER, '2026-03-10,50000,40,1,60,,0,2,1.5,0'])).toMatchObject({
     appName: 'Fuelio',
-    rows: [{ distanceUnit: 'mi', quantityUnit: 'liter', isSecondaryFuel: true }],
+    rows: [{ distanceUnit: 'mi', quantityUnit: 'liter', energyType: 'secondFuel' }],
   });
 });

@@ -12,6 +12,16 @@ it.each([
   ['kWh', 'energy'],
   ['Fuel (l/100km)', 'ignored'],
   ['Cost per mile', 'ignored'],
+  ['l / day', 'ignored'],
+  ['kg co2 / year', 'ignored'],
+  ['miles / gallon', 'ignored'],
+  ['€ per month', 'ignored'],
+  ['Off-Peak %', 'ignored'],
+  ['Duration (h)', 'ignored'],
+  ['Volume / L', 'quantity'],
+  ['Odometer / km', 'odometer'],
+  ['Total kWh', 'energy'],
+  ['Date (day/month/year)', 'date'],
   ['Price/Barrel', undefined],
   ['BC-Spritmenge', undefined],
 ])('gives the header %s the meaning %s', (header, meaning) => {
@@ -35,7 +45,7 @@ it.each([
       '50100,2.00,2026-03-11,expense,parking',
     ],
     [
-      { category: 'service', title: 'Engine oil, air filter', amountHundredths: 8000 },
+      { category: 'service', jobs: ['Engine oil', 'Air filter'], amountHundredths: 8000 },
       { category: 'parking' },
     ],
   ],
@@ -48,7 +58,7 @@ it.each([
     ],
     [
       { category: 'fuel', odometer: 50_000, isFullTank: false },
-      { title: 'Clutch', amountHundredths: 120_000 },
+      { jobs: ['Clutch'], amountHundredths: 120_000 },
     ],
   ],
   [
@@ -61,8 +71,8 @@ it.each([
     ],
     [
       { isFullTank: true, hasMissedFill: true },
-      { isFullTank: false, isSecondaryFuel: false, note: '"Alt"; teuer' },
-      { isSecondaryFuel: true, currency: 'CHF' },
+      { isFullTank: false, energyType: 'diesel', note: '"Alt"; teuer' },
+      { energyType: 'adblue', currency: 'CHF' },
     ],
   ],
   [
@@ -80,7 +90,10 @@ it.each([
       '13.03.2026;50000;300;14,2;18,65;EUR;1;13',
       '14.03.2026;50100;100;9,5;16,20;EUR;1;7',
     ],
-    [{ energyType: 'cng', quantity: 14.2 }, { quantity: 9.5 }],
+    [
+      { energyType: 'cng', quantity: 14.2 },
+      { energyType: 'petrol', quantity: 9.5 },
+    ],
   ],
   [
     'LubeLogger fuel',
@@ -96,7 +109,7 @@ it.each([
     [
       {
         category: 'service',
-        title: 'Fuel pump',
+        jobs: ['Fuel pump'],
         note: 'Warranty',
         amountHundredths: 22_307,
         currency: 'EUR',
@@ -132,7 +145,7 @@ it.each([
     ],
     [
       { date: '2026-03-02', category: 'fuel', isFullTank: false },
-      { title: 'Battery' },
+      { jobs: ['Battery'] },
       { category: 'reading', odometer: 50_200 },
     ],
   ],
@@ -170,17 +183,16 @@ it.each([
     ['Date,Liters,Total', '2026-03-10,4050,60'],
     [{ quantity: null, warnings: [expect.stringContaining('4050')] }],
   ],
-])('reads %s', (_name, lines, expectedEntries) => {
-  expect(previewLines(lines)).toMatchObject({ questions: [], plans: [{ entries: expectedEntries }] });
+])('reads %s', async (_name, lines, expectedEntries) => {
+  expect(await previewLines(lines)).toMatchObject({ questions: [], plans: [{ entries: expectedEntries }] });
 });
 
-it('keeps a description that is too long for a title in the notes', () => {
+it('keeps a description that is too long for a title in the notes', async () => {
   const description = 'Timing belt and water pump '.repeat(4).trim();
 
-  const [{ title, note }] = previewLines([
-    'Date,Odometer,Service,Total',
-    `2026-03-10,50000,${description},600`,
-  ]).rows;
+  const [{ jobs, note }] = (
+    await previewLines(['Date,Odometer,Service,Total', `2026-03-10,50000,${description},600`])
+  ).rows;
 
-  expect([title?.length, note]).toEqual([80, description]);
+  expect([jobs[0].length, note]).toEqual([80, description]);
 });

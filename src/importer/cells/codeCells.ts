@@ -2,8 +2,8 @@ import { indexSynonyms, toKey } from '../../domain/common/words';
 import valueSynonyms from '../data/valueSynonyms.json';
 import { parseSmallNumber } from './numberCells';
 
-/** `restart` is a full tank whose preceding interval cannot be measured. */
-type Flag = 'yes' | 'no' | 'partial' | 'restart';
+/** The meaning of a yes/no cell. `restart` marks a full tank for which the fuel used since the previous one is unknown. */
+export type Flag = 'yes' | 'no' | 'partial' | 'restart';
 
 const FLAGS_BY_KEY = indexSynonyms(valueSynonyms.flags);
 const CHECK_MARK_PATTERN = /^[✓✔✅☑]/;

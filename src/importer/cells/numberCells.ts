@@ -1,6 +1,6 @@
 import { parseNumberInput } from '../../domain/common/numberInput';
 import { isUnitWord } from '../../domain/common/unitNames';
-import { splitWords } from '../../domain/common/words';
+import { normalizeText, splitWords } from '../../domain/common/words';
 
 export type DecimalSeparator = '.' | ',';
 
@@ -11,10 +11,14 @@ export interface NumberCell {
   provenSeparator: DecimalSeparator | null;
   /** The separator of text such as `1,234`, which is either decimal or grouping. */
   ambiguousSeparator: DecimalSeparator | null;
+  /** The text around the digits, which can name a unit or a currency. */
+  unitText: string;
 }
 
 const MAX_NUMBER_LENGTH = 40;
-const PLACEHOLDER_PATTERN = /^([$€£]?\s*[-–—?]*|n\/?a|nan|null|none|free)$/i;
+const PLACEHOLDER_KEYS = ['', 'na', 'nan', 'null', 'none', 'free', 'unknown', 'tbd'];
+/** Digits with an optional fraction whose separator cannot be a group separator, as most cells are written. */
+const PLAIN_NUMBER_PATTERN = /^\d+(?:([.,])(?:\d\d?|\d{4,}))?$/;
 /** Captures the prefix, the digits, the exponent and the suffix. */
 const NUMBER_PATTERN = /^(\D*?)((?:(?<![a-z])[.,])?\d[\d.,'’ ]*?)(?:e([+-]?\d{1,2}))?(\D*)$/i;
 
@@ -22,18 +26,42 @@ export function getOtherSeparator(separator: DecimalSeparator): DecimalSeparator
   return separator === '.' ? ',' : '.';
 }
 
-/** Returns whether `cell` is empty or a placeholder for no value, such as `n/a`. */
+/** Returns whether `cell` is empty or a placeholder for no value, such as `n/a` or `-- kWh`. */
 export function isBlankCell(cell: string): boolean {
-  return PLACEHOLDER_PATTERN.test(cell);
+  return (
+    cell === '' ||
+    PLACEHOLDER_KEYS.includes(
+      splitWords(cell)
+        .filter((word) => !isUnitWord(word))
+        .join(''),
+    )
+  );
+}
+
+function createNumberCell(
+  value: number,
+  provenSeparator: DecimalSeparator | null,
+  unitText = '',
+): NumberCell {
+  return { values: { '.': value, ',': value }, provenSeparator, ambiguousSeparator: null, unitText };
 }
 
 /** Parses a number with an optional sign, exponent, currency and unit. Any other text gives null. */
 export function parseNumberCell(cell: string): NumberCell | null {
   if (cell === '' || cell.length > MAX_NUMBER_LENGTH) return null;
+  const plainMatch = PLAIN_NUMBER_PATTERN.exec(cell);
+  if (plainMatch)
+    return createNumberCell(
+      Number(cell.replace(',', '.')),
+      (plainMatch[1] ?? null) as DecimalSeparator | null,
+    );
+
   const [, prefix = '', digits = '', exponent, suffix = ''] =
-    NUMBER_PATTERN.exec(cell.normalize('NFKC')) ?? [];
+    NUMBER_PATTERN.exec(normalizeText(cell, 'NFKC')) ?? [];
+  if (digits === '') return null;
   const result = parseNumberInput(digits);
-  if (result.status === 'invalid' || !splitWords(`${prefix} ${suffix}`.trim()).every(isUnitWord)) return null;
+  const unitText = `${prefix} ${suffix}`.trim();
+  if (result.status === 'invalid' || !splitWords(unitText).every(isUnitWord)) return null;
 
   const sign = /[-−–(]/.test(prefix) || suffix === '-' ? -1 : 1;
   const toValue = (mantissa: number): number =>
@@ -50,27 +78,30 @@ export function parseNumberCell(cell: string): NumberCell | null {
           : { '.': groupedValue, ',': decimalValue },
       provenSeparator: null,
       ambiguousSeparator: lastSeparator,
+      unitText,
     };
   }
 
   const value = toValue(result.status === 'ambiguous' ? result.decimalValue : result.value);
   if (Number.isNaN(value)) return null;
   const isGrouping = lastSeparator !== null && separators.at(-2) === lastSeparator;
-  return {
-    values: { '.': value, ',': value },
-    provenSeparator: isGrouping ? getOtherSeparator(lastSeparator) : lastSeparator,
-    ambiguousSeparator: null,
-  };
+  return createNumberCell(value, isGrouping ? getOtherSeparator(lastSeparator) : lastSeparator, unitText);
 }
 
-/** Parses a number that is expected to be below 1,000, so that `11,308` is 11.308. */
-export function parseSmallNumber(cell: string): number | null {
-  const number = parseNumberCell(cell);
+/** Returns the value of a `number` that is expected to be below 1,000, so that `11,308` is 11.308. */
+export function getSmallValue(number: NumberCell | null): number | null {
   return number && number.values[number.ambiguousSeparator ?? '.'];
 }
 
-/** Parses a number that is expected to have few decimals, so that `44.600` is 44600. */
-export function parseLargeNumber(cell: string): number | null {
-  const number = parseNumberCell(cell);
+/** Returns the value of a `number` that is expected to have under three decimals, so that `44.600` is 44600. */
+export function getLargeValue(number: NumberCell | null): number | null {
   return number && number.values[getOtherSeparator(number.ambiguousSeparator ?? '.')];
+}
+
+export function parseSmallNumber(cell: string): number | null {
+  return getSmallValue(parseNumberCell(cell));
+}
+
+export function parseLargeNumber(cell: string): number | null {
+  return getLargeValue(parseNumberCell(cell));
 }

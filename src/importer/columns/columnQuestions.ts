@@ -1,8 +1,8 @@
-import { isDateText } from '../../domain/common/dateText';
 import { joinDetails } from '../../domain/common/text';
 import { parseSmallNumber } from '../cells/numberCells';
 import { assignColumn, type ImportAnswers, type Question } from '../importAnswers';
 import {
+  FILL_QUANTITY_FIELDS,
   getCell,
   hasAnyField,
   listColumnCells,
@@ -10,6 +10,7 @@ import {
   type Field,
   type SourceTable,
 } from '../sourceFile';
+import { classifyDistances, findUnitPriceField, hasDates, hasSmallValues, type Table } from './columnValues';
 
 /** The fields that the owner can assign to a column. */
 export const FIELD_LABELS: Partial<Record<Field, string>> = {
@@ -25,8 +26,10 @@ export const FIELD_LABELS: Partial<Record<Field, string>> = {
   fullTank: 'Full tank',
   partialFill: 'Partial fill-up',
   missedFill: 'Missed fill-up',
+  fuelName: 'Fuel type',
   category: 'Category',
   title: 'Description',
+  location: 'Station or workshop',
   note: 'Note',
   currency: 'Currency code',
   vehicle: 'Vehicle name',
@@ -36,22 +39,38 @@ const SAMPLE_ROW_COUNT = 50;
 const SAMPLE_CELL_COUNT = 3;
 const MAX_SAMPLE_CELL_LENGTH = 24;
 
+/** A field that the owner is asked for when no header names it and an unrecognized column could hold it. */
 interface EssentialField {
   field: Field;
-  /** The fields that make it unnecessary. */
+  /** The question is not asked when the table has one of these fields. */
   substitutes: Field[];
-  fitsCell: (cell: string) => boolean;
+  canHoldField: (table: Table, columnIndex: number) => boolean;
 }
 
-function isNonZeroNumber(cell: string): boolean {
-  return Boolean(parseSmallNumber(cell));
+function hasNumbers({ rows }: Table, columnIndex: number): boolean {
+  return listColumnCells(rows, columnIndex).some((cell) => !cell.includes('%') && parseSmallNumber(cell));
+}
+
+/** In a table with a unit price and a quantity, only a column that is close to their product can be the total. */
+function canHoldTotal(table: Table, columnIndex: number): boolean {
+  const priceIndex = table.columns.unitPrice ?? table.columns.unitPriceCents;
+  if (priceIndex === undefined || !hasAnyField(table.columns, FILL_QUANTITY_FIELDS))
+    return hasNumbers(table, columnIndex);
+  return (
+    findUnitPriceField({ ...table, columns: { ...table.columns, total: columnIndex } }, priceIndex) !==
+    undefined
+  );
+}
+
+function canHoldOdometer(table: Table, columnIndex: number): boolean {
+  return !hasSmallValues(table, columnIndex) && classifyDistances(table, columnIndex)[0] === 'odometer';
 }
 
 const ESSENTIAL_FIELDS: EssentialField[] = [
-  { field: 'date', substitutes: ['day'], fitsCell: isDateText },
-  { field: 'total', substitutes: [], fitsCell: isNonZeroNumber },
-  { field: 'quantity', substitutes: ['energy', 'weight'], fitsCell: isNonZeroNumber },
-  { field: 'odometer', substitutes: ['tripDistance'], fitsCell: isNonZeroNumber },
+  { field: 'date', substitutes: ['day'], canHoldField: hasDates },
+  { field: 'total', substitutes: [], canHoldField: canHoldTotal },
+  { field: 'quantity', substitutes: ['energy', 'weight', 'serviceItems'], canHoldField: hasNumbers },
+  { field: 'odometer', substitutes: ['tripDistance'], canHoldField: canHoldOdometer },
 ];
 
 function listSampleCells({ rows }: SourceTable, columnIndex: number): string[] {
@@ -68,17 +87,19 @@ export function describeColumn(table: SourceTable, columnIndex: number): { label
   };
 }
 
-/** Returns the columns between which the owner must choose for a field; none when the field is settled. */
+/** Returns the indexes of the columns that the owner must choose between, or none when there is nothing to ask. */
 function listCandidateIndexes(
   table: SourceTable,
-  { field, substitutes, fitsCell }: EssentialField,
+  { field, substitutes, canHoldField }: EssentialField,
 ): number[] {
-  const { columns, otherTotalIndexes, unknownColumnIndexes } = table;
-  if (field === 'total' && columns.total !== undefined && otherTotalIndexes.length > 0)
-    return [columns.total, ...otherTotalIndexes];
+  const { columns, unknownColumnIndexes } = table;
+  const alternativeIndexes = table.alternativeIndexes[field] ?? [];
+  if (columns[field] !== undefined && alternativeIndexes.length > 0)
+    return [columns[field], ...alternativeIndexes];
   if (hasAnyField(columns, [field, ...substitutes])) return [];
+  const sample = { ...table, rows: table.rows.slice(0, SAMPLE_ROW_COUNT) };
   return unknownColumnIndexes.filter(
-    (index) => !Object.values(columns).includes(index) && listSampleCells(table, index).some(fitsCell),
+    (index) => !Object.values(columns).includes(index) && canHoldField(sample, index),
   );
 }
 

@@ -1,6 +1,15 @@
+import type { ReportProgress } from '../../lib/taskMonitor';
+import type { CellParsers } from '../cells/cellParsers';
 import { getOtherSeparator, parseNumberCell, type DecimalSeparator } from '../cells/numberCells';
 import type { ImportAnswers, Question } from '../importAnswers';
-import { FILL_QUANTITY_FIELDS, listFieldCells, type Field, type SourceTable } from '../sourceFile';
+import { mapInChunks } from '../rowProgress';
+import {
+  FILL_QUANTITY_FIELDS,
+  getCell,
+  listDistinctCells,
+  type Field,
+  type SourceTable,
+} from '../sourceFile';
 
 export const DECIMAL_SEPARATORS = ['.', ','] as const;
 export const DECIMAL_SEPARATOR_LABELS: Record<DecimalSeparator, string> = {
@@ -12,7 +21,7 @@ export const DECIMAL_SEPARATOR_LABELS: Record<DecimalSeparator, string> = {
 export interface DecimalSeparators {
   total: DecimalSeparator;
   unitPrice: DecimalSeparator;
-  /** Undefined when no reading has decimals, so that any separator groups digits. */
+  /** Undefined when no reading has decimals. Any separator in a reading is then a group separator. */
   odometer: DecimalSeparator | undefined;
 }
 
@@ -21,15 +30,33 @@ interface ColumnEvidence {
   ambiguousCell?: { text: string; separator: DecimalSeparator };
 }
 
-function collectEvidence(tables: SourceTable[], fields: Field[]): ColumnEvidence {
-  const provenSeparators = new Set<DecimalSeparator>();
-  let ambiguousCell: ColumnEvidence['ambiguousCell'];
-  for (const text of new Set(fields.flatMap((field) => listFieldCells(tables, field)))) {
-    const number = parseNumberCell(text);
-    if (number?.provenSeparator) provenSeparators.add(number.provenSeparator);
-    if (number?.ambiguousSeparator) ambiguousCell ??= { text, separator: number.ambiguousSeparator };
+/** What the numbers of each kind of column show about the decimal separator. */
+export type SeparatorEvidence = Record<'totals' | 'unitPrices' | 'quantities' | 'odometers', ColumnEvidence>;
+
+export async function collectSeparatorEvidence(
+  tables: SourceTable[],
+  parsers: CellParsers,
+  reportRows: ReportProgress,
+): Promise<SeparatorEvidence> {
+  async function collectEvidence(fields: Field[]): Promise<ColumnEvidence> {
+    const cells = listDistinctCells(tables, fields);
+    const numbers = await mapInChunks(cells, parsers.parseNumber, reportRows);
+    const ambiguousIndex = numbers.findIndex((number) => number?.ambiguousSeparator);
+    const separator = numbers[ambiguousIndex]?.ambiguousSeparator;
+    return {
+      provenSeparators: DECIMAL_SEPARATORS.filter((candidate) =>
+        numbers.some((number) => number?.provenSeparator === candidate),
+      ),
+      ambiguousCell: separator ? { text: getCell(cells, ambiguousIndex), separator } : undefined,
+    };
   }
-  return { provenSeparators: [...provenSeparators], ambiguousCell };
+
+  return {
+    totals: await collectEvidence(['total']),
+    unitPrices: await collectEvidence(['unitPrice', 'unitPriceCents']),
+    quantities: await collectEvidence(FILL_QUANTITY_FIELDS),
+    odometers: await collectEvidence(['odometer']),
+  };
 }
 
 function findOnlySeparator(separators: (DecimalSeparator | undefined)[]): DecimalSeparator | undefined {
@@ -49,24 +76,23 @@ function createQuestion(cell: string, answers: ImportAnswers): Question {
   };
 }
 
-/** Decides from the other numbers of the same column, then from those of the file, and otherwise asks. */
+/**
+ * Decides how text such as `1,234` is read: by the other numbers of its column, else by the other numbers of the file.
+ * When neither shows the decimal separator, it returns a question.
+ */
 export function detectDecimalSeparators(
-  tables: SourceTable[],
+  { totals, unitPrices, quantities, odometers }: SeparatorEvidence,
   answers: ImportAnswers,
 ): { separators: DecimalSeparators; questions: Question[] } {
-  const totals = collectEvidence(tables, ['total']);
-  const unitPrices = collectEvidence(tables, ['unitPrice', 'unitPriceCents']);
-  const quantities = collectEvidence(tables, FILL_QUANTITY_FIELDS);
-  const odometers = collectEvidence(tables, ['odometer']);
   const fileSeparator =
     findOnlySeparator([
       ...[totals, unitPrices, quantities, odometers].flatMap(({ provenSeparators }) => provenSeparators),
-      // No fill reaches 1,000, so a separator in a quantity is decimal.
+      // The quantity of a fill is below 1,000, so a separator in it cannot be a group separator.
       quantities.ambiguousCell?.separator,
     ]) ??
     (odometers.ambiguousCell && getOtherSeparator(odometers.ambiguousCell.separator));
 
-  // Totals rarely have three decimals, so only their own column can prove that they do.
+  // A total rarely has three decimals, so `fileSeparator` alone may not turn `25.000` into 25.
   const totalSeparator =
     findOnlySeparator(totals.provenSeparators) ??
     (fileSeparator === totals.ambiguousCell?.separator ? undefined : fileSeparator);

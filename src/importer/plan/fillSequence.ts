@@ -1,51 +1,44 @@
 import { compareByDate } from '../../domain/common/calendarDate';
-import { getMainEnergyType } from '../../domain/fuel/fuelType';
-import type { Vehicle } from '../../domain/vehicles/vehicle';
-import type { ImportRow, PlannedEntry, SkippedRow } from '../rows/importRow';
-import { compareEntries } from './entryOrder';
-import { findMostFrequent } from './findMostFrequent';
+import type { ImportRow, SkippedRow } from '../rows/importRow';
 
-/** Marks additives, and each fuel other than the most frequent one. Charges have a quantity field of their own. */
-export function markSecondaryFuels(rows: ImportRow[]): ImportRow[] {
-  const isTankFill = (row: ImportRow): boolean =>
-    row.category === 'fuel' && row.quantityUnit !== 'kilowattHour';
-  const fuelKinds = rows.filter(isTankFill).map(({ fuelKind }) => fuelKind);
-  const mainKind = findMostFrequent(fuelKinds.filter((kind) => kind !== 'additive'));
-  return rows.map((row) =>
-    isTankFill(row) && row.fuelKind !== mainKind ? { ...row, isSecondaryFuel: true } : row,
-  );
+function isFuelFill({ category, energyType }: ImportRow): boolean {
+  return category === 'fuel' && energyType !== 'adblue';
 }
 
-/** `entries` are in file order, which is all that orders the fills of one day that have no odometer. */
-export function sortOldestFirst(entries: PlannedEntry[]): PlannedEntry[] {
-  const fills = entries.filter(({ category }) => category === 'fuel');
-  const isNewestFirst = (fills[0]?.date ?? '') > (fills.at(-1)?.date ?? '');
-  return (isNewestFirst ? entries.toReversed() : [...entries]).sort(compareByDate);
+/**
+ * Sorts by date. Only the file's order shows the sequence of one day's fills that have no odometer, so `rows` of a file
+ * that lists the newest first are reversed before the stable sort.
+ */
+export function sortOldestFirst(rows: ImportRow[]): ImportRow[] {
+  const isNewestFirst = (rows.find(isFuelFill)?.date ?? '') > (rows.findLast(isFuelFill)?.date ?? '');
+  return (isNewestFirst ? rows.toReversed() : [...rows]).sort(compareByDate);
 }
 
-/** A skipped fill may have no date, so its successor is the later of the fills on the lines around it. */
-function listSkippedFillSuccessors(fills: PlannedEntry[], skippedRows: SkippedRow[]): PlannedEntry[] {
-  const lines = [...fills, ...skippedRows.filter(({ isFill }) => isFill)].sort(
+/**
+ * Marks the fill after each of `skippedFills` as following a missed one. A skipped fill may have no date, so its
+ * successor is the later of the two fills on the lines around it.
+ */
+export function markMissedFills(rows: ImportRow[], skippedFills: SkippedRow[]): ImportRow[] {
+  if (skippedFills.length === 0) return rows;
+  const lines = [...rows.filter(isFuelFill), ...skippedFills].sort(
     (first, second) => first.lineNumber - second.lineNumber,
   );
-  const successors: PlannedEntry[] = [];
-  let previousFill: PlannedEntry | undefined;
-  lines.forEach((line, index) => {
-    if ('reason' in line) return;
-    if (previousFill && previousFill !== lines[index - 1])
-      successors.push(compareEntries(previousFill, line) > 0 ? previousFill : line);
-    previousFill = line;
-  });
-  return successors;
-}
-
-/** Marks each fill of the main fuel that follows a skipped one. `entries` are oldest first. */
-export function markMissedFills(
-  entries: PlannedEntry[],
-  skippedRows: SkippedRow[],
-  vehicle: Pick<Vehicle, 'fuelType'>,
-): PlannedEntry[] {
-  const fills = entries.filter(({ energyType }) => energyType === getMainEnergyType(vehicle));
-  const successors = new Set(listSkippedFillSuccessors(fills, skippedRows));
-  return entries.map((entry) => (successors.has(entry) ? { ...entry, hasMissedFill: true } : entry));
+  const successors = new Set<ImportRow>();
+  // The fuel of a skipped fill is unknown, so each fuel's sequence is interrupted.
+  const previousFills = new Map<string, ImportRow>();
+  let skippedLineNumber = 0;
+  for (const line of lines) {
+    if ('reason' in line) {
+      skippedLineNumber = line.lineNumber;
+      continue;
+    }
+    const fuelKey = line.energyType ?? (line.quantityUnit === 'kilowattHour' ? 'electricity' : 'petrol');
+    const previousFill = previousFills.get(fuelKey);
+    if (previousFill && previousFill.lineNumber < skippedLineNumber) {
+      const order = compareByDate(previousFill, line) || (previousFill.odometer ?? 0) - (line.odometer ?? 0);
+      successors.add(order > 0 ? previousFill : line);
+    }
+    previousFills.set(fuelKey, line);
+  }
+  return rows.map((row) => (successors.has(row) ? { ...row, hasMissedFill: true } : row));
 }

@@ -1,6 +1,6 @@
-/** Returns the most frequent of `values`; of equally frequent ones, the first. */
+/** Returns the most frequent of `values`. In a tie it returns the one that occurs first. */
 export function findMostFrequent<Value>(values: Value[]): Value | undefined {
   const counts = new Map<Value, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  values.forEach((value) => counts.set(value, (counts.get(value) ?? 0) + 1));
   return [...counts].sort(([, firstCount], [, secondCount]) => secondCount - firstCount)[0]?.[0];
 }

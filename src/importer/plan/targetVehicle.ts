@@ -9,10 +9,13 @@ import {
   type VehicleDetails,
   type VehicleFields,
 } from '../../domain/vehicles/vehicleForm';
+import type { ImportAnswers } from '../importAnswers';
+import type { ParsedFile } from '../parseSourceFile';
 import { truncateText, type ImportRow } from '../rows/importRow';
-import { findDuplicates } from './duplicates';
+import { findDuplicates, type EntryIndex } from './duplicates';
 import { findMostFrequent } from './findMostFrequent';
 import type { ImportUnits } from './importUnits';
+import { toVehicleKey, type SourceVehicle } from './sourceVehicles';
 
 /** What the app holds before the import. */
 export interface ImportContext {
@@ -21,49 +24,76 @@ export interface ImportContext {
   today: CalendarDate;
 }
 
-/** The rows of one vehicle of the file. */
-export interface SourceVehicle {
-  name: string;
-  rows: ImportRow[];
+export interface IndexedHistory extends VehicleHistory {
+  entryIndex: EntryIndex;
 }
 
-/** Returns the same key for names that differ only in letter case, spacing or a final period. */
-export function toVehicleKey(name: string): string {
-  return name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\s|\.$/g, '');
+/** The vehicle that the rows of `source` go to. */
+export interface Target {
+  source: SourceVehicle;
+  /** Undefined for a new vehicle. */
+  history?: IndexedHistory;
+  /** Whether only a name or the active vehicle suggests `history`, so that the rows must also fit it. */
+  isGuess?: boolean;
+  /** What the file has that makes it necessary to ask the owner for the vehicle. */
+  conflict?: string;
 }
 
-export function groupRowsByVehicle(rows: ImportRow[]): SourceVehicle[] {
-  const vehiclesByKey = new Map<string, SourceVehicle>();
-  for (const row of rows) {
-    const key = toVehicleKey(row.vehicleName);
-    const vehicle = vehiclesByKey.get(key) ?? { name: row.vehicleName, rows: [] };
-    vehicle.rows.push(row);
-    vehiclesByKey.set(key, vehicle);
-  }
-  return [...vehiclesByKey.values()];
+const MAX_SAMPLE_ROW_COUNT = 300;
+/** This many stored entries with the date, amount and odometer of a row show that the file was imported before. */
+const MIN_MATCHING_READING_COUNT = 3;
+
+/** Returns at most `MAX_SAMPLE_ROW_COUNT` evenly spaced `rows`. */
+function sampleRows(rows: ImportRow[]): ImportRow[] {
+  const step = Math.ceil(rows.length / MAX_SAMPLE_ROW_COUNT);
+  return rows.filter((_, index) => index % step === 0);
+}
+
+function hasRows({ entryIndex }: IndexedHistory, rows: ImportRow[]): boolean {
+  const duplicates = [...findDuplicates(rows, entryIndex)];
+  const readingCount = duplicates.filter(
+    ({ odometer, amountHundredths }) => odometer && amountHundredths,
+  ).length;
+  return duplicates.length > rows.length / 2 || readingCount >= MIN_MATCHING_READING_COUNT;
 }
 
 /**
- * Returns the vehicle that has most of the rows already, else the one with the same name, else the active one
- * if the file has only one vehicle. Undefined means a new vehicle.
+ * Returns the vehicle that the owner chose, else one that has the rows already, else one with the same VIN, plate or
+ * name. A file that names no vehicle goes to the active one. Any other vehicle of the file is new.
  */
-export function findDefaultTarget(
-  { name, rows }: SourceVehicle,
-  { histories, settings }: ImportContext,
-  isOnlyVehicle: boolean,
-): VehicleHistory | undefined {
+export function findTarget(
+  source: SourceVehicle,
+  { sourceVehicles, vehicleFields = {} }: ParsedFile,
+  answers: ImportAnswers,
+  { histories, settings }: { histories: IndexedHistory[]; settings: Settings },
+): Target {
+  const vehicleId = answers.vehicleIds?.get(source.name);
+  if (vehicleId !== undefined)
+    return { source, history: histories.find(({ vehicle }) => vehicle.id === vehicleId) };
+
+  function findHistory(
+    field: 'vin' | 'plate' | 'nickname',
+    text: string | undefined,
+  ): IndexedHistory | undefined {
+    return histories.find(({ vehicle }) => text && toVehicleKey(vehicle[field] ?? '') === toVehicleKey(text));
+  }
+
+  const namedHistory =
+    findHistory('vin', vehicleFields.vin) ??
+    findHistory('plate', vehicleFields.plate) ??
+    findHistory('nickname', source.name);
+  const rows = sampleRows(source.rows);
+  const importedHistory = [namedHistory, ...histories].find((history) => history && hasRows(history, rows));
+  if (importedHistory) return { source, history: importedHistory };
+  if (namedHistory) return { source, history: namedHistory, isGuess: true };
+
   const activeVehicle = findActiveVehicle(
     histories.map(({ vehicle }) => vehicle),
     settings.activeVehicleId,
   );
-  return (
-    histories.find(({ entries }) => findDuplicates(rows, entries).size > rows.length / 2) ??
-    histories.find(({ vehicle }) => toVehicleKey(vehicle.nickname) === toVehicleKey(name)) ??
-    histories.find(({ vehicle }) => isOnlyVehicle && vehicle === activeVehicle)
-  );
+  if (!activeVehicle || sourceVehicles.length > 1) return { source };
+  if (source.name) return { source, conflict: 'a name that none of your vehicles has.' };
+  return { source, history: histories.find(({ vehicle }) => vehicle === activeVehicle), isGuess: true };
 }
 
 interface NewVehicleOptions {
@@ -71,22 +101,17 @@ interface NewVehicleOptions {
   vehicleFields?: Partial<VehicleFields>;
   units: ImportUnits;
   color: VehicleColor;
+  fuelType: FuelType;
   today: CalendarDate;
 }
 
-function inferFuelType(rows: ImportRow[], units: ImportUnits): FuelType {
-  const quantityUnits = rows.filter(({ quantity }) => quantity !== null).map(units.quantityUnit.getRowUnit);
-  const mainUnit = findMostFrequent(quantityUnits);
-  if (mainUnit === 'kilogram') return 'cng';
-  return mainUnit === 'kilowattHour' && new Set(quantityUnits).size === 1 ? 'electric' : 'petrol';
-}
-
 export function createVehicleDetails(
-  { name, rows }: SourceVehicle,
-  { vehicleFields = {}, units, color, today }: NewVehicleOptions,
+  source: SourceVehicle,
+  { vehicleFields = {}, units, color, fuelType, today }: NewVehicleOptions,
 ): VehicleDetails {
+  const rows = sampleRows(source.rows);
   const defaultFields: VehicleFields = {
-    nickname: truncateText(name || 'My car', MAX_NAME_LENGTH),
+    nickname: truncateText(source.name || 'My car', MAX_NAME_LENGTH),
     vin: '',
     make: '',
     model: '',
@@ -95,7 +120,7 @@ export function createVehicleDetails(
     odometer: '',
     color,
     bodyType: 'sedan',
-    fuelType: inferFuelType(rows, units),
+    fuelType,
     odometerUnit: findMostFrequent(rows.map(units.distanceUnit.getRowUnit)) ?? units.distanceUnit.unit,
     currency: findMostFrequent(rows.map(units.currency.getRowUnit)) ?? units.currency.unit,
   };

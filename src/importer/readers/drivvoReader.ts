@@ -41,11 +41,11 @@ function findSectionKind(section: Section): SpendingKind | 'vehicle' | undefined
   return listFuelIndexes(section).length > 1 ? 'fuel' : SECTION_KINDS_BY_KEY.get(toKey(section.name));
 }
 
-/** Rejects a section whose columns were moved, and a spreadsheet that only has a title such as `# Service`. */
+/** Returns false for a section whose columns were moved, and for a spreadsheet that merely has a title such as `# Service`. */
 function hasDrivvoLayout(section: Section): boolean {
   const kind = findSectionKind(section);
   if (!kind || kind === 'vehicle') return false;
-  // In any language, the headers of the further fuels show whether the columns have moved.
+  // A table this wide repeats the total's header at each of `FUEL_OFFSETS`, in any language, unless columns were moved.
   const lacksFurtherFuels =
     section.headers.length >= THREE_FUEL_COLUMN_COUNT && listFuelIndexes(section).length === 1;
   if (kind === 'fuel' && lacksFurtherFuels) return false;

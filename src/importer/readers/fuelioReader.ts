@@ -1,10 +1,11 @@
-import { isDateText } from '../../domain/common/dateText';
 import { findUnits, type QuantityUnit } from '../../domain/common/unitNames';
 import type { DistanceUnit } from '../../domain/common/units';
 import { toKey } from '../../domain/common/words';
 import type { ExpenseCategory } from '../../domain/expenses/expense';
-import type { FuelType } from '../../domain/fuel/fuelType';
+import type { EnergyType } from '../../domain/fuel/energyType';
+import { memoizeByText } from '../cells/cellParsers';
 import { toCode } from '../cells/codeCells';
+import { isDateCell } from '../cells/dateCells';
 import { parseSmallNumber } from '../cells/numberCells';
 import { findColumnIndex, mapNamedColumns } from '../columns/headerNames';
 import { getCell, type CsvRow, type SourceFile, type SourceRow, type SourceTable } from '../sourceFile';
@@ -17,16 +18,16 @@ const QUANTITY_UNITS: Record<number, QuantityUnit> = {
   2: 'ukGallon',
   4: 'kilogram',
 };
-/** By the hundreds of a fuel code. */
-const FUEL_TYPES: Record<number, FuelType> = {
+/** The key is Fuelio's fuel code divided by 100: the codes 100 to 199, for example, are grades of petrol. */
+const ENERGY_TYPES: Record<number, EnergyType> = {
   1: 'petrol',
   2: 'diesel',
   3: 'other',
-  4: 'other',
-  5: 'other',
-  6: 'electric',
+  4: 'lpg',
+  5: 'cng',
+  6: 'electricity',
 };
-/** The built-in cost types, whose names are translated. The owner's own types are matched by name. */
+/** Fuelio translates the names of its built-in cost types, so they are matched by id. Other types are matched by name. */
 const COST_CATEGORIES: Record<number, ExpenseCategory> = {
   1: 'service',
   2: 'service',
@@ -49,16 +50,17 @@ interface CellReader {
 }
 
 interface FuelioVehicle extends Pick<SourceFile, 'vehicleFields'> {
-  /** The properties that every row of the file shares. */
-  rowDefaults: Pick<SourceRow, 'vehicleName' | 'distanceUnit'>;
-  /** The unit of the first and of the second tank. */
-  tankUnits: (QuantityUnit | undefined)[];
+  name: string;
+  distanceUnit: DistanceUnit | undefined;
+  /** The fuel and the unit of the first and of the second tank. */
+  tanks: Pick<SourceRow, 'energyType' | 'quantityUnit'>[];
 }
 
 function createCellReader(section: Section | undefined): CellReader {
-  const keys = section?.headers.map(toKey) ?? [];
-  const readText: CellReader['readText'] = (row, name) => row?.cells[keys.indexOf(name.toLowerCase())] ?? '';
-  return { readText, readNumber: (row, name) => parseSmallNumber(readText(row, name)) ?? NaN };
+  const findIndex = memoizeByText((name) => findColumnIndex(section?.headers ?? [], name));
+  const parseNumber = memoizeByText(parseSmallNumber);
+  const readText: CellReader['readText'] = (row, name) => getCell(row?.cells ?? [], findIndex(name));
+  return { readText, readNumber: (row, name) => parseNumber(readText(row, name)) ?? NaN };
 }
 
 function hasHeaders({ headers }: Section, names: string[]): boolean {
@@ -78,7 +80,7 @@ function isCostSection(section: Section): boolean {
 }
 
 function canHoldSpending({ name, headers, rows }: Section): boolean {
-  const startsWithDatedRow = headers.length === 0 && rows[0]?.cells.some(isDateText) === true;
+  const startsWithDatedRow = headers.length === 0 && rows[0]?.cells.some(isDateCell) === true;
   return startsWithDatedRow || SPENDING_SECTION_KEYS.includes(toKey(name));
 }
 
@@ -86,42 +88,45 @@ function readVehicle(sections: Section[]): FuelioVehicle {
   const section = sections.find((candidate) => hasHeaders(candidate, ['DistUnit']));
   const row = section?.rows[0];
   const { readText, readNumber } = createCellReader(section);
-  const fuelTypes = ['Tank1Type', 'Tank2Type'].map(
-    (name) => FUEL_TYPES[Math.floor(readNumber(row, name) / 100)],
+  const [firstType, secondType] = ['Tank1Type', 'Tank2Type'].map(
+    (name) => ENERGY_TYPES[Math.floor(readNumber(row, name) / 100)],
   );
-  const tankUnits = ['FuelUnit', 'FuelUnitTank2'].map((name, tankIndex) =>
-    fuelTypes[tankIndex] === 'electric' ? 'kilowattHour' : QUANTITY_UNITS[readNumber(row, name)],
-  );
+  const tanks: FuelioVehicle['tanks'] = [
+    { energyType: firstType, quantityUnit: QUANTITY_UNITS[readNumber(row, 'FuelUnit')] },
+    {
+      energyType: secondType && secondType !== firstType ? secondType : 'secondFuel',
+      quantityUnit: QUANTITY_UNITS[readNumber(row, 'FuelUnitTank2')],
+    },
+  ];
   const odometerHeader = getCell(sections.find(isLogSection)?.headers ?? [], LOG_COLUMNS.odometer);
   return {
-    rowDefaults: {
-      vehicleName: readText(row, 'Name'),
-      distanceUnit: DISTANCE_UNITS[readNumber(row, 'DistUnit')] ?? findUnits(odometerHeader).distanceUnit,
-    },
-    tankUnits,
+    name: readText(row, 'Name'),
+    distanceUnit: DISTANCE_UNITS[readNumber(row, 'DistUnit')] ?? findUnits(odometerHeader).distanceUnit,
+    tanks,
     vehicleFields: {
       make: readText(row, 'Make'),
       model: readText(row, 'Model'),
       year: toCode(readText(row, 'Year')),
       plate: readText(row, 'Plate'),
       vin: readText(row, 'VIN'),
-      fuelType: tankUnits[0] === 'kilogram' ? 'cng' : fuelTypes[0],
     },
   };
 }
 
 function readLog(section: Section, vehicle: FuelioVehicle): SourceTable {
   const { readNumber } = createCellReader(section);
-  const rows = section.rows.map((row) => {
-    const isSecondaryFuel = readNumber(row, 'TankNumber') === 2;
+  const rows = section.rows.map((row): SourceRow => {
+    const tank = vehicle.tanks[readNumber(row, 'TankNumber') === 2 ? 1 : 0];
     return {
-      ...row,
-      ...vehicle.rowDefaults,
-      category: 'fuel' as const,
-      isSecondaryFuel,
-      quantityUnit: vehicle.tankUnits[isSecondaryFuel ? 1 : 0],
-      // Part of the interval was not driven on this fuel, so the interval must get no economy figure.
-      hasMissedFill: readNumber(row, 'ExcludeDistance') > 0,
+      lineNumber: row.lineNumber,
+      cells: row.cells,
+      vehicleName: vehicle.name,
+      distanceUnit: vehicle.distanceUnit,
+      category: 'fuel',
+      energyType: tank?.energyType,
+      quantityUnit: tank?.quantityUnit,
+      // An excluded distance was not driven on this fuel, so the interval must get no economy figure.
+      restartsEconomy: readNumber(row, 'ExcludeDistance') > 0,
     };
   });
   const location = findColumnIndex(section.headers, 'City (optional)');
@@ -150,7 +155,8 @@ function readCosts(section: Section, vehicle: FuelioVehicle, typeNames: Map<numb
   const rows = section.rows.map((row) => {
     const typeId = readNumber(row, 'CostTypeID');
     return {
-      ...vehicle.rowDefaults,
+      vehicleName: vehicle.name,
+      distanceUnit: vehicle.distanceUnit,
       lineNumber: row.lineNumber,
       cells: row.cells.map((cell, index) =>
         index === typeIndex ? (typeNames.get(typeId) ?? 'Other') : cell,

@@ -11,6 +11,7 @@ const MARKER_PATTERN = /^#+[\p{L}\p{M} ]+$/u;
 
 /** Returns the text of a row that has exactly one non-empty cell, as a title or a section marker has. */
 function findOnlyCell({ cells }: CsvRow): string | undefined {
+  if (cells[0] && cells[1]) return undefined;
   const filledCells = cells.filter(Boolean);
   return filledCells.length === 1 ? filledCells[0] : undefined;
 }
@@ -46,12 +47,14 @@ function createMarkedSection(marker: string, rows: CsvRow[]): Section {
   };
 }
 
-/** Splits `rows` at markers such as `## Log`, and those before the first marker at their headers. */
-export function splitAtMarkers(rows: CsvRow[]): Section[] {
-  const markers = rows.flatMap((row, index) => {
+/** Splits `rows` at markers such as `## Log`, and those before the first marker at their headers. Returns null without a marker. */
+export function splitAtMarkers(rows: CsvRow[]): Section[] | null {
+  const markers: { text: string; index: number }[] = [];
+  rows.forEach((row, index) => {
     const text = findOnlyCell(row);
-    return text && MARKER_PATTERN.test(text) ? [{ text, index }] : [];
+    if (text && MARKER_PATTERN.test(text)) markers.push({ text, index });
   });
+  if (markers.length === 0) return null;
   return [
     ...splitAtHeaders(rows.slice(0, markers[0]?.index)),
     ...markers.map(({ text, index }, markerIndex) =>
@@ -60,7 +63,7 @@ export function splitAtMarkers(rows: CsvRow[]): Section[] {
   ];
 }
 
-/** Returns a table whose `columns` are certain. */
+/** Returns a table whose `columns` are known from its format, so that no question is asked about them. */
 export function createTable(
   { name, headers }: Omit<Section, 'rows'>,
   rows: SourceRow[],
@@ -73,7 +76,7 @@ export function createTable(
     columns,
     ambiguousColumns: [],
     unknownColumnIndexes: [],
-    otherTotalIndexes: [],
+    alternativeIndexes: {},
   };
 }
 

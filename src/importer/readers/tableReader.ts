@@ -1,10 +1,14 @@
 import { splitWords } from '../../domain/common/words';
+import { FUEL_TYPE_LABELS, FUEL_TYPES } from '../../domain/fuel/fuelType';
+import { findNonSpendingReason } from '../cells/categoryCells';
 import { toCode } from '../cells/codeCells';
 import { detectColumns } from '../columns/detectColumns';
-import { findColumnIndex } from '../columns/headerNames';
+import { findColumnIndex, mapNamedColumns } from '../columns/headerNames';
 import tableLayouts from '../data/tableLayouts.json';
 import valueSynonyms from '../data/valueSynonyms.json';
 import {
+  DATE_FIELDS,
+  FILL_QUANTITY_FIELDS,
   getCell,
   hasAnyField,
   type ColumnMapping,
@@ -14,15 +18,15 @@ import {
 } from '../sourceFile';
 import { createSkippedTable, type Section } from './sections';
 
-/** What header synonyms cannot express about one app's table. */
+/** The rules for one app's table that the header synonyms cannot express. */
 interface TableLayout {
   appName: string;
   /** A table has this layout when it has all of these headers. */
   headers: string[];
   /** The header of each field whose name has another meaning in other files. */
   fields?: Partial<Record<Field, string>>;
-  /** The word for each numeric code of a field. */
-  codes?: Partial<Record<Field, Record<string, string>>>;
+  /** The word that replaces each code in the cells of a field. */
+  codes?: Partial<Record<Field, Record<string, string | undefined>>>;
 }
 
 const TABLE_LAYOUTS: TableLayout[] = tableLayouts;
@@ -33,14 +37,25 @@ function findLayout({ headers }: Section): TableLayout | undefined {
   );
 }
 
-function decodeCells(cells: string[], columns: ColumnMapping, codes: TableLayout['codes'] = {}): string[] {
+function decodeCells(cells: string[], columns: ColumnMapping, codes: TableLayout['codes']): string[] {
+  if (!codes) return cells;
   const decodedCells = [...cells];
   for (const [field, words] of Object.entries(codes)) {
     const columnIndex = columns[field as Field];
     const code = toCode(getCell(cells, columnIndex));
-    if (columnIndex !== undefined && /^\d+$/.test(code)) decodedCells[columnIndex] = words[code] ?? code;
+    if (columnIndex !== undefined && Object.hasOwn(words, code))
+      decodedCells[columnIndex] = words[code] ?? code;
   }
   return decodedCells;
+}
+
+/** Returns false for a section of income, valuations, trips or settings, whose numbers must not become expenses. */
+function holdsSpending({ name, headers }: Section, columns: ColumnMapping, sectionIndex: number): boolean {
+  if (hasAnyField(columns, FILL_QUANTITY_FIELDS) && hasAnyField(columns, DATE_FIELDS)) return true;
+  const subject = splitWords(name).findLast((word) => !valueSynonyms.genericTitleWords.includes(word));
+  if (findNonSpendingReason(subject ?? '')) return false;
+  if (sectionIndex === 0 || hasAnyField(mapNamedColumns(headers), ['date'])) return true;
+  return hasAnyField(columns, DATE_FIELDS) && hasAnyField(columns, ['total']);
 }
 
 function readSection(section: Section, sectionIndex: number): SourceTable {
@@ -50,10 +65,7 @@ function readSection(section: Section, sectionIndex: number): SourceTable {
     ([field, header]) => [field, findColumnIndex(headers, header)] as const,
   );
   const detection = detectColumns(headers, rows, Object.fromEntries(knownColumns));
-
-  const isIncome = valueSynonyms.incomeTitles.includes(splitWords(name).at(-1) ?? '');
-  const isUndated = sectionIndex > 0 && !hasAnyField(detection.columns, ['date', 'day']);
-  if (isIncome || isUndated) return createSkippedTable(section);
+  if (!holdsSpending(section, detection.columns, sectionIndex)) return createSkippedTable(section);
 
   return {
     ...detection,
@@ -62,18 +74,22 @@ function readSection(section: Section, sectionIndex: number): SourceTable {
     rows: rows.map(({ lineNumber, cells }) => ({
       lineNumber,
       cells: decodeCells(cells, detection.columns, layout?.codes),
-      // An unquoted delimiter has shifted the cells, so none of them can be trusted.
-      skipReason: cells.slice(headers.length).some(Boolean)
-        ? 'It has more values than the header has columns.'
-        : undefined,
+      // Surplus cells come from a delimiter inside an unquoted value, which moves later values into wrong columns.
+      skipReason:
+        cells.length > headers.length && cells.slice(headers.length).some(Boolean)
+          ? 'It has more values than the header has columns.'
+          : undefined,
     })),
   };
 }
 
 /** Reads tables of any origin by their header names. */
 export function readTables(sections: Section[]): SourceFile {
+  const tables = sections.map(readSection);
+  const fuelLabel = getCell(tables[0]?.rows[0]?.cells ?? [], tables[0]?.columns.vehicleFuel);
   return {
     appName: sections.map(findLayout).find(Boolean)?.appName ?? null,
-    tables: sections.map(readSection),
+    tables,
+    vehicleFields: { fuelType: FUEL_TYPES.find((fuelType) => FUEL_TYPE_LABELS[fuelType] === fuelLabel) },
   };
 }

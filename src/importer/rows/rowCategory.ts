@@ -1,28 +1,19 @@
-import { createKeywordMatcher, indexSynonyms, splitWords, toKey } from '../../domain/common/words';
 import type { ExpenseCategory } from '../../domain/expenses/expense';
-import valueSynonyms from '../data/valueSynonyms.json';
-import {
-  FILL_QUANTITY_FIELDS,
-  getCell,
-  hasAnyField,
-  type FieldReader,
-  type SourceTable,
-} from '../sourceFile';
+import { findNamedCategory } from '../cells/categoryCells';
+import { FILL_QUANTITY_FIELDS, getCell, hasAnyField, type SourceTable } from '../sourceFile';
 import type { ImportRow } from './importRow';
+import type { RowContext } from './rowContext';
 
-const ROW_TYPES_BY_KEY = indexSynonyms(valueSynonyms.rowTypes);
-const FUEL_WORDS = new Set(valueSynonyms.fuelWords.map(toKey));
-const matchCategory = createKeywordMatcher(valueSynonyms.categories);
-
-/** Only a text that consists of fuel words is fuel: `Fuel pump` is not. */
-function findNamedCategory(text: string): ExpenseCategory | undefined {
-  const words = splitWords(text);
-  return words.length > 0 && words.every((word) => FUEL_WORDS.has(word)) ? 'fuel' : matchCategory(text);
+interface CategoryMatch {
+  /** Undefined when neither the row nor its table indicates a category. */
+  category: ImportRow['category'] | undefined;
+  /** The text from which `category` was guessed, or an empty string when it is no guess. */
+  categoryText: string;
 }
 
 /** Returns the category that the columns of `table` imply for a row that names none. */
 export function findTableCategory({ columns, headers }: SourceTable): ExpenseCategory | undefined {
-  const hasFuelTotal = splitWords(getCell(headers, columns.total)).some((word) => FUEL_WORDS.has(word));
+  const hasFuelTotal = findNamedCategory(getCell(headers, columns.total)) === 'fuel';
   const hasFuelPrice =
     hasAnyField(columns, ['unitPrice', 'unitPriceCents']) && !hasAnyField(columns, ['title']);
   if (
@@ -34,25 +25,23 @@ export function findTableCategory({ columns, headers }: SourceTable): ExpenseCat
   return hasAnyField(columns, ['odometer']) && hasAnyField(columns, ['title']) ? 'service' : undefined;
 }
 
-/** Returns undefined when neither the row nor its table indicates a category. */
+/** Decides by the category cell, else by a fuel quantity, else by the description, the note or `tableCategory`. */
 export function findRowCategory(
-  readCell: FieldReader,
+  { cells, parsers }: RowContext,
   { amountHundredths, quantity }: Pick<ImportRow, 'amountHundredths' | 'quantity'>,
   tableCategory: ExpenseCategory | undefined,
-): ExpenseCategory | 'reading' | 'income' | undefined {
-  const categoryText = readCell('category');
-  const rowType = ROW_TYPES_BY_KEY.get(toKey(categoryText));
-  if (rowType === 'income' || (rowType === 'reading' && amountHundredths === null)) return rowType;
+): CategoryMatch {
+  const { category, isGeneric, isReading } = parsers.parseCategory(cells.category);
+  if (isReading && !amountHundredths) return { category: 'reading', categoryText: '' };
+  if (category) return { category, categoryText: isGeneric ? '' : cells.category };
+  if (quantity) return { category: 'fuel', categoryText: '' };
 
-  const category =
-    findNamedCategory(categoryText) ??
-    (quantity ? 'fuel' : findNamedCategory(readCell('title') || readCell('serviceItems')));
-  if (category || categoryText) return category ?? 'other';
-  return tableCategory === 'service' ? tableCategory : (findNamedCategory(readCell('note')) ?? tableCategory);
-}
-
-/** Returns whether `categoryText` says no more than `category` does. */
-export function isGenericCategoryText(categoryText: string, category: string): boolean {
-  const key = toKey(categoryText);
-  return key === category || ROW_TYPES_BY_KEY.get(key) === 'expense';
+  // In a list of services, a note such as `Smelled of petrol` does not make the row a fill.
+  const note = cells.category || tableCategory === 'service' ? '' : cells.note;
+  const text = [cells.title, cells.serviceItems, note].find(parsers.findCategory);
+  if (text) return { category: parsers.findCategory(text), categoryText: text };
+  return {
+    category: cells.category ? 'other' : tableCategory,
+    categoryText: isGeneric ? '' : cells.category,
+  };
 }

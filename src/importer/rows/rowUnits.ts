@@ -1,19 +1,15 @@
-import { findUnits, type QuantityUnit, type StatedUnits } from '../../domain/common/unitNames';
-import { getCell, type Field, type FieldReader, type SourceRow, type SourceTable } from '../sourceFile';
-import type { ImportRow } from './importRow';
+import { findUnits, type StatedUnits } from '../../domain/common/unitNames';
+import type { EnergyType } from '../../domain/fuel/energyType';
+import { getCell, type Field, type SourceRow, type SourceTable } from '../sourceFile';
+import type { RowContext } from './rowContext';
 import { selectQuantityField } from './rowNumbers';
 
-type UnitReader = (row: SourceRow, readCell: FieldReader, fuelKind: ImportRow['fuelKind']) => StatedUnits;
+interface RowUnits extends StatedUnits {
+  energyType: EnergyType | null;
+}
 
-const CELL_FIELDS: Field[] = [
-  'currency',
-  'distanceUnit',
-  'quantityUnit',
-  'total',
-  'odometer',
-  'quantity',
-  'unitPrice',
-];
+type UnitReader = (row: SourceRow, context: RowContext, unitText: string) => RowUnits;
+
 const HEADER_FIELDS: Field[] = [
   'total',
   'odometer',
@@ -23,33 +19,35 @@ const HEADER_FIELDS: Field[] = [
   'unitPriceCents',
 ];
 
-/** Returns the unit that the fuel or the quantity's column implies, as in a table with two fuels. */
-function findImpliedQuantityUnit(
-  readCell: FieldReader,
-  fuelKind: ImportRow['fuelKind'],
-): QuantityUnit | undefined {
-  const storedUnit = selectQuantityField(readCell);
-  if (fuelKind === 'electricity' || storedUnit === 'energy') return 'kilowattHour';
-  // Some countries sell CNG by volume, so its name must state the unit.
-  const isWeighedGas = fuelKind === 'cng' && findUnits(readCell('fuelName')).quantityUnit === 'kilogram';
-  return isWeighedGas || storedUnit === 'weight' ? 'kilogram' : undefined;
+function readEnergyType({ cells, parsers }: RowContext): EnergyType | null {
+  if (cells.fuelName) return parsers.findEnergyType(cells.fuelName) ?? null;
+  const energyType = parsers.findEnergyType(cells.category) ?? parsers.findEnergyType(cells.title);
+  // Owners of diesels also write `Petrol` as a category or `Petrol station` as a description.
+  return energyType && energyType !== 'petrol' ? energyType : null;
 }
 
-/** Returns a function that finds a row's units: from its reader, else in its cells, else in the headers. */
+/** Returns a function that finds a row's fuel and units: from its reader, else in its cells, else in the headers. */
 export function createUnitReader({ headers, columns }: SourceTable): UnitReader {
-  const headerText = HEADER_FIELDS.map((field) => getCell(headers, columns[field])).join(' ');
-  const headerUnits = findUnits(headerText);
+  const headerUnits = findUnits(HEADER_FIELDS.map((field) => getCell(headers, columns[field])).join(' '));
+  const hasOnlyCharges = columns.energy !== undefined && columns.quantity === undefined;
 
-  return (row, readCell, fuelKind) => {
-    const cellUnits = findUnits(CELL_FIELDS.map(readCell).join(' '));
+  return (row, context, unitText) => {
+    const { cells, parsers } = context;
+    const cellUnits = parsers.findUnits(
+      `${cells.currency} ${cells.distanceUnit} ${cells.quantityUnit}${unitText}`,
+    );
+    const energyType = row.energyType ?? readEnergyType(context);
+    const quantityField = selectQuantityField(context);
+    let quantityUnit = row.quantityUnit ?? cellUnits.quantityUnit ?? headerUnits.quantityUnit;
+    if (energyType === 'electricity' || quantityField === 'energy' || (hasOnlyCharges && !energyType))
+      quantityUnit = 'kilowattHour';
+    // Some countries sell CNG by volume, so a unit that the file states for it is kept.
+    else if (quantityField === 'weight' || (energyType === 'cng' && !quantityUnit)) quantityUnit = 'kilogram';
     return {
+      energyType,
       currency: cellUnits.currency ?? headerUnits.currency,
       distanceUnit: row.distanceUnit ?? cellUnits.distanceUnit ?? headerUnits.distanceUnit,
-      quantityUnit:
-        findImpliedQuantityUnit(readCell, fuelKind) ??
-        row.quantityUnit ??
-        cellUnits.quantityUnit ??
-        headerUnits.quantityUnit,
+      quantityUnit,
     };
   };
 }

@@ -142,8 +142,12 @@ export function listZipEntries(reader: RandomAccessReader): ZipEntry[] {
   return entries;
 }
 
-/** Returns the uncompressed content, without verifying its checksum. */
-export function readZipEntry(reader: RandomAccessReader, entry: ZipEntry, maxSize: number): Uint8Array {
+export function isStoredEntry({ method }: ZipEntry): boolean {
+  return method === STORE_METHOD;
+}
+
+/** Returns the bytes of `entry` as the file holds them: its content if it is stored, and otherwise a DEFLATE stream. */
+export function readEntryData(reader: RandomAccessReader, entry: ZipEntry, maxSize: number): Uint8Array {
   const { path, method, size, compressedSize, headerOffset } = entry;
   if (entry.isEncrypted) throw new ZipError('encrypted', `${path} is encrypted`);
   if (method !== STORE_METHOD && method !== DEFLATE_METHOD) {
@@ -153,8 +157,14 @@ export function readZipEntry(reader: RandomAccessReader, entry: ZipEntry, maxSiz
 
   const header = readHeader(reader, headerOffset, LOCAL_HEADER);
   const headerSize = LOCAL_HEADER.size + readInteger(header, 26, 2) + readInteger(header, 28, 2);
-  const data = readRange(reader, headerOffset + headerSize, compressedSize);
-  if (method === STORE_METHOD) return data;
+  return readRange(reader, headerOffset + headerSize, compressedSize);
+}
+
+/** Returns the uncompressed content, without verifying its checksum. */
+export function readZipEntry(reader: RandomAccessReader, entry: ZipEntry, maxSize: number): Uint8Array {
+  const { path, size } = entry;
+  const data = readEntryData(reader, entry, maxSize);
+  if (isStoredEntry(entry)) return data;
   try {
     // The fixed output buffer bounds the memory of an entry that understates its size.
     return inflateSync(data, { out: new Uint8Array(size) });

@@ -1,26 +1,44 @@
-import type { ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatCount, formatList } from '../../domain/common/text';
 import { countNewEntries, type VehiclePlan } from '../../importer/plan/vehiclePlan';
 import { useAppNavigation } from '../../navigation/routes';
 import { StackHeader } from '../common/StackHeader';
+import { useUndoImport } from './useUndoImport';
 
-export function DoneStep({
-  plans,
-  onChooseFile,
-}: {
+interface DoneStepProps {
+  batchId: string;
   plans: VehiclePlan[];
   onChooseFile: () => void;
-}): ReactNode {
+  onUndone: () => void;
+}
+
+/** An import completes onboarding, so Back must lead to the tabs instead of the welcome screen. */
+function useOnboardingExit(): void {
   const navigation = useAppNavigation();
-  const title = `${formatCount(countNewEntries(plans), 'row')} imported`;
+  const { key } = useRoute();
+  useEffect(() => {
+    if (navigation.getState().routes[0]?.name === 'Onboarding')
+      navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'Import', key }] });
+  }, [key, navigation]);
+}
+
+export function DoneStep({ batchId, plans, onChooseFile, onUndone }: DoneStepProps): ReactNode {
+  const navigation = useAppNavigation();
+  const undoImport = useUndoImport(onUndone);
+  const entryCount = countNewEntries(plans);
+  const title = `${formatCount(entryCount, 'row')} imported`;
   const nicknames = new Set(
     plans.filter(({ newEntries }) => newEntries.length > 0).map(({ target }) => target.nickname),
   );
   useAnnouncement(title);
+  useOnboardingExit();
 
   return (
     <Screen
@@ -40,7 +58,15 @@ export function DoneStep({
         color="success"
         title={title}
         message={`Added to the history of ${formatList([...nicknames])}.`}
-      />
+      >
+        <View style={styles.undo}>
+          <TextButton label="Undo import" icon="undo" onPress={() => undoImport(batchId, entryCount)} />
+        </View>
+      </EmptyState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  undo: { alignItems: 'center' },
+});

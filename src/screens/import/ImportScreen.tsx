@@ -1,36 +1,41 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { TaskProgress } from '../../components/TaskProgress';
+import { useAppNavigation } from '../../navigation/routes';
 import { DoneStep } from './DoneStep';
 import { FileChoiceStep } from './FileChoiceStep';
 import { ReviewStep } from './ReviewStep';
-import { useImportFlow } from './useImportFlow';
+import { useImportFlow, type ProgressStep } from './useImportFlow';
+
+function WorkingStep({ title, fraction, controller }: ProgressStep): ReactNode {
+  const navigation = useAppNavigation();
+  // Leaving by the back button or gesture cancels the task, as the Cancel button does.
+  useEffect(() => navigation.addListener('beforeRemove', () => controller.abort()), [controller, navigation]);
+  return (
+    <TaskProgress icon="file-import" title={title} fraction={fraction} onCancel={() => controller.abort()} />
+  );
+}
 
 export function ImportScreen(): ReactNode {
-  const { step, chooseFile, setAnswers, startImport } = useImportFlow();
-  switch (step.status) {
-    case 'choosing':
-    case 'reading':
-      return (
-        <FileChoiceStep
-          isReading={step.status === 'reading'}
-          failure={step.failure}
+  const { step, isBusy, chooseFile, setAnswers, startImport, restartFlow } = useImportFlow();
+  const questionCount = step.status === 'previewing' ? step.preview.questions.length : 0;
+  return (
+    <>
+      {step.status === 'choosing' && (
+        <FileChoiceStep isReading={isBusy} failure={step.failure} onChooseFile={chooseFile} />
+      )}
+      {step.status === 'working' && <WorkingStep {...step} />}
+      {step.status === 'previewing' && (
+        <ReviewStep
+          step={step}
+          isBusy={isBusy}
+          onAnswer={setAnswers}
           onChooseFile={chooseFile}
+          onImport={startImport}
         />
-      );
-    case 'previewing':
-      return (
-        <ReviewStep step={step} onAnswer={setAnswers} onChooseFile={chooseFile} onImport={startImport} />
-      );
-    case 'importing':
-      return (
-        <TaskProgress
-          icon="file-import"
-          title="Importing your history"
-          fraction={step.fraction}
-          onCancel={step.cancelImport}
-        />
-      );
-    case 'done':
-      return <DoneStep plans={step.plans} onChooseFile={chooseFile} />;
-  }
+      )}
+      {step.status === 'done' && <DoneStep {...step} onChooseFile={chooseFile} onUndone={restartFlow} />}
+      <DoubleTapGuard key={`${step.status} ${questionCount}`} />
+    </>
+  );
 }

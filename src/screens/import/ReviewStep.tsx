@@ -1,17 +1,11 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { listVehicleHistories } from '../../db/history/historyQuery';
 import { formatCount } from '../../domain/common/text';
-import type { VehicleHistory } from '../../domain/history/historyEntry';
-import { useSettings, useToday } from '../../hooks/useAppState';
-import { useQuery } from '../../hooks/useQuery';
 import type { ImportAnswers } from '../../importer/importAnswers';
-import { createImportPreview, type ImportPreview } from '../../importer/importPreview';
 import { countNewEntries } from '../../importer/plan/vehiclePlan';
-import { QueryView } from '../common/QueryView';
 import { StackHeader } from '../common/StackHeader';
 import { useDiscardGuard } from '../common/useDiscardGuard';
 import { PreviewContent } from './preview/PreviewContent';
@@ -20,26 +14,28 @@ import type { PreviewStep } from './useImportFlow';
 
 interface ReviewStepProps {
   step: PreviewStep;
+  /** True while the preview is being updated for an answer, and while the import is being confirmed. */
+  isBusy: boolean;
   onAnswer: (answers: ImportAnswers) => void;
   onChooseFile: () => void;
-  onImport: (preview: ImportPreview) => void;
+  onImport: () => void;
 }
 
-interface LoadedReviewProps extends ReviewStepProps {
-  header: ReactNode;
-  histories: VehicleHistory[];
-}
-
-function LoadedReview({ step, header, histories, onAnswer, onImport }: LoadedReviewProps): ReactNode {
-  const { file, answers, hasFailed } = step;
-  const settings = useSettings();
-  const today = useToday();
-  const preview = useMemo(
-    () => createImportPreview(file, answers, { histories, settings, today }),
-    [file, answers, histories, settings, today],
-  );
+/** Asks the open questions one at a time, then shows the preview. */
+export function ReviewStep({ step, isBusy, onAnswer, onChooseFile, onImport }: ReviewStepProps): ReactNode {
+  const { fileName, preview, hasFailed } = step;
   const newEntryCount = countNewEntries(preview.plans);
   const [question] = preview.questions;
+  useDiscardGuard(Object.keys(preview.answers).length > 0);
+  const header = (
+    <StackHeader
+      title="Import preview"
+      subtitle={fileName}
+      action={
+        <IconButton icon="folder-open" accessibilityLabel="Choose another file" onPress={onChooseFile} />
+      }
+    />
+  );
 
   if (question) {
     return (
@@ -61,44 +57,14 @@ function LoadedReview({ step, header, histories, onAnswer, onImport }: LoadedRev
       )}
       <Button
         label={newEntryCount > 0 ? `Import ${formatCount(newEntryCount, 'row')}` : 'Nothing new to import'}
-        isDisabled={newEntryCount === 0}
-        onPress={() => onImport(preview)}
+        isDisabled={newEntryCount === 0 || isBusy}
+        onPress={onImport}
       />
     </>
   );
   return (
     <Screen header={header} footer={footer}>
-      <PreviewContent
-        preview={preview}
-        answers={answers}
-        onChange={(changes) => onAnswer({ ...answers, ...changes })}
-      />
-    </Screen>
-  );
-}
-
-/** Asks the open questions one at a time, then shows the preview. */
-export function ReviewStep(props: ReviewStepProps): ReactNode {
-  const query = useQuery(listVehicleHistories);
-  useDiscardGuard(Object.keys(props.step.answers).length > 0);
-  const header = (
-    <StackHeader
-      title="Import preview"
-      subtitle={props.step.fileName}
-      action={
-        <IconButton
-          icon="folder-open"
-          accessibilityLabel="Choose another file"
-          onPress={props.onChooseFile}
-        />
-      }
-    />
-  );
-
-  if (query.status === 'loaded') return <LoadedReview {...props} header={header} histories={query.data} />;
-  return (
-    <Screen header={header}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <PreviewContent preview={preview} onAnswer={onAnswer} />
     </Screen>
   );
 }

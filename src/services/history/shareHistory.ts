@@ -13,7 +13,8 @@ export async function shareHistory(
   volumeUnit: VolumeUnit,
 ): Promise<boolean> {
   const entries = await database.read((sql) => listHistoryEntries(sql, vehicle));
-  if (entries.every(({ category }) => category === 'reading')) return false;
+  // The reading that was entered with the vehicle is not yet a history.
+  if (entries.length <= 1 && entries.every(({ category }) => category === 'reading')) return false;
 
   const nameParts = [...listFileNameWords(vehicle.nickname), 'history', toCalendarDate(clock.getNow())];
   const uri = fileStore.getCacheUri(`${SHARED_FILE_DIRECTORY}/${nameParts.join('-')}.csv`);

@@ -1,6 +1,7 @@
 import type { SqlWriter } from '../../db/database';
 import { insertExpenses } from '../../db/expenses/expenseRepository';
 import { changeVehicleHistory } from '../../db/history/changeVehicleHistory';
+import { insertImportBatch } from '../../db/import/importBatchRepository';
 import { replaceJobs } from '../../db/maintenance/serviceJobRepository';
 import { insertServiceRecords } from '../../db/maintenance/serviceRecordRepository';
 import { insertManualReadings } from '../../db/odometer/odometerRepository';
@@ -12,47 +13,17 @@ import type { HistoryEntry } from '../../domain/history/historyEntry';
 import type { ServiceRecord, ServiceVisit } from '../../domain/maintenance/serviceRecord';
 import type { ManualReading } from '../../domain/odometer/odometer';
 import { isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
-import { assertFileSize } from '../../importer/importError';
 import { countNewEntries, type VehiclePlan } from '../../importer/plan/vehiclePlan';
-import { readSourceFile } from '../../importer/readSourceFile';
-import type { SourceFile } from '../../importer/sourceFile';
+import { createProgressReporter, type TaskMonitor } from '../../lib/taskMonitor';
 import { createRecordExpense } from '../maintenance/serviceRecordService';
 import { getToday, type Services } from '../services';
 
 const ENTRIES_PER_PROGRESS_STEP = 500;
 
-export interface PickedSourceFile {
-  fileName: string;
-  file: SourceFile;
-}
-
-interface ImportMonitor {
-  /** Aborting it rolls the import back. */
-  signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
-}
-
-/** Resolves to null when the picker is cancelled, and rejects with `ImportError` when the file is refused. */
-export async function pickSourceFile({
-  documentPicker,
-  fileStore,
-  system,
-}: Services): Promise<PickedSourceFile | null> {
-  // Android providers report many different MIME types for CSV.
-  const pickedFile = await documentPicker.pickFile('*/*');
-  if (!pickedFile) return null;
-  try {
-    assertFileSize((await fileStore.findFileSize(pickedFile.uri)) ?? 0);
-    return { fileName: pickedFile.name, file: readSourceFile(await fileStore.readBytes(pickedFile.uri)) };
-  } finally {
-    await fileStore.deleteFile(pickedFile.uri).catch(system.logError);
-  }
-}
-
 async function insertEntries(
   sql: SqlWriter,
   { clock, generateId }: Services,
-  vehicleId: string,
+  { vehicleId, importBatchId }: Pick<Expense, 'vehicleId' | 'importBatchId'>,
   entries: HistoryEntry[],
 ): Promise<void> {
   const createdAt = clock.getNow().toISOString();
@@ -62,25 +33,37 @@ async function insertEntries(
   const readings: ManualReading[] = [];
 
   for (const entry of entries) {
-    const { date, odometer, category, title, note, amountHundredths, currency } = entry;
+    const {
+      date,
+      odometer,
+      isOdometerConfirmed,
+      category,
+      jobs,
+      workshop,
+      note,
+      amountHundredths,
+      currency,
+    } = entry;
     const common = {
       id: generateId(),
       vehicleId,
       date,
       odometer,
-      isOdometerConfirmed: false,
-      importBatchId: null,
+      isOdometerConfirmed,
+      importBatchId,
       createdAt,
     };
-    if (category === 'service') {
-      const record = { ...common, category, workshop: null, notes: note };
+    if (category === 'reading') {
+      if (odometer !== null) readings.push({ ...common, odometer });
+    } else if (jobs) {
+      const record = { ...common, category, workshop, notes: note };
       const cost = findCost(entry);
       records.push(record);
-      if (title !== null) recordJobs.push({ id: record.id, jobs: [{ title, reminderId: null }] });
+      recordJobs.push({ id: record.id, jobs: jobs.map((title) => ({ title, reminderId: null })) });
       if (cost) expenses.push(createRecordExpense(record, cost, generateId()));
-    } else if (category !== 'reading') {
-      const { energyType, quantity, isFullTank, hasMissedFill } = entry;
-      const fill = { energyType, quantity, isFullTank, hasMissedFill };
+    } else {
+      const { energyType, quantity, tripDistance, isFullTank, hasMissedFill } = entry;
+      const fill = { energyType, quantity, tripDistance, isFullTank, hasMissedFill };
       expenses.push({
         ...EMPTY_EXPENSE_DETAILS,
         ...common,
@@ -90,8 +73,6 @@ async function insertEntries(
         currency,
         note,
       });
-    } else if (odometer !== null) {
-      readings.push({ ...common, odometer });
     }
   }
 
@@ -105,6 +86,7 @@ async function ensureVehicle(
   sql: SqlWriter,
   { clock, generateId }: Services,
   target: VehiclePlan['target'],
+  importBatchId: string,
 ): Promise<Vehicle> {
   if ('id' in target) return target;
   const vehicle = {
@@ -113,39 +95,47 @@ async function ensureVehicle(
     createdAt: clock.getNow().toISOString(),
     archivedAt: null,
     setupDismissedAt: null,
-    importBatchId: null,
+    importBatchId,
   };
   await insertVehicle(sql, vehicle);
   return vehicle;
 }
 
-/** Stores the new entries of `plans` in one transaction, and activates their first unarchived vehicle. */
+/**
+ * Stores the new entries of `plans` in one transaction, which aborting `monitor` rolls back. It activates their first
+ * unarchived vehicle, completes onboarding, and resolves to the id that `undoImport` takes.
+ */
 export function importPlans(
   services: Services,
+  fileName: string,
   plans: VehiclePlan[],
-  { signal, onProgress }: ImportMonitor = {},
-): Promise<void> {
-  const totalCount = countNewEntries(plans);
+  monitor: TaskMonitor,
+): Promise<string> {
+  const reportEntries = createProgressReporter(monitor, countNewEntries(plans));
+  const importBatchId = services.generateId();
   return services.database.write(async (sql) => {
+    await insertImportBatch(sql, {
+      id: importBatchId,
+      fileName,
+      importedAt: services.clock.getNow().toISOString(),
+    });
     const vehicles: Vehicle[] = [];
-    let insertedCount = 0;
     for (const { target, newEntries } of plans) {
       if (newEntries.length === 0) continue;
-      const vehicle = await ensureVehicle(sql, services, target);
+      const vehicle = await ensureVehicle(sql, services, target, importBatchId);
       vehicles.push(vehicle);
       const change = { vehicleId: vehicle.id, changeDate: MIN_DATE, today: getToday(services) };
       await changeVehicleHistory(sql, change, async () => {
         for (let startIndex = 0; startIndex < newEntries.length; startIndex += ENTRIES_PER_PROGRESS_STEP) {
           const entries = newEntries.slice(startIndex, startIndex + ENTRIES_PER_PROGRESS_STEP);
-          await insertEntries(sql, services, vehicle.id, entries);
-          insertedCount += entries.length;
-          onProgress?.(insertedCount / totalCount);
-          if (signal?.aborted)
-            throw new Error(`Import aborted after ${insertedCount} of ${totalCount} entries`);
+          await insertEntries(sql, services, { vehicleId: vehicle.id, importBatchId }, entries);
+          await reportEntries(entries.length);
         }
       });
     }
     const activeVehicle = vehicles.find(isUnarchived);
-    if (activeVehicle) await updateSettings(sql, { activeVehicleId: activeVehicle.id });
+    if (activeVehicle)
+      await updateSettings(sql, { activeVehicleId: activeVehicle.id, hasCompletedOnboarding: true });
+    return importBatchId;
   });
 }

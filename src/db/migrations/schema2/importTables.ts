@@ -4,4 +4,5 @@ export const IMPORT_CHANGES = `
     fileName TEXT NOT NULL,
     importedAt TEXT NOT NULL
   ) STRICT;
+  CREATE INDEX expensesByImport ON expenses (importBatchId, vehicleId) WHERE importBatchId IS NOT NULL;
 `;

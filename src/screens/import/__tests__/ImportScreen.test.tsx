@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchApp, openTab, pressButton, runInApp, selectOption } from '../../../../testing/appDriver';
+import { createWorkbook } from '../../../../testing/createWorkbook';
 import { encodeLines, importLines } from '../../../../testing/importFiles';
 import {
   createTestServices,
@@ -22,12 +23,16 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-async function openFile(bytes: Uint8Array) {
-  services.documentPicker.nextFile = { name: 'history.csv', bytes };
+async function openImportScreen() {
   await launchApp(services);
   await pressButton('Settings');
   await pressButton(/^Import history/);
-  await pressButton('Choose a CSV file');
+}
+
+async function openFile(bytes: Uint8Array) {
+  services.documentPicker.nextFile = { name: 'history.csv', bytes };
+  await openImportScreen();
+  await pressButton('Choose a file');
 }
 
 it('imports into a new vehicle when the owner has none', async () => {
@@ -48,7 +53,7 @@ it('shows the totals, the date range and the new odometer before it stores anyth
 });
 
 it('makes a distance reminder overdue', async () => {
-  await seedReminder(services, await seedVehicle(services), { dueOdometer: 45_500 });
+  await seedReminder(services, await seedVehicle(services, { odometer: null }), { dueOdometer: 45_500 });
   await openFile(encodeLines(FUEL_LINES));
 
   await pressButton('Import 2 rows');
@@ -101,8 +106,8 @@ it('imports with a corrected column', async () => {
 });
 
 it('imports into the chosen vehicle', async () => {
-  const camper = await seedVehicle(services, { nickname: 'Camper' });
-  await seedVehicle(services);
+  const camper = await seedVehicle(services, { nickname: 'Camper', odometer: null });
+  await seedVehicle(services, { odometer: null });
   await openFile(encodeLines(FUEL_LINES));
 
   await selectOption('Vehicle', /^Camper/);
@@ -148,6 +153,54 @@ it('names the encoding as the cause when it refuses a Latin-1 file', async () =>
   await openFile(Uint8Array.of(0x57, 0xe4, 0x68));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/This file isn’t UTF-8 text/);
+});
+
+it('names the format when it refuses a PDF', async () => {
+  await openFile(encodeLines(['%PDF-1.7']));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/This is a PDF/);
+});
+
+it('imports the sheet that the owner chooses from a workbook', async () => {
+  const header = ['Date', 'Total (EUR)'];
+  await openFile(createWorkbook({ Golf: [header, ['2026-12-01', 10]], Polo: [header, ['2026-12-01', 20]] }));
+
+  await pressButton('Polo, 1 row');
+  await pressButton('Import 1 row');
+
+  expect(await readTable(services, 'expenses')).toMatchObject([{ amountHundredths: 2000 }]);
+});
+
+it('imports with a corrected category', async () => {
+  await openFile(encodeLines(['Date,Description,Total (EUR)', '2026-12-01,Gas station,9']));
+
+  await pressButton(/^Categories/);
+  await selectOption('Gas station', 'Wash');
+  await pressButton('Import 1 row');
+
+  expect(await readTable(services, 'expenses')).toMatchObject([{ category: 'wash' }]);
+});
+
+it('undoes the import from the result screen', async () => {
+  await openFile(encodeLines(FUEL_LINES));
+  await pressButton('Import 2 rows');
+
+  await pressButton('Undo import');
+  await pressButton('Remove 2 rows');
+
+  expect(await readTable(services, 'vehicles')).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+});
+
+it('undoes an import from the list of past imports', async () => {
+  await importLines(services, FUEL_LINES);
+  await openImportScreen();
+
+  await pressButton('Undo the import of history.csv');
+  await pressButton('Remove 2 rows');
+
+  expect(await readTable(services, 'expenses')).toEqual([]);
+  expect(screen.queryByText('history.csv')).toBeNull();
 });
 
 describe('Share history as CSV', () => {

@@ -16,6 +16,7 @@ import {
 import { EXPENSE_CATEGORIES, EXPENSE_CATEGORY_LABELS } from '../../../domain/expenses/expense';
 import { DATE_ORDER_LABELS } from '../../../importer/columns/dateOrder';
 import { DECIMAL_SEPARATOR_LABELS, DECIMAL_SEPARATORS } from '../../../importer/columns/decimalSeparators';
+import { countForeignFills } from '../../../importer/plan/fuelTypes';
 import { useCurrencyOptions } from '../../common/useCurrencyOptions';
 import type { CorrectionProps } from './correctionProps';
 
@@ -99,11 +100,11 @@ export function AssumedSettings(props: CorrectionProps): ReactNode {
 
 /** What the file states or the owner has answered, for the owner to correct. */
 export function DetectedSettings(props: CorrectionProps): ReactNode {
-  const { preview, answers, onChange } = props;
+  const { preview, onChange } = props;
+  const { answers } = preview;
   const unitRows = useUnitRows(props, 'stated');
-  const needsCngFuelType = preview.plans.some(
-    ({ target, newEntries }) =>
-      target.fuelType !== 'cng' && newEntries.some(({ energyType }) => energyType === 'cng'),
+  const planWithOtherFuel = preview.plans.find(
+    ({ target, fillGroups }) => countForeignFills(fillGroups, target.fuelType) > 0,
   );
   return (
     <>
@@ -133,8 +134,10 @@ export function DetectedSettings(props: CorrectionProps): ReactNode {
           )}
         </ListGroup>
       )}
-      {needsCngFuelType && (
-        <Footnote text="To see your economy in kilograms, set the vehicle’s fuel type to CNG." />
+      {planWithOtherFuel && (
+        <Footnote
+          text={`Some fill-ups use a fuel that ${planWithOtherFuel.target.nickname} isn’t set to. To see their economy, change the vehicle’s fuel type.`}
+        />
       )}
     </>
   );

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { ListGroup } from '../../../components/ListGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { SwitchRow } from '../../../components/SwitchRow';
 import { formatCount } from '../../../domain/common/text';
 import { useFormatter } from '../../../hooks/useFormatter';
+import type { ImportPreview } from '../../../importer/importPreview';
 import { listPreviewNotices } from '../../../importer/previewNotices';
-import type { CorrectionProps } from './correctionProps';
 import { NoticeRow } from './NoticeRow';
 
-export function NoticeList({ preview, onChange }: CorrectionProps): ReactNode {
+export function NoticeList({ preview }: { preview: ImportPreview }): ReactNode {
   const notices = listPreviewNotices(preview, useFormatter());
-  const { skipped, suspectOdometers, warnings, unpricedFills, unpricedServices } = notices;
+  const { skipped, mistypedReadings, warnings, unpricedFills, unpricedServices } = notices;
   if (Object.values(notices).every((lines) => lines.length === 0)) return null;
 
   return (
@@ -40,7 +39,7 @@ export function NoticeList({ preview, onChange }: CorrectionProps): ReactNode {
             icon="gas-pump"
             color="fuel"
             title={`${formatCount(unpricedFills.length, 'fill-up')} with no price`}
-            caption="Kept as an odometer reading and a missed fill-up"
+            caption="Counted in fuel economy, but in no total"
             notices={unpricedFills}
           />
         )}
@@ -53,25 +52,13 @@ export function NoticeList({ preview, onChange }: CorrectionProps): ReactNode {
             notices={unpricedServices}
           />
         )}
-        {suspectOdometers.length > 0 && (
+        {mistypedReadings.length > 0 && (
           <NoticeRow
             icon="tachometer-alt"
             color="warning"
-            title={formatCount(suspectOdometers.length, 'odd odometer reading')}
-            caption="Never used as the current reading"
-            notices={suspectOdometers}
-          />
-        )}
-        {suspectOdometers.length > 0 && (
-          <SwitchRow
-            title="Keep odd readings"
-            caption={
-              preview.keepsSuspectOdometers
-                ? 'They stay on their rows and count in fuel economy'
-                : 'Their rows are imported without a reading'
-            }
-            isOn={preview.keepsSuspectOdometers}
-            onChange={(keepsSuspectOdometers) => onChange({ keepsSuspectOdometers })}
+            title={formatCount(mistypedReadings.length, 'odd odometer reading')}
+            caption="Marked “Looks mistyped” and used in no figure"
+            notices={mistypedReadings}
           />
         )}
       </ListGroup>

@@ -5,8 +5,7 @@ import type { IconAppearance } from '../../../components/IconBadge';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow, RowContent } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlay/Sheet';
-import { PAGE_SIZE } from '../../../db/paging';
-import type { RowNotice } from '../../../importer/rows/importRow';
+import type { RowNotice } from '../../../importer/previewNotices';
 
 interface NoticeRowProps extends IconAppearance {
   title: string;
@@ -14,10 +13,12 @@ interface NoticeRowProps extends IconAppearance {
   notices: RowNotice[];
 }
 
+const PAGE_ROW_COUNT = 50;
+
 /** A row that opens a sheet with one line of the file for each notice. */
 export function NoticeRow({ notices, ...content }: NoticeRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
   return (
     <>
       <ListRow {...content} onPress={() => setIsOpen(true)} />
@@ -25,12 +26,16 @@ export function NoticeRow({ notices, ...content }: NoticeRowProps): ReactNode {
         <Sheet title={content.title} onClose={() => setIsOpen(false)}>
           <AppText color="textMuted">{content.caption}</AppText>
           <ListGroup>
-            {notices.slice(0, rowLimit).map(({ lineNumber, reason }, index) => (
-              <RowContent key={index} title={`Line ${lineNumber}`} caption={reason} />
+            {notices.slice(0, rowLimit).map(({ lineNumber, formatReason }, index) => (
+              <RowContent key={index} title={`Line ${lineNumber}`} caption={formatReason()} />
             ))}
           </ListGroup>
           {notices.length > rowLimit && (
-            <Button label="Show more" variant="secondary" onPress={() => setRowLimit(rowLimit + PAGE_SIZE)} />
+            <Button
+              label="Show more"
+              variant="secondary"
+              onPress={() => setRowLimit(rowLimit + PAGE_ROW_COUNT)}
+            />
           )}
         </Sheet>
       )}

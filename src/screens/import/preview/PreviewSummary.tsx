@@ -12,7 +12,7 @@ import type { HistoryEntry } from '../../../domain/history/historyEntry';
 import { useSettings } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ImportPreview } from '../../../importer/importPreview';
-import { summarizeRows } from '../../../importer/importSummary';
+import { getDateSpan } from '../../../importer/importSummary';
 import { SPACING } from '../../../theme/metrics';
 import { getCategoryAppearance } from '../../expenses/categoryAppearance';
 
@@ -45,9 +45,10 @@ function TotalRow({ title, category, entries }: TotalRowProps): ReactNode {
   );
 }
 
-export function PreviewSummary({ preview: { appName, rows, plans } }: { preview: ImportPreview }): ReactNode {
+export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNode {
+  const { appName, rows, plans } = preview;
   const { formatDate } = useFormatter();
-  const { firstDate, lastDate } = summarizeRows(rows);
+  const { firstDate, lastDate } = getDateSpan(preview);
   const entries = plans.flatMap((plan) => plan.entries);
   return (
     <Card>

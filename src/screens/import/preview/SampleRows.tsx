@@ -14,7 +14,8 @@ const READING_APPEARANCE = { label: 'Odometer reading', icon: 'tachometer-alt', 
 
 function SampleRow({ row, units }: { row: ImportRow; units: ImportUnits }): ReactNode {
   const { formatAmount, formatDate, formatDistance, formatNumber } = useFormatter();
-  const { category, amountHundredths, odometer, quantity } = row;
+  const { category, amountHundredths, odometer, quantity, tripDistance } = row;
+  const distanceUnit = units.distanceUnit.getRowUnit(row);
   const fuelUnit = getRowFuelUnit(row, units);
   const { label, icon, color } =
     category === 'reading' ? READING_APPEARANCE : getCategoryAppearance(category, fuelUnit.storedUnit);
@@ -22,11 +23,12 @@ function SampleRow({ row, units }: { row: ImportRow; units: ImportUnits }): Reac
     <RowContent
       icon={icon}
       color={color}
-      title={row.title ?? row.note ?? label}
+      title={row.jobs?.join(', ') || (row.note ?? label)}
       caption={joinDetails([
         formatDate(row.date),
         quantity !== null && `${formatNumber(quantity, 1)} ${fuelUnit.symbol}`,
-        odometer !== null && formatDistance(odometer, units.distanceUnit.getRowUnit(row)),
+        odometer !== null && formatDistance(odometer, distanceUnit),
+        odometer === null && tripDistance !== null && `${formatDistance(tripDistance, distanceUnit)} driven`,
       ])}
       amount={
         amountHundredths === null

@@ -5,18 +5,20 @@ import type { Option } from '../../../components/option';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SelectRow } from '../../../components/SelectRow';
 import { joinDetails } from '../../../domain/common/text';
+import { FUEL_TYPE_LABELS } from '../../../domain/fuel/fuelType';
 import { formatVehicleModel, isUnarchived } from '../../../domain/vehicles/vehicle';
 import { useAppState } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { assignVehicle } from '../../../importer/importAnswers';
+import { NEW_VEHICLE_CHOICE } from '../../../importer/plan/vehicleQuestion';
 import type { CorrectionProps } from './correctionProps';
 
 const NEW_VEHICLE_OPTION: Option<string> = {
   value: 'new',
-  label: 'New vehicle',
-  caption: 'Added from this file',
+  ...NEW_VEHICLE_CHOICE,
 };
 
-export function VehicleTargets({ preview: { plans }, answers, onChange }: CorrectionProps): ReactNode {
+export function VehicleTargets({ preview: { plans, answers }, onChange }: CorrectionProps): ReactNode {
   const { formatDistance } = useFormatter();
   const vehicleOptions = useAppState(({ vehicles }) => vehicles).map((vehicle) => ({
     value: vehicle.id,
@@ -26,7 +28,7 @@ export function VehicleTargets({ preview: { plans }, answers, onChange }: Correc
 
   function selectTarget(sourceName: string, value: string): void {
     const vehicleId = value === NEW_VEHICLE_OPTION.value ? null : value;
-    onChange({ vehicleIds: new Map(answers.vehicleIds).set(sourceName, vehicleId) });
+    onChange(assignVehicle(answers, sourceName, vehicleId));
   }
 
   if (plans.length === 0) return null;
@@ -42,9 +44,10 @@ export function VehicleTargets({ preview: { plans }, answers, onChange }: Correc
             value={'id' in target ? target.id : NEW_VEHICLE_OPTION.value}
             onChange={(value) => selectTarget(sourceName, value)}
           />
-          {odometer > 0 && (
+          {!('id' in target) && <DetailRow label="Fuel type" value={FUEL_TYPE_LABELS[target.fuelType]} />}
+          {odometer !== null && (
             <DetailRow
-              label={odometer > (target.odometer ?? 0) ? 'Odometer becomes' : 'Odometer stays at'}
+              label={odometer === target.odometer ? 'Odometer stays at' : 'Odometer becomes'}
               value={formatDistance(odometer, target.odometerUnit)}
             />
           )}

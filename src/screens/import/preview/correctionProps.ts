@@ -4,7 +4,6 @@ import type { ImportPreview } from '../../../importer/importPreview';
 /** The props of each part of the preview that the owner can correct. */
 export interface CorrectionProps {
   preview: ImportPreview;
-  answers: ImportAnswers;
-  /** `changes` are merged into `answers`. */
+  /** `changes` are merged into `preview.answers`. */
   onChange: (changes: ImportAnswers) => void;
 }

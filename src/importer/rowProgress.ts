@@ -1,0 +1,35 @@
+import { createProgressReporter, type ReportProgress, type TaskMonitor } from '../lib/taskMonitor';
+
+const CHUNK_ROW_COUNT = 1000;
+
+/** Returns a monitor for a task that shows no progress and cannot be cancelled. */
+export function createSilentMonitor(): TaskMonitor {
+  return { signal: new AbortController().signal, onProgress: () => undefined };
+}
+
+/** Returns a reporter that counts rows. It yields only once per `CHUNK_ROW_COUNT` rows, so a short file never waits. */
+export function createRowReporter(monitor: TaskMonitor, totalRowCount: number): ReportProgress {
+  const reportProgress = createProgressReporter(monitor, totalRowCount);
+  let unreportedRowCount = 0;
+  return async (rowCount) => {
+    unreportedRowCount += rowCount;
+    if (unreportedRowCount < CHUNK_ROW_COUNT) return;
+    await reportProgress(unreportedRowCount);
+    unreportedRowCount = 0;
+  };
+}
+
+/** Returns `rows.map(mapRow)`, and calls `reportRows` after each chunk so that the JS thread is not blocked. */
+export async function mapInChunks<Row, Result>(
+  rows: Row[],
+  mapRow: (row: Row) => Result,
+  reportRows: ReportProgress,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  while (results.length < rows.length) {
+    const chunk = rows.slice(results.length, results.length + CHUNK_ROW_COUNT);
+    results.push(...chunk.map(mapRow));
+    await reportRows(chunk.length);
+  }
+  return results;
+}
