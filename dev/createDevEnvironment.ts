@@ -3,14 +3,16 @@ import type { Adapters } from '../src/platform/adapters';
 import { applyUrlOptions } from './browser/applyUrlOptions';
 import { createDevChat } from './chat/createDevChat';
 import { FakeClock } from './fakes/FakeClock';
+import { FakeTextRecognizer } from './fakes/FakeTextRecognizer';
 import { SqlFaultInjector } from './fakes/SqlFaultInjector';
 import { createDocumentSection } from './panel/documentSection';
 import {
   createClockSection,
-  createDataSection,
   createDatabaseSection,
+  createDataSection,
   type PanelSection,
 } from './panel/panelSections';
+import { createReceiptScanSection } from './panel/receiptScanSection';
 import { createSoundFileSection } from './panel/soundFileSection';
 
 export interface DevEnvironment {
@@ -43,6 +45,10 @@ export async function createDevEnvironment(base: DevEnvironment): Promise<DevEnv
       ...chat.panelSections,
       createSoundFileSection(adapters.fileStore),
       ...base.panelSections,
+      // A phone keeps its real recognizer.
+      ...(adapters.textRecognizer instanceof FakeTextRecognizer
+        ? [createReceiptScanSection(adapters.textRecognizer, clock)]
+        : []),
     ],
   };
 }

@@ -1,8 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { createPdf } from '../testing/pdfFiles';
 import { getControl, openApp, openTab, pickDate, runDevAction, tapButton, tapRadio } from './support/app';
-import { getCenter, dispatchTouchPaths } from './support/gestures';
-import { choosePhoto, createPageJpeg } from './support/photos';
+import { dispatchTouchPaths, dragElement, getCenter } from './support/gestures';
+import { choosePdf, choosePhoto, createPageJpeg } from './support/photos';
 
 const VIEWPORT_WIDTH = 390;
 const PHOTO_HEIGHT = 400;
@@ -101,6 +102,39 @@ test('zooms a photo in by a double tap, and out by the button', async ({ page })
 
   await tapButton(page, 'Zoom out');
   await expect.poll(() => getScale(photo)).toBeCloseTo(1);
+});
+
+test('swipes to the back of a license', async ({ page }) => {
+  await openDocuments(page);
+
+  await dragElement(await openPhoto(page, 'My license'), { x: -150, y: 0 });
+
+  await expect(getControl(page, 'tab', 'Photo, 2 of 2')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('rotates a photo by a quarter turn', async ({ page }) => {
+  await openDocuments(page);
+  await tapButton(page, 'Add document');
+  await choosePhoto(page, await createPageJpeg(page, PHOTO_HEIGHT));
+  await tapButton(page, 'Photo, 1 of 1');
+
+  await tapButton(page, 'Rotate');
+
+  await expect(getControl(page, 'img', 'Photo of Document')).toHaveJSProperty('naturalWidth', PHOTO_HEIGHT);
+});
+
+test('stores a PDF and shares it unchanged', async ({ page }) => {
+  const bytes = await createPdf(3);
+  await openDocuments(page);
+  await tapButton(page, 'Add document');
+  await choosePdf(page, bytes);
+  await tapRadio(page, 'Insurance');
+  await tapButton(page, 'Save document');
+  await tapButton(page, 'Insurance, Insurance, No expiry, 3 pages');
+
+  const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Share')]);
+
+  expect(await readFile(await download.path())).toEqual(Buffer.from(bytes));
 });
 
 test('mounts only the cards near the viewport in a grid of 500 documents', async ({ page }) => {

@@ -3,7 +3,6 @@ import { crc32 } from 'node:zlib';
 import type { FakeDevice } from '../dev/fakes/FakeDevice';
 import { readSnapshot } from '../src/db/backup/snapshot';
 import { upsertDocument } from '../src/db/documents/documentRepository';
-import type { VehicleDocument } from '../src/domain/documents/document';
 import type { Vehicle } from '../src/domain/vehicles/vehicle';
 import { exportArchive } from '../src/services/backup/exportArchive';
 import { restoreArchive } from '../src/services/backup/restoreArchive';
@@ -67,15 +66,18 @@ export async function exportBytes(services: TestServices) {
 
 /** Stores `bytes` at `filePath`, with a document that references them. */
 export async function seedPhoto(services: Services, vehicle: Vehicle, filePath: string, bytes: Uint8Array) {
-  const row: VehicleDocument = {
+  const id = services.generateId();
+  const row = {
     title: 'Policy',
-    type: 'insurance',
+    type: 'insurance' as const,
     expiryDate: null,
     createdAt: EXPORTED_AT,
-    id: services.generateId(),
+    id,
     vehicleId: vehicle.id,
     reminderId: null,
-    filePath,
+    attachments: [
+      { id, filePath, mediaType: 'photo' as const, pageCount: 1, createdAt: EXPORTED_AT, isDraft: false },
+    ],
   };
   await services.fileStore.writeBytes(services.fileStore.getDocumentUri(filePath), bytes);
   await services.database.write((sql) => upsertDocument(sql, row));

@@ -9,6 +9,7 @@ import { deleteServiceRecord } from '../src/services/maintenance/serviceRecordSe
 import { saveOdometerReading } from '../src/services/odometer/odometerService';
 import { convertAllVehicles, deleteVehicle } from '../src/services/vehicles/vehicleService';
 import { startRuntime } from '../src/store/runtime';
+import { createDraftPhoto } from './documentSeeds';
 import { flushPromises } from './flushPromises';
 import { createTestServices, readTable, seedExpense, seedRecord, seedReminder, seedVehicle } from './seeds';
 
@@ -34,7 +35,8 @@ const OPERATIONS = {
       seedReminder(services, row, { title, dueDate: date }),
     addDistanceReminder: ({ services, row, distance }) =>
       seedReminder(services, row, { dueOdometer: row.odometer + 3 * distance, repeatDistance: 5000 }),
-    addDocument: ({ services, row, documentDetails }) => addDocument(services, row.id, documentDetails),
+    addDocument: ({ services, row, documentDetails }) =>
+      addDocument(services, { ...documentDetails, vehicleId: row.id }),
     addExpense: async ({ services, ledger, row, date, category, cost, distance }) => {
       const expense = await seedExpense(services, row, {
         ...cost,
@@ -89,7 +91,7 @@ const OPERATIONS = {
   documents: {
     replaceDocument: ({ services, row, documentDetails }) => editDocument(services, row.id, documentDetails),
     removeExpiry: ({ services, row, documentDetails }) =>
-      editDocument(services, row.id, { ...documentDetails, expiryDate: null, photoUri: null }),
+      editDocument(services, row.id, { title: documentDetails.title, expiryDate: null }),
     deleteDocument: ({ services, row }) => deleteDocument(services, row.id),
   },
 };
@@ -129,9 +131,8 @@ async function runOperation(services, ledger, step) {
   if (rows.length === 0) return;
 
   const date = addDays(toCalendarDate(services.clock.getNow()), step.dayOffset);
-  const photoUri = services.fileStore.getCacheUri('photo.jpg');
-  await services.fileStore.writeBytes(photoUri, Uint8Array.of(1));
-  const documentDetails = { title: step.title, type: 'insurance', expiryDate: date, photoUri };
+  const attachments = [await createDraftPhoto(services)];
+  const documentDetails = { title: step.title, type: 'insurance', expiryDate: date, attachments };
 
   let writeCount = 0;
   services.sqlFaults.failWhen(

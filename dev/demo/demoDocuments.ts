@@ -1,8 +1,14 @@
-import { addDays, toCalendarDate } from '../../src/domain/common/calendarDate';
+import type { Attachment } from '../../src/domain/attachments/attachment';
+import { addDays } from '../../src/domain/common/calendarDate';
 import type { DocumentType } from '../../src/domain/documents/document';
 import type { DocumentDetails } from '../../src/domain/documents/documentForm';
+import {
+  createDraftAttachment,
+  deleteDraftAttachments,
+} from '../../src/services/attachments/draftAttachments';
 import { addDocument } from '../../src/services/documents/documentService';
-import type { Services } from '../../src/services/services';
+import { getToday, type Services } from '../../src/services/services';
+import { createPolicyPdf } from './createPolicyPdf';
 import { drawDocumentPhoto, type Paper } from './drawDocumentPhoto';
 import { LONGEST_TITLE } from './extremeProfiles';
 import type { DatasetName } from './loadDataset';
@@ -40,6 +46,12 @@ const PAPERS: Record<DocumentProfile['type'], Paper> = {
   },
 };
 
+const LICENSE_BACK: Paper = {
+  ...PAPERS.license,
+  heading: 'Categories',
+  fields: { AM: 'Since 2009-05-14', B: 'Since 2011-08-02', BE: 'Since 2018-03-27', Conditions: 'None' },
+};
+
 /** The oldest first, so the grid shows them in reverse order. */
 const DOCUMENT_PROFILES: Record<DatasetName, DocumentProfile[]> = {
   typical: [
@@ -56,20 +68,27 @@ const DOCUMENT_PROFILES: Record<DatasetName, DocumentProfile[]> = {
   ],
 };
 
-/** Draws the profile's photo and passes it through the app's encoder. */
-async function createDetails(
-  { clock, fileStore, photoEncoder }: Services,
-  { title, type, remainingDays }: DocumentProfile,
-  index: number,
-): Promise<DocumentDetails & { photoUri: string }> {
-  const expiryDate =
-    remainingDays === undefined ? null : addDays(toCalendarDate(clock.getNow()), remainingDays);
-  const fields = { ...PAPERS[type].fields, 'Valid until': expiryDate ?? 'Change of owner' };
-  const drawingUri = fileStore.getCacheUri(`demoDocument${index}.bmp`);
-  await fileStore.writeBytes(drawingUri, drawDocumentPhoto({ ...PAPERS[type], fields }));
+/** Draws `paper` and passes it through the app's encoder. */
+async function createPhoto(services: Services, paper: Paper): Promise<Attachment> {
+  const { fileStore, generateId, photoEncoder } = services;
+  const drawingUri = fileStore.getCacheUri(`${generateId()}.bmp`);
+  await fileStore.writeBytes(drawingUri, drawDocumentPhoto(paper));
   const photoUri = await photoEncoder.encodeJpeg(drawingUri);
   await fileStore.deleteFile(drawingUri);
-  return { title, type, expiryDate, photoUri };
+  return createDraftAttachment(services, photoUri);
+}
+
+async function createDetails(
+  services: Services,
+  vehicleId: string,
+  { title, type, remainingDays }: DocumentProfile,
+): Promise<DocumentDetails> {
+  const expiryDate = remainingDays === undefined ? null : addDays(getToday(services), remainingDays);
+  const fields = { ...PAPERS[type].fields, 'Valid until': expiryDate ?? 'Change of owner' };
+  const attachments = [await createPhoto(services, { ...PAPERS[type], fields })];
+  if (type === 'license') attachments.push(await createPhoto(services, LICENSE_BACK));
+  if (type === 'insurance') attachments.push(await createPolicyPdf(services));
+  return { vehicleId, title, type, expiryDate, attachments };
 }
 
 export async function addDemoDocuments(
@@ -78,10 +97,10 @@ export async function addDemoDocuments(
   datasetName: DatasetName,
 ): Promise<void> {
   const documents = await Promise.all(
-    DOCUMENT_PROFILES[datasetName].map((profile, index) => createDetails(services, profile, index)),
+    DOCUMENT_PROFILES[datasetName].map((profile) => createDetails(services, vehicleId, profile)),
   );
   for (const details of documents) {
-    await addDocument(services, vehicleId, details);
-    await services.fileStore.deleteFile(details.photoUri);
+    await addDocument(services, details);
+    await deleteDraftAttachments(services, details.attachments);
   }
 }

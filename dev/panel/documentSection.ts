@@ -1,7 +1,8 @@
-import { listDocuments } from '../../src/db/documents/documentRepository';
-import { insertRows } from '../../src/db/rows';
+import { listDocumentsWithAttachments, upsertDocument } from '../../src/db/documents/documentRepository';
 import { getSettings } from '../../src/db/settings/settingsRepository';
+import { MEDIA_FORMATS } from '../../src/domain/attachments/attachment';
 import { PHOTO_DIRECTORY } from '../../src/domain/common/storedFiles';
+import type { DocumentWithAttachments } from '../../src/domain/documents/document';
 import type { Adapters } from '../../src/platform/adapters';
 import type { Services } from '../../src/services/services';
 import { runWithServices } from '../runWithServices';
@@ -12,24 +13,35 @@ const FULL_GRID_COUNT = 500;
 /** Copies the active vehicle's newest document until the vehicle has `FULL_GRID_COUNT` documents. */
 async function fillDocumentGrid({ database, fileStore, generateId }: Services): Promise<string | void> {
   const documents = await database.read(async (sql) =>
-    listDocuments(sql, (await getSettings(sql)).activeVehicleId ?? ''),
+    listDocumentsWithAttachments(sql, (await getSettings(sql)).activeVehicleId),
   );
   const [original] = documents;
-  if (!original) return 'Add a document first.';
+  const attachment = original?.attachments[0];
+  if (!original || !attachment) return 'Add a document first.';
 
-  const copies = Array.from({ length: FULL_GRID_COUNT - documents.length }, (_, index) => ({
-    ...original,
-    id: generateId(),
-    title: `Document ${documents.length + index + 1}`,
-    filePath: `${PHOTO_DIRECTORY}/${generateId()}.jpg`,
-    expiryDate: null,
-    reminderId: null,
-  }));
-  const sourceUri = fileStore.getDocumentUri(original.filePath);
+  const copies: DocumentWithAttachments[] = [];
+  for (let number = documents.length + 1; number <= FULL_GRID_COUNT; number += 1) {
+    const id = generateId();
+    const filePath = `${PHOTO_DIRECTORY}/${id}.${MEDIA_FORMATS[attachment.mediaType].extension}`;
+    const attachments = [{ ...attachment, id, filePath }];
+    copies.push({
+      ...original,
+      id,
+      title: `Document ${number}`,
+      expiryDate: null,
+      reminderId: null,
+      attachments,
+    });
+  }
+  const sourceUri = fileStore.getDocumentUri(attachment.filePath);
   await Promise.all(
-    copies.map(({ filePath }) => fileStore.copyFile(sourceUri, fileStore.getDocumentUri(filePath))),
+    copies
+      .flatMap(({ attachments }) => attachments)
+      .map(({ filePath }) => fileStore.copyFile(sourceUri, fileStore.getDocumentUri(filePath))),
   );
-  await database.write((sql) => insertRows(sql, 'documents', copies));
+  await database.write(async (sql) => {
+    for (const copy of copies) await upsertDocument(sql, copy);
+  });
 }
 
 export function createDocumentSection(adapters: Adapters): PanelSection {

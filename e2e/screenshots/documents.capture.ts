@@ -1,7 +1,8 @@
 import { test } from '@playwright/test';
+import { createPdf } from '../../testing/pdfFiles';
 import { getControl, openApp, openTab, pickDate, runDevAction, tapButton, tapRadio } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { choosePhoto, createPageJpeg } from '../support/photos';
+import { choosePdf, choosePhoto, createPageJpeg } from '../support/photos';
 
 for (const dataset of ['typical', 'extreme'] as const) {
   test(`documents with the ${dataset} dataset`, async ({ page }) => {
@@ -47,6 +48,22 @@ test('document form', async ({ page }) => {
   await page.waitForTimeout(1000);
   await tapButton(page, 'Zoom in');
   await captureScreen(page, 'document-viewer-zoomed');
+});
+
+test('document pages', async ({ page }) => {
+  await openApp(page, 'typical');
+  await openTab(page, 'Documents');
+  await tapButton(page, 'Motor policy');
+  await tapButton(page, 'Show');
+  await captureScreen(page, 'document-show');
+  await tapButton(page, 'Stop showing');
+  await openTab(page, 'PDF');
+  await captureScreen(page, 'document-viewer-pdf');
+  await tapButton(page, 'Edit document');
+  await choosePdf(page, await createPdf(1, { userPassword: '1985', ownerPassword: 'insurer' }));
+  await captureScreen(page, 'document-form-locked-pdf');
+  await tapButton(page, 'Photo, 1 of 2');
+  await captureScreen(page, 'attachment-editor');
 });
 
 test('missing photos', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getControl, tapButton } from './app';
+import { tapButton } from './app';
 
 /** Returns a 3:4 JPEG of an A4 page with 6-point text. */
 export async function createPageJpeg(page: Page, pixelHeight: number) {
@@ -21,10 +21,26 @@ export async function createPageJpeg(page: Page, pixelHeight: number) {
   return Buffer.from(dataUrl.split(',')[1], 'base64');
 }
 
-/** Chooses `buffer` as the photo of the open document form. */
-export async function choosePhoto(page: Page, buffer: Buffer) {
+/** Taps the source button `label`, chooses `file` and waits until the form has processed it. */
+async function chooseAttachment(
+  page: Page,
+  label: string,
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
   const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose photo');
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-  await expect(getControl(page, 'button', 'Choose photo')).toBeEnabled({ timeout: 60_000 });
+  await tapButton(page, label);
+  await (await fileChooser).setFiles(file);
+  await expect(page.getByRole('dialog')).toHaveCount(0, { timeout: 60_000 });
+}
+
+export function choosePhoto(page: Page, buffer: Buffer) {
+  return chooseAttachment(page, 'Choose photo', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export function choosePdf(page: Page, bytes: Uint8Array) {
+  return chooseAttachment(page, 'Choose file', {
+    name: 'policy.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from(bytes),
+  });
 }

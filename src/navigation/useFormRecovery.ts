@@ -3,19 +3,16 @@ import { useEffect } from 'react';
 import { useServices } from '../hooks/useRuntime';
 import type { RecoveryParams } from '../screens/common/useFormDraft';
 import { recoverForm } from '../services/common/recoverForm';
-import { recoverDocumentForm } from '../services/documents/documentDraft';
 import { useAppNavigation } from './routes';
 
-/** Reopens the form that was waiting for a photo when Android ended the app. */
+/** Reopens the form that was waiting for a picker when Android ended the app. */
 export function useFormRecovery(): void {
   const navigation = useAppNavigation();
   const services = useServices();
 
   useEffect(() => {
     async function reopenForm(): Promise<void> {
-      const documentForm = await recoverDocumentForm(services);
-      if (documentForm) navigation.push('DocumentForm', documentForm);
-      const recoveredForm = documentForm ? null : await recoverForm(services);
+      const recoveredForm = await recoverForm(services);
       if (!recoveredForm) return;
       const params: RecoveryParams = { ...recoveredForm.routeParams, recoveredForm };
       navigation.dispatch(StackActions.push(recoveredForm.routeName, params));

@@ -27,12 +27,22 @@ export const attachmentsSchema = z.array(attachmentSchema);
 export type AttachmentOwner =
   { documentId: string } | { serviceRecordId: string } | { expenseId: string } | { vehicleId: string };
 
+export function countPages(attachments: Attachment[]): number {
+  return attachments.reduce((sum, { pageCount }) => sum + pageCount, 0);
+}
+
 /** Returns `3 pages` for a photo and a PDF of two pages. */
 export function formatPageCount(attachments: Attachment[]): string {
-  return formatCount(
-    attachments.reduce((sum, { pageCount }) => sum + pageCount, 0),
-    'page',
-  );
+  return formatCount(countPages(attachments), 'page');
+}
+
+/** Returns `PDF, 2 of 3` for the second of three `attachments`. */
+export function describeAttachment(attachment: Attachment, attachments: Attachment[]): string {
+  return `${MEDIA_FORMATS[attachment.mediaType].label}, ${attachments.indexOf(attachment) + 1} of ${attachments.length}`;
+}
+
+export function describeMissingFile(attachment: Attachment | undefined): string {
+  return `${MEDIA_FORMATS[attachment?.mediaType ?? 'photo'].label} missing`;
 }
 
 export function moveAttachment(

@@ -1,3 +1,4 @@
+import type { Attachment } from '../attachments/attachment';
 import type { CalendarDate, Timestamp } from '../common/calendarDate';
 
 export const DOCUMENT_TYPES = ['registration', 'insurance', 'license', 'inspection', 'other'] as const;
@@ -13,13 +14,16 @@ export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
 
 export interface VehicleDocument {
   id: string;
-  vehicleId: string;
+  /** Null for a document that belongs to all vehicles, such as a driving license. */
+  vehicleId: string | null;
   title: string;
   type: DocumentType;
-  /** Relative to the document directory. A replacement photo gets a new path. */
-  filePath: string;
   expiryDate: CalendarDate | null;
   /** The reminder that mirrors `title` and `expiryDate`. */
   reminderId: string | null;
   createdAt: Timestamp;
+}
+
+export interface DocumentWithAttachments extends VehicleDocument {
+  attachments: Attachment[];
 }

@@ -1,49 +1,41 @@
 import { z } from 'zod';
+import { attachmentsSchema } from '../attachments/attachment';
 import { createNameSchema } from '../common/fieldSchemas';
-import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES, type DocumentType, type VehicleDocument } from './document';
+import {
+  DOCUMENT_TYPE_LABELS,
+  DOCUMENT_TYPES,
+  type DocumentType,
+  type DocumentWithAttachments,
+} from './document';
 
-export interface DocumentDetails extends Pick<VehicleDocument, 'title' | 'type' | 'expiryDate'> {
-  /** A new photo in the cache directory. Null keeps the stored one. */
-  photoUri: string | null;
-}
+export type DocumentDetails = Omit<DocumentWithAttachments, 'id' | 'reminderId' | 'createdAt'>;
 
 const fieldsSchema = z.object({
-  photoUri: z.string().nullable(),
-  type: z.enum(DOCUMENT_TYPES).nullable(),
-  title: z.string(),
+  attachments: attachmentsSchema.min(1, 'Add a photo or a PDF of the document.'),
+  type: z.enum(DOCUMENT_TYPES).nullable().pipe(z.enum(DOCUMENT_TYPES, 'Choose a type.')),
+  title: createNameSchema('Enter a title.'),
   expiryDate: z.iso.date().nullable(),
+  isForAllVehicles: z.boolean(),
 });
 
-export type DocumentFields = z.infer<typeof fieldsSchema>;
+export type DocumentFields = z.input<typeof fieldsSchema>;
 
-/** The unvalidated state of an open form. `documentId` is null for a new document. */
-export const documentDraftSchema = z.object({
-  vehicleId: z.string(),
-  documentId: z.string().nullable(),
-  fields: fieldsSchema,
-});
-
-export type DocumentDraft = z.infer<typeof documentDraftSchema>;
-
-export function createDocumentSchema({
-  isPhotoRequired,
-}: {
-  isPhotoRequired: boolean;
-}): z.ZodType<DocumentDetails, DocumentFields> {
-  const { photoUri, type } = fieldsSchema.shape;
-  return fieldsSchema.extend({
-    photoUri: photoUri.refine((uri) => uri !== null || !isPhotoRequired, 'Add a photo of the document.'),
-    type: type.pipe(z.enum(DOCUMENT_TYPES, 'Choose a type.')),
-    title: createNameSchema('Enter a title.'),
-  });
+/** `vehicleId` becomes the document's vehicle unless `isForAllVehicles` is set. */
+export function createDocumentSchema(vehicleId: string | null): z.ZodType<DocumentDetails, DocumentFields> {
+  return fieldsSchema.transform(({ isForAllVehicles, ...details }) => ({
+    ...details,
+    vehicleId: isForAllVehicles ? null : vehicleId,
+  }));
 }
 
 export function toDocumentFields({
+  attachments = [],
   type,
   title = '',
   expiryDate = null,
-}: Partial<VehicleDocument>): DocumentFields {
-  return { photoUri: null, type: type ?? null, title, expiryDate };
+  vehicleId,
+}: Partial<DocumentDetails>): DocumentFields {
+  return { attachments, type: type ?? null, title, expiryDate, isForAllVehicles: vehicleId === null };
 }
 
 function getDefaultTitle(type: DocumentType | null): string {

@@ -1,20 +1,18 @@
 import type { CalendarDate } from '../../domain/common/calendarDate';
-import type { DocumentFields } from '../../domain/documents/documentForm';
 import { DocumentFormScreen } from '../../screens/documents/DocumentFormScreen';
 import { DocumentViewerScreen } from '../../screens/documents/DocumentViewerScreen';
-import type { PhotoFailure } from '../../services/documents/documentDraft';
 import type { ScreenDefinitions } from '../routes';
 
 export type DocumentParams = {
   DocumentViewer: { documentId: string };
   DocumentForm: {
-    vehicleId: string;
+    /** Omitted when no vehicle exists, which leaves only documents that belong to all vehicles. */
+    vehicleId?: string;
     documentId?: string;
     /** The suggested expiry date of a renewal. */
     renewalDate?: CalendarDate;
-    /** The form's fields from before Android ended the app behind the picker. */
-    recoveredFields?: DocumentFields;
-    photoFailure?: PhotoFailure;
+    /** An attachment whose file is missing. The form opens without it. */
+    missingAttachmentId?: string;
   };
 };
 

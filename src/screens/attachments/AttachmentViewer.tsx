@@ -5,7 +5,11 @@ import type { ButtonProps } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
-import { MEDIA_FORMATS, type Attachment } from '../../domain/attachments/attachment';
+import {
+  describeAttachment,
+  describeMissingFile,
+  type Attachment,
+} from '../../domain/attachments/attachment';
 import { useServices } from '../../hooks/useRuntime';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { PHOTO_BACKDROP_COLOR } from '../../theme/palettes';
@@ -65,7 +69,7 @@ function SelectedAttachment({
         <EmptyState
           icon="image"
           color="warning"
-          title={`${MEDIA_FORMATS[attachment?.mediaType ?? 'photo'].label} missing`}
+          title={describeMissingFile(attachment)}
           message="It’s damaged or no longer on this phone. Cloud backups leave photos and PDFs out."
           action={missingFileAction}
         />
@@ -93,7 +97,7 @@ function ThumbnailStrip({ attachments, index, onIndexChange }: AttachmentViewerP
         <Touchable
           key={attachment.id}
           role="tab"
-          accessibilityLabel={`${MEDIA_FORMATS[attachment.mediaType].label}, ${attachmentIndex + 1} of ${attachments.length}`}
+          accessibilityLabel={describeAttachment(attachment, attachments)}
           aria-selected={attachmentIndex === index}
           onPress={() => onIndexChange(attachmentIndex)}
           style={[styles.tab, attachmentIndex === index && styles.selectedTab]}

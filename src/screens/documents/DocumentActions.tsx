@@ -1,33 +1,36 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Columns } from '../../components/Columns';
+import { IconButton } from '../../components/IconButton';
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import type { VehicleDocument } from '../../domain/documents/document';
-import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { countPages, formatPageCount, type Attachment } from '../../domain/attachments/attachment';
+import type { DocumentWithAttachments } from '../../domain/documents/document';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
-import { sharePhoto } from '../../services/attachments/photoFiles';
 import { deleteDocument } from '../../services/documents/documentService';
+import { SPACING } from '../../theme/metrics';
+import { useAttachmentSource } from '../attachments/useAttachmentSource';
+import { useShareAttachment } from '../attachments/useShareAttachment';
 
 interface DocumentActionsProps {
-  document: VehicleDocument;
-  hasPhoto: boolean;
+  document: DocumentWithAttachments;
+  /** The attachment that is on screen. */
+  attachment: Attachment | undefined;
+  onShow: () => void;
 }
 
-export function DocumentActions({ document, hasPhoto }: DocumentActionsProps): ReactNode {
+export function DocumentActions({ document, attachment, onShow }: DocumentActionsProps): ReactNode {
   const services = useServices();
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
   const { runAction, showSuccess } = useFeedback();
-  const { isRunning: isSharing, runExclusively } = useExclusiveAction();
-
-  async function openShareSheet(): Promise<void> {
-    await runAction(() => sharePhoto(services, document), 'The photo couldn’t be shared.');
-  }
+  const shareAttachment = useShareAttachment();
+  const hasFile = useAttachmentSource(attachment) !== null;
 
   async function confirmAndDelete(): Promise<void> {
-    const contents = document.reminderId === null ? 'its photo' : 'its photo and its expiry reminder';
+    const pages = countPages(document.attachments) > 1 ? formatPageCount(document.attachments) : 'page';
+    const contents = document.reminderId === null ? `its ${pages}` : `its ${pages} and its expiry reminder`;
     const isConfirmed = await requestConfirmation({
       title: `Delete “${document.title}”?`,
       message: `This also deletes ${contents}. It can’t be undone.`,
@@ -41,18 +44,23 @@ export function DocumentActions({ document, hasPhoto }: DocumentActionsProps): R
   }
 
   return (
-    <Columns>
-      {hasPhoto && (
-        <Button
-          label="Share"
+    <View style={styles.row}>
+      <View style={styles.mainAction}>
+        <Button label="Show" icon="expand" isDisabled={!hasFile} onPress={onShow} />
+      </View>
+      {attachment && hasFile && (
+        <IconButton
           icon="share-alt"
-          variant="secondary"
-          isBusy={isSharing}
-          onPress={() => runExclusively(openShareSheet)}
+          accessibilityLabel="Share"
+          onPress={() => shareAttachment(attachment, document.title)}
         />
       )}
-
-      <Button label="Delete" icon="trash" variant="destructive" onPress={() => runAction(confirmAndDelete)} />
-    </Columns>
+      <IconButton icon="trash" accessibilityLabel="Delete" onPress={() => runAction(confirmAndDelete)} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
+  mainAction: { flex: 1 },
+});

@@ -2,61 +2,47 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
-import { joinLabels } from '../../domain/common/text';
-import { DOCUMENT_TYPE_LABELS, type VehicleDocument } from '../../domain/documents/document';
-import { useServices } from '../../hooks/useRuntime';
+import { countPages, describeMissingFile, formatPageCount } from '../../domain/attachments/attachment';
+import { joinDetails, joinLabels } from '../../domain/common/text';
+import { DOCUMENT_TYPE_LABELS, type DocumentWithAttachments } from '../../domain/documents/document';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/theme';
-import { Photo, usePhotoSource } from '../attachments/Photo';
+import { AttachmentPreview } from '../attachments/AttachmentPreview';
+import { useAttachmentSource } from '../attachments/useAttachmentSource';
 import { useExpiryTag } from './useExpiryTag';
 
-export function DocumentCard({ document }: { document: VehicleDocument }): ReactNode {
-  const styles = useStyles();
+export function DocumentCard({ document }: { document: DocumentWithAttachments }): ReactNode {
   const navigation = useAppNavigation();
-  const { fileStore } = useServices();
-  const source = usePhotoSource(fileStore.getDocumentUri(document.filePath));
+  const { attachments } = document;
+  const source = useAttachmentSource(attachments[0]);
   const expiryTag = useExpiryTag(document);
-  const typeLabel = DOCUMENT_TYPE_LABELS[document.type];
+  const details = [DOCUMENT_TYPE_LABELS[document.type], document.vehicleId === null && 'All vehicles'];
+  const pageCountText = countPages(attachments) > 1 ? formatPageCount(attachments) : undefined;
 
   return (
     <Card isPadded={false}>
       <Touchable
         accessibilityLabel={joinLabels([
           document.title,
-          typeLabel,
+          ...details,
           expiryTag.label,
-          !source && 'Photo missing',
+          pageCountText,
+          !source && describeMissingFile(attachments[0]),
         ])}
         onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
         style={styles.card}
       >
-        <View aria-hidden style={styles.thumbnail}>
-          {source ? (
-            // Early resizing makes iOS decode at the view's size, as Android does by default.
-            <Photo
-              source={source}
-              accessibilityLabel=""
-              contentPosition="top"
-              enforceEarlyResizing
-              style={StyleSheet.absoluteFill}
-            />
-          ) : (
-            <>
-              <Icon name="image" color="textMuted" size={28} />
-              <AppText variant="caption">Photo missing</AppText>
-            </>
-          )}
+        <View style={styles.preview}>
+          <AttachmentPreview attachment={attachments[0]} source={source} badgeText={pageCountText} />
         </View>
         <View style={styles.details}>
           <View>
             <AppText variant="strong" numberOfLines={2}>
               {document.title}
             </AppText>
-            <AppText variant="caption">{typeLabel}</AppText>
+            <AppText variant="caption">{joinDetails(details)}</AppText>
           </View>
           <Tag {...expiryTag} />
         </View>
@@ -65,16 +51,9 @@ export function DocumentCard({ document }: { document: VehicleDocument }): React
   );
 }
 
-const useStyles = createStylesHook((palette) => ({
+const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  thumbnail: {
-    width: '100%',
-    aspectRatio: 1.2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.tiny,
-    backgroundColor: palette.surfaceRaised,
-  },
+  preview: { width: '100%', aspectRatio: 1.2 },
   details: {
     flexGrow: 1,
     justifyContent: 'space-between',
@@ -82,4 +61,4 @@ const useStyles = createStylesHook((palette) => ({
     padding: SPACING.medium,
     paddingRight: SPACING.small,
   },
-}));
+});

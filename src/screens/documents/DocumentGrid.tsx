@@ -5,20 +5,20 @@ import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
 import { screenContentStyles, ScreenScrollView } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
-import { listDocuments } from '../../db/documents/documentRepository';
-import type { VehicleDocument } from '../../domain/documents/document';
-import type { Vehicle } from '../../domain/vehicles/vehicle';
+import { listDocumentsWithAttachments } from '../../db/documents/documentRepository';
+import type { DocumentWithAttachments } from '../../domain/documents/document';
 import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { useIsSingleColumnLayout } from '../../theme/useScaledWidth';
+import { NoVehicleState } from '../common/NoVehicleState';
 import { QueryView } from '../common/QueryView';
 import { DocumentCard } from './DocumentCard';
 
 // FlashList has no column gap, so each cell provides half of it.
 const CELL_INSET = SPACING.medium / 2;
 
-function renderCell({ item }: { item: VehicleDocument }): ReactElement {
+function renderCell({ item }: { item: DocumentWithAttachments }): ReactElement {
   return (
     <View style={[styles.cell, styles.cardCell]}>
       <DocumentCard document={item} />
@@ -26,14 +26,17 @@ function renderCell({ item }: { item: VehicleDocument }): ReactElement {
   );
 }
 
-export function DocumentGrid({ vehicle }: { vehicle: Vehicle }): ReactNode {
+/** Without a `vehicleId` it lists only the documents that belong to all vehicles. */
+export function DocumentGrid({ vehicleId }: { vehicleId?: string }): ReactNode {
   const navigation = useAppNavigation();
   const columnCount = useIsSingleColumnLayout() ? 1 : 2;
-  const query = useQuery(useCallback((sql) => listDocuments(sql, vehicle.id), [vehicle.id]));
+  const query = useQuery(
+    useCallback((sql) => listDocumentsWithAttachments(sql, vehicleId ?? null), [vehicleId]),
+  );
   const addAction: ButtonProps = {
     label: 'Add document',
     icon: 'plus',
-    onPress: () => navigation.navigate('DocumentForm', { vehicleId: vehicle.id }),
+    onPress: () => navigation.navigate('DocumentForm', { vehicleId }),
   };
 
   return (
@@ -41,12 +44,16 @@ export function DocumentGrid({ vehicle }: { vehicle: Vehicle }): ReactNode {
       {(documents) =>
         documents.length === 0 ? (
           <ScreenScrollView>
-            <EmptyState
-              picture="documents"
-              title="No documents yet"
-              message="Keep your registration, insurance and license at hand. Photos stay on this phone."
-              action={addAction}
-            />
+            {vehicleId ? (
+              <EmptyState
+                picture="documents"
+                title="No documents yet"
+                message="Keep your registration, insurance and license at hand, as photos or PDFs. They stay on this phone."
+                action={addAction}
+              />
+            ) : (
+              <NoVehicleState message="Add a vehicle to keep photos of its papers here." />
+            )}
           </ScreenScrollView>
         ) : (
           <ScreenList
@@ -55,7 +62,9 @@ export function DocumentGrid({ vehicle }: { vehicle: Vehicle }): ReactNode {
             numColumns={columnCount}
             contentContainerStyle={styles.content}
             renderItem={renderCell}
-            ListHeaderComponent={<Footnote icon="lock" color="success" text="Photos stay on this phone" />}
+            ListHeaderComponent={
+              <Footnote icon="lock" color="success" text="Photos and PDFs stay on this phone" />
+            }
             ListHeaderComponentStyle={styles.cell}
             ListFooterComponent={<Button {...addAction} variant="secondary" />}
             ListFooterComponentStyle={styles.cell}

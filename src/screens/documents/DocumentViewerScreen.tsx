@@ -1,20 +1,23 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Screen, ScreenScrollView } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Tag, TagRow } from '../../components/Tag';
 import { findDocument } from '../../db/documents/documentRepository';
 import { toCalendarDate } from '../../domain/common/calendarDate';
 import { joinDetails } from '../../domain/common/text';
-import { DOCUMENT_TYPE_LABELS, type VehicleDocument } from '../../domain/documents/document';
-import { useVehicle } from '../../hooks/useAppState';
+import {
+  DOCUMENT_TYPE_LABELS,
+  type DocumentWithAttachments,
+  type VehicleDocument,
+} from '../../domain/documents/document';
+import { useActiveVehicle, useAppState } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useQuery } from '../../hooks/useQuery';
-import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { usePhotoSource } from '../attachments/Photo';
-import { ZoomablePhoto } from '../attachments/ZoomablePhoto';
+import { AttachmentViewer } from '../attachments/AttachmentViewer';
+import { ShowOverlay } from '../attachments/ShowOverlay';
 import { QueryView } from '../common/QueryView';
 import { StackHeader } from '../common/StackHeader';
 import { DocumentActions } from './DocumentActions';
@@ -35,50 +38,53 @@ function ExpirySummary({ document }: { document: VehicleDocument }): ReactNode {
   );
 }
 
-function DocumentViewer({ document }: { document: VehicleDocument }): ReactNode {
+function DocumentViewer({ document }: { document: DocumentWithAttachments }): ReactNode {
+  const { attachments, title } = document;
   const navigation = useAppNavigation();
-  const { fileStore } = useServices();
-  const vehicle = useVehicle(document.vehicleId);
-  const source = usePhotoSource(fileStore.getDocumentUri(document.filePath));
+  const activeVehicle = useActiveVehicle();
+  const vehicle = useAppState(({ vehicles }) => vehicles.find(({ id }) => id === document.vehicleId));
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const [isShowing, setIsShowing] = useState(false);
+  // An edit can remove the selected attachment.
+  const index = selectedIndex < attachments.length ? selectedIndex : 0;
+  const viewerProps = { attachments, title, index, onIndexChange: setSelectedIndex };
 
-  function openForm(): void {
-    if (vehicle) navigation.navigate('DocumentForm', { vehicleId: vehicle.id, documentId: document.id });
+  function openForm(missingAttachmentId?: string): void {
+    const vehicleId = (vehicle ?? activeVehicle)?.id;
+    navigation.navigate('DocumentForm', { vehicleId, documentId: document.id, missingAttachmentId });
   }
 
   return (
     <Screen
       header={
         <StackHeader
-          title={document.title}
-          subtitle={joinDetails([DOCUMENT_TYPE_LABELS[document.type], vehicle?.nickname])}
-          action={<IconButton icon="pen" accessibilityLabel="Edit document" onPress={openForm} />}
+          title={title}
+          subtitle={joinDetails([DOCUMENT_TYPE_LABELS[document.type], vehicle?.nickname ?? 'All vehicles'])}
+          action={<IconButton icon="pen" accessibilityLabel="Edit document" onPress={() => openForm()} />}
         />
       }
       footer={
         <>
           <ExpirySummary document={document} />
-          <DocumentActions document={document} hasPhoto={source !== null} />
+          <DocumentActions
+            document={document}
+            attachment={attachments[index]}
+            onShow={() => setIsShowing(true)}
+          />
         </>
       }
       isScrollable={false}
     >
-      {source ? (
-        <ZoomablePhoto
-          onSwipe={() => undefined}
-          key={source.uri}
-          source={source}
-          label={`Photo of ${document.title}`}
-        />
+      {isShowing ? (
+        <ShowOverlay {...viewerProps} onClose={() => setIsShowing(false)} />
       ) : (
-        <ScreenScrollView>
-          <EmptyState
-            icon="image"
-            color="warning"
-            title="Photo missing"
-            message="It’s damaged or no longer on this phone. Cloud backups leave photos out."
-            action={{ label: 'Take it again', icon: 'camera', onPress: openForm }}
-          />
-        </ScreenScrollView>
+        <AttachmentViewer
+          {...viewerProps}
+          missingFileAction={{
+            label: attachments[index]?.mediaType === 'pdf' ? 'Add it again' : 'Take it again',
+            onPress: () => openForm(attachments[index]?.id),
+          }}
+        />
       )}
     </Screen>
   );

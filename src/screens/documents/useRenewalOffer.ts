@@ -14,7 +14,7 @@ export function useRenewalOffer(): (vehicle: Vehicle, document: VehicleDocument)
   return async function offerRenewal(vehicle, document) {
     const isAccepted = await requestConfirmation({
       title: `Renewed “${document.title}”?`,
-      message: 'Enter its new expiry date to be reminded next time. You can replace the photo too.',
+      message: 'Enter its new expiry date to be reminded next time. You can replace its pages too.',
       confirmLabel: 'Enter new expiry date',
       cancelLabel: 'Not now',
     });

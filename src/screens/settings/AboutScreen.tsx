@@ -35,7 +35,7 @@ export function AboutScreen(): ReactNode {
         <RowContent
           icon="barcode"
           color="info"
-          title="Scan VIN"
+          title="Scan VIN and Scan receipt"
           caption="The photo stays on this phone. Google’s text recognition library reports usage statistics to Google."
         />
       </ListGroup>

@@ -1,22 +1,39 @@
 import { createDocumentSchema, suggestTitle } from '../documentForm';
 
-const VALID_FIELDS = { photoUri: 'file:///photo.jpg', type: 'insurance', title: 'Policy', expiryDate: null };
+const PHOTO = {
+  id: 'a1',
+  filePath: 'photos/a1.jpg',
+  mediaType: 'photo',
+  pageCount: 1,
+  createdAt: '',
+  isDraft: true,
+};
+const VALID_FIELDS = {
+  attachments: [PHOTO],
+  type: 'insurance',
+  title: 'Policy',
+  expiryDate: null,
+  isForAllVehicles: false,
+};
 
 it.each([
-  [{ photoUri: null }, 'Add a photo of the document.'],
+  [{ attachments: [] }, 'Add a photo or a PDF of the document.'],
   [{ type: null }, 'Choose a type.'],
   [{ title: '  ' }, 'Enter a title.'],
   [{ title: 'x'.repeat(81) }, 'Use at most 80 characters.'],
 ])('rejects a new document with %j', (overrides, message) => {
-  const result = createDocumentSchema({ isPhotoRequired: true }).safeParse({ ...VALID_FIELDS, ...overrides });
+  const result = createDocumentSchema('v1').safeParse({ ...VALID_FIELDS, ...overrides });
 
   expect(result.error?.issues).toMatchObject([{ path: Object.keys(overrides), message }]);
 });
 
-it('accepts an edit without a new photo', () => {
-  const fields = { ...VALID_FIELDS, photoUri: null };
-
-  expect(createDocumentSchema({ isPhotoRequired: false }).parse(fields)).toEqual(fields);
+it.each([
+  [false, 'v1'],
+  [true, null],
+])('converts isForAllVehicles %s to the vehicleId %s', (isForAllVehicles, vehicleId) => {
+  expect(createDocumentSchema('v1').parse({ ...VALID_FIELDS, isForAllVehicles })).toMatchObject({
+    vehicleId,
+  });
 });
 
 it.each([

@@ -1,11 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, launchApp, openTab, pressButton, runInApp } from '../../../../testing/appDriver';
-import { seedDocument, SEEDED_PHOTO_BYTES } from '../../../../testing/documentSeeds';
+import {
+  fillField,
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  runInApp,
+} from '../../../../testing/appDriver';
+import { createDraftPhoto, seedDocument, SEEDED_PHOTO_BYTES } from '../../../../testing/documentSeeds';
 import { createTestServices, seedVehicle, type TestServices } from '../../../../testing/seeds';
-import type { VehicleDocument } from '../../../domain/documents/document';
+import type { DocumentWithAttachments } from '../../../domain/documents/document';
+import { editDocument } from '../../../services/documents/documentService';
+import { deleteVehicle } from '../../../services/vehicles/vehicleService';
 
 let services: TestServices;
-let document: VehicleDocument;
+let document: DocumentWithAttachments;
 
 beforeEach(async () => {
   services = await createTestServices();
@@ -33,8 +42,9 @@ it('counts and lists only the documents of the active vehicle, the newest first'
 });
 
 it('opens the photo after an app update has moved the sandbox', async () => {
-  const movedUri = `file:///updated/${document.filePath}`;
-  await services.fileStore.moveFile(services.fileStore.getDocumentUri(document.filePath), movedUri);
+  const [{ filePath }] = document.attachments;
+  const movedUri = `file:///updated/${filePath}`;
+  await services.fileStore.moveFile(services.fileStore.getDocumentUri(filePath), movedUri);
   jest.spyOn(services.fileStore, 'getDocumentUri').mockImplementation((path) => `file:///updated/${path}`);
 
   await openViewer();
@@ -56,6 +66,65 @@ it('shares the photo', async () => {
   expect(services.fileSharer.sharedFiles).toMatchObject([{ bytes: SEEDED_PHOTO_BYTES }]);
 });
 
+describe('a PDF after a photo', () => {
+  beforeEach(async () => {
+    const pdf = { ...(await createDraftPhoto(services)), mediaType: 'pdf', pageCount: 3 } as const;
+    await editDocument(services, document.id, { attachments: [...document.attachments, pdf] });
+    await openViewer();
+    await pressControl('tab', 'PDF, 2 of 2');
+  });
+
+  it('shows the number of the page that is on screen', async () => {
+    await runInApp(() => services.pdfViewer.mountedDocuments[0].onPageChange(2));
+
+    expect(screen.getByText('Page 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('is shared as a PDF', async () => {
+    await pressButton('Share');
+
+    expect(services.fileSharer.sharedFiles).toMatchObject([
+      { uri: expect.stringMatching(/\/Policy\.pdf$/), mimeType: 'application/pdf' },
+    ]);
+  });
+});
+
+describe('Show', () => {
+  beforeEach(async () => {
+    await openViewer();
+    await pressButton('Show');
+  });
+
+  it('offers only zooming and closing', () => {
+    expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual([
+      'Dismiss',
+      'Zoom in',
+      'Stop showing',
+    ]);
+  });
+
+  it('keeps the screen awake until it is closed', async () => {
+    expect(services.display.isKeptAwake).toBe(true);
+
+    await pressButton('Stop showing');
+
+    expect(services.display.isKeptAwake).toBe(false);
+  });
+});
+
+it.each([
+  ['another vehicle is active', () => seedVehicle(services)],
+  ['the last vehicle was deleted', () => deleteVehicle(services, document.vehicleId)],
+])('lists a document for all vehicles when %s', async (_description, arrange) => {
+  await editDocument(services, document.id, { vehicleId: null });
+  await arrange();
+  await launchApp(services);
+
+  await openTab('Documents');
+
+  expect(screen.getByLabelText(/^Policy, Insurance, All vehicles/)).toBeOnTheScreen();
+});
+
 it('shows an edit in the grid', async () => {
   await openViewer();
 
@@ -72,7 +141,7 @@ it('deletes the document after a confirmation that names what is removed', async
   await openViewer();
 
   await pressButton('Delete');
-  expect(screen.getByText(/its photo and its expiry reminder/)).toBeOnTheScreen();
+  expect(screen.getByText(/its page and its expiry reminder/)).toBeOnTheScreen();
   await pressButton('Delete document');
 
   expect(screen.getByText('No documents yet')).toBeOnTheScreen();

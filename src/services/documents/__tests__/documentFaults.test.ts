@@ -1,4 +1,4 @@
-import { seedDocument } from '../../../../testing/documentSeeds';
+import { createDraftPhoto, seedDocument } from '../../../../testing/documentSeeds';
 import { createTestServices, readTable, seedVehicle, type TestServices } from '../../../../testing/seeds';
 import { PHOTO_DIRECTORY } from '../../../domain/common/storedFiles';
 import { startServices } from '../../startServices';
@@ -11,9 +11,17 @@ async function createFixture() {
   jest.spyOn(services.clock, 'getNow').mockReturnValue(new Date('2027-01-08T12:00'));
   await seedDocument(services, await seedVehicle(services));
   const document = await seedDocument(services, await seedVehicle(services));
-  const photoUri = services.fileStore.getCacheUri('new.jpg');
-  await services.fileStore.writeBytes(photoUri, Uint8Array.of(9));
-  const details = { title: 'New', type: 'other', expiryDate: '2028-01-01', photoUri } as const;
+  const attachments = [
+    await createDraftPhoto(services, Uint8Array.of(8)),
+    await createDraftPhoto(services, Uint8Array.of(9)),
+  ];
+  const details = {
+    vehicleId: document.vehicleId,
+    title: 'New',
+    type: 'other',
+    expiryDate: '2028-01-01',
+    attachments,
+  } as const;
   return { services, document, details };
 }
 
@@ -52,11 +60,11 @@ async function runWithFaults(operation: Operation, shouldFail: (stepIndex: numbe
 }
 
 describe.each<[string, Operation]>([
+  ['adding a document', ({ services, details }) => addDocument(services, details)],
   [
-    'adding a document',
-    ({ services, document, details }) => addDocument(services, document.vehicleId, details),
+    'replacing a photo with two',
+    ({ services, document, details }) => editDocument(services, document.id, details),
   ],
-  ['replacing a photo', ({ services, document, details }) => editDocument(services, document.id, details)],
   ['deleting a document', ({ services, document }) => deleteDocument(services, document.id)],
   ['deleting a vehicle', ({ services, document }) => deleteVehicle(services, document.vehicleId)],
 ])('%s', (_description, operation) => {
