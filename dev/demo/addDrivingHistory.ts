@@ -3,7 +3,11 @@ import {
   replaceChecklistRun,
   upsertChecklistItem,
 } from '../../src/db/checklist/checklistRepository';
-import { insertAudioDevices, updateSoundSettings } from '../../src/db/sound/soundRepository';
+import {
+  insertAudioDevices,
+  updateDeviceVehicle,
+  updateSoundSettings,
+} from '../../src/db/sound/soundRepository';
 import { SUGGESTED_LABELS } from '../../src/domain/checklist/checklist';
 import { addDays, toCalendarDate, toLocalInstant } from '../../src/domain/common/calendarDate';
 import type { Services } from '../../src/services/services';
@@ -41,6 +45,7 @@ export function addDrivingHistory(
   return database.write(async (sql) => {
     await updateSoundSettings(sql, { isAutoPlayEnabled: true });
     await insertAudioDevices(sql, deviceNames);
+    await updateDeviceVehicle(sql, FAKE_OUTPUTS.carMedia.name, vehicleId);
     if ((await listChecklistItems(sql)).length === 0) {
       for (const label of labels) await upsertChecklistItem(sql, { id: generateId(), label });
     }

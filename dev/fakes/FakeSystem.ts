@@ -6,6 +6,11 @@ export class FakeSystem implements System {
   isSplashScreenHidden = false;
   readonly loggedErrors: unknown[] = [];
   private readonly foregroundListeners = new Set<() => void>();
+  private readonly linkListeners = new Set<(url: string) => void>();
+
+  emitLink(url: string): void {
+    this.linkListeners.forEach((listener) => listener(url));
+  }
 
   emitForeground(): void {
     this.foregroundListeners.forEach((listener) => listener());
@@ -14,6 +19,11 @@ export class FakeSystem implements System {
   readonly subscribeToForeground = (listener: () => void): (() => void) => {
     this.foregroundListeners.add(listener);
     return () => this.foregroundListeners.delete(listener);
+  };
+
+  readonly subscribeToLinks = (listener: (url: string) => void): (() => void) => {
+    this.linkListeners.add(listener);
+    return () => this.linkListeners.delete(listener);
   };
 
   readonly openSettings = async (): Promise<void> => {

@@ -108,6 +108,10 @@ test('connection sound', async ({ page }) => {
   await getControl(page, 'checkbox', 'Civic HandsFree').tap();
   await captureScreen(page, 'sound-devices');
   await tapButton(page, 'Done');
+  await tapButton(page, 'Daily');
+  await captureScreen(page, 'sound-vehicle');
+  await tapButton(page, 'Done');
+  await captureScreen(page, 'sound-vehicles');
   await importSound(page, 'Road trip.wav', encodeSilence(14.2));
   await captureScreen(page, 'sound-rejected');
   await tapButton(page, 'Cancel');

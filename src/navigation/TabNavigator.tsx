@@ -7,12 +7,14 @@ import { MaintenanceScreen } from '../screens/maintenance/MaintenanceScreen';
 import { useNotificationTaps } from '../screens/notifications/useNotificationTaps';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
+import { useExternalNavigation } from './useExternalNavigation';
 import { useFormRecovery } from './useFormRecovery';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
   useNotificationTaps();
+  useExternalNavigation();
   useFormRecovery();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

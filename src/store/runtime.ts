@@ -4,6 +4,7 @@ import { addDueOccurrences } from '../services/recurring/recurringExpenseService
 import type { Services } from '../services/services';
 import { startServices } from '../services/startServices';
 import { createAppStore, reloadAppStore, type AppStore } from './appStore';
+import { createChecklistStore, type ChecklistStore } from './checklistStore';
 import { createNotificationStore, type NotificationStore } from './notificationStore';
 import { createSoundStore, type SoundStore } from './soundStore';
 import { watchAudioRoute } from './watchAudioRoute';
@@ -12,6 +13,7 @@ import { watchAudioRoute } from './watchAudioRoute';
 export interface Runtime {
   services: Services;
   appStore: AppStore;
+  checklistStore: ChecklistStore;
   notificationStore: NotificationStore;
   soundStore: SoundStore;
   stopRuntime: () => Promise<void>;
@@ -28,6 +30,7 @@ async function createRuntime(services: Services): Promise<Runtime> {
   await addDueOccurrences(services).catch(system.logError);
   const appStore = await createAppStore(services);
   const notificationStore = await createNotificationStore(services);
+  const checklistStore = await createChecklistStore(services);
   const soundStore = createSoundStore(services);
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -53,7 +56,7 @@ async function createRuntime(services: Services): Promise<Runtime> {
     return database.close();
   }
 
-  return { services, appStore, notificationStore, soundStore, stopRuntime };
+  return { services, appStore, checklistStore, notificationStore, soundStore, stopRuntime };
 }
 
 /** On failure it leaves no connection open, so that the database's files can be replaced. */

@@ -6,6 +6,7 @@ import {
   type ChecklistRunItem,
   type ChecklistRunSummary,
 } from '../../domain/checklist/checklist';
+import type { ChecklistDraft } from '../../domain/checklist/checklistDraft';
 import type { SqlReader, SqlWriter } from '../database';
 import type { Page } from '../paging';
 import { insertRows, selectRow, updateRow, type StoredRow } from '../rows';
@@ -39,9 +40,33 @@ export function deleteChecklistItemRow(sql: SqlWriter, itemId: string): Promise<
   return sql.runStatement('DELETE FROM checklistItems WHERE id = ?', [itemId]);
 }
 
+export async function findChecklistDraft(sql: SqlReader): Promise<ChecklistDraft | null> {
+  const rows = await sql.selectRows<Omit<ChecklistDraft, 'checkedIds'> & { itemId: string }>(
+    'SELECT * FROM checklistDraftItems',
+  );
+  if (!rows[0]) return null;
+  const { vehicleId, startedAt } = rows[0];
+  return { vehicleId, startedAt, checkedIds: rows.map(({ itemId }) => itemId) };
+}
+
+export async function replaceChecklistDraft(sql: SqlWriter, draft: ChecklistDraft | null): Promise<void> {
+  await sql.runStatement('DELETE FROM checklistDraftItems');
+  if (!draft) return;
+  const { vehicleId, startedAt, checkedIds } = draft;
+  await insertRows(
+    sql,
+    'checklistDraftItems',
+    checkedIds.map((itemId) => ({ itemId, vehicleId, startedAt })),
+  );
+}
+
+export function deleteChecklistRunRow(sql: SqlWriter, runId: string): Promise<void> {
+  return sql.runStatement('DELETE FROM checklistRuns WHERE id = ?', [runId]);
+}
+
 /** Inserts the run, or replaces the one with its `id`. */
 export async function replaceChecklistRun(sql: SqlWriter, { items, ...run }: ChecklistRun): Promise<void> {
-  await sql.runStatement('DELETE FROM checklistRuns WHERE id = ?', [run.id]);
+  await deleteChecklistRunRow(sql, run.id);
   await insertRows(sql, 'checklistRuns', [{ ...run, isComplete: isRunComplete(getProgress(items)) }]);
   await insertRows(
     sql,

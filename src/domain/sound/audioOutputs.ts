@@ -8,6 +8,8 @@ export interface AudioOutput {
 export interface AudioDevice {
   name: string;
   isSelected: boolean;
+  /** The vehicle that becomes active when this device connects. */
+  vehicleId: string | null;
 }
 
 // HFP carries only calls: until a media profile connects, a sound would play on the phone's speaker.
@@ -26,4 +28,18 @@ export function listSelectedDeviceNames(devices: AudioDevice[]): string[] {
 export function matchesDeviceSelection(deviceNames: string[], devices: AudioDevice[]): boolean {
   const selectedNames = listSelectedDeviceNames(devices);
   return deviceNames.some((name) => selectedNames.length === 0 || selectedNames.includes(name));
+}
+
+/** Returns the id of the vehicle that one of `deviceNames` is linked to. */
+export function findLinkedVehicleId(deviceNames: string[], devices: AudioDevice[]): string | null {
+  return (
+    devices.find(({ name, vehicleId }) => vehicleId !== null && deviceNames.includes(name))?.vehicleId ?? null
+  );
+}
+
+/** Whether one of `deviceNames` is a car: a linked device or, while none is linked, one that "Play for" includes. */
+export function includesCarDevice(deviceNames: string[], devices: AudioDevice[]): boolean {
+  if (devices.every(({ vehicleId }) => vehicleId === null))
+    return matchesDeviceSelection(deviceNames, devices);
+  return findLinkedVehicleId(deviceNames, devices) !== null;
 }

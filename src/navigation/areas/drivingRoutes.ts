@@ -6,7 +6,8 @@ import { ConnectionSoundScreen } from '../../screens/sound/ConnectionSoundScreen
 import type { ScreenDefinitions } from '../routes';
 
 export type DrivingParams = {
-  DrivingMode: undefined;
+  /** The vehicle defaults to the active one. */
+  DrivingMode: { vehicleId: string | null } | undefined;
   ConnectionSound: undefined;
   Checklist: undefined;
   ChecklistEditor: undefined;

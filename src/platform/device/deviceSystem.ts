@@ -7,6 +7,20 @@ function logError(error: unknown): void {
   console.warn(error);
 }
 
+// `getInitialURL` returns the same URL for the life of the process.
+let hasReadInitialUrl = false;
+
+function subscribeToLinks(listener: (url: string) => void): () => void {
+  if (!hasReadInitialUrl) {
+    hasReadInitialUrl = true;
+    Linking.getInitialURL()
+      .then((url) => url && listener(url))
+      .catch(logError);
+  }
+  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  return () => subscription.remove();
+}
+
 export const deviceSystem: System = {
   subscribeToForeground: (listener) => {
     const subscription = AppState.addEventListener('change', (state) => {
@@ -14,6 +28,7 @@ export const deviceSystem: System = {
     });
     return () => subscription.remove();
   },
+  subscribeToLinks,
   openSettings: () => Linking.openSettings(),
   hideSplashScreen: hide,
   playSuccessHaptic: () => {

@@ -10,7 +10,6 @@ import { useFeedback } from '../../hooks/useFeedback';
 import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../common/QueryView';
 import { StackHeader } from '../common/StackHeader';
-import { useDiscardGuard } from '../common/useDiscardGuard';
 import { CurrentRun } from './CurrentRun';
 import { EmptyChecklist } from './EmptyChecklist';
 import { PastRuns } from './PastRuns';
@@ -24,20 +23,23 @@ const SEGMENT_OPTIONS: Option<Segment>[] = [
 ];
 
 export function ChecklistScreen({ navigation }: ScreenProps<'Checklist'>): ReactNode {
-  const vehicle = useActiveVehicle();
+  // The run keeps its vehicle when a connection or a notification activates another one.
+  const [vehicle] = useState(useActiveVehicle());
   const { runAction, showSuccess } = useFeedback();
   const [segment, setSegment] = useState<Segment>('current');
-  const run = useChecklistRun();
+  const run = useChecklistRun(vehicle?.id ?? null);
   const progress = getProgress(run.items);
-  const leaveScreen = useDiscardGuard(progress.checkedCount > 0);
 
   async function finishRun(): Promise<void> {
-    await run.saveRun();
+    // The screen still receives taps during its closing transition.
+    if (!navigation.isFocused()) return;
+    const { undoFinish } = await run.finishRun();
     showSuccess(
       isRunComplete(progress) ? 'Checklist complete' : `Saved as incomplete: ${describeProgress(progress)}`,
+      { label: 'Undo', onPress: () => runAction(undoFinish) },
     );
-    // After a double tap, the first call has already left.
-    if (navigation.isFocused()) leaveScreen();
+    // When two calls overlap, the first one has closed the screen by now.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const header = (
@@ -66,7 +68,7 @@ export function ChecklistScreen({ navigation }: ScreenProps<'Checklist'>): React
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
       {segment === 'past' ? (
-        <PastRuns />
+        <PastRuns onStartRun={() => setSegment('current')} />
       ) : (
         <QueryView query={run.templateQuery}>
           {(template) => (template.length === 0 ? <EmptyChecklist /> : <CurrentRun run={run} />)}

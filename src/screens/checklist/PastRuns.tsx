@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow, type RowContentProps } from '../../components/ListRow';
+import { useDialogs } from '../../components/overlay/DialogProvider';
 import { Sheet } from '../../components/overlay/Sheet';
 import { ScreenScrollView } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
@@ -20,14 +22,33 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useServices } from '../../hooks/useRuntime';
+import { deleteChecklistRun } from '../../services/checklist/checklistService';
 import { QueryView } from '../common/QueryView';
 import { RunItemContent } from './RunItemContent';
 
 interface RunDetails extends Pick<RowContentProps, 'title' | 'caption'> {
+  id: string;
   items: ChecklistRunItem[];
 }
 
-function RunSheet({ title, caption, items, onClose }: RunDetails & { onClose: () => void }): ReactNode {
+function RunSheet({ id, title, caption, items, onClose }: RunDetails & { onClose: () => void }): ReactNode {
+  const services = useServices();
+  const { requestConfirmation } = useDialogs();
+  const { runAction, showSuccess } = useFeedback();
+
+  async function confirmAndDeleteRun(): Promise<void> {
+    onClose();
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this run?',
+      message: `This removes “${title}” from your past runs.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteChecklistRun(services, id);
+    showSuccess('Run deleted');
+  }
+
   return (
     <Sheet title={title} onClose={onClose}>
       <AppText color="textMuted">{caption}</AppText>
@@ -45,11 +66,17 @@ function RunSheet({ title, caption, items, onClose }: RunDetails & { onClose: ()
           </View>
         ))}
       </ListGroup>
+      <Button
+        label="Delete run"
+        icon="trash"
+        variant="secondary"
+        onPress={() => runAction(confirmAndDeleteRun)}
+      />
     </Sheet>
   );
 }
 
-export function PastRuns(): ReactNode {
+export function PastRuns({ onStartRun }: { onStartRun: () => void }): ReactNode {
   const { database } = useServices();
   const { formatMonth, formatRelativeDate, formatTime } = useFormatter();
   const { runAction } = useFeedback();
@@ -66,7 +93,12 @@ export function PastRuns(): ReactNode {
     ]);
 
     async function openSheet(): Promise<void> {
-      setOpenRun({ title, caption, items: await database.read((sql) => listChecklistRunItems(sql, run.id)) });
+      setOpenRun({
+        id: run.id,
+        title,
+        caption,
+        items: await database.read((sql) => listChecklistRunItems(sql, run.id)),
+      });
     }
 
     return (
@@ -90,6 +122,7 @@ export function PastRuns(): ReactNode {
                 picture="checklistRuns"
                 title="No past runs yet"
                 message="Each checklist that you finish is kept here, as it was on the day."
+                action={{ label: 'Start a run', onPress: onStartRun }}
               />
             </ScreenScrollView>
           ) : (

@@ -1,50 +1,74 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { listChecklistItems } from '../../db/checklist/checklistRepository';
-import type { ChecklistItem, ChecklistRunItem } from '../../domain/checklist/checklist';
-import type { Timestamp } from '../../domain/common/calendarDate';
-import { useActiveVehicle } from '../../hooks/useAppState';
+import {
+  getProgress,
+  type ChecklistItem,
+  type ChecklistProgress,
+  type ChecklistRunItem,
+} from '../../domain/checklist/checklist';
+import { findResumableDraft } from '../../domain/checklist/checklistDraft';
 import { useQuery, type QueryState } from '../../hooks/useQuery';
-import { useServices } from '../../hooks/useRuntime';
-import { saveChecklistRun } from '../../services/checklist/checklistService';
+import { useRuntime } from '../../hooks/useRuntime';
+import { deleteChecklistRun, saveChecklistRun } from '../../services/checklist/checklistService';
+
+export interface FinishedRun {
+  progress: ChecklistProgress;
+  /** Deletes the run and checks its items again. */
+  undoFinish: () => Promise<void>;
+}
 
 export interface ChecklistRunDraft {
   templateQuery: QueryState<ChecklistItem[]>;
   /** Empty until the template has loaded. */
   items: ChecklistRunItem[];
   toggleItem: (itemId: string) => void;
-  /** Saves the run for the active vehicle. Repeated calls save it once. */
-  saveRun: () => Promise<void>;
-  resetRun: () => void;
+  /** Saves the run and starts a new one. Calls that overlap save it once. */
+  finishRun: () => Promise<FinishedRun>;
 }
 
-/** Holds an unfinished run of the template. The run starts with the first checked item. */
-export function useChecklistRun(): ChecklistRunDraft {
-  const services = useServices();
+/** Returns the vehicle's unfinished run of the template, which resumes after the screen or the app was closed. */
+export function useChecklistRun(vehicleId: string | null): ChecklistRunDraft {
+  const { checklistStore, services } = useRuntime();
   const { clock, generateId } = services;
-  const vehicleId = useActiveVehicle()?.id ?? null;
-  const [checkedIds, setCheckedIds] = useState<string[]>([]);
-  const [startedAt, setStartedAt] = useState<Timestamp | null>(null);
+  const { draft: latestDraft, setDraft } = useStore(checklistStore);
+  const [mountTime] = useState(() => clock.getNow());
   const [runId, setRunId] = useState(generateId);
   const templateQuery = useQuery(listChecklistItems);
+
+  const draft = findResumableDraft(latestDraft, vehicleId, mountTime);
+  const checkedIds = draft?.checkedIds ?? [];
   const template = templateQuery.status === 'loaded' ? templateQuery.data : [];
   const items = template.map(({ id, label }) => ({ itemId: id, label, isChecked: checkedIds.includes(id) }));
 
   function toggleItem(itemId: string): void {
-    setStartedAt(startedAt ?? clock.getNow().toISOString());
-    setCheckedIds((ids) => (ids.includes(itemId) ? ids.filter((id) => id !== itemId) : [...ids, itemId]));
+    setDraft({
+      vehicleId,
+      startedAt: draft?.startedAt ?? clock.getNow().toISOString(),
+      checkedIds: checkedIds.includes(itemId)
+        ? checkedIds.filter((id) => id !== itemId)
+        : [...checkedIds, itemId],
+    });
   }
 
-  function saveRun(): Promise<void> {
+  async function undoFinish(): Promise<void> {
+    await deleteChecklistRun(services, runId);
+    setDraft(draft);
+  }
+
+  async function finishRun(): Promise<FinishedRun> {
     const finishedAt = clock.getNow().toISOString();
-    const run = { id: runId, vehicleId, startedAt: startedAt ?? finishedAt, finishedAt, items };
-    return saveChecklistRun(services, run);
-  }
-
-  function resetRun(): void {
+    await saveChecklistRun(services, {
+      id: runId,
+      vehicleId,
+      startedAt: draft?.startedAt ?? finishedAt,
+      finishedAt,
+      items,
+    });
+    checklistStore.setState({ draft: null });
     setRunId(generateId());
-    setStartedAt(null);
-    setCheckedIds([]);
+    return { progress: getProgress(items), undoFinish };
   }
 
-  return { templateQuery, items, toggleItem, saveRun, resetRun };
+  return { templateQuery, items, toggleItem, finishRun };
 }

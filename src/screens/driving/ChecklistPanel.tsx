@@ -7,13 +7,12 @@ import {
   getProgress,
   isRunComplete,
   SUGGESTED_LABELS,
-  type ChecklistProgress,
   type ChecklistRunItem,
 } from '../../domain/checklist/checklist';
 import { useServices } from '../../hooks/useRuntime';
 import { addSuggestedItems } from '../../services/checklist/checklistService';
 import { SPACING } from '../../theme/metrics';
-import type { ChecklistRunDraft } from '../checklist/useChecklistRun';
+import type { ChecklistRunDraft, FinishedRun } from '../checklist/useChecklistRun';
 import { DrivingButton } from './DrivingButton';
 import { DrivingLayoutContext } from './drivingLayout';
 import { DrivingMessage } from './DrivingMessage';
@@ -39,14 +38,28 @@ function ItemButton({ item, onPress }: { item: ChecklistRunItem; onPress: () => 
   );
 }
 
-function RunResult({ progress, onClose }: { progress: ChecklistProgress; onClose: () => void }): ReactNode {
+function RunResult({
+  finishedRun,
+  onUndone,
+  onClose,
+}: {
+  finishedRun: FinishedRun;
+  onUndone: () => void;
+  onClose: () => void;
+}): ReactNode {
+  const { progress, undoFinish } = finishedRun;
+  const { error, runAction } = useDrivingAction();
   const isComplete = isRunComplete(progress);
   return (
     <DrivingMessage
       icon={isComplete ? 'check' : 'exclamation'}
       color={isComplete ? 'success' : 'warning'}
       title={describeProgress(progress)}
-      message={isComplete ? 'Ready to go' : 'Saved as incomplete'}
+      message={error ?? (isComplete ? 'Ready to go' : 'Saved as incomplete')}
+      secondaryAction={{
+        label: 'Undo',
+        onPress: () => runAction(() => undoFinish().then(onUndone), 'Couldn’t undo. It is still saved.'),
+      }}
       primaryAction={{ label: 'Done', onPress: onClose }}
     />
   );
@@ -56,18 +69,17 @@ export function ChecklistPanel({ run, onClose }: { run: ChecklistRunDraft; onClo
   const services = useServices();
   const { gap } = use(DrivingLayoutContext);
   const { error, runAction } = useDrivingAction();
-  const [savedProgress, setSavedProgress] = useState<ChecklistProgress | null>(null);
+  const [finishedRun, setFinishedRun] = useState<FinishedRun | null>(null);
   const progress = getProgress(run.items);
   const backAction = { label: 'Back', onPress: onClose };
 
   async function finishRun(): Promise<void> {
-    await run.saveRun();
+    setFinishedRun(await run.finishRun());
     services.system.playSuccessHaptic();
-    setSavedProgress(progress);
-    run.resetRun();
   }
 
-  if (savedProgress) return <RunResult progress={savedProgress} onClose={onClose} />;
+  if (finishedRun)
+    return <RunResult finishedRun={finishedRun} onUndone={() => setFinishedRun(null)} onClose={onClose} />;
   if (run.templateQuery.status === 'loading') return null;
   if (run.templateQuery.status === 'failed') {
     return (

@@ -4,17 +4,18 @@ import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Icon } from '../../components/Icon';
 import type { IconAppearance } from '../../components/IconBadge';
 import { joinLabels } from '../../domain/common/text';
-import { useActiveVehicle } from '../../hooks/useAppState';
-import { useServices } from '../../hooks/useRuntime';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { SPACING } from '../../theme/metrics';
 import { useSoundState } from '../sound/useSoundState';
 import { DrivingButton, type DrivingAction } from './DrivingButton';
 import { DrivingLayoutContext } from './drivingLayout';
+import { DrivingReminder } from './DrivingReminder';
 import { DrivingStatus } from './DrivingStatus';
 import { DrivingText } from './DrivingText';
 import { useDrivingAction } from './useDrivingAction';
 
 interface DrivingMenuProps {
+  vehicle: Vehicle | null;
   onLogFuel: () => void;
   onOpenChecklist: () => void;
   onExit: () => void;
@@ -43,43 +44,35 @@ function MenuButton({
   );
 }
 
-function SoundButton(): ReactNode {
-  const { soundPlayer } = useServices();
-  const { playback, playSound } = useSoundState();
+function SoundButton({ vehicleId }: { vehicleId?: string }): ReactNode {
+  const { playback, playSound, stopSound } = useSoundState();
   const { error, runAction } = useDrivingAction();
 
   if (playback)
-    return (
-      <MenuButton
-        label="Stop sound"
-        icon="stop-circle"
-        color="parking"
-        onPress={() => soundPlayer.stopSound()}
-      />
-    );
+    return <MenuButton label="Stop sound" icon="stop-circle" color="parking" onPress={stopSound} />;
   return (
     <MenuButton
       label="Play sound"
       caption={error ?? undefined}
       icon="volume-up"
       color={error ? 'danger' : 'parking'}
-      onPress={() => runAction(playSound, 'Couldn’t play it')}
+      onPress={() => runAction(() => playSound({ vehicleId }), 'Couldn’t play it')}
     />
   );
 }
 
-export function DrivingMenu({ onLogFuel, onOpenChecklist, onExit }: DrivingMenuProps): ReactNode {
+export function DrivingMenu({ vehicle, onLogFuel, onOpenChecklist, onExit }: DrivingMenuProps): ReactNode {
   const { gap, isLandscape, padding } = use(DrivingLayoutContext);
-  const vehicle = useActiveVehicle();
   const isElectric = vehicle?.fuelType === 'electric';
   const pairStyle = [styles.fill, isLandscape && styles.landscapePair, { gap }];
 
   return (
     <>
-      <DrivingStatus isInline={isLandscape} />
+      <DrivingStatus vehicle={vehicle} isInline={isLandscape} />
       <View style={[styles.fill, { gap, marginTop: padding }]}>
+        {vehicle && <DrivingReminder vehicle={vehicle} />}
         <View style={pairStyle}>
-          <SoundButton />
+          <SoundButton vehicleId={vehicle?.id} />
           <MenuButton
             label={isElectric ? 'Log charging' : 'Log fuel'}
             caption={vehicle ? PARKED_CAPTION : 'No vehicle yet'}

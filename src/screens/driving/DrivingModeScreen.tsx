@@ -13,6 +13,7 @@ import { DrivingLayoutContext, getDrivingLayout, INITIAL_LAYOUT } from './drivin
 import { DrivingMenu } from './DrivingMenu';
 import { FuelPanel } from './FuelPanel';
 import { useDrivingSession } from './useDrivingSession';
+import { useDrivingVehicle } from './useDrivingVehicle';
 
 function AndroidBackHandler({ onBack }: { onBack: () => void }): ReactNode {
   useAndroidBack(onBack);
@@ -20,12 +21,12 @@ function AndroidBackHandler({ onBack }: { onBack: () => void }): ReactNode {
 }
 
 /** The keypad and the checklist are panels of this one route, so that the display stays awake in them. */
-export function DrivingModeScreen({ navigation }: ScreenProps<'DrivingMode'>): ReactNode {
+export function DrivingModeScreen({ navigation, route }: ScreenProps<'DrivingMode'>): ReactNode {
   const isFocused = useIsFocused();
   const [layout, setLayout] = useState(INITIAL_LAYOUT);
   const [panel, setPanel] = useState<'menu' | 'fuel' | 'checklist'>('menu');
-  // The run is held here, so that it can be resumed after a return to the menu.
-  const checklistRun = useChecklistRun();
+  const vehicle = useDrivingVehicle(route.params?.vehicleId ?? null, panel !== 'menu');
+  const checklistRun = useChecklistRun(vehicle?.id ?? null);
   const { runAction, showSuccess } = useFeedback();
   useDrivingSession();
 
@@ -37,9 +38,9 @@ export function DrivingModeScreen({ navigation }: ScreenProps<'DrivingMode'>): R
     navigation.goBack();
     if (!checklistRun.items.some(({ isChecked }) => isChecked)) return;
     void runAction(async () => {
-      await checklistRun.saveRun();
-      showSuccess('Checklist saved');
-    }, 'The checklist couldn’t be saved.');
+      const { undoFinish } = await checklistRun.finishRun();
+      showSuccess('Checklist saved', { label: 'Undo', onPress: () => runAction(undoFinish) });
+    }, 'The checklist couldn’t be saved. Your ticks are kept.');
   }
 
   return (
@@ -56,12 +57,13 @@ export function DrivingModeScreen({ navigation }: ScreenProps<'DrivingMode'>): R
           <DrivingLayoutContext value={layout}>
             {panel === 'menu' && (
               <DrivingMenu
+                vehicle={vehicle}
                 onLogFuel={() => setPanel('fuel')}
                 onOpenChecklist={() => setPanel('checklist')}
                 onExit={exitDrivingMode}
               />
             )}
-            {panel === 'fuel' && <FuelPanel onClose={showMenu} />}
+            {panel === 'fuel' && <FuelPanel vehicle={vehicle} onClose={showMenu} />}
             {panel === 'checklist' && <ChecklistPanel run={checklistRun} onClose={showMenu} />}
           </DrivingLayoutContext>
         </View>

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listAudioDevices } from '../../db/sound/soundRepository';
-import { matchesDeviceSelection } from '../../domain/sound/audioOutputs';
-import { useActiveVehicle } from '../../hooks/useAppState';
+import { includesCarDevice } from '../../domain/sound/audioOutputs';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';
@@ -25,14 +25,19 @@ function useTimeText(): string {
   return timeText;
 }
 
-/** The time, the active vehicle, and whether an output that matches "Play for" is connected. */
-export function DrivingStatus({ isInline }: { isInline: boolean }): ReactNode {
-  const vehicle = useActiveVehicle();
+/** The time, the vehicle, and whether a car is connected. */
+export function DrivingStatus({
+  vehicle,
+  isInline,
+}: {
+  vehicle: Vehicle | null;
+  isInline: boolean;
+}): ReactNode {
   const [time, dayPeriod] = useTimeText().split(' ');
   const { connectedDeviceNames } = useSoundState();
   const devicesQuery = useQuery(listAudioDevices);
   const isConnected =
-    devicesQuery.status === 'loaded' && matchesDeviceSelection(connectedDeviceNames, devicesQuery.data);
+    devicesQuery.status === 'loaded' && includesCarDevice(connectedDeviceNames, devicesQuery.data);
 
   return (
     <View accessible style={isInline && styles.inlineStatus}>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { getCurrencyFractionDigits } from '../../domain/common/money';
 import { getStoredUnit } from '../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
-import { useActiveVehicle } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getCategoryAppearance } from '../expenses/categoryAppearance';
 import { AmountDisplay } from './AmountDisplay';
@@ -43,8 +42,7 @@ function VehicleFuelPanel({ vehicle, onClose }: { vehicle: Vehicle; onClose: () 
   );
 }
 
-export function FuelPanel({ onClose }: { onClose: () => void }): ReactNode {
-  const vehicle = useActiveVehicle();
+export function FuelPanel({ vehicle, onClose }: { vehicle: Vehicle | null; onClose: () => void }): ReactNode {
   if (vehicle) return <VehicleFuelPanel key={vehicle.id} vehicle={vehicle} onClose={onClose} />;
   return (
     <DrivingMessage

@@ -11,12 +11,11 @@ import { listSelectedDeviceNames, type AudioDevice } from '../../domain/sound/au
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { saveDeviceSelection } from '../../services/sound/audioDeviceService';
-import { useSoundState } from './useSoundState';
+import { DeviceCheckRow, UNKNOWN_DEVICE_HINT } from './DeviceCheckRow';
 
 /** The "Play for" row and its sheet. */
 export function DeviceSelectionRow({ devices }: { devices: AudioDevice[] }): ReactNode {
   const services = useServices();
-  const { connectedDeviceNames } = useSoundState();
   const { runAction } = useFeedback();
   const [isOpen, setIsOpen] = useState(false);
   const selectedNames = listSelectedDeviceNames(devices);
@@ -46,21 +45,15 @@ export function DeviceSelectionRow({ devices }: { devices: AudioDevice[] }): Rea
               onPress={() => saveSelection([])}
             />
             {devices.map((device) => (
-              <CheckRow
+              <DeviceCheckRow
                 key={device.name}
-                role="checkbox"
-                title={device.name}
-                tag={
-                  connectedDeviceNames.includes(device.name)
-                    ? { label: 'Connected', color: 'success' }
-                    : undefined
-                }
+                name={device.name}
                 isChecked={device.isSelected}
                 onPress={() => toggleDevice(device)}
               />
             ))}
           </ListGroup>
-          <Footnote text="Don’t see your car? Open Dashkeep once while your phone is connected to it." />
+          <Footnote text={UNKNOWN_DEVICE_HINT} />
           <Button label="Done" onPress={() => setIsOpen(false)} />
         </Sheet>
       )}

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { SoundSettings } from '../../domain/sound/soundSettings';
+import { getSoundTitle, type SoundSettings } from '../../domain/sound/soundSettings';
 import { useServices } from '../../hooks/useRuntime';
 import { findSoundDuration } from '../../services/sound/soundFileService';
 import { useSoundState } from './useSoundState';
@@ -26,7 +26,7 @@ export function useCustomSound({ filePath, fileName }: SoundSettings): CustomSou
 
   if (filePath === null) return null;
   return {
-    title: fileName ?? 'Your sound',
+    title: getSoundTitle('custom', { fileName }),
     durationSeconds: durationsByPath[filePath] ?? null,
     isUnplayable: durationsByPath[filePath] === null || unplayableFilePath === filePath,
   };

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { SoundId } from '../../domain/sound/soundSettings';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useServices } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useSoundState } from './useSoundState';
 
 export interface SoundPreview {
@@ -11,18 +11,23 @@ export interface SoundPreview {
   stopPreview: () => void;
 }
 
-/** Plays sounds on request, and stops when the calling component unmounts. */
+/** Plays sounds on request. Unmounting the calling component stops a preview, but not a connection's sound. */
 export function useSoundPreview(): SoundPreview {
-  const { soundPlayer } = useServices();
-  const { playback, playSound } = useSoundState();
+  const { services, soundStore } = useRuntime();
+  const { playback, playSound, stopSound } = useSoundState();
   const { runAction } = useFeedback();
 
-  useEffect(() => () => soundPlayer.stopSound(), [soundPlayer]);
+  useEffect(
+    () => () => {
+      if (!soundStore.getState().playback?.isAutomatic) services.soundPlayer.stopSound();
+    },
+    [services, soundStore],
+  );
 
   return {
     playingSoundId: playback?.soundId ?? null,
     playPreview: (soundId) =>
       runAction(() => playSound({ soundId }), 'The sound couldn’t be played. Try again.'),
-    stopPreview: () => soundPlayer.stopSound(),
+    stopPreview: stopSound,
   };
 }

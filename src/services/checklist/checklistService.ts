@@ -1,7 +1,9 @@
 import {
   deleteChecklistItemRow,
+  deleteChecklistRunRow,
   listChecklistItems,
   reorderChecklistItems,
+  replaceChecklistDraft,
   replaceChecklistRun,
   upsertChecklistItem,
 } from '../../db/checklist/checklistRepository';
@@ -10,6 +12,7 @@ import {
   type ChecklistItem,
   type ChecklistRun,
 } from '../../domain/checklist/checklist';
+import type { ChecklistDraft } from '../../domain/checklist/checklistDraft';
 import type { Services } from '../services';
 
 /** Appends those of the suggested `labels` that the template lacks, so a double tap adds each once. */
@@ -34,6 +37,18 @@ export function deleteChecklistItem({ database }: Services, itemId: string): Pro
   return database.write((sql) => deleteChecklistItemRow(sql, itemId));
 }
 
+export function saveChecklistDraft({ database }: Services, draft: ChecklistDraft | null): Promise<void> {
+  return database.write((sql) => replaceChecklistDraft(sql, draft));
+}
+
+/** Stores the finished `run` in place of the draft. */
 export function saveChecklistRun({ database }: Services, run: ChecklistRun): Promise<void> {
-  return database.write((sql) => replaceChecklistRun(sql, run));
+  return database.write(async (sql) => {
+    await replaceChecklistRun(sql, run);
+    await replaceChecklistDraft(sql, null);
+  });
+}
+
+export function deleteChecklistRun({ database }: Services, runId: string): Promise<void> {
+  return database.write((sql) => deleteChecklistRunRow(sql, runId));
 }

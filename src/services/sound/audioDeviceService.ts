@@ -1,4 +1,9 @@
-import { insertAudioDevices, listAudioDevices, updateDeviceSelection } from '../../db/sound/soundRepository';
+import {
+  insertAudioDevices,
+  listAudioDevices,
+  updateDeviceSelection,
+  updateDeviceVehicle,
+} from '../../db/sound/soundRepository';
 import type { Services } from '../services';
 
 export async function storeUnknownDevices({ database }: Services, names: string[]): Promise<void> {
@@ -11,4 +16,8 @@ export async function storeUnknownDevices({ database }: Services, names: string[
 /** Selects the devices in `names` and deselects all others. */
 export function saveDeviceSelection({ database }: Services, names: string[]): Promise<void> {
   return database.write((sql) => updateDeviceSelection(sql, names));
+}
+
+export function linkDevice({ database }: Services, name: string, vehicleId: string | null): Promise<void> {
+  return database.write((sql) => updateDeviceVehicle(sql, name, vehicleId));
 }

@@ -3,6 +3,7 @@ import { SHARED_FILE_DIRECTORY, SOUND_DIRECTORY } from '../../domain/common/stor
 import {
   findDurationRejection,
   findSizeRejection,
+  findTruncationRejection,
   getFileExtension,
   type SoundRejection,
 } from '../../domain/sound/soundImport';
@@ -42,6 +43,7 @@ export async function importCustomSound(
   const { fileStore, generateId } = services;
   const rejection =
     findSizeRejection((await fileStore.findFileSize(file.uri)) ?? 0) ??
+    findTruncationRejection(await fileStore.readBytes(file.uri)) ??
     findDurationRejection(await findSoundDuration(services, file.uri));
   if (rejection) {
     await fileStore.deleteFile(file.uri);

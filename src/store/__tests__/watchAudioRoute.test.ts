@@ -1,12 +1,15 @@
 import { FAKE_OUTPUTS } from '../../../dev/fakes/FakeAudioRoute';
 import { flushPromises } from '../../../testing/flushPromises';
-import { createTestServices, readTable, type TestServices } from '../../../testing/seeds';
+import { createTestServices, readTable, seedVehicle, type TestServices } from '../../../testing/seeds';
 import {
   insertAudioDevices,
   updateDeviceSelection,
   updateSoundSettings,
 } from '../../db/sound/soundRepository';
 import type { AudioOutput } from '../../domain/sound/audioOutputs';
+import { linkDevice, storeUnknownDevices } from '../../services/sound/audioDeviceService';
+import { saveSoundSettings, saveVehicleSound } from '../../services/sound/soundSettingsService';
+import { archiveVehicle } from '../../services/vehicles/vehicleService';
 import { createSoundStore } from '../soundStore';
 import { watchAudioRoute } from '../watchAudioRoute';
 
@@ -195,4 +198,77 @@ it('plays nothing after unsubscribing', async () => {
   await connectOutputs(carMedia);
 
   expect(countSounds()).toBe(0);
+});
+
+it('plays again when the car drops out during the lead-in and returns', async () => {
+  startWatching();
+  await switchRoute(carMedia);
+  setTime('08:00:01');
+  await switchRoute(speaker);
+
+  await switchRoute(carMedia);
+
+  expect(services.soundPlayer.isPlaying).toBe(true);
+});
+
+it('plays on a quick reconnection when the toggle was off for the first connection', async () => {
+  await saveSoundSettings(services, { isAutoPlayEnabled: false });
+  startWatching();
+  await switchRoute(carMedia);
+  await saveSoundSettings(services, { isAutoPlayEnabled: true });
+
+  await switchRoute(speaker);
+  await switchRoute(carMedia);
+
+  expect(countSounds()).toBe(1);
+});
+
+describe('a device that is linked to a vehicle', () => {
+  let linkedVehicle;
+  let activeVehicle;
+
+  beforeEach(async () => {
+    linkedVehicle = await seedVehicle(services, { nickname: 'Weekend' });
+    activeVehicle = await seedVehicle(services);
+    await storeUnknownDevices(services, [carMedia.name]);
+    await linkDevice(services, carMedia.name, linkedVehicle.id);
+  });
+
+  it('activates the vehicle', async () => {
+    startWatching();
+
+    await connectOutputs(carMedia);
+
+    expect(await readTable(services, 'settings')).toMatchObject([{ activeVehicleId: linkedVehicle.id }]);
+  });
+
+  it('activates the vehicle when it is already connected at launch', async () => {
+    services.audioRoute.outputs = [carMedia];
+
+    startWatching();
+    await flushPromises();
+
+    expect(await readTable(services, 'settings')).toMatchObject([{ activeVehicleId: linkedVehicle.id }]);
+  });
+
+  it('does not activate an archived vehicle', async () => {
+    await archiveVehicle(services, linkedVehicle.id);
+    startWatching();
+
+    await connectOutputs(carMedia);
+
+    expect(await readTable(services, 'settings')).toMatchObject([{ activeVehicleId: activeVehicle.id }]);
+  });
+
+  it.each([
+    ['its own sound', 'harp', 'harp'],
+    ['the selected sound when its imported one was removed', 'custom', 'welcome'],
+  ])('plays %s', async (_rule, soundId, builtinId) => {
+    await saveVehicleSound(services, linkedVehicle.id, soundId);
+    startWatching();
+
+    await connectOutputs(carMedia);
+
+    expect(services.soundPlayer.playedSounds).toMatchObject([{ builtinId }]);
+  });
 });

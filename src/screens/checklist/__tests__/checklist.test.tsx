@@ -84,12 +84,13 @@ describe('a run', () => {
     expect(screen.getByRole('checkbox', { name: 'Tires' })).toBeChecked();
   });
 
-  it('asks before its progress is discarded', async () => {
+  it('resumes after the screen was left', async () => {
     await checkItems('Tires');
 
     await pressButton('Back');
+    await pressButton('Checklist');
 
-    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Tires' })).toBeChecked();
   });
 
   it('is unchanged by later edits of the template', async () => {

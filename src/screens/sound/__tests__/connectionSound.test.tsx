@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_OUTPUTS } from '../../../../dev/fakes/FakeAudioRoute';
 import { createFakeAudio } from '../../../../dev/fakes/FakeSoundPlayer';
-import { launchApp, pressButton, pressControl, runInApp } from '../../../../testing/appDriver';
-import { createTestServices, type TestServices } from '../../../../testing/seeds';
+import { advanceTime, launchApp, pressButton, pressControl, runInApp } from '../../../../testing/appDriver';
+import { createTestServices, seedVehicle, type TestServices } from '../../../../testing/seeds';
 import { updateSoundSettings } from '../../../db/sound/soundRepository';
+import { saveSoundSettings } from '../../../services/sound/soundSettingsService';
 
 let services: TestServices;
 
@@ -38,6 +39,7 @@ function getSelectedSound() {
 it('tests the selected sound at the chosen volume', async () => {
   await openSoundSettings();
   await pressControl('radio', 'Marimba');
+  await advanceTime(500);
   await pressButton('Stop');
   await runInApp(() => fireEvent(screen.getByLabelText('Volume'), 'valueChange', 40));
 
@@ -75,6 +77,48 @@ it('plays on connection once the toggle is on', async () => {
   await runInApp(() => services.audioRoute.connectOutputs(FAKE_OUTPUTS.carMedia));
 
   expect(services.soundPlayer.playedSounds).toHaveLength(1);
+});
+
+it('keeps playing when the second tap of a double tap lands on Stop', async () => {
+  await openSoundSettings();
+
+  await pressButton('Test sound');
+  await pressButton('Stop');
+
+  expect(services.soundPlayer.isPlaying).toBe(true);
+});
+
+describe('the sound of a connection', () => {
+  beforeEach(async () => {
+    await saveSoundSettings(services, { isAutoPlayEnabled: true });
+    await openSoundSettings();
+    await runInApp(() => services.audioRoute.connectOutputs(FAKE_OUTPUTS.carMedia));
+  });
+
+  it('continues when the screen is left', async () => {
+    await pressButton('Back');
+
+    expect(services.soundPlayer.isPlaying).toBe(true);
+  });
+
+  it('stops when the toggle is switched off', async () => {
+    await pressControl('switch', 'Play on car audio connect');
+
+    expect(services.soundPlayer.isPlaying).toBe(false);
+  });
+});
+
+it('links a device and a sound to a vehicle', async () => {
+  await seedVehicle(services);
+  services.audioRoute.outputs = [FAKE_OUTPUTS.carMedia];
+  await openSoundSettings();
+
+  await pressButton('Daily, No device linked');
+  await pressControl('checkbox', 'Civic HandsFree, Connected');
+  await runInApp(() => void fireEvent.press(screen.getByLabelText('Harp')));
+  await pressButton('Done');
+
+  expect(screen.getByText('Civic HandsFree · Harp')).toBeOnTheScreen();
 });
 
 it('plays nothing for earbuds after the car is chosen in Play for', async () => {

@@ -45,6 +45,7 @@ it.each([
 describe.each([
   ['one byte over 5 MB', createFakeAudio(3, MAX_BYTE_COUNT + 1), { cause: 'tooLarge', megabytes: 5.1 }],
   ['over 10 s', createFakeAudio(10.1), { cause: 'tooLong', seconds: 10.1 }],
+  ['only a few samples long', createFakeAudio(0.003), { cause: 'unplayable' }],
   ['not audio', Uint8Array.of(1, 2, 3), { cause: 'unplayable' }],
   ['empty', new Uint8Array(), { cause: 'unplayable' }],
 ])('a file that is %s', (_description, bytes, expectedRejection) => {

@@ -22,7 +22,10 @@ if (Platform.OS === 'ios') {
     ]);
   });
 } else {
-  it('offers no Shortcuts guide', async () => {
-    expect(screen.queryByText(/Shortcuts/)).toBeNull();
+  it('explains a routine that opens the link', async () => {
+    await pressButton('Play when Dashkeep is closed');
+
+    expect(screen.getByText(/^Add a routine/)).toBeOnTheScreen();
+    expect(screen.getByText('dashkeep://drive')).toBeOnTheScreen();
   });
 }
