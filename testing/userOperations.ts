@@ -5,6 +5,7 @@ import { addDays, toCalendarDate } from '../src/domain/common/calendarDate';
 import { EXPENSE_CATEGORIES } from '../src/domain/expenses/expense';
 import { addDocument, deleteDocument, editDocument } from '../src/services/documents/documentService';
 import { deleteExpense } from '../src/services/expenses/expenseService';
+import { snoozeReminder } from '../src/services/maintenance/reminderService';
 import { deleteServiceRecord } from '../src/services/maintenance/serviceRecordService';
 import { saveOdometerReading } from '../src/services/odometer/odometerService';
 import { convertAllVehicles, deleteVehicle } from '../src/services/vehicles/vehicleService';
@@ -82,6 +83,7 @@ const OPERATIONS = {
       await deleteServiceRecord(services, record.id);
       ledger.delete(record.id);
     },
+    snoozeReminder: ({ services, row, date }) => snoozeReminder(services, row.id, date),
     deleteReminder: async ({ services, row, tables }) => {
       // The app deletes a document's reminder only through its document.
       if (tables.documents.some(({ reminderId }) => reminderId === row.id)) return;

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { runSteps, stepsArbitrary } from '../../testing/userOperations';
 import { listMonthTotals } from '../db/expenses/expenseQueries';
+import { countDaysBetween, toCalendarDate } from '../domain/common/calendarDate';
 
 function assertAfterEachStep(checkInvariant, { numRuns = 25, initialReminderCount = 0 } = {}) {
   return fc.assert(
@@ -9,10 +10,21 @@ function assertAfterEachStep(checkInvariant, { numRuns = 25, initialReminderCoun
   );
 }
 
-function listDueDateTimes({ dueDate }) {
-  if (dueDate === null) return [];
-  const [year, month, day] = dueDate.split('-').map(Number);
-  return [day - 7, day].map((dayOfMonth) => new Date(year, month - 1, dayOfMonth, 9).getTime());
+function getTriggerTime(date, leadDays = 0) {
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(year, month - 1, day - leadDays, 9).getTime();
+}
+
+function listDueDateTimes({ dueDate, documentType, snoozeDate }) {
+  const leadDayCounts = documentType === null ? [7, 0] : [30, 7, 0];
+  const times = dueDate === null ? [] : leadDayCounts.map((leadDays) => getTriggerTime(dueDate, leadDays));
+  if (snoozeDate === null) return times;
+  const snoozeTime = getTriggerTime(snoozeDate);
+  return [snoozeTime, ...times.filter((time) => time > snoozeTime)];
+}
+
+function isFollowUp({ id }) {
+  return id.endsWith(':followUp');
 }
 
 it('leaves no orphan row', () =>
@@ -64,9 +76,9 @@ it.each([
         if (reminder.isDone || vehicle.archivedAt) return [];
         // The forecast's own tests cover the dates of estimates; here they must belong to an open distance reminder.
         const estimates = scheduled.filter(
-          ({ reminderId, body }) =>
+          ({ id, reminderId }) =>
             reminderId === reminder.id &&
-            body.includes('estimated') &&
+            id.endsWith(':estimate') &&
             reminder.dueOdometer >= vehicle.odometer,
         );
         return [...listDueDateTimes(reminder), ...estimates.map(({ triggerTime }) => triggerTime)]
@@ -77,10 +89,38 @@ it.each([
       });
 
       const actual = scheduled
-        .filter(({ triggerTime }) => triggerTime < cutoffTime)
+        .filter((notification) => notification.triggerTime < cutoffTime && !isFollowUp(notification))
         .map(({ triggerTime, reminderId, title }) => [triggerTime, reminderId, title].join());
 
       expect(scheduled.length).toBeLessThanOrEqual(60);
       expect(actual.sort()).toEqual(expected.sort());
     }, options),
 );
+
+it('keeps one monthly series of follow-ups for each vehicle with an overdue reminder', () =>
+  assertAfterEachStep(async ({ services, tables }) => {
+    const scheduled = await services.notificationScheduler.listScheduledNotifications();
+    const today = toCalendarDate(services.clock.getNow());
+
+    for (const vehicle of tables.vehicles) {
+      const reminders = tables.reminders.filter(({ vehicleId }) => vehicleId === vehicle.id);
+      const openReminders = vehicle.archivedAt ? [] : reminders.filter(({ isDone }) => !isDone);
+      const followUps = scheduled
+        .filter(isFollowUp)
+        .filter(({ reminderId }) => reminders.some(({ id }) => id === reminderId));
+      const dates = followUps.map(({ triggerTime }) => toCalendarDate(new Date(triggerTime)));
+      const intervals = dates.slice(1).map((date, index) => countDaysBetween(dates[index], date));
+      const hasOverdueReminder = openReminders.some(
+        ({ dueDate, dueOdometer, snoozeDate }) =>
+          snoozeDate === null &&
+          ((dueDate ?? today) < today || (dueOdometer ?? Infinity) + 1 < vehicle.odometer),
+      );
+
+      expect(openReminders.map(({ id }) => id)).toEqual(
+        expect.arrayContaining(followUps.map(({ reminderId }) => reminderId)),
+      );
+      // The shortest interval of one series is from day 7 to day 30.
+      expect(Math.min(...intervals)).toBeGreaterThanOrEqual(23);
+      if (hasOverdueReminder) expect(countDaysBetween(today, dates[0])).toBeLessThanOrEqual(31);
+    }
+  }));

@@ -13,6 +13,7 @@ import { IMPORT_SCREENS } from './areas/importRoutes';
 import { MAINTENANCE_SCREENS } from './areas/maintenanceRoutes';
 import { ODOMETER_SCREENS } from './areas/odometerRoutes';
 import { RECURRING_SCREENS } from './areas/recurringRoutes';
+import { PLAN_SCREENS } from './areas/planRoutes';
 import { VEHICLE_SCREENS } from './areas/vehicleRoutes';
 import type { ScreenDefinition, ScreenDefinitions, StackParams } from './routes';
 
@@ -27,6 +28,7 @@ const SCREENS: ScreenDefinitions<keyof StackParams> = {
   ...MAINTENANCE_SCREENS,
   ...ODOMETER_SCREENS,
   ...RECURRING_SCREENS,
+  ...PLAN_SCREENS,
   ...VEHICLE_SCREENS,
 };
 const SCREEN_NAMES = Object.keys(SCREENS) as (keyof StackParams)[];

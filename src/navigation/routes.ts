@@ -11,6 +11,7 @@ import type { ImportParams } from './areas/importRoutes';
 import type { MaintenanceParams } from './areas/maintenanceRoutes';
 import type { OdometerParams } from './areas/odometerRoutes';
 import type { RecurringParams } from './areas/recurringRoutes';
+import type { PlanParams } from './areas/planRoutes';
 import type { VehicleParams } from './areas/vehicleRoutes';
 
 export type ExpensesSegment = 'list' | 'summary' | 'fuel';
@@ -41,6 +42,7 @@ export type StackParams = AppParams &
   MaintenanceParams &
   OdometerParams &
   RecurringParams &
+  PlanParams &
   VehicleParams;
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

@@ -12,6 +12,7 @@ import {
   RemindersPicture,
   ServiceHistoryPicture,
 } from './listPictures';
+import { OdometerPicture } from './OdometerPicture';
 import { PICTURE_SIZE } from './pictureParts';
 import { VehiclePicture, VinPicture } from './vehiclePictures';
 
@@ -23,6 +24,7 @@ const PICTURES = {
   expenses: ExpensesPicture,
   fuelTrend: FuelTrendPicture,
   import: ImportPicture,
+  odometer: OdometerPicture,
   reminders: RemindersPicture,
   serviceHistory: ServiceHistoryPicture,
   spending: SpendingPicture,

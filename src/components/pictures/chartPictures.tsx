@@ -17,7 +17,7 @@ const BAR_SEGMENTS = [
 
 const ECONOMY_LINE_PATH = 'M6 24L39 38L72 20L105 46L138 40L171 60L204 54';
 
-function ChartCard({ icon, color, children }: IconAppearance & { children: ReactNode }): ReactNode {
+export function ChartCard({ icon, color, children }: IconAppearance & { children: ReactNode }): ReactNode {
   const palette = useFillPalette();
   return (
     <MiniCard layout={styles.card}>

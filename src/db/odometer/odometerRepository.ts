@@ -1,9 +1,20 @@
 import type { ManualReading } from '../../domain/odometer/odometer';
-import type { SqlWriter } from '../database';
-import { insertRows } from '../rows';
+import type { SqlReader, SqlWriter } from '../database';
+import { insertRows, selectRow, type StoredRow } from '../rows';
 
 export function insertManualReadings(sql: SqlWriter, readings: ManualReading[]): Promise<void> {
   return insertRows(sql, 'odometerReadings', readings);
+}
+
+export async function findManualReading(sql: SqlReader, readingId: string): Promise<ManualReading | null> {
+  const row = await selectRow<StoredRow<ManualReading>>(sql, 'SELECT * FROM odometerReadings WHERE id = ?', [
+    readingId,
+  ]);
+  return row && { ...row, isOdometerConfirmed: Boolean(row.isOdometerConfirmed) };
+}
+
+export function deleteManualReadingRow(sql: SqlWriter, readingId: string): Promise<void> {
+  return sql.runStatement('DELETE FROM odometerReadings WHERE id = ?', [readingId]);
 }
 
 const DISTANCE_COLUMNS = [

@@ -8,6 +8,7 @@ const MAX_READING_AGE_DAYS = 30;
 
 export interface OdometerSummary {
   lastReadingDate: CalendarDate | null;
+  /** Null also when it is below 1, which would be displayed as 0. */
   dailyDistance: number | null;
   /** Whether a distance reminder depends on a reading that is missing or over 30 days old. */
   needsNewReading: boolean;
@@ -28,7 +29,7 @@ export async function getOdometerSummary(
   const isStale = lastReadingDate === null || countDaysBetween(lastReadingDate, today) > MAX_READING_AGE_DAYS;
   return {
     lastReadingDate,
-    dailyDistance: forecast?.dailyDistance ?? null,
+    dailyDistance: forecast && forecast.dailyDistance >= 1 ? forecast.dailyDistance : null,
     needsNewReading: isStale && distanceReminderCount !== 0,
   };
 }

@@ -22,10 +22,10 @@ const MAX_FORECAST_ROW_COUNT = 120;
 // Whether a reading fits depends on its neighbors. One changed reading cannot outweigh this many on each side.
 const NEIGHBOR_COUNT = 50;
 
-const READING_COLUMNS = 'id, source, date, odometer, isOdometerConfirmed, createdAt, mark';
+export const READING_COLUMNS = 'id, source, date, odometer, isOdometerConfirmed, createdAt, mark';
 const FROM_FITTING_READINGS = "FROM odometerHistory WHERE vehicleId = ? AND mark IS NOT 'mistyped'";
 
-function toReading(row: StoredRow<HistoryReading>): HistoryReading {
+export function toReading(row: StoredRow<HistoryReading>): HistoryReading {
   return { ...row, isOdometerConfirmed: Boolean(row.isOdometerConfirmed) };
 }
 
@@ -103,17 +103,45 @@ export function findNearestOdometer(
   );
 }
 
+/** Returns the date since which the vehicle's readings have been above `odometer`, or null when the last one is not. */
+export async function findPassingDate(
+  sql: SqlReader,
+  vehicleId: string,
+  odometer: number,
+): Promise<CalendarDate | null> {
+  const lastDateBelow = await selectValue<CalendarDate>(
+    sql,
+    `SELECT date ${FROM_FITTING_READINGS} AND odometer <= ? ORDER BY date DESC LIMIT 1`,
+    [vehicleId, odometer],
+  );
+  return selectValue(
+    sql,
+    `SELECT date ${FROM_FITTING_READINGS} AND date >= ? AND odometer > ? ORDER BY date LIMIT 1`,
+    [vehicleId, lastDateBelow ?? MIN_DATE, odometer],
+  );
+}
+
+/** Returns at most `rowLimit` fitting readings, the latest day first. */
+export async function listLatestFittingReadings(
+  sql: SqlReader,
+  vehicleId: string,
+  rowLimit: number,
+): Promise<HistoryReading[]> {
+  const rows = await sql.selectRows<StoredRow<HistoryReading>>(
+    `SELECT ${READING_COLUMNS} ${FROM_FITTING_READINGS} ORDER BY date DESC LIMIT ?`,
+    [vehicleId, rowLimit],
+  );
+  return rows.map(toReading);
+}
+
 /** Uses the latest fitting readings since the odometer's last restart. */
 export async function findDistanceForecast(
   sql: SqlReader,
   vehicle: Vehicle,
   today: CalendarDate,
 ): Promise<DistanceForecast | null> {
-  const rows = await sql.selectRows<StoredRow<HistoryReading>>(
-    `SELECT ${READING_COLUMNS} ${FROM_FITTING_READINGS} ORDER BY date DESC LIMIT ?`,
-    [vehicle.id, MAX_FORECAST_ROW_COUNT],
-  );
-  const { fittingReadings, marks } = fitReadings(rows.map(toReading), vehicle.odometerUnit, today);
+  const readings = await listLatestFittingReadings(sql, vehicle.id, MAX_FORECAST_ROW_COUNT);
+  const { fittingReadings, marks } = fitReadings(readings, vehicle.odometerUnit, today);
   const restartIndex = fittingReadings.findLastIndex(({ id }) => marks.has(id));
   const lastReadingsByDate = new Map(
     fittingReadings.slice(Math.max(0, restartIndex)).map((reading) => [reading.date, reading]),

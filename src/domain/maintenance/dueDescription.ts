@@ -32,6 +32,8 @@ export function describeRemainder(status: DueStatus, unit: DistanceUnit, formatt
   if (status.remainingDays === null && status.remainingDistance === null)
     return { value: 'No', unit: 'reading yet' };
   if (status.firstLimit === 'date') return describeRemainingDays(status.remainingDays ?? 0);
+  if (status.estimatedOverrun !== null)
+    return { value: 'Probably', unit: `${formatter.formatDistance(status.estimatedOverrun, unit)} over` };
   const remainingDistance = status.remainingDistance ?? 0;
   if (remainingDistance === 0) return { value: 'Due', unit: 'now' };
   return {
@@ -53,25 +55,25 @@ export function describeLimits(
   return limits.filter(Boolean).join(' or ');
 }
 
-/** Returns `Every 12 months or 10,000 km`. The reminder must repeat. */
-export function describeRepeat(
-  { repeatMonths, repeatDistance }: ReminderDetails,
+/** Returns `10,000 km or 12 months`. The reminder must repeat. */
+export function describeInterval(
+  { repeatMonths, repeatDistance }: Pick<ReminderDetails, 'repeatMonths' | 'repeatDistance'>,
   unit: DistanceUnit,
   formatter: Formatter,
 ): string {
   const intervals = [
-    repeatMonths && formatCount(repeatMonths, 'month'),
     repeatDistance && formatter.formatDistance(repeatDistance, unit),
+    repeatMonths && formatCount(repeatMonths, 'month'),
   ];
-  return `Every ${intervals.filter(Boolean).join(' or ')}`;
+  return intervals.filter(Boolean).join(' or ');
 }
 
 /** Returns `about 19 Jan` when the distance is reached first and has a forecast; a distant one names only the month. */
 export function describeEstimate(
-  { firstLimit, estimatedDate, expectedDays }: DueStatus,
+  { firstLimit, estimatedDate, estimatedOverrun, expectedDays }: DueStatus,
   formatter: Formatter,
 ): string | null {
-  if (firstLimit === 'date' || estimatedDate === null) return null;
+  if (firstLimit === 'date' || estimatedDate === null || estimatedOverrun !== null) return null;
   if (expectedDays <= 0) return 'about now';
   const isDistant = expectedDays > MAX_DAYS_SHOWN_AS_DAYS;
   return `about ${isDistant ? formatter.formatMonth(estimatedDate, 'shortWithYear') : formatter.formatDate(estimatedDate)}`;
@@ -94,7 +96,9 @@ export function getElapsedFraction({
   firstLimit,
   remainingDays,
   remainingDistance,
+  estimatedOverrun,
 }: DueStatus): number {
+  if (estimatedOverrun !== null) return 1;
   const intervalDays = (reminder.repeatMonths ?? DEFAULT_INTERVAL.months) * AVERAGE_DAYS_PER_MONTH;
   const intervalDistance = reminder.repeatDistance ?? DEFAULT_INTERVAL.distance;
   const [remaining, interval] =

@@ -1,6 +1,6 @@
 import { countDaysBetween, type CalendarDate } from '../common/calendarDate';
 import type { DistanceUnit } from '../common/units';
-import { estimateDateAtOdometer, type DistanceForecast } from '../odometer/distanceForecast';
+import { estimateDateAtOdometer, estimateOverrun, type DistanceForecast } from '../odometer/distanceForecast';
 import type { Vehicle } from '../vehicles/vehicle';
 import type { Reminder } from './reminder';
 
@@ -28,6 +28,8 @@ export interface DueStatus {
   remainingDistance: number | null;
   /** The forecast date of the due odometer. It precedes today when the last reading is stale. */
   estimatedDate: CalendarDate | null;
+  /** The forecast distance past the due odometer when the last reading is stale. It never affects `state`. */
+  estimatedOverrun: number | null;
   /** The limit that is expected to be reached first. */
   firstLimit: 'date' | 'odometer';
   /** The expected number of days until `firstLimit`; the sort key within one state. */
@@ -91,11 +93,15 @@ export function getDueStatus(reminder: Reminder, context: DueContext): DueStatus
       : Math.round(dueOdometer) - Math.round(vehicle.odometer);
   const canEstimate = forecast !== null && dueOdometer !== null && (remainingDistance ?? -1) >= 0;
   const estimatedDate = canEstimate ? estimateDateAtOdometer(forecast, dueOdometer) : null;
+  const estimatedOverrun = canEstimate ? estimateOverrun(forecast, dueOdometer, today) : null;
 
   const dateUrgency = getDateUrgency(remainingDays);
   const distanceUrgency = getDistanceUrgency(remainingDistance, estimatedDate, context);
-  const firstLimit = compareUrgency(dateUrgency, distanceUrgency) <= 0 ? 'date' : 'odometer';
-  const { state, expectedDays } = firstLimit === 'date' ? dateUrgency : distanceUrgency;
+  const isDateMoreUrgent = compareUrgency(dateUrgency, distanceUrgency) <= 0;
+  const { state } = isDateMoreUrgent ? dateUrgency : distanceUrgency;
+  // A due odometer that has probably been passed precedes a due date that is still ahead.
+  const isDateFirst =
+    dueDate !== null && isDateMoreUrgent && (estimatedOverrun === null || state === 'overdue');
 
   return {
     reminder,
@@ -103,7 +109,8 @@ export function getDueStatus(reminder: Reminder, context: DueContext): DueStatus
     remainingDays,
     remainingDistance,
     estimatedDate,
-    firstLimit,
-    expectedDays,
+    estimatedOverrun,
+    firstLimit: isDateFirst ? 'date' : 'odometer',
+    expectedDays: (isDateFirst ? dateUrgency : distanceUrgency).expectedDays,
   };
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import type { CalendarDate } from '../common/calendarDate';
 import { allowBlank, createDistanceSchema, createNameSchema, noteSchema } from '../common/fieldSchemas';
 import type { Formatter } from '../common/formatter';
+import { DOCUMENT_TYPES, type DocumentType } from '../documents/document';
+import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../expenses/expense';
 import type { ReminderDetails, ReminderKind } from './reminder';
 
 const MAX_REPEAT_MONTHS = 240;
@@ -15,12 +17,17 @@ export interface ReminderFields {
   repeatMonths: string;
   repeatDistance: string;
   repeatsFromDueDate: boolean;
+  expenseCategory: ExpenseCategory;
+  /** Has no control; a renewal preset sets it. */
+  documentType: DocumentType | null;
   notes: string;
 }
 
 const COMMON_FIELDS = {
   title: createNameSchema('Enter a title.'),
   repeatsFromDueDate: z.boolean(),
+  expenseCategory: z.enum(EXPENSE_CATEGORIES),
+  documentType: z.enum(DOCUMENT_TYPES).nullable(),
   notes: noteSchema,
 };
 
@@ -60,11 +67,30 @@ const HIDDEN_DISTANCE_FIELDS = {
   repeatDistance: z.string().transform(() => null),
 };
 
-export const reminderSchema: z.ZodType<ReminderDetails, ReminderFields> = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('date'), ...COMMON_FIELDS, ...DATE_FIELDS, ...HIDDEN_DISTANCE_FIELDS }),
-  z.object({ kind: z.literal('odometer'), ...COMMON_FIELDS, ...HIDDEN_DATE_FIELDS, ...DISTANCE_FIELDS }),
-  z.object({ kind: z.literal('both'), ...COMMON_FIELDS, ...DATE_FIELDS, ...DISTANCE_FIELDS }),
-]);
+/** Returns whether `reminder` repeats by distance, but gets a due odometer only from its next job with a reading. */
+export function hasPendingDistanceRepeat(reminder: ReminderDetails | undefined): boolean {
+  return reminder?.kind === 'date' && reminder.repeatDistance !== null;
+}
+
+/** `storedReminder` is the reminder that the form edits. */
+export function createReminderSchema(
+  storedReminder?: ReminderDetails,
+): z.ZodType<ReminderDetails, ReminderFields> {
+  const { repeatDistance } = hasPendingDistanceRepeat(storedReminder)
+    ? DISTANCE_FIELDS
+    : HIDDEN_DISTANCE_FIELDS;
+  return z.discriminatedUnion('kind', [
+    z.object({
+      kind: z.literal('date'),
+      ...COMMON_FIELDS,
+      ...DATE_FIELDS,
+      ...HIDDEN_DISTANCE_FIELDS,
+      repeatDistance,
+    }),
+    z.object({ kind: z.literal('odometer'), ...COMMON_FIELDS, ...HIDDEN_DATE_FIELDS, ...DISTANCE_FIELDS }),
+    z.object({ kind: z.literal('both'), ...COMMON_FIELDS, ...DATE_FIELDS, ...DISTANCE_FIELDS }),
+  ]);
+}
 
 export function toReminderFields(
   reminder: Partial<ReminderDetails>,
@@ -78,6 +104,8 @@ export function toReminderFields(
     repeatMonths: formatNumberInput(reminder.repeatMonths),
     repeatDistance: formatNumberInput(reminder.repeatDistance),
     repeatsFromDueDate: reminder.repeatsFromDueDate ?? false,
+    expenseCategory: reminder.expenseCategory ?? 'service',
+    documentType: reminder.documentType ?? null,
     notes: reminder.notes ?? '',
   };
 }

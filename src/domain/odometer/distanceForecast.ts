@@ -5,6 +5,7 @@ import type { OdometerReading } from './odometer';
 export const FORECAST_READING_COUNT = 20;
 
 const MAX_READING_AGE_DAYS = 400;
+const MAX_FRESH_READING_AGE_DAYS = 7;
 const MIN_INTERVAL_DAYS = 14;
 const MAX_FORECAST_DAYS = 3650;
 
@@ -46,4 +47,20 @@ export function estimateDistanceForecast(
 export function estimateDateAtOdometer(forecast: DistanceForecast, odometer: number): CalendarDate | null {
   const dayCount = Math.round((odometer - forecast.origin.odometer) / forecast.dailyDistance);
   return dayCount > MAX_FORECAST_DAYS ? null : addDays(forecast.origin.date, dayCount);
+}
+
+/**
+ * Returns the distance by which the vehicle has probably passed `odometer`, to two significant digits.
+ * Returns null when it probably has not, or when the last reading is recent enough to be shown instead.
+ */
+export function estimateOverrun(
+  { dailyDistance, origin }: DistanceForecast,
+  odometer: number,
+  today: CalendarDate,
+): number | null {
+  const ageDays = countDaysBetween(origin.date, today);
+  const overrun = Math.round(origin.odometer + dailyDistance * ageDays - odometer);
+  // An overrun of less than one day's distance is within the forecast's resolution.
+  if (ageDays <= MAX_FRESH_READING_AGE_DAYS || overrun < dailyDistance) return null;
+  return Number(overrun.toPrecision(2));
 }

@@ -49,7 +49,7 @@ function compareEntryOrder(first: EntryReading, second: EntryReading): number {
  * Sorts by date, then by odometer, because one day's readings can be entered in any order. A confirmed reading divides
  * its day: it stays after the readings that were entered before it, and before the others.
  */
-function sortReadings<Reading extends EntryReading>(readings: Reading[]): Reading[] {
+export function sortReadings<Reading extends EntryReading>(readings: Reading[]): Reading[] {
   let confirmedCount = 0;
   return [...readings]
     .sort((first, second) => compareByDate(first, second) || compareEntryOrder(first, second))

@@ -22,7 +22,14 @@ interface CalendarSheetProps extends DatePickerOptions {
 }
 
 // The iOS calendar also reports a change when its month wheel turns, so the choice needs a confirmation.
-function CalendarSheet({ title, Calendar, date, maxDate, onChange, onClose }: CalendarSheetProps): ReactNode {
+export function CalendarSheet({
+  title,
+  Calendar,
+  date,
+  maxDate,
+  onChange,
+  onClose,
+}: CalendarSheetProps): ReactNode {
   const palette = usePalette();
   const colorScheme = useColorSchemeName();
   const [draftDate, setDraftDate] = useState(date);

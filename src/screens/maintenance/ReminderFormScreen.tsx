@@ -1,11 +1,18 @@
 import { useCallback, type ReactNode } from 'react';
+import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
+import { createOptions } from '../../components/option';
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import type { SqlReader } from '../../db/database';
 import { findReminder } from '../../db/maintenance/reminderRepository';
 import { getVehicle } from '../../db/vehicles/vehicleRepository';
+import { EXPENSE_CATEGORY_LABELS } from '../../domain/expenses/expense';
 import type { Reminder, ReminderDetails } from '../../domain/maintenance/reminder';
-import { reminderSchema, toReminderFields } from '../../domain/maintenance/reminderForm';
+import {
+  createReminderSchema,
+  hasPendingDistanceRepeat,
+  toReminderFields,
+} from '../../domain/maintenance/reminderForm';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -18,11 +25,16 @@ import { FormScreen, type FormOutcome } from '../common/FormScreen';
 import { PresetChips } from '../plan/PresetChips';
 import { ReminderLimitFields } from './ReminderLimitFields';
 
+const CATEGORY_OPTIONS = createOptions(['service', 'insurance', 'tax'], EXPENSE_CATEGORY_LABELS);
+
 function ReminderForm({ vehicle, reminder }: { vehicle: Vehicle; reminder?: Reminder }): ReactNode {
   const services = useServices();
   const { requestConfirmation } = useDialogs();
   const { showSuccess } = useFeedback();
-  const form = useSchemaForm(reminderSchema, toReminderFields(reminder ?? {}, useFormatter()));
+  const form = useSchemaForm(
+    createReminderSchema(reminder),
+    toReminderFields(reminder ?? {}, useFormatter()),
+  );
 
   async function submitReminder(details: ReminderDetails): Promise<FormOutcome> {
     if (reminder) await editReminder(services, reminder.id, details);
@@ -61,7 +73,17 @@ function ReminderForm({ vehicle, reminder }: { vehicle: Vehicle; reminder?: Remi
         autoFocus={!reminder}
       />
       {!reminder && <PresetChips form={form} vehicle={vehicle} />}
-      <ReminderLimitFields control={form.control} vehicle={vehicle} />
+      <ReminderLimitFields
+        control={form.control}
+        vehicle={vehicle}
+        hasPendingDistanceRepeat={hasPendingDistanceRepeat(reminder)}
+      />
+      <SelectField
+        control={form.control}
+        name="expenseCategory"
+        label="Expense category"
+        options={CATEGORY_OPTIONS}
+      />
       <TextField control={form.control} name="notes" label="Notes" placeholder="Optional" multiline />
     </FormScreen>
   );

@@ -18,6 +18,8 @@ import { DateField } from '../common/DateField';
 interface ReminderLimitFieldsProps {
   control: Control<ReminderFields, unknown, ReminderDetails>;
   vehicle: Vehicle;
+  /** Shows the distance repeat also for the Date type. */
+  hasPendingDistanceRepeat: boolean;
 }
 
 const KIND_OPTIONS: Option<ReminderKind>[] = [
@@ -27,14 +29,29 @@ const KIND_OPTIONS: Option<ReminderKind>[] = [
 ];
 
 /** The reminder's type, and the due and repeat fields that belong to it. */
-export function ReminderLimitFields({ control, vehicle }: ReminderLimitFieldsProps): ReactNode {
+export function ReminderLimitFields({
+  control,
+  vehicle,
+  hasPendingDistanceRepeat,
+}: ReminderLimitFieldsProps): ReactNode {
   const { formatDistance } = useFormatter();
   const { field: kindField } = useController({ control, name: 'kind' });
   const repeatsByDate = useWatch({ control, name: 'repeatMonths', compute: (text) => text.trim() !== '' });
   // On a small phone, the list would push the due fields out of view.
   const KindSelector = useIsNarrowLayout() ? SegmentedControl : OptionList;
   const hasDate = kindField.value !== 'odometer';
+  const hasDistance = kindField.value !== 'date';
   const unit = vehicle.odometerUnit;
+  const repeatDistanceField = (
+    <TextField
+      control={control}
+      name="repeatDistance"
+      label={`Repeat (${unit})`}
+      placeholder="Never"
+      hint={hasDistance ? undefined : 'Counts from the next time you mark this done.'}
+      inputMode="numeric"
+    />
+  );
 
   return (
     <>
@@ -58,7 +75,7 @@ export function ReminderLimitFields({ control, vehicle }: ReminderLimitFieldsPro
           />
         </Columns>
       )}
-      {kindField.value !== 'date' && (
+      {hasDistance && (
         <Columns>
           <TextField
             control={control}
@@ -68,15 +85,10 @@ export function ReminderLimitFields({ control, vehicle }: ReminderLimitFieldsPro
             hint={vehicle.odometer === null ? undefined : `Now ${formatDistance(vehicle.odometer, unit)}`}
             inputMode="numeric"
           />
-          <TextField
-            control={control}
-            name="repeatDistance"
-            label={`Repeat (${unit})`}
-            placeholder="Never"
-            inputMode="numeric"
-          />
+          {repeatDistanceField}
         </Columns>
       )}
+      {!hasDistance && hasPendingDistanceRepeat && repeatDistanceField}
       {hasDate && repeatsByDate && (
         <ListGroup>
           <SwitchField

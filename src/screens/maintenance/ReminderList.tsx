@@ -13,7 +13,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
-import { PresetPicker } from '../plan/PresetPicker';
+import { PlanInvitation } from '../plan/PlanInvitation';
 import { ReminderCard } from './ReminderCard';
 
 function NotificationsOffBanner(): ReactNode {
@@ -66,7 +66,7 @@ export function ReminderList({ vehicle }: { vehicle: Vehicle }): ReactNode {
     <QueryView query={query}>
       {(statuses) =>
         statuses.length === 0 ? (
-          <PresetPicker vehicle={vehicle} />
+          <PlanInvitation vehicle={vehicle} />
         ) : (
           <DueStatusList vehicle={vehicle} statuses={statuses} />
         )

@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 import { findReminder } from '../../db/maintenance/reminderRepository';
-import { getVehicle } from '../../db/vehicles/vehicleRepository';
+import { findActiveVehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useServices } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
 import { saveSettings } from '../../services/settings/settingsService';
 
-/** Opens the reminder of a tapped notification, and makes its vehicle the active one. */
+/** Opens the reminder of a tapped notification, and makes its vehicle, if it has one, the active one. */
 export function useNotificationTaps(): void {
   const navigation = useAppNavigation();
-  const services = useServices();
+  const { appStore, services } = useRuntime();
   const { database, notificationScheduler } = services;
   const { runAction } = useFeedback();
 
@@ -17,10 +17,11 @@ export function useNotificationTaps(): void {
     async function openTappedReminder(reminderId: string): Promise<void> {
       const reminder = await database.read((sql) => findReminder(sql, reminderId));
       // A delivered notification can outlive its reminder.
-      const vehicleId = reminder?.vehicleId;
+      if (!reminder) return;
+      const { vehicles, settings } = appStore.getState();
+      const vehicleId = reminder.vehicleId ?? findActiveVehicle(vehicles, settings.activeVehicleId)?.id;
       if (!vehicleId) return;
-      const vehicle = await database.read((sql) => getVehicle(sql, vehicleId));
-      await saveSettings(services, { activeVehicleId: vehicle.id });
+      await saveSettings(services, { activeVehicleId: vehicleId });
       // A screen above the tabs may hold unsaved input, so it stays in the stack.
       if (navigation.isFocused())
         navigation.navigate('Tabs', { screen: 'Maintenance', params: { segment: 'reminders' } });
@@ -30,5 +31,5 @@ export function useNotificationTaps(): void {
     return notificationScheduler.subscribeToTaps((reminderId) =>
       runAction(() => openTappedReminder(reminderId), 'That reminder couldn’t be opened.'),
     );
-  }, [database, navigation, notificationScheduler, runAction, services]);
+  }, [appStore, database, navigation, notificationScheduler, runAction, services]);
 }

@@ -4,7 +4,8 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { Footnote } from '../../components/Footnote';
 import type { ReminderDetails } from '../../domain/maintenance/reminder';
 import { toReminderFields, type ReminderFields } from '../../domain/maintenance/reminderForm';
-import { listPresetReminders, PRESET_DISCLAIMER } from '../../domain/plan/presets';
+import { suggestPresetDetails } from '../../domain/plan/presetReminders';
+import { listPresets, type Preset, type PresetId } from '../../domain/plan/presets';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -15,41 +16,65 @@ interface PresetChipsProps {
   vehicle: Vehicle;
 }
 
-/** Chips that fill the reminder form with a preset. Notes and due limits that the owner entered are kept. */
+const SERVICE_NOTE =
+  'These are typical intervals, counted from today. You can edit them, and your owner’s manual comes first.';
+const RENEWAL_NOTE = 'Take the due date from your papers.';
+
+/** The fields whose value a preset keeps once the owner has entered one. */
+const TYPED_FIELD_NAMES = [
+  'title',
+  'dueDate',
+  'dueOdometer',
+  'repeatMonths',
+  'repeatDistance',
+  'notes',
+] as const;
+
+function isCommon({ isPreselected, renewal }: Preset): boolean {
+  return Boolean(isPreselected || renewal);
+}
+
+/** Chips that fill the reminder form with a preset, except for the values that the owner entered. */
 export function PresetChips({ form, vehicle }: PresetChipsProps): ReactNode {
   const formatter = useFormatter();
-  const presets = listPresetReminders(vehicle, useToday());
-  const [selectedTitle, setSelectedTitle] = useState<string | null>(null);
+  const today = useToday();
+  const presets = listPresets(vehicle).sort(
+    (first, second) => Number(isCommon(second)) - Number(isCommon(first)),
+  );
+  const [selectedPreset, setSelectedPreset] = useState<Preset>();
 
-  function getPresetFields(title: string | null): ReminderFields {
-    const fields = toReminderFields(presets.find((preset) => preset.title === title) ?? {}, formatter);
-    return vehicle.odometer === null ? { ...fields, dueOdometer: '' } : fields;
+  function getPresetFields(preset: Preset | undefined): ReminderFields {
+    return toReminderFields(preset ? suggestPresetDetails(preset, vehicle, today) : {}, formatter);
   }
 
-  function applyPreset(title: string): void {
-    const { dueDate, dueOdometer, notes } = form.getValues();
-    const previousFields = getPresetFields(selectedTitle);
-    const fields = { ...getPresetFields(title), notes };
-    if (dueDate && dueDate !== previousFields.dueDate) fields.dueDate = dueDate;
-    if (dueOdometer && dueOdometer !== previousFields.dueOdometer) fields.dueOdometer = dueOdometer;
-    form.reset(fields, { keepDefaultValues: true });
-    setSelectedTitle(title);
+  function applyPreset(presetId: PresetId): void {
+    const preset = presets.find(({ id }) => id === presetId);
+    const values = form.getValues();
+    const previousFields = getPresetFields(selectedPreset);
+    const typedEntries = TYPED_FIELD_NAMES.filter(
+      (name) => values[name]?.trim() && values[name] !== previousFields[name],
+    ).map((name) => [name, values[name]]);
+    form.reset(
+      { ...getPresetFields(preset), ...Object.fromEntries(typedEntries) },
+      { keepDefaultValues: true },
+    );
+    setSelectedPreset(preset);
   }
 
   return (
     <>
       <ChipGroup
         label="Presets"
-        options={presets.map(({ title }) => ({
-          value: title,
+        options={presets.map(({ id, title }) => ({
+          value: id,
           label: title,
           icon: getMaintenanceIcon(title),
           color: 'info',
         }))}
-        value={selectedTitle}
+        value={selectedPreset?.id ?? null}
         onChange={applyPreset}
       />
-      {selectedTitle !== null && <Footnote text={PRESET_DISCLAIMER} />}
+      {selectedPreset && <Footnote text={selectedPreset.renewal ? RENEWAL_NOTE : SERVICE_NOTE} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { deleteReminderRow, findReminder, upsertReminder } from '../../db/mainte
 import { clearReplacedDuePoints } from '../../db/maintenance/serviceJobRepository';
 import { findCompletingVisit } from '../../db/maintenance/serviceRecordRepository';
 import { updateRow } from '../../db/rows';
+import type { CalendarDate } from '../../domain/common/calendarDate';
 import {
   applyReminderDetails,
   createReminder,
@@ -49,6 +50,15 @@ export async function reopenReminder(services: Services, reminderId: string): Pr
   const jobs = visit.jobs.filter((job) => job.reminderId !== reminderId);
   if (jobs.length === 0) await deleteServiceRecord(services, visit.id);
   else await saveServiceRecord(services, { ...visit, jobs });
+}
+
+/** Moves the next notification to `snoozeDate`, or with null back to its usual day. The due point does not change. */
+export function snoozeReminder(
+  { database }: Services,
+  reminderId: string,
+  snoozeDate: CalendarDate | null,
+): Promise<void> {
+  return database.write((sql) => updateRow(sql, 'reminders', reminderId, { snoozeDate }));
 }
 
 /** The reminder's jobs stay in the service history. */

@@ -1,4 +1,5 @@
 import { listDueStatusesByVehicle } from '../../db/maintenance/reminderRepository';
+import { listPassingDates } from '../../db/notifications/passingDatesQuery';
 import { getSettings } from '../../db/settings/settingsRepository';
 import { toCalendarDate, toLocalInstant } from '../../domain/common/calendarDate';
 import { planNotifications, type ReminderNotification } from '../../domain/notifications/notificationPlan';
@@ -39,7 +40,9 @@ async function listExpectedNotifications({
   const now = clock.getNow();
   const today = toCalendarDate(now);
   const dueStatuses = await database.read((sql) => listDueStatusesByVehicle(sql, today));
-  const planAfter = (instant: Date): ReminderNotification[] => planNotifications(dueStatuses, instant);
+  const passingDates = await database.read((sql) => listPassingDates(sql, dueStatuses));
+  const planAfter = (instant: Date): ReminderNotification[] =>
+    planNotifications(dueStatuses, passingDates, instant);
   return {
     upcoming: planAfter(now),
     elapsedToday: planAfter(toLocalInstant(today, 0)).filter(

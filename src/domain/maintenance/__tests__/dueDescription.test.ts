@@ -1,13 +1,14 @@
 import { buildReminder, buildVehicle, TODAY, US_REGION } from '../../../../testing/builders';
+import { addDays } from '../../common/calendarDate';
 import { createFormatter } from '../../common/formatter';
 import { describeRemainder, getElapsedFraction } from '../dueDescription';
 import { getDueStatus } from '../dueStatus';
 
-function getStatus(reminder) {
+function getStatus(reminder, forecast = null) {
   return getDueStatus(buildReminder(reminder), {
     vehicle: buildVehicle({ odometer: 44_000 }),
     today: TODAY,
-    forecast: null,
+    forecast,
   });
 }
 
@@ -31,4 +32,31 @@ it.each([
   [60_000, 0],
 ])('fills the bar of an 8,000 km interval due at %i to %d', (dueOdometer, expected) => {
   expect(getElapsedFraction(getStatus({ dueOdometer, repeatDistance: 8000 }))).toBe(expected);
+});
+
+describe('at 40 km a day', () => {
+  function getForecastStatus(reminder, readingAgeDays) {
+    const origin = { date: addDays(TODAY, -readingAgeDays), odometer: 44_000 };
+    return getStatus(reminder, { dailyDistance: 40, origin });
+  }
+
+  it.each([
+    [{ dueOdometer: 44_400 }, 55, 'Probably 1,800 km over'],
+    [{ dueOdometer: 44_437 }, 55, 'Probably 1,800 km over'],
+    [{ dueOdometer: 44_400, dueDate: '2027-01-10' }, 55, 'Probably 1,800 km over'],
+    [{ dueOdometer: 44_400, dueDate: '2027-01-05' }, 55, '3 days overdue'],
+    [{ dueOdometer: 43_900 }, 55, '100 km over'],
+    [{ dueOdometer: 44_400 }, 10, '400 km left'],
+    [{ dueOdometer: 44_100 }, 7, '100 km left'],
+  ])('describes %j, %i days after the last reading, as %s', (reminder, readingAgeDays, expected) => {
+    const status = getForecastStatus(reminder, readingAgeDays);
+
+    const { value, unit } = describeRemainder(status, 'km', createFormatter(US_REGION, TODAY));
+
+    expect(`${value} ${unit}`).toBe(expected);
+  });
+
+  it('keeps the state of a reminder that is only probably overdue', () => {
+    expect(getForecastStatus({ dueOdometer: 44_400 }, 55).state).toBe('dueSoon');
+  });
 });

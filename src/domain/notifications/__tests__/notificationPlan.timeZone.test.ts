@@ -5,12 +5,14 @@ import { planNotifications } from '../notificationPlan';
 
 const FORECAST = { dailyDistance: 50, origin: { date: TODAY, odometer: 44_000 } };
 
+/** Omits the follow-ups. */
 function planReminders(reminders, { forecast = null, hour = 12 } = {}) {
   const vehicle = buildVehicle();
   const dueStatuses = reminders.map((reminder) =>
     getDueStatus(buildReminder(reminder), { vehicle, today: TODAY, forecast }),
   );
-  return planNotifications([{ vehicle, dueStatuses }], new Date(2027, 0, 8, hour));
+  const notifications = planNotifications([{ vehicle, dueStatuses }], new Map(), new Date(2027, 0, 8, hour));
+  return notifications.filter(({ id }) => !id.endsWith(':followUp'));
 }
 
 function getInstants(notifications) {
@@ -62,5 +64,17 @@ it('keeps the 60 earliest notifications of 200 reminders', () => {
 
   const reminderIds = planReminders(reminders).map(({ reminderId }) => Number(reminderId));
 
-  expect(reminderIds).toEqual(Array.from({ length: 60 }, (_, index) => Math.floor(index / 2) + 1));
+  // The other 9 are the follow-ups of the same 253 days.
+  expect(reminderIds).toEqual(Array.from({ length: 51 }, (_, index) => Math.floor(index / 2) + 1));
 });
+
+it.each([{ repeatsFromDueDate: true }, { documentType: 'license' }, { expenseCategory: 'tax' }])(
+  'also notifies 30 days before a renewal with %j',
+  (renewal) => {
+    expect(planReminders([{ dueDate: '2027-04-01', ...renewal }])).toMatchObject([
+      { body: 'Due in 30 days.', triggerTime: new Date(2027, 2, 2, 9).getTime() },
+      { body: 'Due in 7 days.' },
+      { body: 'Due today.' },
+    ]);
+  },
+);

@@ -17,8 +17,7 @@ export function OdometerWidget({ vehicle }: WidgetProps): ReactNode {
   function getCaption({ lastReadingDate, dailyDistance, needsNewReading }: OdometerSummary): string {
     if (lastReadingDate === null) return 'No reading yet';
     if (needsNewReading) return 'Time for a new reading';
-    if (dailyDistance !== null && dailyDistance >= 1)
-      return `About ${formatDistance(dailyDistance, vehicle.odometerUnit)} a day`;
+    if (dailyDistance !== null) return `About ${formatDistance(dailyDistance, vehicle.odometerUnit)} a day`;
     return `Updated ${lastReadingDate === today ? 'today' : formatDate(lastReadingDate)}`;
   }
 

@@ -7,7 +7,7 @@ import { TextButton } from '../../../components/TextButton';
 import type { ReminderOverview } from '../../../db/maintenance/reminderOverviewQuery';
 import type { VehicleDocument } from '../../../domain/documents/document';
 import { suggestRenewalDate } from '../../../domain/documents/documentExpiry';
-import { describeLimits, describeRepeat } from '../../../domain/maintenance/dueDescription';
+import { describeInterval, describeLimits } from '../../../domain/maintenance/dueDescription';
 import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -81,7 +81,7 @@ export function ReminderFacts({ vehicle, status, lastReadingDate, document }: Re
         {!document && (
           <DetailRow
             label="Repeats"
-            value={isRepeating ? describeRepeat(reminder, unit, formatter) : 'Never'}
+            value={isRepeating ? describeInterval(reminder, unit, formatter) : 'Never'}
           />
         )}
         {reminder.snoozeDate !== null && reminder.snoozeDate > today && (

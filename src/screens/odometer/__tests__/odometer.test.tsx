@@ -43,7 +43,7 @@ it.each([
 
   await pressButton(choice);
 
-  expect(await readOdometer()).toBe(61_000);
+  expect(await readOdometer()).toBe(expected);
 });
 
 it('asks before an expense raises the odometer implausibly', async () => {

@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import {
+  fillField,
+  launchApp,
+  openTab,
+  pickDate,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../../../../testing/appDriver';
+import { createTestServices, readTable, seedVehicle } from '../../../../testing/seeds';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function openPlan(vehicle) {
+  await seedVehicle(services, vehicle);
+  await launchApp(services);
+  await openTab('Maintenance');
+  await pressButton(/maintenance plan$/i);
+}
+
+it('adds a usual plan in six taps', async () => {
+  await openPlan();
+
+  await selectOption('Date', 'September 2026');
+  await fillField('Odometer', '40,600');
+  await pickDate(services, 'Insurance next due', '2027-01-20');
+  await pressButton('Add 4 reminders');
+
+  expect(await readTable(services, 'reminders')).toMatchObject([
+    { title: 'Oil and filter', dueDate: '2027-09-01', dueOdometer: 50_600 },
+    { title: 'Tire rotation', dueDate: null, dueOdometer: 50_600 },
+    { title: 'Brake fluid', dueDate: '2027-01-22' },
+    { title: 'Insurance', dueDate: '2027-01-20' },
+  ]);
+});
+
+it('asks for the last service before it saves', async () => {
+  await openPlan();
+
+  await pressButton('Add 3 reminders');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a month.');
+});
+
+it('makes each job due in two weeks when the last service is unknown', async () => {
+  await openPlan({ odometer: null });
+
+  await pressButton('I don’t know');
+  await pressButton('Add 3 reminders');
+
+  expect(screen.getAllByText('14 days left')).toHaveLength(3);
+});
+
+it('shows no zero distance for a vehicle without a reading', async () => {
+  await openPlan({ odometer: null });
+
+  await selectOption('Date', 'September 2026');
+  await fillField('Odometer', '40,600');
+  await pressButton('Add 3 reminders');
+
+  expect(
+    screen.getByRole('button', { name: /^Tire rotation, Upcoming, No reading yet, at 50,600 km/ }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/(^|\s)0 km/)).toBeNull();
+});
+
+it('lets one job have its own date and reading', async () => {
+  await openPlan();
+  await pressButton('I don’t know');
+
+  await pressButton(/more jobs$/);
+  await pressControl('checkbox', 'Timing belt');
+  await selectOption('Timing belt last done', 'Another time');
+  await selectOption('Done in', 'March 2025');
+  await fillField('Done at', '20000');
+  await pressButton('Add 4 reminders');
+
+  expect((await readTable(services, 'reminders')).at(-1)).toMatchObject({
+    dueDate: '2031-03-01',
+    dueOdometer: 120_000,
+  });
+});
+
+it('asks about a reading above the current one', async () => {
+  await openPlan();
+
+  await selectOption('Date', 'September 2026');
+  await fillField('Odometer', '406000');
+  await pressButton('Add 3 reminders');
+
+  expect(screen.getByText('Is 406,000 km right?')).toBeOnTheScreen();
+});
