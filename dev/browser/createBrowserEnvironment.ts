@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { deviceDisplay } from '../../src/platform/device/deviceDisplay';
 import { deviceDocumentPicker } from '../../src/platform/device/deviceDocumentPicker';
+import { getFontAsset } from '../../src/platform/device/deviceFonts';
 import { deviceImagePicker } from '../../src/platform/device/deviceImagePicker';
 import { devicePhotoEncoder } from '../../src/platform/device/devicePhotoEncoder';
 import { getDeviceRegion } from '../../src/platform/device/deviceRegion';
@@ -61,6 +62,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
       openSqlConnection: keepConnectionOpen(openSqlConnection),
       pdfViewer: browserPdfViewer,
       photoEncoder: createBrowserPhotoEncoder(devicePhotoEncoder, fileStore),
+      readFont: async (weight) => new Uint8Array(await (await fetch(getFontAsset(weight).uri)).arrayBuffer()),
       region: addBrowserCurrency(getDeviceRegion()),
       soundPlayer: createBrowserSoundPlayer(createDeviceSoundPlayer(), fileStore),
       system: {

@@ -16,6 +16,7 @@ import { FakeSystem } from './FakeSystem';
 import { FakeTextRecognizer } from './FakeTextRecognizer';
 import { keepConnectionOpen } from './keepConnectionOpen';
 import { openInMemoryConnection } from './openInMemoryConnection';
+import { readFontFile } from './readFontFile';
 import { SqlFaultInjector } from './SqlFaultInjector';
 
 /** A fresh install for tests and benchmarks: real SQLite in memory, and a fake for each other adapter. */
@@ -36,6 +37,7 @@ export class FakeDevice implements Adapters {
   readonly sqlFaults = new SqlFaultInjector(keepConnectionOpen(openInMemoryConnection));
   readonly openInMemoryConnection = openInMemoryConnection;
   readonly openSqlConnection = this.sqlFaults.openSqlConnection;
+  readonly readFont: Adapters['readFont'] = async (weight) => readFontFile(weight);
   readonly soundPlayer = new FakeSoundPlayer(this.fileStore);
   readonly system = new FakeSystem();
   readonly textRecognizer = new FakeTextRecognizer(this.fileStore);

@@ -12,8 +12,9 @@ import { EXPENSE_SCREENS } from './areas/expenseRoutes';
 import { IMPORT_SCREENS } from './areas/importRoutes';
 import { MAINTENANCE_SCREENS } from './areas/maintenanceRoutes';
 import { ODOMETER_SCREENS } from './areas/odometerRoutes';
-import { RECURRING_SCREENS } from './areas/recurringRoutes';
 import { PLAN_SCREENS } from './areas/planRoutes';
+import { RECURRING_SCREENS } from './areas/recurringRoutes';
+import { REPORT_SCREENS } from './areas/reportRoutes';
 import { VEHICLE_SCREENS } from './areas/vehicleRoutes';
 import type { ScreenDefinition, ScreenDefinitions, StackParams } from './routes';
 
@@ -29,6 +30,7 @@ const SCREENS: ScreenDefinitions<keyof StackParams> = {
   ...ODOMETER_SCREENS,
   ...RECURRING_SCREENS,
   ...PLAN_SCREENS,
+  ...REPORT_SCREENS,
   ...VEHICLE_SCREENS,
 };
 const SCREEN_NAMES = Object.keys(SCREENS) as (keyof StackParams)[];

@@ -10,8 +10,9 @@ import type { ExpenseParams } from './areas/expenseRoutes';
 import type { ImportParams } from './areas/importRoutes';
 import type { MaintenanceParams } from './areas/maintenanceRoutes';
 import type { OdometerParams } from './areas/odometerRoutes';
-import type { RecurringParams } from './areas/recurringRoutes';
 import type { PlanParams } from './areas/planRoutes';
+import type { RecurringParams } from './areas/recurringRoutes';
+import type { ReportParams } from './areas/reportRoutes';
 import type { VehicleParams } from './areas/vehicleRoutes';
 
 export type ExpensesSegment = 'list' | 'summary' | 'fuel';
@@ -43,6 +44,7 @@ export type StackParams = AppParams &
   OdometerParams &
   RecurringParams &
   PlanParams &
+  ReportParams &
   VehicleParams;
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

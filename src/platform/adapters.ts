@@ -1,4 +1,5 @@
 import type { Region } from '../domain/common/region';
+import type { FontWeight } from '../domain/report/printableText';
 import type { AudioRoute } from './audioRoute';
 import type { BackupExclusion } from './backupExclusion';
 import type { ChatClient } from './chatClient';
@@ -40,6 +41,8 @@ export interface Adapters {
   openSqlConnection: () => Promise<SqlConnection>;
   pdfViewer: PdfViewer;
   photoEncoder: PhotoEncoder;
+  /** Returns the bundled TrueType file of the app's font. */
+  readFont: (weight: FontWeight) => Promise<Uint8Array>;
   region: Region;
   soundPlayer: SoundPlayer;
   system: System;

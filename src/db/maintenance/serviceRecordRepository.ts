@@ -85,3 +85,12 @@ export async function listServiceVisits(
   );
   return rows.map(toVisit);
 }
+
+/** Returns every visit of the vehicle, the newest first. */
+export async function listAllVisits(sql: SqlReader, vehicleId: string): Promise<ServiceVisit[]> {
+  const rows = await sql.selectRows<VisitRow>(
+    `${SELECT_VISITS} WHERE record.vehicleId = ? ORDER BY record.date DESC, record.odometer DESC`,
+    [vehicleId],
+  );
+  return rows.map(toVisit);
+}

@@ -8,6 +8,7 @@ import { deviceDisplay } from './deviceDisplay';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
 import { deviceFileSharer } from './deviceFileSharer';
 import { deviceFileStore } from './deviceFileStore';
+import { readDeviceFont } from './deviceFonts';
 import { deviceImagePicker } from './deviceImagePicker';
 import { createDeviceNotificationScheduler } from './deviceNotificationScheduler';
 import { devicePdfViewer } from './devicePdfViewer';
@@ -36,6 +37,7 @@ export function createDeviceAdapters(): Adapters {
     openSqlConnection,
     pdfViewer: devicePdfViewer,
     photoEncoder: devicePhotoEncoder,
+    readFont: readDeviceFont,
     region: getDeviceRegion(),
     soundPlayer: createDeviceSoundPlayer(),
     system: deviceSystem,
