@@ -10,6 +10,7 @@ import type { VehicleDetails } from '../../src/domain/vehicles/vehicleForm';
 import { createEmptyVisit, saveServiceRecord } from '../../src/services/maintenance/serviceRecordService';
 import type { Services } from '../../src/services/services';
 import { addVehicle } from '../../src/services/vehicles/vehicleService';
+import { linkEarlierJobs } from './linkEarlierJobs';
 
 /** A vehicle's usage, relative to the current date and odometer. */
 export interface VehicleProfile {
@@ -25,7 +26,7 @@ export interface VehicleProfile {
     ageDays: number;
     intervalDays?: number;
   }[];
-  records: { title: string; cost: number; ageDays: number }[];
+  records: { title: string; otherTitles?: string[]; workshop?: string; cost: number; ageDays: number }[];
   reminders: (Partial<ReminderDetails> & {
     title: string;
     remainingDays?: number;
@@ -115,13 +116,15 @@ export async function addVehicleHistory(services: Services, profile: VehicleProf
     await insertExpenses(sql, expenses);
     for (const reminder of reminders) await upsertReminder(sql, reminder);
   });
-  for (const { title, cost, ageDays } of profile.records) {
+  for (const { title, otherTitles = [], workshop = null, cost, ageDays } of profile.records) {
     await saveServiceRecord(services, {
       ...createEmptyVisit(services, vehicleId, addDays(today, -ageDays)),
-      jobs: [{ title, reminderId: null }],
+      jobs: [title, ...otherTitles].map((jobTitle) => ({ title: jobTitle, reminderId: null })),
+      workshop,
       odometer: getOdometerAt(profile, ageDays),
       cost: cost > 0 ? { amountHundredths: toHundredths(cost), currency } : null,
     });
   }
+  await linkEarlierJobs(services, vehicleId);
   return vehicle;
 }

@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { fillField, getControl, openApp, openTab, runDevAction, tapButton, tapRadio } from '../support/app';
+import { fillField, openApp, openTab, runDevAction, tapButton, tapRadio } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 test.beforeEach(({ page }) => openApp(page, 'typical'));
@@ -58,24 +58,4 @@ test('reminder form', async ({ page }) => {
   await captureScreen(page, 'reminder-form');
   await tapButton(page, 'Due date');
   await captureScreen(page, 'date-sheet');
-});
-
-test('mark done and service record', async ({ page }) => {
-  await runDevAction(page, 'Deny notifications');
-  await tapButton(page, 'Switch vehicle');
-  await tapRadio(page, 'Weekend');
-  await openTab(page, 'Maintenance');
-  await captureScreen(page, 'reminders-notifications-off');
-  await tapButton(page, 'Mark done: Tire rotation');
-  await fillField(page, 'Odometer', '132000');
-  await captureScreen(page, 'mark-done');
-  await tapButton(page, 'Mark done');
-  await captureScreen(page, 'mark-done-toast');
-  await tapRadio(page, 'Service history');
-  await getControl(page, 'button', /^Tire rotation, Today/).tap();
-  await captureScreen(page, 'record-form');
-  await tapButton(page, 'Delete');
-  await captureScreen(page, 'record-delete-dialog');
-  await tapButton(page, 'Delete record');
-  await captureScreen(page, 'odometer-rollback-dialog');
 });

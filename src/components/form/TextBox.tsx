@@ -11,8 +11,8 @@ import { useInputThemeProps } from './useInputThemeProps';
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   label: string;
   icon?: IconName;
-  /** A unit or a counter after the text. */
-  suffix?: string;
+  /** A unit, a counter or a `MenuButton` after the text. */
+  suffix?: ReactNode;
   isInvalid?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -50,7 +50,7 @@ export function TextBox({
         }}
         style={[styles.input, inputProps.multiline && styles.multilineInput]}
       />
-      {suffix ? <AppText variant="caption">{suffix}</AppText> : null}
+      {typeof suffix === 'string' ? <AppText variant="caption">{suffix}</AppText> : suffix}
     </FieldBox>
   );
 }

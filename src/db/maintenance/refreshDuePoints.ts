@@ -1,4 +1,4 @@
-import type { DuePoint, Reminder } from '../../domain/maintenance/reminder';
+import { isSameDuePoint, type DuePoint, type Reminder } from '../../domain/maintenance/reminder';
 import {
   MAX_JOB_READING_OFFSET_DAYS,
   replayJobs,
@@ -8,10 +8,6 @@ import type { SqlReader, SqlWriter } from '../database';
 import { findNearestOdometer } from '../odometer/readingQueries';
 import { listReminders, upsertReminder } from './reminderRepository';
 import { listReminderJobs, updateReplacedDuePoint } from './serviceJobRepository';
-
-function isSameDuePoint(first: DuePoint, second: DuePoint | null): boolean {
-  return first.dueDate === second?.dueDate && first.dueOdometer === second.dueOdometer;
-}
 
 /** Returns, by reminder id, the due point that the owner entered for each reminder that follows a job. */
 export async function listEnteredDuePoints(
@@ -32,6 +28,18 @@ async function addNearestOdometer(sql: SqlReader, vehicleId: string, job: Remind
     ...job,
     odometer: await findNearestOdometer(sql, vehicleId, job.date, MAX_JOB_READING_OFFSET_DAYS),
   };
+}
+
+/** Returns the jobs of `reminder` among `vehicleJobs`, with the readings that a distance repeat counts from. */
+export async function prepareReplayJobs(
+  sql: SqlReader,
+  vehicleId: string,
+  reminder: Reminder,
+  vehicleJobs: ReminderJob[],
+): Promise<ReminderJob[]> {
+  const jobs = vehicleJobs.filter(({ reminderId }) => reminderId === reminder.id);
+  if (reminder.repeatDistance === null) return jobs;
+  return Promise.all(jobs.map((job) => addNearestOdometer(sql, vehicleId, job)));
 }
 
 async function refreshReminder(
@@ -59,11 +67,9 @@ export async function refreshDuePoints(
 ): Promise<void> {
   const vehicleJobs = await listReminderJobs(sql, vehicleId);
   for (const reminder of await listReminders(sql, vehicleId)) {
-    let jobs = vehicleJobs.filter(({ reminderId }) => reminderId === reminder.id);
+    const jobs = await prepareReplayJobs(sql, vehicleId, reminder, vehicleJobs);
     const enteredDuePoint = enteredDuePoints.get(reminder.id);
     if (!enteredDuePoint && jobs.every(({ replacedDuePoint }) => replacedDuePoint === null)) continue;
-    if (reminder.repeatDistance !== null)
-      jobs = await Promise.all(jobs.map((job) => addNearestOdometer(sql, vehicleId, job)));
     await refreshReminder(sql, reminder, enteredDuePoint ?? reminder, jobs);
   }
 }

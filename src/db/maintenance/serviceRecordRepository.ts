@@ -1,22 +1,23 @@
 import type { ServiceJob, ServiceRecord, ServiceVisit } from '../../domain/maintenance/serviceRecord';
 import type { SqlReader, SqlWriter } from '../database';
-import type { Page } from '../paging';
 import { insertRows, selectRow, upsertRow, type StoredRow } from '../rows';
-import { createSearchCondition } from '../searchPattern';
 import { JOB_TITLES } from './serviceJobRepository';
 
-interface VisitRow extends StoredRow<ServiceRecord> {
+export interface VisitRow extends StoredRow<ServiceRecord> {
   jobsJson: string;
   amountHundredths: number | null;
   currency: string | null;
 }
 
-const SELECT_VISITS = `
-  SELECT record.*, expense.amountHundredths, expense.currency, (
+export const VISIT_COLUMNS = `record.*, expense.amountHundredths, expense.currency, (
     SELECT json_group_array(json_object('title', title, 'reminderId', reminderId) ORDER BY position)
     FROM serviceJobs WHERE serviceRecordId = record.id
-  ) AS jobsJson
-  FROM serviceRecords AS record LEFT JOIN expenses AS expense ON expense.serviceRecordId = record.id`;
+  ) AS jobsJson`;
+
+export const VISIT_TABLES =
+  'serviceRecords AS record LEFT JOIN expenses AS expense ON expense.serviceRecordId = record.id';
+
+const SELECT_VISITS = `SELECT ${VISIT_COLUMNS} FROM ${VISIT_TABLES}`;
 
 const SELECT_REMINDER_VISITS = `${SELECT_VISITS}
   JOIN serviceJobs AS job ON job.serviceRecordId = record.id WHERE job.reminderId = ?`;
@@ -24,9 +25,9 @@ const SELECT_REMINDER_VISITS = `${SELECT_VISITS}
 /** An SQL expression for the searchable text of the service record that is aliased `record`. */
 export const RECORD_SEARCH_TEXT = `concat_ws(' ', ${JOB_TITLES}, record.workshop, record.notes)`;
 
-const NEWEST_FIRST = 'ORDER BY record.date DESC, record.odometer DESC, record.rowid DESC';
+export const NEWEST_FIRST = 'ORDER BY record.date DESC, record.odometer DESC, record.rowid DESC';
 
-function toVisit({ amountHundredths, currency, jobsJson, ...record }: VisitRow): ServiceVisit {
+export function toVisit({ amountHundredths, currency, jobsJson, ...record }: VisitRow): ServiceVisit {
   return {
     ...record,
     isOdometerConfirmed: Boolean(record.isOdometerConfirmed),
@@ -68,22 +69,6 @@ export async function findCompletingVisit(sql: SqlReader, reminderId: string): P
     [reminderId],
   );
   return row && toVisit(row);
-}
-
-/** Returns the newest visits whose jobs, workshop or notes contain the words of `searchText`. */
-export async function listServiceVisits(
-  sql: SqlReader,
-  { vehicleId, searchText }: { vehicleId: string; searchText: string },
-  { rowLimit, rowOffset }: Page,
-): Promise<ServiceVisit[]> {
-  const search = createSearchCondition(RECORD_SEARCH_TEXT, searchText);
-  const rows = await sql.selectRows<VisitRow>(
-    `${SELECT_VISITS}
-     WHERE record.vehicleId = ? AND ${search.condition}
-     ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
-    [vehicleId, ...search.parameters, rowLimit, rowOffset],
-  );
-  return rows.map(toVisit);
 }
 
 /** Returns every visit of the vehicle, the newest first. */

@@ -94,12 +94,13 @@ export function findNearestOdometer(
   vehicleId: string,
   date: CalendarDate,
   maxDayCount: number,
+  excludedEntryId: string | null = null,
 ): Promise<number | null> {
   return selectValue(
     sql,
-    `SELECT odometer ${FROM_FITTING_READINGS} AND date BETWEEN ? AND ?
+    `SELECT odometer ${FROM_FITTING_READINGS} AND date BETWEEN ? AND ? AND id IS NOT ?
      ORDER BY abs(julianday(date) - julianday(?)), date, odometer DESC LIMIT 1`,
-    [vehicleId, addDays(date, -maxDayCount), addDays(date, maxDayCount), date],
+    [vehicleId, addDays(date, -maxDayCount), addDays(date, maxDayCount), excludedEntryId, date],
   );
 }
 

@@ -49,6 +49,10 @@ export type ReminderDetails = Pick<
 > &
   Partial<Pick<Reminder, 'expenseCategory' | 'documentType'>>;
 
+export function isSameDuePoint(first: DuePoint, second: DuePoint | null): boolean {
+  return first.dueDate === second?.dueDate && first.dueOdometer === second.dueOdometer;
+}
+
 export function getReminderKind({ dueDate, dueOdometer }: DuePoint): ReminderKind {
   if (dueDate === null) return 'odometer';
   return dueOdometer === null ? 'date' : 'both';

@@ -54,6 +54,11 @@ const DISTANCE_FIELDS = {
   ),
 };
 
+export const REPEAT_FIELDS = {
+  repeatMonths: DATE_FIELDS.repeatMonths,
+  repeatDistance: DISTANCE_FIELDS.repeatDistance,
+};
+
 // The form keeps the values of hidden fields, so that switching the type back restores them.
 const HIDDEN_DATE_FIELDS = {
   dueDate: z

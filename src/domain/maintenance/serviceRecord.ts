@@ -30,6 +30,11 @@ export interface ServiceVisit extends ServiceRecord {
   cost: Money | null;
 }
 
+/** A cost without jobs is a service record only in the Service category. */
+export function isPlainExpense({ jobs, category, cost }: ServiceVisit): boolean {
+  return cost !== null && jobs.length === 0 && category !== 'service';
+}
+
 /** Returns `Oil and filter, Tire rotation`, or the category's label for a visit without jobs. */
 export function formatVisitTitle({ jobs, category }: Pick<ServiceVisit, 'jobs' | 'category'>): string {
   return jobs.map(({ title }) => title).join(', ') || EXPENSE_CATEGORY_LABELS[category];

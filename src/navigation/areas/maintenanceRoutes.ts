@@ -1,6 +1,6 @@
 import { ReminderDetailScreen } from '../../screens/maintenance/detail/ReminderDetailScreen';
+import { ServiceRecordFormScreen } from '../../screens/maintenance/record/ServiceRecordFormScreen';
 import { ReminderFormScreen } from '../../screens/maintenance/ReminderFormScreen';
-import { ServiceRecordFormScreen } from '../../screens/maintenance/ServiceRecordFormScreen';
 import type { ScreenDefinitions } from '../routes';
 
 export type MaintenanceParams = {

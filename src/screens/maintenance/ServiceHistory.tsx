@@ -2,88 +2,107 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
-import { ListRow } from '../../components/ListRow';
+import { IconButton } from '../../components/IconButton';
 import { ScreenScrollView } from '../../components/Screen';
-import { SectionedList } from '../../components/SectionedList';
-import { listServiceVisits } from '../../db/maintenance/serviceRecordRepository';
-import { getYear } from '../../domain/common/calendarDate';
-import { joinDetails } from '../../domain/common/text';
-import { formatVisitTitle, type ServiceVisit } from '../../domain/maintenance/serviceRecord';
+import { TextButton } from '../../components/TextButton';
+import {
+  hasServiceRecord,
+  listTimelineVisits,
+  listYearTotals,
+} from '../../db/maintenance/serviceHistoryQueries';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
-import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
-import { getMaintenanceIcon } from './reminderAppearance';
+import { Timeline } from './history/Timeline';
 
-function RecordRow({ vehicle, record }: { vehicle: Vehicle; record: ServiceVisit }): ReactNode {
+interface HistoryToolbarProps {
+  vehicleId: string;
+  onSearch: (searchText: string) => void;
+}
+
+function HistoryToolbar({ vehicleId, onSearch }: HistoryToolbarProps): ReactNode {
   const navigation = useAppNavigation();
-  const { formatDistance, formatMoney, formatDay } = useFormatter();
+  const [isSearching, setIsSearching] = useState(false);
+
+  function closeSearch(): void {
+    setIsSearching(false);
+    onSearch('');
+  }
+
+  if (isSearching) {
+    return (
+      <View style={[styles.toolbar, styles.searchBar]}>
+        <View style={styles.searchField}>
+          <SearchField label="Search service history" autoFocus onSearch={onSearch} />
+        </View>
+        <IconButton icon="times" accessibilityLabel="Close search" onPress={closeSearch} />
+      </View>
+    );
+  }
   return (
-    <ListRow
-      title={formatVisitTitle(record)}
-      caption={joinDetails([
-        formatDay(record.date),
-        record.odometer !== null && formatDistance(record.odometer, vehicle.odometerUnit),
-      ])}
-      amount={record.cost ? formatMoney(record.cost) : undefined}
-      icon={getMaintenanceIcon(formatVisitTitle(record))}
-      color="service"
-      trailing={null}
-      onPress={() =>
-        navigation.navigate('ServiceRecordForm', { vehicleId: vehicle.id, serviceRecordId: record.id })
-      }
-    />
+    <View style={[styles.toolbar, styles.actionBar]}>
+      <TextButton
+        label="Log service"
+        icon="plus"
+        onPress={() => navigation.navigate('ServiceRecordForm', { vehicleId })}
+      />
+      <TextButton label="Search" icon="search" onPress={() => setIsSearching(true)} />
+    </View>
   );
 }
 
-export function ServiceHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
+function EmptyHistory({ vehicleId }: { vehicleId: string }): ReactNode {
   const navigation = useAppNavigation();
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        picture="serviceHistory"
+        title="No service history yet"
+        message="Work that you mark done is kept here. You can add earlier work too."
+        action={{
+          label: 'Log service',
+          icon: 'plus',
+          onPress: () => navigation.navigate('ServiceRecordForm', { vehicleId }),
+        }}
+      />
+    </ScreenScrollView>
+  );
+}
+
+function SearchableHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const [searchText, setSearchText] = useState('');
   const vehicleId = vehicle.id;
+  const totalsQuery = useQuery(
+    useCallback((sql) => listYearTotals(sql, { vehicleId, searchText }), [vehicleId, searchText]),
+  );
   const { query, loadNextPage } = usePagedQuery(
     useCallback(
-      (sql, page) => listServiceVisits(sql, { vehicleId, searchText }, page),
+      (sql, page) => listTimelineVisits(sql, { vehicleId, searchText }, page),
       [vehicleId, searchText],
     ),
   );
 
-  const emptyState = searchText ? (
-    <EmptyState
-      icon="search"
-      title="No matching service"
-      message="Try another word from the title or the notes."
-    />
-  ) : (
-    <EmptyState
-      picture="serviceHistory"
-      title="No service history yet"
-      message="Work that you mark done is kept here. You can add earlier work too."
-      action={{
-        label: 'Add service record',
-        icon: 'plus',
-        onPress: () => navigation.navigate('ServiceRecordForm', { vehicleId: vehicle.id }),
-      }}
-    />
-  );
-
   return (
     <>
-      <View style={styles.search}>
-        <SearchField label="Search service history" onSearch={setSearchText} />
-      </View>
+      <HistoryToolbar vehicleId={vehicleId} onSearch={setSearchText} />
       <QueryView query={query}>
-        {(records) =>
-          records.length === 0 ? (
-            <ScreenScrollView>{emptyState}</ScreenScrollView>
+        {(visits) =>
+          visits.length === 0 ? (
+            <ScreenScrollView>
+              <EmptyState
+                icon="search"
+                title="No matching service"
+                message="Try another word from a job, the workshop or the notes."
+              />
+            </ScreenScrollView>
           ) : (
-            <SectionedList
-              items={records}
-              getItemKey={({ id }) => id}
-              getSectionKey={({ date }) => String(getYear(date))}
-              getSectionHeader={(year) => ({ title: year })}
-              renderRow={(record) => <RecordRow vehicle={vehicle} record={record} />}
+            <Timeline
+              vehicle={vehicle}
+              visits={visits}
+              totals={totalsQuery.status === 'loaded' ? totalsQuery.data : []}
               scrollResetKey={searchText}
               onEndReached={loadNextPage}
             />
@@ -94,6 +113,32 @@ export function ServiceHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
   );
 }
 
+/** Fills a `Screen` that is not scrollable. */
+export function ServiceHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const vehicleId = vehicle.id;
+  const query = useQuery(useCallback((sql) => hasServiceRecord(sql, vehicleId), [vehicleId]));
+  return (
+    <QueryView query={query}>
+      {(hasRecord) =>
+        hasRecord ? <SearchableHistory vehicle={vehicle} /> : <EmptyHistory vehicleId={vehicleId} />
+      }
+    </QueryView>
+  );
+}
+
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.large, paddingBottom: SPACING.medium },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: SPACING.small,
+    paddingHorizontal: SPACING.large,
+  },
+  actionBar: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: -SPACING.tiny,
+    paddingBottom: SPACING.tiny,
+  },
+  searchBar: { paddingBottom: SPACING.medium },
+  searchField: { flex: 1 },
 });

@@ -75,7 +75,7 @@ it.each([
   ['Fuel', 'Amount', 'Note'],
   ['Fuel', 'Odometer', 'Amount'],
   ['Reminder', 'Title', 'Notes'],
-  ['Service record', 'Cost', 'Title'],
+  ['Service record', 'Total cost', 'Notes'],
 ])('in the %s form, typing in %s does not render %s again', async (actionLabel, typedLabel, otherLabel) => {
   await pressButton('Quick add');
   await pressButton(actionLabel);

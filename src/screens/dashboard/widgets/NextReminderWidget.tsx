@@ -33,7 +33,7 @@ function NoReminderCard({ vehicle }: WidgetProps): ReactNode {
     <Card isPadded={false}>
       <View style={styles.body}>
         <AppText variant="label">Next reminder</AppText>
-        <AppText variant="heading">Nothing due</AppText>
+        <AppText variant="heading">No reminders set</AppText>
         <AppText variant="caption">Get reminded of oil changes, inspections and renewals.</AppText>
       </View>
       <TextButton
@@ -71,9 +71,7 @@ function NextReminderCard({ vehicle, status }: WidgetProps & { status: DueStatus
           remainderText,
           duePoint,
         ])}
-        onPress={() =>
-          navigation.navigate('Tabs', { screen: 'Maintenance', params: { segment: 'reminders' } })
-        }
+        onPress={() => navigation.navigate('ReminderDetail', routeParams)}
         style={[styles.body, hasGauge && { paddingRight: gaugeWidth + SPACING.extraLarge }]}
       >
         <TagRow>

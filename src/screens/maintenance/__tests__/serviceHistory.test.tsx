@@ -1,6 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, launchApp, openTab, pressButton, pressControl } from '../../../../testing/appDriver';
-import { createTestServices, readTable, seedRecord, seedVehicle } from '../../../../testing/seeds';
+import {
+  fillField,
+  launchApp,
+  openTab,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../../../../testing/appDriver';
+import {
+  createTestServices,
+  readTable,
+  seedExpense,
+  seedRecord,
+  seedVehicle,
+} from '../../../../testing/seeds';
 
 const COST = { amountHundredths: 12_000, currency: 'EUR' };
 
@@ -20,10 +33,11 @@ async function openHistory() {
 
 async function addRecord(cost) {
   await openHistory();
-  await pressButton('Add service record');
-  await fillField('Title', 'Recall repair');
-  await fillField('Cost', cost);
-  await pressButton('Save record');
+  await pressButton('Log service');
+  await pressButton('Add a job');
+  await fillField('Job 1', 'Recall repair');
+  await fillField('Total cost', cost);
+  await pressButton('Save 1 job');
 }
 
 it('counts the cost of a record once in the month total', async () => {
@@ -46,7 +60,7 @@ it('edits a record from its expense', async () => {
   await openTab('Expenses');
 
   await pressButton('Brake pads');
-  await fillField('Cost', '99');
+  await fillField('Total cost', '99');
   await pressButton('Save record');
 
   await openTab('Maintenance');
@@ -69,8 +83,56 @@ it('searches the notes', async () => {
   await seedRecord(services, vehicle, { title: 'Wipers' });
   await openHistory();
 
+  await pressButton('Search');
   await fillField('Search service history', 'MÜLLER');
 
   await waitFor(() => expect(screen.queryByText('Wipers')).not.toBeOnTheScreen());
   expect(screen.getByText('Battery')).toBeOnTheScreen();
+});
+
+it('totals each year by currency', async () => {
+  await seedRecord(services, vehicle, { date: '2026-03-01', cost: COST });
+  await seedRecord(services, vehicle, { date: '2026-04-01', cost: COST });
+  await seedRecord(services, vehicle, { date: '2026-05-01', cost: { ...COST, currency: 'CHF' } });
+  await seedRecord(services, vehicle, { cost: COST });
+
+  await openHistory();
+
+  expect(screen.getByText('240.00 EUR · 120.00 CHF')).toBeOnTheScreen();
+});
+
+describe('a Service expense that was saved with only an amount', () => {
+  let otherVehicle;
+
+  beforeEach(async () => {
+    otherVehicle = vehicle;
+    vehicle = await seedVehicle(services, { nickname: 'Van' });
+    await seedExpense(services, vehicle, { category: 'service' });
+    await openHistory();
+    await pressButton(/^Service, 40.00 EUR/);
+  });
+
+  it('can change its currency', async () => {
+    await selectOption('Currency', 'CHF');
+    await pressButton('Save record');
+
+    expect(screen.getByRole('button', { name: /^Service, 40.00 CHF/ })).toBeOnTheScreen();
+  });
+
+  it('can move to another vehicle', async () => {
+    await selectOption('Vehicle', 'Daily');
+    await pressButton('Save record');
+
+    expect(await readTable(services, 'expenses')).toMatchObject([{ vehicleId: otherVehicle.id }]);
+  });
+
+  it('becomes a plain expense in another category', async () => {
+    await selectOption('Category', 'Parking');
+    await pressButton('Save record');
+
+    expect(await readTable(services, 'expenses')).toMatchObject([
+      { category: 'parking', serviceRecordId: null },
+    ]);
+    expect(screen.getByText('No service history yet')).toBeOnTheScreen();
+  });
 });

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { CheckIndicator } from '../../../components/CheckRow';
+import { Tag, TagRow } from '../../../components/Tag';
+import { Touchable } from '../../../components/Touchable';
+import { joinLabels } from '../../../domain/common/text';
+import { describeRemainder } from '../../../domain/maintenance/dueDescription';
+import { previewJob } from '../../../domain/maintenance/jobPreview';
+import type { ReminderChoice } from '../../../domain/maintenance/planJobs';
+import { isSameDuePoint } from '../../../domain/maintenance/reminder';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { SPACING } from '../../../theme/metrics';
+import { DUE_STATE_COLORS } from '../reminderAppearance';
+import { describePreview, JobCaption, joinCaptionParts, type CaptionParts } from './JobCaption';
+import { useCompletion, type RecordEditor } from './useRecordForm';
+
+interface ReminderJobRowProps {
+  editor: RecordEditor;
+  choice: ReminderChoice;
+  isSelected: boolean;
+  isSuggested: boolean;
+  onPress: () => void;
+}
+
+/** A reminder's checkbox. Its caption is the next due point while it is selected, and otherwise what remains. */
+export function ReminderJobRow({
+  editor,
+  choice,
+  isSelected,
+  isSuggested,
+  onPress,
+}: ReminderJobRowProps): ReactNode {
+  const { status, jobs, document } = choice;
+  const { reminder, state } = status;
+  const formatter = useFormatter();
+  const completion = useCompletion(editor);
+  const unit = editor.vehicle.odometerUnit;
+  const storedJob = editor.data.storedVisit?.jobs.find(({ reminderId }) => reminderId === reminder.id);
+  const { title } = storedJob ?? reminder;
+
+  function describeRenewal(): CaptionParts {
+    // The reminder stays due after a job, so the date of the last one guards against logging a renewal twice.
+    const lastJob = jobs.findLast(({ serviceRecordId }) => serviceRecordId !== completion.serviceRecordId);
+    const lastJobText = lastJob ? ` Last logged on ${formatter.formatDate(lastJob.date)}.` : '';
+    return { prefix: `Follows the document’s expiry date.${lastJobText}` };
+  }
+
+  function describeJob(): CaptionParts {
+    if (document) return describeRenewal();
+    const preview = previewJob(reminder, jobs, completion);
+    const isUnmoved = !storedJob && preview !== 'needsReading' && isSameDuePoint(preview, reminder);
+    return describePreview(preview, unit, formatter, isUnmoved ? 'Stays due' : 'Next');
+  }
+
+  function describeStatus(): CaptionParts {
+    if (storedJob) return { prefix: 'Saving takes it off this record' };
+    const remainder = describeRemainder(status, unit, formatter);
+    const text = `${remainder.value} ${remainder.unit}`;
+    return state === 'upcoming' ? { prefix: text } : { prefix: '', value: text };
+  }
+
+  const caption = isSelected ? describeJob() : describeStatus();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      accessibilityLabel={joinLabels([title, joinCaptionParts(caption), isSuggested && 'On the receipt'])}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <CheckIndicator role="checkbox" isChecked={isSelected} size={26} />
+      <View style={styles.body}>
+        <TagRow>
+          <AppText variant="strong" style={styles.title}>
+            {title}
+          </AppText>
+          {isSuggested && <Tag label="On the receipt" color="info" />}
+        </TagRow>
+        <JobCaption {...caption} color={isSelected ? 'success' : DUE_STATE_COLORS[state]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.medium,
+    paddingHorizontal: SPACING.large,
+    paddingVertical: 11,
+  },
+  body: { flex: 1 },
+  title: { flexShrink: 1 },
+});
