@@ -1,6 +1,7 @@
 import { updateSettings } from '../../src/db/settings/settingsRepository';
 import type { Services } from '../../src/services/services';
 import { addDrivingHistory } from './addDrivingHistory';
+import { addPluginHybrid } from './addPluginHybrid';
 import { addVehicleHistory } from './addVehicleHistory';
 import { addDemoDocuments } from './demoDocuments';
 import { EXTREME_PROFILES } from './extremeProfiles';
@@ -14,6 +15,8 @@ export async function loadDataset(services: Services, datasetName: DatasetName):
   for (const profile of datasetName === 'typical' ? TYPICAL_PROFILES : EXTREME_PROFILES) {
     vehicles.push(await addVehicleHistory(services, profile));
   }
+
+  if (datasetName === 'extreme') await addPluginHybrid(services);
 
   const activeVehicleId = vehicles[0]?.id ?? null;
   if (activeVehicleId) await addDemoDocuments(services, activeVehicleId, datasetName);

@@ -7,6 +7,12 @@ import { Icon } from './Icon';
 import type { SelectionProps } from './option';
 import { Touchable } from './Touchable';
 
+interface ChipGroupProps<Value extends string> extends SelectionProps<Value> {
+  leading?: ReactNode;
+  /** Adds a More chip after the options. */
+  onShowMore?: () => void;
+}
+
 /** A scrolling row of chips. It extends over the screen's horizontal padding. */
 export function ChipGroup<Value extends string>({
   label,
@@ -14,7 +20,8 @@ export function ChipGroup<Value extends string>({
   value,
   onChange,
   leading,
-}: SelectionProps<Value> & { leading?: ReactNode }): ReactNode {
+  onShowMore,
+}: ChipGroupProps<Value>): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
@@ -57,6 +64,18 @@ export function ChipGroup<Value extends string>({
             </Touchable>
           );
         })}
+        {onShowMore && (
+          <Touchable
+            accessibilityLabel={`More ${label.toLowerCase()} options`}
+            onPress={onShowMore}
+            style={styles.target}
+          >
+            <View style={styles.chip}>
+              <Icon name="chevron-down" color="textMuted" size={12} />
+              <AppText variant="captionStrong">More</AppText>
+            </View>
+          </Touchable>
+        )}
       </ScrollView>
     </View>
   );
@@ -69,8 +88,8 @@ const useStyles = createStylesHook((palette) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.small,
-    paddingHorizontal: 14,
+    gap: 6,
+    paddingHorizontal: SPACING.medium,
     paddingVertical: SPACING.small,
     borderRadius: RADIUS.pill,
     borderWidth: 1,

@@ -11,7 +11,14 @@ import { FieldMessage } from './FieldFrame';
 import { useInputThemeProps } from './useInputThemeProps';
 
 type LargeNumberFieldProps<Input extends FieldValues, Output> = FieldBinding<Input, Output, string> &
-  Pick<TextInputProps, 'autoFocus' | 'inputMode'> & { label: string; hint?: string; unit: ReactNode };
+  Pick<TextInputProps, 'autoFocus' | 'inputMode'> & {
+    label: string;
+    hint?: string;
+    unit: ReactNode;
+    footer?: ReactNode;
+    /** Called after the user changed the text. */
+    onEdit?: () => void;
+  };
 
 const MAX_FONT_SIZE = 54;
 // The width of a tabular digit, in em.
@@ -26,6 +33,8 @@ export function LargeNumberField<Input extends FieldValues, Output>({
   label,
   hint,
   unit,
+  footer,
+  onEdit,
   ...inputProps
 }: LargeNumberFieldProps<Input, Output>): ReactNode {
   const styles = useStyles();
@@ -62,16 +71,19 @@ export function LargeNumberField<Input extends FieldValues, Output>({
           aria-label={label}
           allowFontScaling={false}
           placeholder="0"
-
           returnKeyType="done"
           value={text}
-          onChangeText={onChange}
+          onChangeText={(editedText) => {
+            onChange(editedText);
+            onEdit?.();
+          }}
           onBlur={onBlur}
           style={[styles.input, { fontSize, width: fontSize * widthInEm + SPACING.small }]}
         />
         {unit}
       </View>
       <FieldMessage hint={hint} error={fieldState.error?.message} />
+      {footer}
     </View>
   );
 }

@@ -5,13 +5,18 @@ import { FieldFrame } from './FieldFrame';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 type TextFieldProps<Input extends FieldValues, Output> = FieldBinding<Input, Output, string> &
-  Omit<TextBoxProps, 'value' | 'onChangeText' | 'onBlur' | 'ref'> & { hint?: string };
+  Omit<TextBoxProps, 'value' | 'onChangeText' | 'onBlur' | 'ref'> & {
+    hint?: string;
+    /** Called after the user changed the text. */
+    onEdit?: () => void;
+  };
 
 /** A labelled text input bound to a form field. Typing renders only this component. */
 export function TextField<Input extends FieldValues, Output>({
   control,
   name,
   hint,
+  onEdit,
   ...boxProps
 }: TextFieldProps<Input, Output>): ReactNode {
   return (
@@ -25,7 +30,10 @@ export function TextField<Input extends FieldValues, Output>({
             ref={field.ref}
             value={field.value}
             isInvalid={fieldState.invalid}
-            onChangeText={field.onChange}
+            onChangeText={(text) => {
+              field.onChange(text);
+              onEdit?.();
+            }}
             onBlur={field.onBlur}
           />
         </FieldFrame>

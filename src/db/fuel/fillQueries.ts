@@ -1,8 +1,15 @@
 import { MAX_DATE, MIN_DATE, type CalendarDate, type DateRange } from '../../domain/common/calendarDate';
 import type { CurrencyCode } from '../../domain/common/money';
+import type { Expense } from '../../domain/expenses/expense';
 import type { EnergyType } from '../../domain/fuel/energyType';
 import type { Fill } from '../../domain/fuel/fill';
-import { createFuelReport, type FuelReport, type MissingFuelData } from '../../domain/fuel/fuelReport';
+import { listTankIntervals, type Consumption } from '../../domain/fuel/fuelEconomy';
+import {
+  createFuelReport,
+  getRecentRange,
+  type FuelReport,
+  type MissingFuelData,
+} from '../../domain/fuel/fuelReport';
 import { getMainEnergyType, listVehicleFuels } from '../../domain/fuel/fuelType';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { SqlReader } from '../database';
@@ -88,4 +95,22 @@ export function findLastUnitPrice(
        AND energyType = ?2 AND currency = ?3 AND amountHundredths > 0 AND quantity IS NOT NULL ${LATEST_ROW}`,
     [vehicleId, energyType, currency],
   );
+}
+
+/** Returns the figure of the tank that `expense` completes. For everyday charges and two fuels it is the recent average. */
+export async function findFillEconomy(
+  sql: SqlReader,
+  vehicle: Vehicle,
+  { id, date, quantity }: Expense,
+): Promise<{ totals: Consumption[]; isAverage: boolean } | null> {
+  if (quantity === null) return null;
+  const range = getRecentRange(date);
+  const fills = await listFills(sql, vehicle, range);
+  if (!fills.some((fill) => fill.id === id)) return null;
+  const interval = listTankIntervals(fills).find(({ fillId }) => fillId === id);
+  if (interval) return { totals: [interval], isAverage: false };
+  const report = createFuelReport(fills, range);
+  return typeof report === 'object' && !report.bestInterval
+    ? { totals: report.totals, isAverage: true }
+    : null;
 }

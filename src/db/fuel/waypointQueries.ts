@@ -16,7 +16,7 @@ export const IS_FUEL_FILL = `category = 'fuel' AND energyType NOT IN (${ADDITIVE
 
 const MARKED_IDS = 'SELECT entryId FROM odometerMarks WHERE vehicleId = ?1 AND mark';
 
-function listRestarts(sql: SqlReader, vehicleId: string): Promise<Entry[]> {
+export function listRestarts(sql: SqlReader, vehicleId: string): Promise<Entry[]> {
   return sql.selectRows(
     `SELECT id, date, createdAt FROM odometerHistory WHERE id IN (${MARKED_IDS} = 'restart')`,
     [vehicleId],
@@ -24,7 +24,7 @@ function listRestarts(sql: SqlReader, vehicleId: string): Promise<Entry[]> {
 }
 
 /** On the date of a restart, the entry order decides which odometer `entry` was read from. */
-function countRestarts(restarts: Entry[], entry: Entry): number {
+export function countRestarts(restarts: Entry[], entry: Entry): number {
   return restarts.filter(
     ({ id, date, createdAt }) =>
       id === entry.id || date < entry.date || (date === entry.date && createdAt < entry.createdAt),

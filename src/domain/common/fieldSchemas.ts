@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { MAX_ODOMETER } from '../odometer/odometer';
 import { getCurrencyFractionDigits, MAX_AMOUNT, toHundredths, type CurrencyCode } from './money';
-import { parseNumberInput } from './numberInput';
+import { parseNumberInput, type AmbiguousNumber } from './numberInput';
 import type { Region } from './region';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 1000;
+
+// Receipts in these currencies print three decimals, so `5,250` is never assumed to be 5250.
+const THREE_DECIMAL_CURRENCIES = new Set(['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND']);
 
 interface NumberFieldRules {
   requiredMessage: string;
@@ -31,7 +34,7 @@ export function createNumberSchema(rules: NumberFieldRules): z.ZodType<number, s
     if (result.status === 'ambiguous') {
       const role = rules.getSeparatorRole(result.separator);
       if (role) return role === 'group' ? result.groupedValue : result.decimalValue;
-      return rejectInput(`${text} can be read two ways. Type ${result.groupedValue}, or use fewer decimals.`);
+      return rejectInput(describeAmbiguity(text, result, rules.maxFractionDigits));
     }
     if (result.fractionDigitCount > rules.maxFractionDigits) {
       return rejectInput(describeFractionLimit(rules.maxFractionDigits));
@@ -40,19 +43,35 @@ export function createNumberSchema(rules: NumberFieldRules): z.ZodType<number, s
   });
 }
 
+function describeAmbiguity(
+  text: string,
+  { groupedValue, separator }: AmbiguousNumber,
+  maxFractionDigits: number,
+): string {
+  // `groupedValue` is the decimal reading in thousandths. Rounding that integer avoids a binary error.
+  const roundedValue = Math.round(groupedValue / 10 ** (3 - maxFractionDigits)) / 10 ** maxFractionDigits;
+  const decimalText = String(roundedValue).replace('.', separator);
+  return `${text} can be read two ways. Type ${decimalText}, or leave out the separator if you mean thousands.`;
+}
+
 function describeFractionLimit(maxFractionDigits: number): string {
   if (maxFractionDigits === 0) return 'Enter a whole number.';
   return maxFractionDigits === 1 ? 'Use at most 1 decimal.' : `Use at most ${maxFractionDigits} decimals.`;
 }
 
-/** Returns a schema that parses an amount into integer hundredths. */
-export function createAmountSchema(region: Region): z.ZodType<number, string> {
+/** Returns a schema that parses an amount in `currency` into integer hundredths. */
+export function createAmountSchema(
+  region: Region,
+  currency = region.currency,
+  zeroMessage = 'Enter an amount above 0.',
+): z.ZodType<number, string> {
+  const groupSeparator = THREE_DECIMAL_CURRENCIES.has(currency) ? null : region.groupSeparator;
   return createNumberSchema({
     requiredMessage: 'Enter an amount.',
     maxFractionDigits: 2,
-    getSeparatorRole: (separator) => (separator === region.groupSeparator ? 'group' : null),
+    getSeparatorRole: (separator) => (separator === groupSeparator ? 'group' : null),
   })
-    .refine((amount) => amount > 0, 'Enter an amount above 0.')
+    .refine((amount) => amount > 0, zeroMessage)
     .refine((amount) => amount <= MAX_AMOUNT, 'Enter an amount of at most 1 million.')
     .transform(toHundredths);
 }

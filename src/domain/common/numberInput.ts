@@ -1,9 +1,14 @@
 import { normalizeText } from './words';
 
+export interface AmbiguousNumber {
+  status: 'ambiguous';
+  groupedValue: number;
+  decimalValue: number;
+  separator: string;
+}
+
 export type NumberInputResult =
-  | { status: 'parsed'; value: number; fractionDigitCount: number }
-  | { status: 'ambiguous'; groupedValue: number; decimalValue: number; separator: string }
-  | { status: 'invalid' };
+  { status: 'parsed'; value: number; fractionDigitCount: number } | AmbiguousNumber | { status: 'invalid' };
 
 /** One separator before exactly three digits, as in `1,234`: a group separator or a decimal separator. */
 const AMBIGUOUS_PATTERN = /^(?!0[.,])\d{1,3}([.,])\d{3}$/;

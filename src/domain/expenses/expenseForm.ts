@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { attachmentsSchema } from '../attachments/attachment';
 import {
   allowBlank,
   createAmountSchema,
@@ -7,19 +8,33 @@ import {
   noteSchema,
   odometerSchema,
 } from '../common/fieldSchemas';
-import type { Region } from '../common/region';
-import type { FuelUnit } from '../fuel/fuelUnit';
+import { getCurrencyFractionDigits, type CurrencyCode } from '../common/money';
+import { isAdditive } from '../fuel/energyType';
+import { getEnergyUnit, type FuelUnit } from '../fuel/fuelUnit';
+import { checkRepeat, repeatSchema } from '../recurring/repeat';
 import { EXPENSE_CATEGORIES, MAX_FILL_QUANTITY, type Expense } from './expense';
+import { QUANTITY_FRACTION_DIGITS, type ExpenseFields, type FieldContext } from './expenseFields';
 
-export const QUANTITY_FRACTION_DIGITS = 3;
+type UnstoredField = 'amount' | 'unitPrice' | 'isFree' | 'calculatedFigure' | 'repeat' | 'attachments';
 
-export type ExpenseDetails = Pick<Expense, Exclude<keyof ExpenseFields, 'amount'> | 'amountHundredths'>;
+/** The validated output of the expense form. */
+export type ExpenseValues = Pick<Expense, Exclude<keyof ExpenseFields, UnstoredField> | 'amountHundredths'> &
+  Pick<ExpenseFields, 'repeat' | 'attachments'>;
 
-export type ExpenseFields = Pick<
-  Expense,
-  'vehicleId' | 'date' | 'category' | 'currency' | 'isFullTank' | 'hasMissedFill'
-> &
-  Record<'amount' | 'quantity' | 'odometer' | 'note', string>;
+type FillValues = Pick<Expense, 'energyType' | 'quantity' | 'tripDistance' | 'isFullTank' | 'hasMissedFill'>;
+
+interface SchemaContext extends Pick<FieldContext, 'region' | 'volumeUnit'> {
+  /** The expense being edited. */
+  storedExpense?: Expense;
+}
+
+const NO_FILL_VALUES: FillValues = {
+  energyType: null,
+  quantity: null,
+  tripDistance: null,
+  isFullTank: false,
+  hasMissedFill: false,
+};
 
 // No fill reaches 1,000, so the separator in `11,308` is always decimal.
 export const quantitySchema = createNumberSchema({
@@ -28,25 +43,13 @@ export const quantitySchema = createNumberSchema({
   getSeparatorRole: () => 'decimal',
 }).refine((quantity) => quantity > 0, 'Enter a number above 0.');
 
-const NON_FUEL_FIELDS = {
-  category: z.enum(EXPENSE_CATEGORIES).exclude(['fuel']),
-  quantity: z.string().transform(() => null),
-  isFullTank: z.boolean().transform(() => false),
-  hasMissedFill: z.boolean().transform(() => false),
-};
-
-const FUEL_FIELDS = {
-  category: z.literal('fuel'),
-  quantity: allowBlank(quantitySchema),
-  isFullTank: z.boolean(),
-  hasMissedFill: z.boolean(),
-};
-
-interface ExpenseSchemaContext {
-  region: Region;
-  getVehicleFuelUnit: (vehicleId: string) => FuelUnit;
-  /** The expense being edited. */
-  storedExpense?: Expense;
+/** The separator in `1,679` is decimal, except in a currency without minor units, whose prices reach thousands. */
+export function createPriceSchema(currency: CurrencyCode): z.ZodType<number, string> {
+  return createNumberSchema({
+    requiredMessage: 'Enter a price.',
+    maxFractionDigits: 4,
+    getSeparatorRole: () => (getCurrencyFractionDigits(currency) > 0 ? 'decimal' : 'group'),
+  }).refine((price) => price > 0, 'Enter a price above 0, or turn on Free.');
 }
 
 /** Keeps `storedQuantity` when `quantity` is its rounded display value, so that saving does not change it. */
@@ -61,38 +64,82 @@ function toStoredQuantity(
   return quantity === displayedQuantity ? storedQuantity : quantity * storedQuantityPerUnit;
 }
 
-export function createExpenseSchema({
-  region,
-  getVehicleFuelUnit,
-  storedExpense,
-}: ExpenseSchemaContext): z.ZodType<ExpenseDetails, ExpenseFields> {
-  const commonFields = z.object({
-    vehicleId: z.string(),
-    date: z.iso.date(),
-    amount: createAmountSchema(region),
-    currency: z.string(),
-    odometer: allowBlank(odometerSchema),
-    note: noteSchema,
-  });
+function createCostSchema(
+  { category, currency, isFree }: ExpenseFields,
+  { region, storedExpense }: SchemaContext,
+): z.ZodType<number | null, string> {
+  if (category === 'fuel' && isFree) return z.string().transform(() => 0);
+  const zeroMessage = category === 'fuel' ? 'Enter an amount above 0, or turn on Free.' : undefined;
+  const schema = createAmountSchema(region, currency, zeroMessage).superRefine(
+    (amountHundredths, context) => {
+      const message = findMinorUnitError(amountHundredths, currency);
+      if (message) context.addIssue({ code: 'custom', message });
+    },
+  );
+  // An imported fill without a price can be edited without inventing one.
+  return category === 'fuel' && storedExpense?.amountHundredths === null ? allowBlank(schema) : schema;
+}
 
+function createFillSchema(
+  fields: ExpenseFields,
+  { volumeUnit, storedExpense }: SchemaContext,
+): z.ZodType<FillValues> {
+  if (fields.category !== 'fuel') return z.transform(() => NO_FILL_VALUES);
+  const { currency, energyType, isFree } = fields;
+  const fuelUnit = getEnergyUnit(energyType, volumeUnit);
+  const maxQuantity = Math.floor(MAX_FILL_QUANTITY / fuelUnit.storedQuantityPerUnit);
   return z
-    .discriminatedUnion('category', [commonFields.extend(FUEL_FIELDS), commonFields.extend(NON_FUEL_FIELDS)])
-    .transform(({ amount, quantity, ...fields }, context) => {
-      const amountError = findMinorUnitError(amount, fields.currency);
-      if (amountError) context.addIssue({ code: 'custom', path: ['amount'], message: amountError });
-      const details = { ...fields, amountHundredths: amount, quantity };
-      if (quantity === null) return details;
+    .object({
+      quantity: allowBlank(
+        quantitySchema
+          .transform((quantity) => toStoredQuantity(quantity, fuelUnit, storedExpense?.quantity ?? 0))
+          .refine(
+            (quantity) => quantity <= MAX_FILL_QUANTITY,
+            `Enter at most ${maxQuantity} ${fuelUnit.symbol}.`,
+          ),
+      ),
+      // The price is not stored, since it follows from the amount and the quantity.
+      unitPrice:
+        isFree || fields.calculatedFigure === 'unitPrice'
+          ? z.string()
+          : allowBlank(createPriceSchema(currency)),
+      tripDistance: allowBlank(
+        odometerSchema.refine((distance) => distance > 0, 'Enter a distance above 0.'),
+      ),
+    })
+    .transform(({ quantity, tripDistance }) => ({
+      energyType,
+      quantity,
+      tripDistance,
+      isFullTank: fields.isFullTank && !isAdditive(energyType),
+      hasMissedFill: fields.hasMissedFill && !isAdditive(energyType),
+    }));
+}
 
-      const fuelUnit = getVehicleFuelUnit(fields.vehicleId);
-      const storedQuantity = toStoredQuantity(quantity, fuelUnit, storedExpense?.quantity ?? 0);
-      if (storedQuantity > MAX_FILL_QUANTITY) {
-        const maxQuantity = Math.floor(MAX_FILL_QUANTITY / fuelUnit.storedQuantityPerUnit);
-        context.addIssue({
-          code: 'custom',
-          path: ['quantity'],
-          message: `Enter at most ${maxQuantity} ${fuelUnit.symbol}.`,
-        });
-      }
-      return { ...details, quantity: storedQuantity };
-    });
+function createValuesSchema(fields: ExpenseFields, context: SchemaContext): z.ZodType<ExpenseValues> {
+  return z
+    .object({
+      vehicleId: z.string(),
+      date: z.iso.date(),
+      category: z.enum(EXPENSE_CATEGORIES),
+      amount: createCostSchema(fields, context),
+      currency: z.string(),
+      odometer: allowBlank(odometerSchema),
+      note: noteSchema,
+      repeat: repeatSchema,
+      attachments: attachmentsSchema,
+    })
+    .superRefine(checkRepeat)
+    .transform(({ amount, ...values }) => ({ ...values, amountHundredths: amount }))
+    .and(createFillSchema(fields, context));
+}
+
+/** The rules depend on the category, the currency and the fuel, so each validation builds them from the fields. */
+export function createExpenseSchema(schemaContext: SchemaContext): z.ZodType<ExpenseValues, ExpenseFields> {
+  return z.custom<ExpenseFields>().transform((fields, context) => {
+    const result = createValuesSchema(fields, schemaContext).safeParse(fields);
+    for (const { path, message } of result.error?.issues ?? [])
+      context.addIssue({ code: 'custom', path, message });
+    return result.data ?? z.NEVER;
+  });
 }

@@ -1,4 +1,5 @@
 import type { CalendarDate, DateRange } from '../common/calendarDate';
+import { getPeriodRange } from '../expenses/reportPeriod';
 import type { EnergyType } from './energyType';
 import { listFuels, sortWaypoints, type Fill } from './fill';
 import {
@@ -113,4 +114,9 @@ export function findLastTankSavingPercent({ trend, totals: [total] }: FuelReport
   const lastInterval = trend.at(-1);
   if (!lastInterval || trend.length < 2) return null;
   return Math.round((1 - getConsumptionRate(lastInterval) / getConsumptionRate(total)) * 100);
+}
+
+/** Returns the period whose fills give a fill on `date` its figure. */
+export function getRecentRange(date: CalendarDate): DateRange {
+  return { ...getPeriodRange('sixMonths', date), endDate: date };
 }

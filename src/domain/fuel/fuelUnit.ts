@@ -48,3 +48,7 @@ export function findDisplayQuantity(
 export function getEnergyUnit(energyType: EnergyType, volumeUnit: VolumeUnit): FuelUnit {
   return getFuelUnit(ENERGY_DEFINITIONS[energyType].storedUnit, volumeUnit);
 }
+
+export function haveSameUnit(first: EnergyType, second: EnergyType): boolean {
+  return ENERGY_DEFINITIONS[first].storedUnit === ENERGY_DEFINITIONS[second].storedUnit;
+}

@@ -3,7 +3,8 @@ import { ExpenseFormScreen } from '../../screens/expenses/form/ExpenseFormScreen
 import type { ScreenDefinitions } from '../routes';
 
 export type ExpenseParams = {
-  ExpenseForm: { vehicleId: string; category?: ExpenseCategory; expenseId?: string };
+  /** `startsScan` opens Scan receipt together with the form. */
+  ExpenseForm: { vehicleId: string; category?: ExpenseCategory; expenseId?: string; startsScan?: boolean };
 };
 
 export const EXPENSE_SCREENS: ScreenDefinitions<keyof ExpenseParams> = {

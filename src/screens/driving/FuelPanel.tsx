@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { getCurrencyFractionDigits } from '../../domain/common/money';
+import { getMainEnergyType, listEnergyTypes } from '../../domain/fuel/fuelType';
 import { getStoredUnit } from '../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
+import { SPACING } from '../../theme/metrics';
 import { getCategoryAppearance } from '../expenses/categoryAppearance';
+import { useFuelLabels } from '../fuel/useFuelLabels';
 import { AmountDisplay } from './AmountDisplay';
+import { DrivingButton } from './DrivingButton';
 import { DrivingMessage } from './DrivingMessage';
 import { Keypad } from './Keypad';
 import { TaskLayout } from './TaskLayout';
@@ -12,8 +18,24 @@ import { useFuelEntry } from './useFuelEntry';
 
 function VehicleFuelPanel({ vehicle, onClose }: { vehicle: Vehicle; onClose: () => void }): ReactNode {
   const { formatMoney } = useFormatter();
-  const { amountText, error, isUndone, savedAmount, pressKey, saveEntry, undoEntry } = useFuelEntry(vehicle);
-  const { label } = getCategoryAppearance('fuel', getStoredUnit(vehicle));
+  const {
+    energyType,
+    selectEnergyType,
+    amountText,
+    error,
+    isUndone,
+    savedAmount,
+    pressKey,
+    saveEntry,
+    undoEntry,
+  } = useFuelEntry(vehicle);
+  const { formatEnergyType } = useFuelLabels();
+  const energyTypes = listEnergyTypes(vehicle);
+  const nextEnergyType = energyTypes[energyTypes.indexOf(energyType) + 1] ?? getMainEnergyType(vehicle);
+  const hasChoice = energyTypes.length > 1;
+  const label = hasChoice
+    ? formatEnergyType(energyType)
+    : getCategoryAppearance('fuel', getStoredUnit(vehicle)).label;
 
   if (savedAmount) {
     return (
@@ -29,11 +51,23 @@ function VehicleFuelPanel({ vehicle, onClose }: { vehicle: Vehicle; onClose: () 
   }
 
   const caption = isUndone ? 'Entry removed' : `${label} for ${vehicle.nickname}`;
+  const display = (
+    <AmountDisplay caption={caption} error={error} amountText={amountText} currency={vehicle.currency} />
+  );
+  const displayWithSwitch = (
+    <View style={styles.summary}>
+      <View style={styles.display}>{display}</View>
+      <DrivingButton
+        accessibilityLabel={`Switch to ${formatEnergyType(nextEnergyType)}`}
+        onPress={() => selectEnergyType(nextEnergyType)}
+      >
+        <Icon name="exchange-alt" color="accent" size={28} />
+      </DrivingButton>
+    </View>
+  );
   return (
     <TaskLayout
-      summary={
-        <AmountDisplay caption={caption} error={error} amountText={amountText} currency={vehicle.currency} />
-      }
+      summary={hasChoice && !error ? displayWithSwitch : display}
       secondaryAction={{ label: 'Cancel', onPress: onClose }}
       primaryAction={{ label: 'Save', onPress: saveEntry }}
     >
@@ -54,3 +88,8 @@ export function FuelPanel({ vehicle, onClose }: { vehicle: Vehicle | null; onClo
     />
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  display: { flex: 1 },
+});

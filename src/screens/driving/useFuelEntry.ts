@@ -1,14 +1,20 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
+import { getLastEnergyType } from '../../db/fuel/fillQueries';
 import { createAmountSchema } from '../../domain/common/fieldSchemas';
 import { getCurrencyFractionDigits, type Money } from '../../domain/common/money';
 import { applyKey, type KeypadKey } from '../../domain/driving/amountKeypad';
+import type { EnergyType } from '../../domain/fuel/energyType';
+import { getMainEnergyType } from '../../domain/fuel/fuelType';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
+import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useRuntime';
 import { deleteExpense, saveExpense } from '../../services/expenses/expenseService';
 import { useDrivingAction } from './useDrivingAction';
 
 interface FuelEntry {
+  energyType: EnergyType;
+  selectEnergyType: (energyType: EnergyType) => void;
   amountText: string;
   error: string | null;
   savedAmount: Money | null;
@@ -20,7 +26,8 @@ interface FuelEntry {
   undoEntry: () => Promise<void>;
 }
 
-export function useFuelEntry({ id: vehicleId, currency }: Vehicle): FuelEntry {
+export function useFuelEntry(vehicle: Vehicle): FuelEntry {
+  const { id: vehicleId, currency } = vehicle;
   const services = useServices();
   const today = useToday();
   const { error, setError, runAction } = useDrivingAction();
@@ -29,6 +36,10 @@ export function useFuelEntry({ id: vehicleId, currency }: Vehicle): FuelEntry {
   const [amountText, setAmountText] = useState('');
   const [savedAmount, setSavedAmount] = useState<Money | null>(null);
   const [isUndone, setIsUndone] = useState(false);
+  const [selectedType, selectEnergyType] = useState<EnergyType>();
+  const lastTypeQuery = useQuery(useCallback((sql) => getLastEnergyType(sql, vehicle), [vehicle]));
+  const energyType =
+    selectedType ?? (lastTypeQuery.status === 'loaded' ? lastTypeQuery.data : getMainEnergyType(vehicle));
 
   function pressKey(key: KeypadKey): void {
     setIsUndone(false);
@@ -37,7 +48,7 @@ export function useFuelEntry({ id: vehicleId, currency }: Vehicle): FuelEntry {
   }
 
   async function saveEntry(): Promise<void> {
-    const amount = createAmountSchema(services.region).safeParse(amountText);
+    const amount = createAmountSchema(services.region, currency).safeParse(amountText);
     if (!amount.success) return setError(amount.error.issues[0]?.message ?? null);
     await saveExpense(services, {
       id: expenseId,
@@ -46,7 +57,7 @@ export function useFuelEntry({ id: vehicleId, currency }: Vehicle): FuelEntry {
       category: 'fuel',
       amountHundredths: amount.data,
       currency,
-      isFullTank: true,
+      energyType,
     });
     services.system.playSuccessHaptic();
     setSavedAmount({ amountHundredths: amount.data, currency });
@@ -59,6 +70,8 @@ export function useFuelEntry({ id: vehicleId, currency }: Vehicle): FuelEntry {
   }
 
   return {
+    energyType,
+    selectEnergyType,
     amountText,
     error,
     savedAmount,

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { MenuButton } from '../../components/MenuButton';
@@ -10,6 +11,7 @@ import { getEnergyUnit } from '../../domain/fuel/fuelUnit';
 import { getPriceFractionDigits, type PriceHistory } from '../../domain/fuel/unitPrice';
 import { useSettings } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
+import { SPACING } from '../../theme/metrics';
 import { DatedLineChart } from './DatedLineChart';
 import { getFuelTerms } from './fuelTerms';
 import { useFuelLabels } from './useFuelLabels';
@@ -44,15 +46,17 @@ export function PriceCard({ histories, currency }: PriceCardProps): ReactNode {
   }
 
   const fuelMenu = histories.length > 1 && (
-    <MenuButton
-      label="Price of"
-      options={histories.map(({ energyType }) => ({
-        value: energyType,
-        label: formatEnergyType(energyType),
-      }))}
-      value={history.energyType}
-      onChange={setSelectedType}
-    />
+    <View style={styles.menu}>
+      <MenuButton
+        label="Price of"
+        options={histories.map(({ energyType }) => ({
+          value: energyType,
+          label: formatEnergyType(energyType),
+        }))}
+        value={history.energyType}
+        onChange={setSelectedType}
+      />
+    </View>
   );
 
   return (
@@ -73,3 +77,8 @@ export function PriceCard({ histories, currency }: PriceCardProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The menu's touch target is taller than the header.
+  menu: { marginVertical: -SPACING.medium },
+});

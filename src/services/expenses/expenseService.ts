@@ -8,7 +8,9 @@ import type { Attachment } from '../../domain/attachments/attachment';
 import { getEarlierDate } from '../../domain/common/calendarDate';
 import { EMPTY_EXPENSE_DETAILS, type Expense } from '../../domain/expenses/expense';
 import { getMainEnergyType } from '../../domain/fuel/fuelType';
+import { NO_REPEAT } from '../../domain/recurring/repeat';
 import { deleteWithAttachments, writeWithAttachments } from '../attachments/attachmentService';
+import { startRecurringExpense } from '../recurring/recurringExpenseService';
 import { getToday, type Services } from '../services';
 
 type RequiredExpenseField = 'vehicleId' | 'date' | 'category' | 'amountHundredths' | 'currency';
@@ -45,6 +47,7 @@ export function saveExpense(
   services: Services,
   details: Pick<Expense, RequiredExpenseField> & Partial<Expense>,
   attachments?: Attachment[],
+  repeat = NO_REPEAT,
 ): Promise<Expense> {
   const { clock, generateId } = services;
   const today = getToday(services);
@@ -74,6 +77,7 @@ export function saveExpense(
     const { id: expenseId, serviceRecordId } = expense;
     if (serviceRecordId) await moveAttachmentsToRecord(sql, expenseId, serviceRecordId);
     await replaceAttachments(sql, serviceRecordId ? { serviceRecordId } : { expenseId }, attachments);
+    await startRecurringExpense(sql, services, expense, repeat);
     return expense;
   });
 }

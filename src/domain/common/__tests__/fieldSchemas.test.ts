@@ -61,6 +61,15 @@ it('rejects the decimal separator of the region before three digits as ambiguous
 });
 
 it.each([
+  ['5.250', 'KWD', US_REGION, 'Type 5.25,'],
+  ['5.255', 'KWD', US_REGION, 'Type 5.26,'],
+  ['5.000', 'OMR', GERMAN_REGION, 'Type 5,'],
+  ['5,250', 'TND', US_REGION, 'Type 5,25,'],
+])('advises two decimals for %s in %s', (text, currency, region, expected) => {
+  expect(createAmountSchema(region, currency).safeParse(text).error.issues[0].message).toContain(expected);
+});
+
+it.each([
   ['44,600', 44_600],
   ['44.600', 44_600],
   ['44 600', 44_600],

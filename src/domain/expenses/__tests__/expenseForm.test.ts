@@ -1,27 +1,11 @@
-import { buildExpense, TODAY, US_REGION } from '../../../../testing/builders';
-import { getFuelUnit } from '../../fuel/fuelUnit';
+import { buildExpense, US_REGION } from '../../../../testing/builders';
+import { buildExpenseFields } from '../../../../testing/fills';
 import { createExpenseSchema } from '../expenseForm';
 
-const FIELDS = {
-  vehicleId: 'vehicle-1',
-  date: TODAY,
-  category: 'fuel',
-  amount: '40',
-  currency: 'EUR',
-  quantity: '',
-  odometer: '',
-  isFullTank: true,
-  hasMissedFill: false,
-  note: '',
-};
-
-function parseFields(fields, { storedUnit = 'liters', volumeUnit = 'liter', storedExpense } = {}) {
-  const schema = createExpenseSchema({
-    region: US_REGION,
-    getVehicleFuelUnit: () => getFuelUnit(storedUnit, volumeUnit),
-    storedExpense,
-  });
-  return schema.safeParse({ ...FIELDS, ...fields });
+function parseFields(fields, { volumeUnit = 'liter', storedExpense } = {}) {
+  return createExpenseSchema({ region: US_REGION, volumeUnit, storedExpense }).safeParse(
+    buildExpenseFields(fields),
+  );
 }
 
 it.each([
@@ -53,7 +37,7 @@ it('keeps the stored liters when their rounded value in gallons is saved again',
 });
 
 it('stores a charge in kWh regardless of the volume unit', () => {
-  const { data } = parseFields({ quantity: '42' }, { storedUnit: 'kilowattHours', volumeUnit: 'usGallon' });
+  const { data } = parseFields({ quantity: '42', energyType: 'electricity' }, { volumeUnit: 'usGallon' });
 
   expect(data).toMatchObject({ quantity: 42 });
 });
@@ -69,4 +53,34 @@ it('rejects decimals in a currency without minor units', () => {
   expect(parseFields({ amount: '10.5', currency: 'JPY' }).error.issues[0].message).toBe(
     'JPY has no decimals. Enter a whole amount.',
   );
+});
+
+it('stores a free fill with an amount of 0', () => {
+  expect(parseFields({ isFree: true }).data.amountHundredths).toBe(0);
+});
+
+it('points to Free for a fuel amount of 0', () => {
+  expect(parseFields({ amount: '0' }).error.issues[0].message).toBe(
+    'Enter an amount above 0, or turn on Free.',
+  );
+});
+
+it('ignores Free in another category', () => {
+  expect(parseFields({ category: 'parking', isFree: true }).data.amountHundredths).toBe(4000);
+});
+
+it('keeps an unpriced fill unpriced', () => {
+  const storedExpense = buildExpense({ amountHundredths: null });
+
+  expect(parseFields({ amount: '' }, { storedExpense }).data.amountHundredths).toBeNull();
+});
+
+it('never stores AdBlue as a full tank', () => {
+  expect(parseFields({ energyType: 'adblue', isFullTank: true }).data.isFullTank).toBe(false);
+});
+
+it('reports the errors of all fields at once', () => {
+  const { issues } = parseFields({ amount: '', odometer: 'x', quantity: '501', unitPrice: '0' }).error;
+
+  expect(issues.map(({ path }) => path[0])).toEqual(['amount', 'odometer', 'quantity', 'unitPrice']);
 });

@@ -72,7 +72,7 @@ it('closes an unchanged form without a question', async () => {
 });
 
 it.each([
-  ['Fuel', 'Amount', 'Note'],
+  ['Fuel', 'Amount', 'Odometer'],
   ['Fuel', 'Odometer', 'Amount'],
   ['Reminder', 'Title', 'Notes'],
   ['Service record', 'Total cost', 'Notes'],

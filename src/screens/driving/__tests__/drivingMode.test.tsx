@@ -152,14 +152,14 @@ describe('the menu', () => {
 });
 
 describe('the fuel keypad', () => {
-  it('saves the amount as a full tank of today', async () => {
+  it('saves the amount as a fill of today that is not assumed to be full', async () => {
     await openWithVehicle();
 
     await pressButtons('Log fuel', '6', '4', 'Decimal point', '1', '9', 'Backspace', 'Save');
 
     expect(screen.getByRole('heading', { name: '64.10 EUR' })).toBeOnTheScreen();
     expect(await readTable(services, 'expenses')).toMatchObject([
-      { category: 'fuel', amountHundredths: 6410, currency: 'EUR', date: '2027-01-08', isFullTank: 1 },
+      { category: 'fuel', amountHundredths: 6410, currency: 'EUR', date: '2027-01-08', isFullTank: 0 },
     ]);
   });
 

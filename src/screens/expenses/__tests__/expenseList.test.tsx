@@ -79,6 +79,7 @@ it('shows an edited amount', async () => {
 it('defaults the currency to that of the vehicle selected in the form', async () => {
   await pressButton('Quick add');
   await pressButton('Fuel');
+  await pressButton(/^More,/);
 
   await selectOption('Vehicle', 'Van');
 

@@ -4,7 +4,13 @@ import { MenuButton } from '../../../components/MenuButton';
 import { useCurrencyOptions } from '../../common/useCurrencyOptions';
 import type { ExpenseControl } from './useExpenseForm';
 
-export function CurrencyButton({ control }: { control: ExpenseControl }): ReactNode {
+export function CurrencyButton({
+  control,
+  onEdit,
+}: {
+  control: ExpenseControl;
+  onEdit: () => void;
+}): ReactNode {
   const { field } = useController({ control, name: 'currency' });
   const options = useCurrencyOptions();
   return (
@@ -12,7 +18,10 @@ export function CurrencyButton({ control }: { control: ExpenseControl }): ReactN
       label="Currency"
       options={options}
       value={field.value}
-      onChange={field.onChange}
+      onChange={(currency) => {
+        field.onChange(currency);
+        onEdit();
+      }}
       text={field.value}
       textVariant="subheading"
     />

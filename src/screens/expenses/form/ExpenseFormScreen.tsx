@@ -1,95 +1,114 @@
 import { useCallback, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { ChipGroup } from '../../../components/ChipGroup';
+import { useWatch } from 'react-hook-form';
 import { Columns } from '../../../components/Columns';
-import { LargeNumberField } from '../../../components/form/LargeNumberField';
-import { Select } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
+import { listAttachments } from '../../../db/attachments/attachmentRepository';
 import type { SqlReader } from '../../../db/database';
 import { findExpense } from '../../../db/expenses/expenseRepository';
+import { getLastEnergyType } from '../../../db/fuel/fillQueries';
 import { getVehicle } from '../../../db/vehicles/vehicleRepository';
-import { EXPENSE_CATEGORIES } from '../../../domain/expenses/expense';
-import { isUnarchived } from '../../../domain/vehicles/vehicle';
-import { useAppState, useToday } from '../../../hooks/useAppState';
+import type { ExpenseCategory } from '../../../domain/expenses/expense';
+import { useToday, useUnarchivedVehicles } from '../../../hooks/useAppState';
 import type { ScreenProps } from '../../../navigation/routes';
+import { AttachmentsField } from '../../attachments/AttachmentsField';
 import { DateField } from '../../common/DateField';
 import { FormLoader } from '../../common/FormLoader';
 import { FormScreen } from '../../common/FormScreen';
 import { EntryOdometerField } from '../../odometer/EntryOdometerField';
-import { getCategoryAppearance } from '../categoryAppearance';
-import { CurrencyButton } from './CurrencyButton';
-import { FillSwitches } from './FillSwitches';
-import { QuantityField } from './QuantityField';
-import { useExpenseForm, type ExpenseFormProps } from './useExpenseForm';
+import { ReceiptScanBanner } from '../../receipts/ReceiptScanBanner';
+import { RepeatField } from '../../recurring/RepeatField';
+import { AmountField } from './AmountField';
+import { CategoryField } from './CategoryField';
+import { EnergyTypeField } from './EnergyTypeField';
+import { FigureFields } from './FigureFields';
+import { FillOptions } from './FillOptions';
+import { useExpenseActions } from './useExpenseActions';
+import { useExpenseForm, type ExpenseFormData } from './useExpenseForm';
+import { useExpenseScan, useReceiptHint } from './useExpenseScan';
+import { VehicleField } from './VehicleField';
 
-function ExpenseForm(props: ExpenseFormProps): ReactNode {
-  const { expense } = props;
+interface ExpenseFormProps {
+  data: ExpenseFormData;
+  initialCategory: ExpenseCategory;
+  startsScan: boolean;
+}
+
+function ExpenseForm({ data, initialCategory, startsScan }: ExpenseFormProps): ReactNode {
   const today = useToday();
-  const { form, vehicle, fuelUnit, selectVehicle, submitExpense, confirmAndDeleteExpense } =
-    useExpenseForm(props);
+  const hasSeveralVehicles = useUnarchivedVehicles().length > 1;
+  const editor = useExpenseForm(data, initialCategory);
+  const { form, vehicle, storedExpense } = editor;
   const { control } = form;
-  const { field: categoryField } = useController({ control, name: 'category' });
-  const selectableVehicles = useAppState(({ vehicles }) =>
-    vehicles.filter((candidate) => isUnarchived(candidate) || candidate.id === expense?.vehicleId),
+  const { submitExpense, confirmAndDeleteExpense } = useExpenseActions(editor);
+  const { scan, scannedFields } = useExpenseScan(editor, startsScan);
+  const dateHint = useReceiptHint(control, scannedFields, 'date');
+  const isFuel = useWatch({ control, name: 'category' }) === 'fuel';
+
+  const detailFields = (
+    <>
+      <VehicleField editor={editor} />
+      <TextField control={control} name="note" label="Note" placeholder="Optional" />
+      <AttachmentsField editor={scan.editor} label="Receipt" />
+    </>
   );
-  const isFuel = categoryField.value === 'fuel';
 
   return (
     <FormScreen
-      title={expense ? 'Edit expense' : 'Add expense'}
+      title={storedExpense ? 'Edit expense' : 'Add expense'}
+      subtitle={hasSeveralVehicles ? vehicle.nickname : undefined}
       form={form}
       submitLabel="Save expense"
       onSubmit={submitExpense}
-      onDelete={expense && (() => confirmAndDeleteExpense(expense))}
+      onDelete={storedExpense && (() => confirmAndDeleteExpense(storedExpense))}
     >
-      <ChipGroup
-        label="Category"
-        options={EXPENSE_CATEGORIES.map((value) => ({
-          value,
-          ...getCategoryAppearance(value, fuelUnit.storedUnit),
-        }))}
-        value={categoryField.value}
-        onChange={categoryField.onChange}
+      <CategoryField editor={editor} />
+      <ReceiptScanBanner scan={scan} />
+      {isFuel && <EnergyTypeField editor={editor} />}
+      <AmountField
+        editor={editor}
+        scannedFields={scannedFields}
+        autoFocus={!storedExpense && !startsScan}
+        onScan={scan.openSheet}
       />
-      <LargeNumberField
-        control={control}
-        name="amount"
-        label="Amount"
-        inputMode="decimal"
-        autoFocus={!expense}
-        unit={<CurrencyButton control={control} />}
-      />
+      {isFuel && <FigureFields editor={editor} scannedFields={scannedFields} />}
       <Columns>
-        {isFuel && <QuantityField control={control} fuelUnit={fuelUnit} />}
         <EntryOdometerField control={control} name="odometer" vehicle={vehicle} />
+        <DateField control={control} name="date" label="Date" hint={dateHint} maxDate={today} />
       </Columns>
-      {isFuel && expense?.energyType !== 'adblue' && (
-        <FillSwitches control={control} vehicle={vehicle} fuelUnit={fuelUnit} expenseId={expense?.id} />
-      )}
-      <Columns>
-        <DateField control={control} name="date" label="Date" maxDate={today} />
-        <Select
-          label="Vehicle"
-          options={selectableVehicles.map(({ id, nickname }) => ({ value: id, label: nickname }))}
-          value={vehicle.id}
-          onChange={selectVehicle}
+      {isFuel && editor.initialFields.tripDistance !== '' && (
+        <TextField
+          control={control}
+          name="tripDistance"
+          label="Distance since the previous fill"
+          suffix={vehicle.odometerUnit}
+          inputMode="decimal"
         />
-      </Columns>
-      <TextField control={control} name="note" label="Note" placeholder="Optional" />
+      )}
+      <RepeatField control={control} expense={storedExpense} />
+      {isFuel ? <FillOptions editor={editor}>{detailFields}</FillOptions> : detailFields}
     </FormScreen>
   );
 }
 
 export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactNode {
-  const { vehicleId, expenseId, category } = route.params;
+  const { vehicleId, expenseId, category = 'fuel', startsScan = false } = route.params;
   const loadData = useCallback(
-    async (sql: SqlReader) => {
-      const expense = expenseId ? await findExpense(sql, expenseId) : undefined;
-      return expense === null ? null : { vehicle: await getVehicle(sql, vehicleId), expense };
+    async (sql: SqlReader): Promise<ExpenseFormData | null> => {
+      const storedExpense = expenseId ? await findExpense(sql, expenseId) : undefined;
+      if (storedExpense === null) return null;
+      const vehicle = await getVehicle(sql, vehicleId);
+      return {
+        vehicle,
+        storedExpense,
+        lastEnergyType: await getLastEnergyType(sql, vehicle),
+        attachments: expenseId ? await listAttachments(sql, { expenseId }) : [],
+      };
     },
     [vehicleId, expenseId],
   );
   return (
-    <FormLoader loadData={loadData}>{(data) => <ExpenseForm {...data} category={category} />}</FormLoader>
+    <FormLoader loadData={loadData}>
+      {(data) => <ExpenseForm data={data} initialCategory={category} startsScan={startsScan} />}
+    </FormLoader>
   );
 }

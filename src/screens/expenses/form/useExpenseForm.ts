@@ -1,131 +1,71 @@
 import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
-import { useDialogs } from '../../../components/overlay/DialogProvider';
-import { deleteExpenseRow } from '../../../db/expenses/expenseRepository';
-import { findCost, type Expense, type ExpenseCategory } from '../../../domain/expenses/expense';
+import type { Attachment } from '../../../domain/attachments/attachment';
+import type { Expense, ExpenseCategory } from '../../../domain/expenses/expense';
 import {
-  createExpenseSchema,
-  QUANTITY_FRACTION_DIGITS,
-  type ExpenseDetails,
+  createBlankFields,
+  toExpenseFields,
   type ExpenseFields,
-} from '../../../domain/expenses/expenseForm';
-import {
-  findDisplayQuantity,
-  getFuelUnit,
-  getStoredUnit,
-  type FuelUnit,
-} from '../../../domain/fuel/fuelUnit';
+  type FieldContext,
+  type FigureName,
+} from '../../../domain/expenses/expenseFields';
+import { createExpenseSchema, type ExpenseValues } from '../../../domain/expenses/expenseForm';
+import type { EnergyType } from '../../../domain/fuel/energyType';
+import { recalculateFigures } from '../../../domain/fuel/fillFigures';
 import type { Vehicle } from '../../../domain/vehicles/vehicle';
-import { useAppState, useSettings, useToday } from '../../../hooks/useAppState';
-import { useFeedback } from '../../../hooks/useFeedback';
+import { useSettings, useToday, useVehicle } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { saveExpense } from '../../../services/expenses/expenseService';
-import type { FormOutcome } from '../../common/FormScreen';
-import { useOdometerChecks } from '../../odometer/useOdometerChecks';
 
-export type ExpenseControl = Control<ExpenseFields, unknown, ExpenseDetails>;
+export type ExpenseControl = Control<ExpenseFields, unknown, ExpenseValues>;
 
-export interface ExpenseFormProps {
+/** The rows that the form loads. */
+export interface ExpenseFormData {
   vehicle: Vehicle;
-  category?: ExpenseCategory;
-  expense?: Expense;
+  lastEnergyType: EnergyType;
+  storedExpense?: Expense;
+  attachments: Attachment[];
 }
 
-interface ExpenseForm {
-  form: UseFormReturn<ExpenseFields, unknown, ExpenseDetails>;
+/** The state that the parts of the expense form share. */
+export interface ExpenseEditor {
+  form: UseFormReturn<ExpenseFields, unknown, ExpenseValues>;
+  context: FieldContext;
+  initialFields: ExpenseFields;
   /** The vehicle that is selected in the form. */
   vehicle: Vehicle;
-  fuelUnit: FuelUnit;
-  selectVehicle: (vehicleId: string) => void;
-  submitExpense: (details: ExpenseDetails) => Promise<FormOutcome>;
-  confirmAndDeleteExpense: (storedExpense: Expense) => Promise<FormOutcome>;
+  storedExpense?: Expense;
+  setFields: (changes: Partial<ExpenseFields>) => void;
+  /** Updates the calculated figure after the figure `editedName`, or the currency, changed. */
+  updateFigures: (editedName?: FigureName) => void;
 }
 
-export function useExpenseForm({
-  vehicle: initialVehicle,
-  category = 'fuel',
-  expense,
-}: ExpenseFormProps): ExpenseForm {
-  const services = useServices();
-  const vehicles = useAppState((state) => state.vehicles);
+export function useExpenseForm(data: ExpenseFormData, category: ExpenseCategory): ExpenseEditor {
+  const { lastEnergyType, storedExpense, attachments } = data;
+  const { region } = useServices();
   const { volumeUnit } = useSettings();
+  const formatter = useFormatter();
   const today = useToday();
-  const { formatAmountInput, formatDate, formatMoney, formatNumberInput } = useFormatter();
-  const { requestConfirmation } = useDialogs();
-  const { showSuccess } = useFeedback();
-  const { checkEntryReading } = useOdometerChecks();
-
-  const storedCost = expense && findCost(expense);
-
-  function getVehicle(vehicleId: string): Vehicle {
-    return vehicles.find(({ id }) => id === vehicleId) ?? initialVehicle;
-  }
-
-  function getVehicleFuelUnit(vehicleId: string): FuelUnit {
-    return getFuelUnit(
-      getStoredUnit(getVehicle(vehicleId), vehicleId === expense?.vehicleId ? expense : undefined),
-      volumeUnit,
-    );
-  }
-
-  const form = useSchemaForm(
-    createExpenseSchema({ region: services.region, getVehicleFuelUnit, storedExpense: expense }),
-    {
-      vehicleId: initialVehicle.id,
-      date: expense?.date ?? today,
-      category: expense?.category ?? category,
-      amount: storedCost ? formatAmountInput(storedCost) : '',
-      currency: expense?.currency ?? initialVehicle.currency,
-      quantity: formatNumberInput(
-        expense && findDisplayQuantity(expense, getVehicleFuelUnit(expense.vehicleId)),
-        QUANTITY_FRACTION_DIGITS,
-      ),
-      odometer: formatNumberInput(expense?.odometer),
-      isFullTank: expense?.isFullTank ?? true,
-      hasMissedFill: expense?.hasMissedFill ?? false,
-      note: expense?.note ?? '',
-    },
-  );
-  const vehicle = getVehicle(useWatch({ control: form.control, name: 'vehicleId' }));
-
-  function selectVehicle(vehicleId: string): void {
-    const usesDefaultCurrency = !expense && form.getValues('currency') === vehicle.currency;
-    if (usesDefaultCurrency) form.setValue('currency', getVehicle(vehicleId).currency);
-    form.setValue('vehicleId', vehicleId, { shouldDirty: true });
-  }
-
-  async function submitExpense(details: ExpenseDetails): Promise<FormOutcome> {
-    const check = await checkEntryReading(
-      vehicle,
-      details,
-      vehicle.id === expense?.vehicleId ? expense : undefined,
-    );
-    if (!check) return 'cancelled';
-    await saveExpense(services, { ...expense, ...details, ...check });
-    showSuccess('Expense saved');
-    return 'done';
-  }
-
-  async function confirmAndDeleteExpense(storedExpense: Expense): Promise<FormOutcome> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this expense?',
-      message: `This removes ${storedCost ? formatMoney(storedCost) : 'the fill'} on ${formatDate(storedExpense.date)} from your list and totals.`,
-      confirmLabel: 'Delete expense',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return 'cancelled';
-    await services.database.write((sql) => deleteExpenseRow(sql, storedExpense.id));
-    showSuccess('Expense deleted');
-    return 'done';
-  }
-
-  return {
-    form,
-    vehicle,
-    fuelUnit: getVehicleFuelUnit(vehicle.id),
-    selectVehicle,
-    submitExpense,
-    confirmAndDeleteExpense,
+  const context = { region, volumeUnit, formatter };
+  const initialFields = {
+    ...createBlankFields(data.vehicle, { date: today, category, energyType: lastEnergyType }),
+    ...(storedExpense && toExpenseFields(storedExpense, context)),
+    attachments,
   };
+  const form = useSchemaForm(createExpenseSchema({ region, volumeUnit, storedExpense }), initialFields);
+  const vehicle = useVehicle(useWatch({ control: form.control, name: 'vehicleId' })) ?? data.vehicle;
+
+  function setFields(changes: Partial<ExpenseFields>): void {
+    for (const name of Object.keys(changes) as (keyof ExpenseFields)[]) {
+      // Only a field that already shows an error is validated, so that a correction removes the error.
+      const shouldValidate = form.getFieldState(name).invalid;
+      form.setValue(name, (changes as ExpenseFields)[name], { shouldDirty: true, shouldValidate });
+    }
+  }
+
+  function updateFigures(editedName?: FigureName): void {
+    setFields(recalculateFigures(form.getValues(), context, editedName));
+  }
+
+  return { form, context, initialFields, vehicle, storedExpense, setFields, updateFigures };
 }

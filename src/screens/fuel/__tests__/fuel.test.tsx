@@ -53,6 +53,7 @@ it('stores the full-tank and missed-fill flags', async () => {
   await fillField('Amount', '20');
 
   await pressControl('switch', 'Full tank');
+  await pressButton(/^More,/);
   await pressControl('switch', 'I missed logging a fill-up');
   await pressButton('Save expense');
 
@@ -82,6 +83,45 @@ it('says what to log next after one full tank', async () => {
   await openFuelSegment();
 
   expect(screen.getByText(/One more full tank/)).toBeOnTheScreen();
+});
+
+it('offers all time when only older tanks give a figure', async () => {
+  await launchWithFills([
+    { ...FIRST_FILL, date: '2025-03-01', odometer: 30_000 },
+    { ...SECOND_FILL, date: '2025-03-15', odometer: 30_500 },
+  ]);
+  await openFuelSegment();
+
+  await pressButton('Show all time');
+
+  expect(screen.getByText('500 km')).toBeOnTheScreen();
+});
+
+it('shows both fuels of a plug-in hybrid, with one combined cost', async () => {
+  await launchWithFills(
+    [
+      FIRST_FILL,
+      { date: '2027-01-04', energyType: 'electricity', quantity: 120, amountHundredths: 3600 },
+      { odometer: 45_000, quantity: 30, amountHundredths: 5100, isFullTank: true },
+    ],
+    { fuelType: 'pluginHybrid', odometer: null },
+  );
+
+  await openFuelSegment();
+
+  expect(screen.getByText('3.0 L/100 km')).toBeOnTheScreen();
+  expect(screen.getByText('12.0 kWh/100 km')).toBeOnTheScreen();
+  expect(screen.getByText('0.087 EUR/km')).toBeOnTheScreen();
+});
+
+it('charts the price over time', async () => {
+  await launchWithFills([FIRST_FILL, SECOND_FILL]);
+
+  await openFuelSegment();
+
+  expect(
+    screen.getByRole('img', { name: /^Price over 2 fill-ups, from 1.900 EUR\/L to 2.000/ }),
+  ).toBeOnTheScreen();
 });
 
 it('shows the average in the Fuel economy widget after it is switched on', async () => {
@@ -133,4 +173,22 @@ it('keeps 10.65 gal unchanged when the fill is opened and saved ten times', asyn
   }
 
   expect(await readTable(services, 'expenses')).toEqual(expectedRows);
+});
+
+describe('Driving Mode with two fuels', () => {
+  beforeEach(async () => {
+    await launchWithFills([{ energyType: 'petrol' }], { fuelType: 'petrolLpg' });
+    for (const name of ['Driving Mode', 'Log fuel', '9']) await pressButton(name);
+  });
+
+  it('starts with the fuel of the last fill', () => {
+    expect(screen.getByText('Gasoline for Daily')).toBeOnTheScreen();
+  });
+
+  it('switches the fuel in one tap', async () => {
+    await pressButton('Switch to LPG');
+    await pressButton('Save');
+
+    expect((await readTable(services, 'expenses')).at(-1)).toMatchObject({ energyType: 'lpg' });
+  });
 });

@@ -1,0 +1,35 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { OptionSheet } from '../../../components/overlay/OptionSheet';
+import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../../../domain/expenses/expense';
+import { getStoredUnit } from '../../../domain/fuel/fuelUnit';
+import { getCategoryAppearance } from '../categoryAppearance';
+import type { ExpenseEditor } from './useExpenseForm';
+
+const COMMON_CATEGORIES: ExpenseCategory[] = ['fuel', 'service'];
+
+/** Three categories as chips, one of which is the selected one, and all of them in a sheet. */
+export function CategoryField({ editor: { form, vehicle } }: { editor: ExpenseEditor }): ReactNode {
+  const { field } = useController({ control: form.control, name: 'category' });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const options = EXPENSE_CATEGORIES.map((value) => ({
+    value,
+    ...getCategoryAppearance(value, getStoredUnit(vehicle)),
+  }));
+  const chipCategories = [
+    ...COMMON_CATEGORIES,
+    COMMON_CATEGORIES.includes(field.value) ? 'parking' : field.value,
+  ];
+  const selection = { label: 'Category', value: field.value, onChange: field.onChange };
+  return (
+    <>
+      <ChipGroup
+        {...selection}
+        options={options.filter(({ value }) => chipCategories.includes(value))}
+        onShowMore={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <OptionSheet {...selection} options={options} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

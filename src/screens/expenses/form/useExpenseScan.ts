@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { applyReceipt, type ReceiptFields } from '../../../domain/expenses/receiptFields';
+import type { ScannedReceipt } from '../../../services/receipts/readReceipt';
+import { useAttachments } from '../../attachments/useAttachments';
+import { useReceiptScan, type ReceiptScan } from '../../receipts/useReceiptScan';
+import type { ExpenseControl, ExpenseEditor } from './useExpenseForm';
+
+interface ExpenseScan {
+  scan: ReceiptScan;
+  /** The values that came from a receipt. */
+  scannedFields: ReceiptFields;
+}
+
+/** Fills the form from a scanned receipt. */
+export function useExpenseScan(editor: ExpenseEditor, startsScan: boolean): ExpenseScan {
+  const { form, context, initialFields, vehicle, storedExpense, setFields } = editor;
+  const attachmentEditor = useAttachments(form);
+  const currency = useWatch({ control: form.control, name: 'currency' });
+  const [scannedFields, setScannedFields] = useState<ReceiptFields>({});
+
+  function fillFields(receipt: ScannedReceipt): void {
+    const fields = form.getValues();
+    const defaultFields = storedExpense ? {} : { ...initialFields, currency: vehicle.currency };
+    const result = applyReceipt(
+      receipt,
+      { fields, replaceableFields: { ...defaultFields, ...scannedFields } },
+      context,
+    );
+    setFields(result.fields);
+    setScannedFields({ ...scannedFields, ...result.scannedFields });
+  }
+
+  const scan = useReceiptScan(attachmentEditor, { currency, startsScan, onRead: fillFields });
+  return { scan, scannedFields };
+}
+
+/** Returns the hint that marks the field `name` for as long as it holds the scanned value. */
+export function useReceiptHint(
+  control: ExpenseControl,
+  scannedFields: ReceiptFields,
+  name: keyof ReceiptFields,
+): string | undefined {
+  return useWatch({ control, name }) === scannedFields[name] ? 'From the receipt' : undefined;
+}
