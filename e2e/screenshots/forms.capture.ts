@@ -28,7 +28,7 @@ test('expense form', async ({ page }) => {
 test('expense search and deletion', async ({ page }) => {
   await openTab(page, 'Expenses');
   await tapButton(page, 'Search');
-  await fillField(page, 'Search notes', 'ferry');
+  await fillField(page, 'Search expenses', 'ferry');
   await captureScreen(page, 'expenses-no-match');
   await tapButton(page, 'Clear filters');
   await tapButton(page, 'Swiss vignette');

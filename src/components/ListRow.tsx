@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinLabels } from '../domain/common/text';
 import { SPACING } from '../theme/metrics';
@@ -10,9 +10,16 @@ import { IconBadge } from './IconBadge';
 import { Tag, type TagProps } from './Tag';
 import { Touchable } from './Touchable';
 
+export interface CaptionIcon {
+  icon: IconName;
+  label: string;
+}
+
 export interface RowContentProps {
   title: string;
   caption?: string;
+  /** Small icons after `caption`. Screen readers announce their labels. */
+  captionIcons?: CaptionIcon[];
   tag?: TagProps;
   icon?: IconName;
   /** The color of `icon`. */
@@ -26,14 +33,22 @@ export interface RowContentProps {
 }
 
 /** Returns all the text of a row, as its accessibility label. */
-export function getRowLabel({ title, value, amount, caption, tag }: RowContentProps): string {
-  return joinLabels([title, value, amount, caption, tag?.label]);
+export function getRowLabel({
+  title,
+  value,
+  amount,
+  caption,
+  captionIcons = [],
+  tag,
+}: RowContentProps): string {
+  return joinLabels([title, value, amount, caption, ...captionIcons.map(({ label }) => label), tag?.label]);
 }
 
 /** The layout that all rows share. It handles no input. */
 export function RowContent({
   title,
   caption,
+  captionIcons,
   tag,
   icon,
   color = 'accentText',
@@ -64,7 +79,17 @@ export function RowContent({
             </AppText>
           ) : null}
         </View>
-        {caption ? <AppText variant="caption">{caption}</AppText> : null}
+        {caption ? (
+          <AppText variant="caption">
+            {caption}
+            {captionIcons?.map((item) => (
+              <Fragment key={item.icon}>
+                {'  '}
+                <Icon name={item.icon} color="textMuted" size={11} />
+              </Fragment>
+            ))}
+          </AppText>
+        ) : null}
         {tag && (
           <View style={styles.tag}>
             <Tag {...tag} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { ListGroupCell } from './ListGroup';
@@ -7,6 +7,8 @@ import { SectionHeader } from './SectionHeader';
 
 interface SectionedListProps<Item> {
   items: Item[];
+  /** Scrolls with the list, above its first section. */
+  header?: ReactElement;
   getItemKey: (item: Item) => string;
   /** Consecutive items with the same key form one section. */
   getSectionKey: (item: Item) => string;
@@ -20,6 +22,7 @@ interface SectionedListProps<Item> {
 /** A virtualized list in which each section is a header and a card of rows. */
 export function SectionedList<Item>({
   items,
+  header,
   getItemKey,
   getSectionKey,
   getSectionHeader,
@@ -31,6 +34,7 @@ export function SectionedList<Item>({
   return (
     <ScreenList
       data={items}
+      ListHeaderComponent={header}
       keyExtractor={getItemKey}
       scrollResetKey={scrollResetKey}
       onEndReached={onEndReached}

@@ -1,7 +1,7 @@
 import type { SqlCondition } from './rows';
 
-// SQLite folds only ASCII letters, and expo-sqlite cannot register a function. Each letter of a search word
-// therefore becomes a GLOB set of its uppercase and accented forms.
+// SQLite folds only ASCII letters, and expo-sqlite cannot register a function. For a stored text with other
+// characters, each letter of a search word therefore becomes a GLOB set of its uppercase and accented forms.
 
 /** The code points of accented Latin letters, of Greek and Cyrillic, and of Vietnamese. */
 const LETTER_RANGES = [
@@ -11,20 +11,24 @@ const LETTER_RANGES = [
 ] as const;
 
 /** Characters that Unicode normalization does not reduce to the ones that users type for them. */
-const EQUIVALENTS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ħ: 'h', ı: 'i', ς: 'σ', '’': "'" };
+const EQUIVALENTS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  '’': "'",
+};
 
-/** These change the length of a text, which a GLOB set cannot match, so SQL replaces them in the stored text. */
-const LIGATURES: Record<string, string> = { ß: 'ss', æ: 'ae', Æ: 'ae', œ: 'oe', Œ: 'oe' };
+/** The accents of a text that is stored in decomposed form, as in some imported files. */
 const COMBINING_MARKS = [
   0x300, 0x301, 0x302, 0x303, 0x304, 0x306, 0x307, 0x308, 0x309, 0x30a, 0x30b, 0x30c, 0x31b, 0x323, 0x326,
   0x327, 0x328,
 ].map((codePoint) => String.fromCodePoint(codePoint));
-const REPLACED_CHARACTERS = [...Object.keys(LIGATURES), ...COMBINING_MARKS];
-
-const REPLACED_TEXT = `iif(storedText GLOB '*[${REPLACED_CHARACTERS.join('')}]*', ${REPLACED_CHARACTERS.reduce(
-  (expression, character) => `replace(${expression}, '${character}', '${LIGATURES[character] ?? ''}')`,
-  'storedText',
-)}, storedText)`;
 
 /** Returns `text` in lowercase and without accents. */
 function foldText(text: string): string {
@@ -54,6 +58,21 @@ function indexVariants(): Map<string, string> {
 
 const VARIANTS = indexVariants();
 
+/** A GLOB set matches exactly one character, so SQL first replaces the characters that fold to none or to several. */
+function createReplacementExpression(column: string): string {
+  const ligatures = [...VARIANTS].flatMap(([folded, characters]) =>
+    folded.length > 1 ? [...characters] : [],
+  );
+  const characters = [...ligatures, ...COMBINING_MARKS];
+  const replacedText = characters.reduce(
+    (expression, character) => `replace(${expression}, '${character}', '${foldText(character)}')`,
+    column,
+  );
+  return `iif(${column} GLOB '*[${characters.join('')}]*', ${replacedText}, ${column})`;
+}
+
+const REPLACED_TEXT = createReplacementExpression('storedText');
+
 function createCharacterPattern(character: string): string {
   const uppercase = character.toUpperCase();
   const variants = new Set(character + (VARIANTS.get(character) ?? ''));
@@ -68,9 +87,15 @@ function createCharacterPattern(character: string): string {
 export function createSearchCondition(textExpression: string, searchText: string): SqlCondition {
   const words = [...new Set(foldText(searchText).match(/[^\s,]+/g))];
   if (words.length === 0) return { condition: 'TRUE', parameters: [] };
+  const asciiCondition = words.map(() => 'instr(lower(storedText), ?) > 0').join(' AND ');
+  const globCondition = words.map(() => 'replacedText GLOB ?').join(' AND ');
+  const patterns = words.map((word) => `*${[...word].map(createCharacterPattern).join('')}*`);
   return {
-    condition: `(SELECT ${words.map(() => 'searchedText GLOB ?').join(' AND ')}
-      FROM (SELECT ${REPLACED_TEXT} AS searchedText FROM (SELECT ${textExpression} AS storedText)))`,
-    parameters: words.map((word) => `*${[...word].map(createCharacterPattern).join('')}*`),
+    // An ASCII text has one byte for each character, and `instr` searches it much faster than GLOB.
+    condition: `(
+      SELECT iif(length(storedText) = octet_length(storedText), ${asciiCondition},
+        (SELECT ${globCondition} FROM (SELECT ${REPLACED_TEXT} AS replacedText)))
+      FROM (SELECT ${textExpression} AS storedText))`,
+    parameters: [...words, ...patterns],
   };
 }

@@ -26,6 +26,8 @@ const DARK_PALETTE = {
   loan: '#FDA47F',
   wash: '#67E8F9',
   other: '#9FB0C8',
+  /** The sum of the categories that a chart does not show separately. */
+  remainder: '#64748B',
 };
 
 export type Palette = typeof DARK_PALETTE;
@@ -88,6 +90,7 @@ export const FILL_PALETTES: Record<ThemeName, Palette> = {
     loan: '#EA580C',
     wash: '#0891B2',
     other: '#7C8BA1',
+    remainder: '#475569',
   },
 };
 

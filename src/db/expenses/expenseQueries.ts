@@ -1,4 +1,9 @@
-import { toCalendarMonth, type DateRange } from '../../domain/common/calendarDate';
+import {
+  getMonthEnd,
+  getMonthStart,
+  toCalendarMonth,
+  type DateRange,
+} from '../../domain/common/calendarDate';
 import type { CurrencyCode, Money } from '../../domain/common/money';
 import { EXPENSE_CATEGORY_LABELS, type Expense, type ExpenseCategory } from '../../domain/expenses/expense';
 import type { MonthTotal } from '../../domain/expenses/spendingSummary';
@@ -10,7 +15,7 @@ import { listFills } from '../fuel/fillQueries';
 import { JOB_TITLES } from '../maintenance/serviceJobRepository';
 import { RECORD_SEARCH_TEXT } from '../maintenance/serviceRecordRepository';
 import type { Page } from '../paging';
-import type { SqlCondition, StoredRow } from '../rows';
+import { selectValue, type SqlCondition, type StoredRow } from '../rows';
 import { createSearchCondition } from '../searchPattern';
 import { listVehicles } from '../vehicles/vehicleRepository';
 import { toExpense } from './expenseRepository';
@@ -70,18 +75,30 @@ function createFilterCondition({ vehicleId, category, searchText }: ExpenseFilte
   };
 }
 
-/** Returns the totals by category and currency of each whole month that overlaps `range`, the earliest first. */
+export async function hasExpenses(sql: SqlReader, filter: ExpenseFilter): Promise<boolean> {
+  const { condition, parameters } = createFilterCondition(filter);
+  return (await selectValue(sql, `SELECT 1 FROM expenses WHERE ${condition} LIMIT 1`, parameters)) !== null;
+}
+
+/** Returns the totals by category and currency of each month in `range`, the earliest first. */
 export function listMonthTotals(
   sql: SqlReader,
   filter: ExpenseFilter,
   range: DateRange,
 ): Promise<MonthTotal[]> {
   const { condition, parameters } = createFilterCondition(filter);
+  // The unary plus keeps the query on the covering index of month totals, instead of an index on `date`.
   return sql.selectRows(
     `SELECT substr(date, 1, 7) AS month, category, currency, sum(amountHundredths) AS amountHundredths
-     FROM expenses WHERE ${condition} AND amountHundredths > 0 AND month BETWEEN ? AND ?
+     FROM expenses WHERE ${condition} AND amountHundredths > 0 AND month BETWEEN ? AND ? AND +date BETWEEN ? AND ?
      GROUP BY month, category, currency ORDER BY month, category, currency`,
-    [...parameters, toCalendarMonth(range.startDate), toCalendarMonth(range.endDate)],
+    [
+      ...parameters,
+      toCalendarMonth(range.startDate),
+      toCalendarMonth(range.endDate),
+      range.startDate,
+      range.endDate,
+    ],
   );
 }
 
@@ -142,7 +159,8 @@ export async function listExpenseEntries(
   }
 
   const totalsByMonth = new Map<string, Money[]>();
-  for (const total of await listMonthTotals(sql, filter, { startDate, endDate })) {
+  const wholeMonths = { startDate: getMonthStart(startDate), endDate: getMonthEnd(endDate) };
+  for (const total of await listMonthTotals(sql, filter, wholeMonths)) {
     totalsByMonth.set(total.month, [...(totalsByMonth.get(total.month) ?? []), total]);
   }
 

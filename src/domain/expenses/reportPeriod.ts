@@ -1,9 +1,12 @@
 import {
   addMonths,
+  countMonthsBetween,
+  getEarlierDate,
   getMonthEnd,
   getMonthStart,
   getYear,
   MAX_DATE,
+  MIN_DATE,
   type CalendarDate,
   type DateRange,
 } from '../common/calendarDate';
@@ -31,8 +34,24 @@ export function getPeriodRange(period: ReportPeriod, today: CalendarDate): DateR
     case 'lastYear':
       return getYearRange(getYear(today) - 1);
     case 'allTime':
-      return { startDate: '0001-01-01', endDate: MAX_DATE };
+      return { startDate: MIN_DATE, endDate: MAX_DATE };
   }
+}
+
+/**
+ * Returns the elapsed part of `period`, moved back by the period's length, so that an unfinished month or year is
+ * not compared with a whole one. Returns null for `allTime`.
+ */
+export function findPreviousRange(period: ReportPeriod, today: CalendarDate): DateRange | null {
+  if (period === 'allTime') return null;
+  const { startDate, endDate } = getPeriodRange(period, today);
+  const monthCount = countMonthsBetween(startDate, endDate) + 1;
+  const lastDate = getEarlierDate(endDate, today);
+  const previousLastDate = addMonths(lastDate, -monthCount);
+  return {
+    startDate: addMonths(startDate, -monthCount),
+    endDate: lastDate === getMonthEnd(lastDate) ? getMonthEnd(previousLastDate) : previousLastDate,
+  };
 }
 
 export function getPeriodLabels(today: CalendarDate): Record<ReportPeriod, string> {

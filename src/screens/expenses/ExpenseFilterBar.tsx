@@ -52,7 +52,7 @@ export function ExpenseFilterBar({
       />
       {isSearchOpen && (
         <SearchField
-          label="Search notes"
+          label="Search expenses"
           initialText={searchText}
           autoFocus={searchText === ''}
           onSearch={onSearchTextChange}

@@ -1,40 +1,29 @@
 import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/Screen';
 import { SectionedList } from '../../components/SectionedList';
-import { listExpenseEntries, type ExpenseEntry, type ExpenseFilter } from '../../db/expenses/expenseQueries';
+import {
+  hasExpenses,
+  listExpenseEntries,
+  type ExpenseEntry,
+  type ExpenseFilter,
+} from '../../db/expenses/expenseQueries';
+import { listRecurringExpenses } from '../../db/recurring/recurringExpenseRepository';
 import { toCalendarMonth } from '../../domain/common/calendarDate';
 import { sumByCurrency } from '../../domain/common/money';
 import { joinDetails } from '../../domain/common/text';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
-import { useActiveVehicle, useSettings } from '../../hooks/useAppState';
+import { useSettings } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useAppNavigation } from '../../navigation/routes';
+import { useQuery } from '../../hooks/useQuery';
+import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
+import { RecurringExpensesLink } from '../recurring/RecurringExpensesLink';
 import { ExpenseFilterBar } from './ExpenseFilterBar';
 import { ExpenseRow } from './ExpenseRow';
-
-function NoExpensesState(): ReactNode {
-  const navigation = useAppNavigation();
-  const vehicle = useActiveVehicle();
-  return (
-    <EmptyState
-      picture="expenses"
-      title="No expenses yet"
-      message="Log fuel, parking or a repair to see what driving costs you."
-      action={
-        vehicle
-          ? {
-              label: 'Add expense',
-              icon: 'plus',
-              onPress: () => navigation.navigate('ExpenseForm', { vehicleId: vehicle.id }),
-            }
-          : undefined
-      }
-    />
-  );
-}
+import { NoExpensesState } from './NoExpensesState';
 
 interface ExpenseListProps extends Pick<ExpenseFilter, 'category' | 'searchText'> {
   /** Null lists the expenses of all vehicles. */
@@ -42,9 +31,16 @@ interface ExpenseListProps extends Pick<ExpenseFilter, 'category' | 'searchText'
   onFilterChange: (changes: ExpenseFilter) => void;
 }
 
-export function ExpenseList({ vehicle, category, searchText, onFilterChange }: ExpenseListProps): ReactNode {
+function MatchingExpenses({
+  vehicle,
+  category,
+  searchText,
+  onFilterChange,
+  hasRecurringExpenses,
+}: ExpenseListProps & { hasRecurringExpenses: boolean }): ReactNode {
   const { formatMoney, formatMonth } = useFormatter();
   const defaultCurrency = useSettings().currency;
+  const primaryCurrency = vehicle?.currency ?? defaultCurrency;
   const vehicleId = vehicle?.id;
   const { query, loadNextPage } = usePagedQuery(
     useCallback(
@@ -57,49 +53,89 @@ export function ExpenseList({ vehicle, category, searchText, onFilterChange }: E
     onFilterChange({ category: undefined, searchText: undefined });
   }
 
-  function renderEntries(entries: ExpenseEntry[]): ReactNode {
-    if (entries.length === 0) {
-      return (
-        <ScreenScrollView>
-          {category || searchText ? (
+  function getMonthHeader(month: string, { monthTotals }: ExpenseEntry): { title: string; value: string } {
+    const totals = sumByCurrency(monthTotals, primaryCurrency);
+    return { title: formatMonth(month, 'longWithYear'), value: joinDetails(totals.map(formatMoney)) };
+  }
+
+  function renderRow(entry: ExpenseEntry): ReactNode {
+    return <ExpenseRow entry={entry} showsVehicle={!vehicleId} />;
+  }
+
+  const header =
+    hasRecurringExpenses && !category && searchText === undefined ? (
+      <View style={styles.header}>
+        <RecurringExpensesLink vehicleId={vehicleId} />
+      </View>
+    ) : undefined;
+
+  return (
+    <QueryView query={query}>
+      {(entries) =>
+        entries.length > 0 ? (
+          <SectionedList
+            items={entries}
+            header={header}
+            getItemKey={({ id }) => id}
+            getSectionKey={({ expense }) => toCalendarMonth(expense.date)}
+            getSectionHeader={getMonthHeader}
+            renderRow={renderRow}
+            scrollResetKey={joinDetails([category, searchText])}
+            onEndReached={loadNextPage}
+          />
+        ) : (
+          <ScreenScrollView>
             <EmptyState
               icon="search"
               title="No matching expenses"
-              message="Try another category or search word."
+              message="Try another category, or a word from a note, workshop or job."
               action={{ label: 'Clear filters', variant: 'secondary', onPress: clearFilters }}
             />
-          ) : (
-            <NoExpensesState />
-          )}
-        </ScreenScrollView>
-      );
-    }
-    return (
-      <SectionedList
-        items={entries}
-        getItemKey={({ expense }) => expense.id}
-        getSectionKey={({ expense }) => toCalendarMonth(expense.date)}
-        getSectionHeader={(month, { monthTotals }) => {
-          const totals = sumByCurrency(monthTotals, vehicle?.currency ?? defaultCurrency);
-          return { title: formatMonth(month, 'longWithYear'), value: joinDetails(totals.map(formatMoney)) };
-        }}
-        renderRow={(entry) => <ExpenseRow entry={entry} showsVehicle={vehicle === null} />}
-        scrollResetKey={joinDetails([category, searchText])}
-        onEndReached={loadNextPage}
-      />
-    );
-  }
-
-  return (
-    <>
-      <ExpenseFilterBar
-        vehicle={vehicle}
-        category={category}
-        onCategoryChange={(value) => onFilterChange({ category: value })}
-        searchText={searchText}
-        onSearchTextChange={(value) => onFilterChange({ searchText: value })}
-      />
-      <QueryView query={query}>{renderEntries}</QueryView>
-    </>
+          </ScreenScrollView>
+        )
+      }
+    </QueryView>
   );
 }
+
+export function ExpenseList(props: ExpenseListProps): ReactNode {
+  const { vehicle, category, searchText, onFilterChange } = props;
+  const vehicleId = vehicle?.id;
+  const query = useQuery(
+    useCallback(
+      async (sql) => ({
+        isEmpty: !(await hasExpenses(sql, { vehicleId })),
+        hasRecurringExpenses: (await listRecurringExpenses(sql, vehicleId)).length > 0,
+      }),
+      [vehicleId],
+    ),
+  );
+
+  return (
+    <QueryView query={query}>
+      {({ isEmpty, hasRecurringExpenses }) =>
+        isEmpty ? (
+          <ScreenScrollView>
+            {hasRecurringExpenses && <RecurringExpensesLink vehicleId={vehicleId} />}
+            <NoExpensesState picture="expenses" />
+          </ScreenScrollView>
+        ) : (
+          <>
+            <ExpenseFilterBar
+              vehicle={vehicle}
+              category={category}
+              onCategoryChange={(value) => onFilterChange({ category: value })}
+              searchText={searchText}
+              onSearchTextChange={(value) => onFilterChange({ searchText: value })}
+            />
+            <MatchingExpenses {...props} hasRecurringExpenses={hasRecurringExpenses} />
+          </>
+        )
+      }
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.medium },
+});

@@ -33,8 +33,12 @@ export function ExpenseReports({ vehicle, report, period, onPeriodChange }: Expe
   const periodOptions = createOptions(REPORT_PERIODS, getPeriodLabels(useToday()));
   return (
     <ScreenScrollView>
-      <ChipGroup label="Period" options={periodOptions} value={period} onChange={onPeriodChange} />
-      {report === 'summary' && <SpendingReport vehicle={vehicle} period={period} />}
+      {report === 'summary' && (
+        <SpendingReport vehicle={vehicle} period={period} onPeriodChange={onPeriodChange} />
+      )}
+      {report === 'fuel' && (
+        <ChipGroup label="Period" options={periodOptions} value={period} onChange={onPeriodChange} />
+      )}
       {report === 'fuel' &&
         (vehicle ? (
           <FuelStatistics vehicle={vehicle} period={period} onPeriodChange={onPeriodChange} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, type CaptionIcon } from '../../components/ListRow';
 import type { ExpenseEntry } from '../../db/expenses/expenseQueries';
-import { joinDetails } from '../../domain/common/text';
+import { formatCount, joinDetails } from '../../domain/common/text';
 import { findCost, isIncompleteFill } from '../../domain/expenses/expense';
 import { findDisplayQuantity, getFuelUnit, getStoredUnit } from '../../domain/fuel/fuelUnit';
 import { useSettings } from '../../hooks/useAppState';
@@ -12,6 +12,14 @@ import { useEconomyFormatter } from '../fuel/useEconomyFormatter';
 import { useFuelLabels } from '../fuel/useFuelLabels';
 import { getCategoryAppearance } from './categoryAppearance';
 
+function listCaptionIcons({ expense, attachmentCount }: ExpenseEntry): CaptionIcon[] {
+  const icons: CaptionIcon[] = [];
+  if (expense.recurringExpenseId) icons.push({ icon: 'redo', label: 'Recurring' });
+  if (attachmentCount > 0)
+    icons.push({ icon: 'paperclip', label: formatCount(attachmentCount, 'attachment') });
+  return icons;
+}
+
 export function ExpenseRow({
   entry,
   showsVehicle,
@@ -19,7 +27,7 @@ export function ExpenseRow({
   entry: ExpenseEntry;
   showsVehicle: boolean;
 }): ReactNode {
-  const { expense, description, vehicle, tankInterval } = entry;
+  const { expense, description, odometer, workshop, vehicle, tankInterval } = entry;
   const navigation = useAppNavigation();
   const { formatAmount, formatDistance, formatMoney, formatNumber, formatDay } = useFormatter();
   const formatEconomy = useEconomyFormatter(vehicle);
@@ -28,9 +36,10 @@ export function ExpenseRow({
   const quantity = findDisplayQuantity(expense, fuelUnit);
   const { label, icon, color } = getCategoryAppearance(expense.category, fuelUnit.storedUnit);
   const fuelName = useFuelLabels().findFuelName(vehicle, expense);
-  const odometerText = expense.odometer !== null && formatDistance(expense.odometer, vehicle.odometerUnit);
+  const odometerText = odometer !== null && formatDistance(odometer, vehicle.odometerUnit);
 
   const cost = findCost(expense);
+  const noCostLabel = expense.amountHundredths === 0 ? 'Free' : 'No price';
   const formatCost = showsVehicle || expense.currency !== vehicle.currency ? formatMoney : formatAmount;
 
   /** The cost of a service record is edited in that record's form. */
@@ -49,14 +58,16 @@ export function ExpenseRow({
         description && fuelName,
         quantity !== null && `${formatNumber(quantity, 1)} ${fuelUnit.symbol}`,
         tankInterval ? formatEconomy(tankInterval).text : odometerText,
+        workshop,
       ])}
+      captionIcons={listCaptionIcons(entry)}
       tag={
         isIncompleteFill(expense)
           ? { label: getFuelTerms(expense.energyType).incompleteFillPrompt, color: 'accentText' }
           : undefined
       }
       amount={cost ? formatCost(cost) : undefined}
-      value={expense.amountHundredths === 0 ? 'Free' : undefined}
+      value={cost ? undefined : noCostLabel}
       icon={icon}
       color={color}
       trailing={null}

@@ -1,28 +1,49 @@
 import type { ReactNode } from 'react';
 import { BarChart } from '../../components/charts/BarChart';
-import { joinLabels } from '../../domain/common/text';
+import { ChartLegend, type LegendItem } from '../../components/charts/ChartLegend';
+import { formatList, joinLabels } from '../../domain/common/text';
 import type { SpendingSummary } from '../../domain/expenses/spendingSummary';
+import { getStoredUnit } from '../../domain/fuel/fuelUnit';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
+import { getCategoryAppearance } from './categoryAppearance';
 
-/** Spending by month or year, stacked by category. */
-export function SpendingChart({ summary, height }: { summary: SpendingSummary; height: number }): ReactNode {
+interface SpendingChartProps {
+  summary: SpendingSummary;
+  /** Null for all vehicles. */
+  vehicle: Vehicle | null;
+  height: number;
+}
+
+const REMAINDER_ITEM: LegendItem = { label: 'The rest', color: 'remainder' };
+
+/** Spending by month or year, stacked by the largest categories, with a legend. */
+export function SpendingChart({ summary, vehicle, height }: SpendingChartProps): ReactNode {
   const { formatCompactNumber, formatMoney, formatMonth } = useFormatter();
   const isYearly = summary.bucketSize === 'year';
-  const bars = summary.buckets.map(({ key, total, categoryTotals }) => ({
+  const bars = summary.buckets.map(({ key, total, groupTotals }) => ({
     label: isYearly ? key : formatMonth(key, 'short'),
     description: `${isYearly ? key : formatMonth(key, 'long')}: ${formatMoney(total)}`,
-    segments: categoryTotals.map(({ category, amountHundredths }) => ({
+    segments: groupTotals.map(({ group, amountHundredths }) => ({
       value: amountHundredths / 100,
-      color: category,
+      color: group,
     })),
   }));
+  const legendItems = summary.groups.map((group) =>
+    group === 'remainder' ? REMAINDER_ITEM : getCategoryAppearance(group, vehicle && getStoredUnit(vehicle)),
+  );
+  const barsText = joinLabels(bars.map(({ description }) => description));
+  const groupsText = formatList(legendItems.map(({ label }) => label));
 
   return (
-    <BarChart
-      bars={bars}
-      height={height}
-      summary={`Spending by ${summary.bucketSize}. ${joinLabels(bars.map(({ description }) => description))}`}
-      formatTick={formatCompactNumber}
-    />
+    <>
+      <BarChart
+        bars={bars}
+        height={height}
+        summary={`Spending by ${summary.bucketSize}. ${barsText}. Spent on ${groupsText}.`}
+        formatTick={formatCompactNumber}
+      />
+      <ChartLegend items={legendItems} />
+    </>
   );
 }

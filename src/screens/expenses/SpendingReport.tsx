@@ -1,96 +1,144 @@
 import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { Figure } from '../../components/Figure';
+import { MenuButton } from '../../components/MenuButton';
+import { createOptions } from '../../components/option';
 import { SectionHeader } from '../../components/SectionHeader';
-import { listMonthTotals } from '../../db/expenses/expenseQueries';
-import { findCostPerDistance } from '../../db/fuel/costQueries';
+import { findPeriodSpending, type PeriodSpending } from '../../db/expenses/periodSpendingQuery';
 import { sumByCurrency, type CurrencyCode } from '../../domain/common/money';
-import { joinDetails } from '../../domain/common/text';
-import { getPeriodRange, type ReportPeriod } from '../../domain/expenses/reportPeriod';
-import { summarizeSpending, type MonthTotal } from '../../domain/expenses/spendingSummary';
+import { formatList, joinDetails } from '../../domain/common/text';
+import { getPeriodLabels, REPORT_PERIODS, type ReportPeriod } from '../../domain/expenses/reportPeriod';
+import {
+  findPercentChange,
+  getMonthlyAverage,
+  summarizeSpending,
+} from '../../domain/expenses/spendingSummary';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useSettings, useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useQuery } from '../../hooks/useQuery';
+import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
+import { RecurringExpensesLink } from '../recurring/RecurringExpensesLink';
 import { CategoryBreakdown } from './CategoryBreakdown';
+import { NoExpensesState } from './NoExpensesState';
+import { SpendingChange } from './SpendingChange';
 import { SpendingChart } from './SpendingChart';
 
 interface SpendingReportProps {
   /** Null reports on all vehicles. */
   vehicle: Vehicle | null;
   period: ReportPeriod;
+  onPeriodChange: (period: ReportPeriod) => void;
 }
 
-interface SpendingCardsProps extends SpendingReportProps {
-  monthTotals: MonthTotal[];
-  costPerDistance: number | null;
+interface SpendingCardsProps extends Omit<SpendingReportProps, 'period'> {
+  spending: PeriodSpending;
 }
 
-function SpendingCards({ vehicle, period, monthTotals, costPerDistance }: SpendingCardsProps): ReactNode {
+function SpendingCards({ vehicle, spending, onPeriodChange }: SpendingCardsProps): ReactNode {
+  const { period, monthTotals, firstEntryDate, previous, costPerDistance } = spending;
   const { formatAmount, formatMoney, formatNumber } = useFormatter();
   const today = useToday();
   const defaultCurrency = useSettings().currency;
   const [selectedCurrency, setSelectedCurrency] = useState<CurrencyCode>();
-  const totals = sumByCurrency(monthTotals, vehicle?.currency ?? defaultCurrency);
-  const total = totals.find(({ currency }) => currency === selectedCurrency) ?? totals[0];
-  if (!total)
-    return (
-      <EmptyState
-        picture="spending"
-        title="Nothing in this period"
-        message="Choose another period, or log an expense with the + button."
-      />
-    );
 
-  const summary = summarizeSpending(monthTotals, total.currency, period, today);
-  const hasCostPerDistance = total.currency === vehicle?.currency && costPerDistance !== null;
+  const primaryCurrency = vehicle?.currency ?? defaultCurrency;
+  const totals = sumByCurrency(monthTotals, primaryCurrency);
+  const selectedTotal = totals.find((money) => money.currency === selectedCurrency) ?? totals[0];
+  const currency = selectedTotal?.currency ?? primaryCurrency;
+  const otherTotals = totals.filter((money) => money.currency !== currency);
+  const summary = summarizeSpending(monthTotals, currency, period, today);
+  const percentChange = previous && findPercentChange(summary.total, previous.totals);
+  const hasCostPerDistance = currency === vehicle?.currency && costPerDistance !== null;
 
-  return (
-    <>
+  const menus = (
+    <View style={styles.menus}>
       {totals.length > 1 && (
-        <ChipGroup
+        <MenuButton
           label="Currency"
           options={totals.map((money) => ({ value: money.currency, label: formatMoney(money) }))}
-          value={total.currency}
+          value={currency}
+          text={currency}
           onChange={setSelectedCurrency}
         />
       )}
+      <MenuButton
+        label="Period"
+        options={createOptions(REPORT_PERIODS, getPeriodLabels(today))}
+        value={period}
+        onChange={onPeriodChange}
+      />
+    </View>
+  );
+
+  return (
+    <>
       <Card>
-        <SectionHeader title="Total" />
-        <Figure value={formatAmount(total)} unit={total.currency} maxFontSize={38} />
-        <AppText variant="caption">
-          {joinDetails([
-            `${formatAmount(summary.monthlyAverage)} a month`,
-            hasCostPerDistance && `${formatNumber(costPerDistance, 2)} per ${vehicle.odometerUnit}`,
-          ])}
-        </AppText>
-        <SpendingChart key={period} summary={summary} height={176} />
+        <View style={styles.header}>
+          <SectionHeader title="Total" trailing={menus} />
+        </View>
+        <Figure value={formatAmount(summary.total)} unit={currency} maxFontSize={38} />
+        {selectedTotal && (
+          <>
+            <AppText variant="caption">
+              {joinDetails([
+                `${formatAmount(getMonthlyAverage(summary.total, period, firstEntryDate, today))} a month`,
+                hasCostPerDistance && `${formatNumber(costPerDistance, 2)} per ${vehicle.odometerUnit}`,
+                otherTotals.length > 0 && `plus ${formatList(otherTotals.map(formatMoney))}`,
+              ])}
+            </AppText>
+            {previous && percentChange !== null && (
+              <SpendingChange percentChange={percentChange} previousRange={previous.range} />
+            )}
+            <SpendingChart key={period} summary={summary} vehicle={vehicle} height={176} />
+          </>
+        )}
       </Card>
-      <CategoryBreakdown summary={summary} vehicle={vehicle} />
+      {selectedTotal ? (
+        <>
+          <CategoryBreakdown summary={summary} vehicle={vehicle} />
+          <RecurringExpensesLink vehicleId={vehicle?.id} />
+        </>
+      ) : (
+        <EmptyState
+          picture="spending"
+          title="Nothing in this period"
+          message="Choose another period, or log an expense with the + button."
+          action={
+            period === 'allTime'
+              ? undefined
+              : { label: 'Show all time', onPress: () => onPeriodChange('allTime') }
+          }
+        />
+      )}
     </>
   );
 }
 
-export function SpendingReport({ vehicle, period }: SpendingReportProps): ReactNode {
+export function SpendingReport({ vehicle, period, onPeriodChange }: SpendingReportProps): ReactNode {
   const today = useToday();
   const query = useQuery(
-    useCallback(
-      async (sql) => {
-        const range = getPeriodRange(period, today);
-        const monthTotals = await listMonthTotals(sql, { vehicleId: vehicle?.id }, range);
-        return {
-          vehicle,
-          period,
-          monthTotals,
-          costPerDistance: vehicle && (await findCostPerDistance(sql, vehicle, range)),
-        };
-      },
-      [vehicle, period, today],
-    ),
+    useCallback((sql) => findPeriodSpending(sql, vehicle, period, today), [vehicle, period, today]),
   );
-  return <QueryView query={query}>{(data) => <SpendingCards {...data} />}</QueryView>;
+  return (
+    <QueryView query={query}>
+      {(spending) =>
+        spending ? (
+          <SpendingCards vehicle={vehicle} spending={spending} onPeriodChange={onPeriodChange} />
+        ) : (
+          <NoExpensesState picture="spending" />
+        )
+      }
+    </QueryView>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The touch targets of the menus extend into the card's padding.
+  header: { marginTop: -SPACING.medium, marginBottom: -SPACING.tiny, zIndex: 1 },
+  menus: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.large },
+});

@@ -3,7 +3,8 @@ import { ListGroup } from '../../components/ListGroup';
 import { createOptions } from '../../components/option';
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import { SelectRow } from '../../components/SelectRow';
-import { formatCount } from '../../domain/common/text';
+import type { CurrencyCode } from '../../domain/common/money';
+import { formatCount, formatList } from '../../domain/common/text';
 import {
   DISTANCE_UNIT_LABELS,
   DISTANCE_UNITS,
@@ -13,10 +14,12 @@ import {
   VOLUME_UNITS,
   type DistanceUnit,
 } from '../../domain/common/units';
+import { isUnarchived } from '../../domain/vehicles/vehicle';
 import { useAppState, useSettings } from '../../hooks/useAppState';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { saveDefaultCurrency } from '../../services/settings/settingsService';
 import { convertAllVehicles } from '../../services/vehicles/vehicleService';
 import { useCurrencyOptions } from '../common/useCurrencyOptions';
 
@@ -43,6 +46,29 @@ export function UnitPreferences(): ReactNode {
     });
     if (scope === 'allVehicles') await runAction(() => convertAllVehicles(services, distanceUnit));
     if (scope === 'newVehicles') await saveSettings({ distanceUnit });
+  }
+
+  async function changeCurrency(currency: CurrencyCode): Promise<void> {
+    const otherVehicles = vehicles.filter(
+      (vehicle) => isUnarchived(vehicle) && vehicle.currency !== currency,
+    );
+    if (otherVehicles.length === 0) return saveSettings({ currency });
+
+    const names = formatList(otherVehicles.map(({ nickname }) => nickname));
+    const scope = await requestChoice({
+      title: `Use ${currency} for new expenses?`,
+      message: `New expenses for ${names} can start in ${currency} too. Those already saved keep their currency.`,
+      choices: [
+        {
+          label: `Use for ${otherVehicles.length === 1 ? 'this vehicle' : 'these vehicles'}`,
+          value: 'allVehicles',
+        },
+        { label: 'New vehicles only', value: 'newVehicles', variant: 'secondary' },
+      ],
+    });
+    if (scope === 'allVehicles')
+      await runAction(() => saveDefaultCurrency(services, currency, otherVehicles));
+    if (scope === 'newVehicles') await saveSettings({ currency });
   }
 
   return (
@@ -77,7 +103,7 @@ export function UnitPreferences(): ReactNode {
         color="parking"
         options={currencyOptions}
         value={settings.currency}
-        onChange={(currency) => saveSettings({ currency })}
+        onChange={changeCurrency}
       />
     </ListGroup>
   );

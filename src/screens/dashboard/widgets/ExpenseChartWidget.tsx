@@ -34,6 +34,7 @@ function ExpenseChartCard({ vehicle, monthTotals }: WidgetProps & { monthTotals:
         {total ? (
           <SpendingChart
             summary={summarizeSpending(monthTotals, total.currency, 'sixMonths', today)}
+            vehicle={vehicle}
             height={132}
           />
         ) : (
@@ -60,7 +61,7 @@ export function ExpenseChartWidget({ vehicle }: WidgetProps): ReactNode {
     ),
   );
   return (
-    <WidgetQueryView query={query} placeholderHeight={216}>
+    <WidgetQueryView query={query} placeholderHeight={244}>
       {(monthTotals) => <ExpenseChartCard vehicle={vehicle} monthTotals={monthTotals} />}
     </WidgetQueryView>
   );

@@ -52,7 +52,7 @@ it('includes other vehicles only after All vehicles is selected', async () => {
 
 it('offers to clear a search that matches nothing', async () => {
   await pressButton('Search');
-  await fillField('Search notes', 'ferry');
+  await fillField('Search expenses', 'ferry');
 
   await pressButton('Clear filters');
 
@@ -89,7 +89,7 @@ it('defaults the currency to that of the vehicle selected in the form', async ()
 it.each(['12.00 EUR', '40.00 CHF'])('charts %s on its own in the summary', async (total) => {
   await pressControl('radio', 'Summary');
 
-  await pressControl('radio', total);
+  await selectOption('Currency', total);
 
   expect(screen.getByRole('img', { name: new RegExp(`December: ${total}`) })).toBeOnTheScreen();
 });

@@ -27,11 +27,26 @@ it('gives a new vehicle the default currency that was found by search', async ()
   await pressButton(/^Default currency,/);
   await fillField('Search', 'zloty');
   await pressControl('radio', 'PLN');
+  await pressButton('New vehicles only');
 
   await pressButton(/^Vehicles,/);
   await pressButton('Add vehicle');
 
   expect(screen.getByRole('button', { name: 'Currency, PLN' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['Use for this vehicle', 'PLN'],
+  ['New vehicles only', 'EUR'],
+])('after a new default currency, %s leaves the vehicle with %s', async (choice, currency) => {
+  await pressButton(/^Default currency,/);
+  await fillField('Search', 'PLN');
+  await pressControl('radio', 'PLN');
+
+  await pressButton(choice);
+
+  expect(await readTable(services, 'vehicles')).toMatchObject([{ currency }]);
+  expect(screen.getByRole('button', { name: 'Default currency, PLN' })).toBeOnTheScreen();
 });
 
 it('applies the light theme at once', async () => {
