@@ -4,6 +4,7 @@ import { addDrivingHistory } from './addDrivingHistory';
 import { addPluginHybrid } from './addPluginHybrid';
 import { addVehicleHistory } from './addVehicleHistory';
 import { addDemoDocuments } from './demoDocuments';
+import { addDemoRecurringExpenses } from './demoRecurringExpenses';
 import { EXTREME_PROFILES } from './extremeProfiles';
 import { TYPICAL_PROFILES } from './typicalProfiles';
 
@@ -20,6 +21,7 @@ export async function loadDataset(services: Services, datasetName: DatasetName):
 
   const activeVehicleId = vehicles[0]?.id ?? null;
   if (activeVehicleId) await addDemoDocuments(services, activeVehicleId, datasetName);
+  if (vehicles[0]) await addDemoRecurringExpenses(services, vehicles[0], datasetName);
   await addDrivingHistory(services, activeVehicleId, datasetName);
   await services.database.write((sql) =>
     updateSettings(sql, {

@@ -39,7 +39,7 @@ function foldText(text: string): string {
       .normalize('NFC')
       .toLowerCase(),
   ];
-  return characters.map((character) => EQUIVALENTS[character] ?? LIGATURES[character] ?? character).join('');
+  return characters.map((character) => EQUIVALENTS[character] ?? character).join('');
 }
 
 /** Maps each folded character to the characters that fold to it. */
