@@ -1,6 +1,7 @@
 import { test, type Page } from '@playwright/test';
-import { fillField, getControl, openApp, openTab, tapButton, tapRadio } from '../support/app';
+import { fillField, getControl, openApp, openTab, runDevAction, tapButton, tapRadio } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { createPageJpeg } from '../support/photos';
 
 async function openVehicle(page: Page, dataset: 'typical' | 'extreme', nickname: string) {
   await openApp(page, dataset);
@@ -21,6 +22,7 @@ async function captureStatistics(page: Page, name: string) {
 test('the form of a plug-in hybrid', async ({ page }) => {
   await openVehicle(page, 'extreme', 'Commuter');
   await tapButton(page, 'Add fuel');
+  await getControl(page, 'textbox', 'Amount').waitFor();
   await captureScreen(page, 'fuel-form-empty');
   await fillField(page, 'Amount', '64.71');
   await fillField(page, 'Volume', '38.52');
@@ -66,4 +68,28 @@ test('a tank of petrol', async ({ page }) => {
   await tapButton(page, 'Save expense');
   await getControl(page, 'tab', 'Expenses').waitFor();
   await captureStatistics(page, 'fuel-one-fuel');
+});
+
+test('scanned receipts', async ({ page }) => {
+  async function scanReceipt(devAction: string) {
+    await runDevAction(page, devAction);
+    await tapButton(page, 'Add fuel');
+    await tapButton(page, 'Scan receipt');
+    const buffer = await createPageJpeg(page, 400);
+    const fileChooser = page.waitForEvent('filechooser');
+    await tapButton(page, 'Choose photo');
+    await (await fileChooser).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+  }
+
+  await openApp(page, 'typical');
+  await scanReceipt('Read a fuel receipt');
+  await page.getByText(/adds up$/).waitFor();
+  await captureScreen(page, 'fuel-form-scanned');
+  await tapButton(page, 'Save expense');
+  await scanReceipt('Read a workshop invoice');
+  await getControl(page, 'button', 'Keep as expense').waitFor();
+  await captureScreen(page, 'fuel-invoice-dialog');
+  await tapButton(page, 'Log service');
+  await getControl(page, 'textbox', 'Workshop').waitFor();
+  await captureScreen(page, 'fuel-invoice-service');
 });

@@ -1,4 +1,3 @@
-import { FUEL_TYPE_LABELS } from '../../domain/fuel/fuelType';
 import { formatVehicleModel, isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
 import { assignVehicle, type ImportAnswers, type Question } from '../importAnswers';
 import { quoteCell } from '../rows/importRow';
@@ -12,7 +11,7 @@ export function findConflict({ target, contradictsHistory, fillGroups }: Vehicle
   if (contradictsHistory) return `odometer readings that don’t fit those of ${target.nickname}.`;
   const fillCount = fillGroups.reduce((count, group) => count + group.fillCount, 0);
   if (countForeignFills(fillGroups, target.fuelType) <= fillCount / 2) return undefined;
-  return `another fuel than ${target.nickname}, which is set to ${FUEL_TYPE_LABELS[target.fuelType]}.`;
+  return `another fuel than ${target.nickname} uses.`;
 }
 
 export function createVehicleQuestion(

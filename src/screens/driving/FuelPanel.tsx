@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { getCurrencyFractionDigits } from '../../domain/common/money';
@@ -11,6 +11,7 @@ import { getCategoryAppearance } from '../expenses/categoryAppearance';
 import { useFuelLabels } from '../fuel/useFuelLabels';
 import { AmountDisplay } from './AmountDisplay';
 import { DrivingButton } from './DrivingButton';
+import { DrivingLayoutContext } from './drivingLayout';
 import { DrivingMessage } from './DrivingMessage';
 import { Keypad } from './Keypad';
 import { TaskLayout } from './TaskLayout';
@@ -30,6 +31,7 @@ function VehicleFuelPanel({ vehicle, onClose }: { vehicle: Vehicle; onClose: () 
     undoEntry,
   } = useFuelEntry(vehicle);
   const { formatEnergyType } = useFuelLabels();
+  const { isLandscape } = use(DrivingLayoutContext);
   const energyTypes = listEnergyTypes(vehicle);
   const nextEnergyType = energyTypes[energyTypes.indexOf(energyType) + 1] ?? getMainEnergyType(vehicle);
   const hasChoice = energyTypes.length > 1;
@@ -55,8 +57,8 @@ function VehicleFuelPanel({ vehicle, onClose }: { vehicle: Vehicle; onClose: () 
     <AmountDisplay caption={caption} error={error} amountText={amountText} currency={vehicle.currency} />
   );
   const displayWithSwitch = (
-    <View style={styles.summary}>
-      <View style={styles.display}>{display}</View>
+    <View style={[styles.summary, !isLandscape && styles.portraitSummary]}>
+      <View style={!isLandscape && styles.portraitDisplay}>{display}</View>
       <DrivingButton
         accessibilityLabel={`Switch to ${formatEnergyType(nextEnergyType)}`}
         onPress={() => selectEnergyType(nextEnergyType)}
@@ -90,6 +92,7 @@ export function FuelPanel({ vehicle, onClose }: { vehicle: Vehicle | null; onClo
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-  display: { flex: 1 },
+  summary: { gap: SPACING.small },
+  portraitSummary: { flexDirection: 'row', alignItems: 'center' },
+  portraitDisplay: { flex: 1 },
 });

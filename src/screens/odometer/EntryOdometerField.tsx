@@ -4,6 +4,7 @@ import type { FieldBinding } from '../../components/form/fieldBinding';
 import { TextField } from '../../components/form/TextField';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrowLayout } from '../../theme/useScaledWidth';
 
 /** The optional reading of an expense or a service record. */
 export function EntryOdometerField<Input extends FieldValues, Output>({
@@ -11,13 +12,15 @@ export function EntryOdometerField<Input extends FieldValues, Output>({
   ...binding
 }: FieldBinding<Input, Output, string> & { vehicle: Vehicle }): ReactNode {
   const { formatNumber } = useFormatter();
+  const isNarrow = useIsNarrowLayout();
+  const lastReading = odometer === null ? undefined : `Last ${formatNumber(odometer)}`;
   return (
     <TextField
       {...binding}
       label="Odometer"
-      placeholder="Optional"
+      placeholder={lastReading && !isNarrow ? lastReading : 'Optional'}
       suffix={odometerUnit}
-      hint={odometer === null ? undefined : `Last reading ${formatNumber(odometer)}`}
+      hint={isNarrow ? lastReading : undefined}
       inputMode="numeric"
       selectTextOnFocus
     />

@@ -6,8 +6,9 @@ import { CheckIndicator } from '../../components/CheckRow';
 import { Columns } from '../../components/Columns';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Touchable } from '../../components/Touchable';
+import type { Region } from '../../domain/common/region';
 import { joinLabels } from '../../domain/common/text';
-import { FUEL_TYPE_LABELS } from '../../domain/fuel/fuelType';
+import { getFuelTypeLabel } from '../../domain/fuel/fuelLabels';
 import { BODY_TYPE_LABELS } from '../../domain/vehicles/vehicle';
 import {
   copyFields,
@@ -15,6 +16,7 @@ import {
   type DecodedFields,
   type DecodeProposal,
 } from '../../domain/vin/decodedFields';
+import { useServices } from '../../hooks/useRuntime';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 
@@ -39,8 +41,8 @@ const FIELD_LABELS: Record<DecodedFieldName, string> = {
   bodyType: 'Body type',
 };
 
-function formatValue(fields: DecodedFields, name: DecodedFieldName): string {
-  if (name === 'fuelType') return FUEL_TYPE_LABELS[fields.fuelType];
+function formatValue(fields: DecodedFields, name: DecodedFieldName, region: Region): string {
+  if (name === 'fuelType') return getFuelTypeLabel(fields.fuelType, region);
   if (name === 'bodyType') return BODY_TYPE_LABELS[fields.bodyType];
   return fields[name] || 'Leave blank';
 }
@@ -69,6 +71,7 @@ function ValueOption({ source, value, isChecked, onPress }: ValueOptionProps): R
 /** Shows the owner's value beside the decoded one for each conflict, with the decoded one selected. */
 export function DecodeConflictSheet({ proposal, onApply, onClose }: DecodeConflictSheetProps): ReactNode {
   const { currentFields, knownFields, proposedFields, conflictNames } = proposal;
+  const { region } = useServices();
   const styles = useStyles();
   const [isKept, setIsKept] = useState<Partial<Record<DecodedFieldName, boolean>>>({});
 
@@ -91,13 +94,13 @@ export function DecodeConflictSheet({ proposal, onApply, onClose }: DecodeConfli
           <Columns hasEqualHeights>
             <ValueOption
               source="You entered"
-              value={formatValue(currentFields, name)}
+              value={formatValue(currentFields, name, region)}
               isChecked={isKept[name] === true}
               onPress={() => setIsKept({ ...isKept, [name]: true })}
             />
             <ValueOption
               source={knownFields[name] === undefined ? 'Not in VIN' : 'From VIN'}
-              value={formatValue(proposedFields, name)}
+              value={formatValue(proposedFields, name, region)}
               isChecked={!isKept[name]}
               onPress={() => setIsKept({ ...isKept, [name]: false })}
             />

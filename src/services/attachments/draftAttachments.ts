@@ -44,6 +44,17 @@ export async function createDraftAttachment(
   return attachment;
 }
 
+/** Returns a new draft with the content of the draft `attachment`, for a form that continues another form's input. */
+export async function copyDraftAttachment(
+  { fileStore, generateId }: Adapters,
+  attachment: Attachment,
+): Promise<Attachment> {
+  const id = generateId();
+  const copy = { ...attachment, id, filePath: attachment.filePath.replace(attachment.id, id) };
+  await fileStore.copyFile(getAttachmentUri(fileStore, attachment), getAttachmentUri(fileStore, copy));
+  return copy;
+}
+
 /** Ignores stored attachments. A failure is only logged, because the next launch empties the draft directory. */
 export async function deleteDraftAttachments(
   { fileStore, system }: Adapters,

@@ -13,9 +13,9 @@ import { checkProduct } from '../../../domain/fuel/fillFigures';
 import { getEnergyUnit } from '../../../domain/fuel/fuelUnit';
 import { useQuery } from '../../../hooks/useQuery';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
+import { useScanHint } from '../../receipts/useScanHint';
 import { CurrencyButton } from './CurrencyButton';
 import type { ExpenseEditor } from './useExpenseForm';
-import { useReceiptHint } from './useExpenseScan';
 
 interface AmountFieldProps {
   editor: ExpenseEditor;
@@ -97,7 +97,7 @@ export function AmountField({ editor, scannedFields, autoFocus, onScan }: Amount
     updateFigures,
   } = editor;
   const [category, isFree] = useWatch({ control, name: ['category', 'isFree'] });
-  const hint = useReceiptHint(control, scannedFields, 'amount');
+  const hint = useScanHint(control, scannedFields, 'amount');
 
   if (category === 'fuel' && isFree) {
     return (

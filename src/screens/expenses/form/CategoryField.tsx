@@ -4,12 +4,13 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../../../domain/expenses/expense';
 import { getStoredUnit } from '../../../domain/fuel/fuelUnit';
+import { useIsNarrowLayout } from '../../../theme/useScaledWidth';
 import { getCategoryAppearance } from '../categoryAppearance';
 import type { ExpenseEditor } from './useExpenseForm';
 
 const COMMON_CATEGORIES: ExpenseCategory[] = ['fuel', 'service'];
 
-/** Three categories as chips, one of which is the selected one, and all of them in a sheet. */
+/** The common categories and the selected one as chips, and all categories in a sheet. */
 export function CategoryField({ editor: { form, vehicle } }: { editor: ExpenseEditor }): ReactNode {
   const { field } = useController({ control: form.control, name: 'category' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -17,9 +18,11 @@ export function CategoryField({ editor: { form, vehicle } }: { editor: ExpenseEd
     value,
     ...getCategoryAppearance(value, getStoredUnit(vehicle)),
   }));
+  // On a narrow screen a third chip would push More out of view.
+  const defaultThirdCategory = useIsNarrowLayout() ? null : 'parking';
   const chipCategories = [
     ...COMMON_CATEGORIES,
-    COMMON_CATEGORIES.includes(field.value) ? 'parking' : field.value,
+    COMMON_CATEGORIES.includes(field.value) ? defaultThirdCategory : field.value,
   ];
   const selection = { label: 'Category', value: field.value, onChange: field.onChange };
   return (

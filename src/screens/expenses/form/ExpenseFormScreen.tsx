@@ -16,6 +16,7 @@ import { FormLoader } from '../../common/FormLoader';
 import { FormScreen } from '../../common/FormScreen';
 import { EntryOdometerField } from '../../odometer/EntryOdometerField';
 import { ReceiptScanBanner } from '../../receipts/ReceiptScanBanner';
+import { useScanHint } from '../../receipts/useScanHint';
 import { RepeatField } from '../../recurring/RepeatField';
 import { AmountField } from './AmountField';
 import { CategoryField } from './CategoryField';
@@ -24,7 +25,7 @@ import { FigureFields } from './FigureFields';
 import { FillOptions } from './FillOptions';
 import { useExpenseActions } from './useExpenseActions';
 import { useExpenseForm, type ExpenseFormData } from './useExpenseForm';
-import { useExpenseScan, useReceiptHint } from './useExpenseScan';
+import { useExpenseScan } from './useExpenseScan';
 import { VehicleField } from './VehicleField';
 
 interface ExpenseFormProps {
@@ -41,7 +42,7 @@ function ExpenseForm({ data, initialCategory, startsScan }: ExpenseFormProps): R
   const { control } = form;
   const { submitExpense, confirmAndDeleteExpense } = useExpenseActions(editor);
   const { scan, scannedFields } = useExpenseScan(editor, startsScan);
-  const dateHint = useReceiptHint(control, scannedFields, 'date');
+  const dateHint = useScanHint(control, scannedFields, 'date');
   const isFuel = useWatch({ control, name: 'category' }) === 'fuel';
 
   const detailFields = (

@@ -5,8 +5,8 @@ import { TextField } from '../../../components/form/TextField';
 import type { ReceiptFields } from '../../../domain/expenses/receiptFields';
 import { getEnergyUnit } from '../../../domain/fuel/fuelUnit';
 import { getFuelTerms } from '../../fuel/fuelTerms';
+import { useScanHint } from '../../receipts/useScanHint';
 import type { ExpenseEditor } from './useExpenseForm';
-import { useReceiptHint } from './useExpenseScan';
 
 interface FigureFieldsProps {
   editor: ExpenseEditor;
@@ -21,8 +21,8 @@ export function FigureFields({ editor, scannedFields }: FigureFieldsProps): Reac
     updateFigures,
   } = editor;
   const [energyType, currency, isFree] = useWatch({ control, name: ['energyType', 'currency', 'isFree'] });
-  const quantityHint = useReceiptHint(control, scannedFields, 'quantity');
-  const priceHint = useReceiptHint(control, scannedFields, 'unitPrice');
+  const quantityHint = useScanHint(control, scannedFields, 'quantity');
+  const priceHint = useScanHint(control, scannedFields, 'unitPrice');
   const { symbol } = getEnergyUnit(energyType, context.volumeUnit);
   return (
     <Columns>

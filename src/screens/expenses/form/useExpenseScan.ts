@@ -4,7 +4,8 @@ import { applyReceipt, type ReceiptFields } from '../../../domain/expenses/recei
 import type { ScannedReceipt } from '../../../services/receipts/readReceipt';
 import { useAttachments } from '../../attachments/useAttachments';
 import { useReceiptScan, type ReceiptScan } from '../../receipts/useReceiptScan';
-import type { ExpenseControl, ExpenseEditor } from './useExpenseForm';
+import type { ExpenseEditor } from './useExpenseForm';
+import { useServiceFormOffer } from './useServiceFormOffer';
 
 interface ExpenseScan {
   scan: ReceiptScan;
@@ -12,10 +13,11 @@ interface ExpenseScan {
   scannedFields: ReceiptFields;
 }
 
-/** Fills the form from a scanned receipt. */
+/** Fills the form from a scanned receipt, and offers Log service for a workshop invoice. */
 export function useExpenseScan(editor: ExpenseEditor, startsScan: boolean): ExpenseScan {
   const { form, context, initialFields, vehicle, storedExpense, setFields } = editor;
   const attachmentEditor = useAttachments(form);
+  const offerServiceForm = useServiceFormOffer(editor);
   const currency = useWatch({ control: form.control, name: 'currency' });
   const [scannedFields, setScannedFields] = useState<ReceiptFields>({});
 
@@ -29,17 +31,9 @@ export function useExpenseScan(editor: ExpenseEditor, startsScan: boolean): Expe
     );
     setFields(result.fields);
     setScannedFields({ ...scannedFields, ...result.scannedFields });
+    if (result.scannedFields.category === 'service') void offerServiceForm(fields);
   }
 
   const scan = useReceiptScan(attachmentEditor, { currency, startsScan, onRead: fillFields });
   return { scan, scannedFields };
-}
-
-/** Returns the hint that marks the field `name` for as long as it holds the scanned value. */
-export function useReceiptHint(
-  control: ExpenseControl,
-  scannedFields: ReceiptFields,
-  name: keyof ReceiptFields,
-): string | undefined {
-  return useWatch({ control, name }) === scannedFields[name] ? 'From the receipt' : undefined;
 }

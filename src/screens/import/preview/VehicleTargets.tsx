@@ -5,12 +5,12 @@ import type { Option } from '../../../components/option';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SelectRow } from '../../../components/SelectRow';
 import { joinDetails } from '../../../domain/common/text';
-import { FUEL_TYPE_LABELS } from '../../../domain/fuel/fuelType';
 import { formatVehicleModel, isUnarchived } from '../../../domain/vehicles/vehicle';
 import { useAppState } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { assignVehicle } from '../../../importer/importAnswers';
 import { NEW_VEHICLE_CHOICE } from '../../../importer/plan/vehicleQuestion';
+import { useFuelLabels } from '../../fuel/useFuelLabels';
 import type { CorrectionProps } from './correctionProps';
 
 const NEW_VEHICLE_OPTION: Option<string> = {
@@ -19,6 +19,7 @@ const NEW_VEHICLE_OPTION: Option<string> = {
 };
 
 export function VehicleTargets({ preview: { plans, answers }, onChange }: CorrectionProps): ReactNode {
+  const { formatFuelType } = useFuelLabels();
   const { formatDistance } = useFormatter();
   const vehicleOptions = useAppState(({ vehicles }) => vehicles).map((vehicle) => ({
     value: vehicle.id,
@@ -44,7 +45,7 @@ export function VehicleTargets({ preview: { plans, answers }, onChange }: Correc
             value={'id' in target ? target.id : NEW_VEHICLE_OPTION.value}
             onChange={(value) => selectTarget(sourceName, value)}
           />
-          {!('id' in target) && <DetailRow label="Fuel type" value={FUEL_TYPE_LABELS[target.fuelType]} />}
+          {!('id' in target) && <DetailRow label="Fuel type" value={formatFuelType(target.fuelType)} />}
           {odometer !== null && (
             <DetailRow
               label={odometer === target.odometer ? 'Odometer stays at' : 'Odometer becomes'}

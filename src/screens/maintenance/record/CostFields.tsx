@@ -17,7 +17,7 @@ import { findRecordCategory, listSelectableCategories } from '../../../domain/ma
 import { useQuery } from '../../../hooks/useQuery';
 import { useCurrencyOptions } from '../../common/useCurrencyOptions';
 import { getCategoryAppearance } from '../../expenses/categoryAppearance';
-import { useScanHint } from './useInvoiceScan';
+import { useScanHint } from '../../receipts/useScanHint';
 import { useSelectedJobs, type RecordEditor } from './useRecordForm';
 
 interface CostFieldsProps {
@@ -37,7 +37,7 @@ function TotalField({ editor, scannedFields }: CostFieldsProps): ReactNode {
       name="cost"
       label="Total cost"
       placeholder="Optional"
-      hint={useScanHint(editor, scannedFields, 'cost')}
+      hint={useScanHint(editor.form.control, scannedFields, 'cost')}
       inputMode="decimal"
       suffix={
         <MenuButton

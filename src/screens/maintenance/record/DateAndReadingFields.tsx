@@ -12,7 +12,7 @@ import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import { DateField } from '../../common/DateField';
-import { useScanHint } from './useInvoiceScan';
+import { useScanHint } from '../../receipts/useScanHint';
 import type { RecordEditor } from './useRecordForm';
 
 /** Clears a prefilled reading that the owner has not edited, once the form has a date to which it does not apply. */
@@ -39,7 +39,7 @@ export function DateAndReadingFields({
   const { control } = form;
   const today = useToday();
   const { formatDistance, formatNumber, formatNumberInput } = useFormatter();
-  const dateHint = useScanHint(editor, scannedFields, 'date');
+  const dateHint = useScanHint(editor.form.control, scannedFields, 'date');
   const odometerText = useWatch({ control, name: 'odometer' });
   const hasDistanceRepeat = useWatch({
     control,

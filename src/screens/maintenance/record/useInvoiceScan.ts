@@ -48,12 +48,3 @@ export function useInvoiceScan({ form, data, initialVisit }: RecordEditor): Invo
   const scan = useReceiptScan(attachmentEditor, { currency, onRead: applyInvoice });
   return { scan, scannedFields, suggestedIds };
 }
-
-/** Returns the hint of the field `name` for as long as it holds the scanned value. */
-export function useScanHint(
-  { form }: RecordEditor,
-  scannedFields: ScannedFields,
-  name: keyof ScannedFields,
-): string | undefined {
-  return useWatch({ control: form.control, name }) === scannedFields[name] ? 'From the receipt' : undefined;
-}

@@ -55,3 +55,15 @@ it('finishes a scan after the app was ended behind the camera', async () => {
   expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('44500');
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('64.71');
 });
+
+it('continues a workshop invoice in Log service, with its photo and the typed reading', async () => {
+  await fillField('Odometer', '43900');
+  await scanText(WORKSHOP_INVOICE);
+
+  await pressButton('Log service');
+  await pressButton(/^Save/);
+
+  const [record] = await readTable(services, 'serviceRecords');
+  expect(record).toMatchObject({ date: '2027-01-06', odometer: 43_900 });
+  expect(await readTable(services, 'attachments')).toMatchObject([{ serviceRecordId: record.id }]);
+});
