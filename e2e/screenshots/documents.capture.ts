@@ -57,6 +57,7 @@ test('document pages', async ({ page }) => {
   await tapButton(page, 'Show');
   await captureScreen(page, 'document-show');
   await tapButton(page, 'Stop showing');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await openTab(page, 'PDF');
   await captureScreen(page, 'document-viewer-pdf');
   await tapButton(page, 'Edit document');

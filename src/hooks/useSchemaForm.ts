@@ -12,12 +12,10 @@ function isSameJson(first: unknown, second: unknown): boolean {
 /**
  * Returns a form whose fields hold `Input` and whose submit handler receives `schema`'s output.
  * When `storedValues` change, the fields that the user has not edited follow them.
- * `unsavedValues` replace the stored values and count as changes.
  */
 export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   storedValues: NoInfer<Input>,
-  unsavedValues?: NoInfer<Input>,
 ): UseFormReturn<Input, unknown, Output> {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
@@ -38,10 +36,6 @@ export function useSchemaForm<Input extends FieldValues, Output>(
       { ...KEEP_VALIDATION_STATE, keepDefaultValues: true },
     );
   }, [form, storedValues]);
-
-  useEffect(() => {
-    if (unsavedValues) form.reset(unsavedValues, { keepDefaultValues: true });
-  }, [form, unsavedValues]);
 
   return form;
 }

@@ -43,6 +43,13 @@ function useQuickActions(): QuickAction[] {
       openScreen: () => navigation.navigate('ExpenseForm', { vehicleId: vehicle.id, category: 'other' }),
     },
     {
+      label: 'Scan receipt',
+      icon: 'receipt',
+      color: 'accentText',
+      tab: 'Expenses',
+      openScreen: () => navigation.navigate('ExpenseForm', { vehicleId: vehicle.id, startsScan: true }),
+    },
+    {
       label: 'Odometer reading',
       icon: 'road',
       color: 'textMuted',
@@ -56,7 +63,7 @@ function useQuickActions(): QuickAction[] {
       openScreen: () => navigation.navigate('ReminderForm', { vehicleId: vehicle.id }),
     },
     {
-      label: 'Service record',
+      label: 'Log service',
       icon: 'wrench',
       color: 'service',
       tab: 'Maintenance',

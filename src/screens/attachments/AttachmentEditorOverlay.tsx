@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
 import { IconButton } from '../../components/IconButton';
 import { Overlay } from '../../components/overlay/Overlay';
 import { Screen } from '../../components/Screen';
@@ -40,7 +41,7 @@ export function AttachmentEditorOverlay({
       <Screen
         header={
           <View style={styles.header}>
-            <IconButton icon="expand" accessibilityLabel="Show" onPress={() => setIsShowing(true)} />
+            <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={onClose} />
             <AppText
               role="heading"
               variant="subheading"
@@ -65,7 +66,10 @@ export function AttachmentEditorOverlay({
               onIndexChange={setIndex}
               onEmpty={onClose}
             />
-            <Button label="Done" onPress={onClose} />
+            <Columns>
+              <Button label="Show" icon="expand" variant="secondary" onPress={() => setIsShowing(true)} />
+              <Button label="Done" onPress={onClose} />
+            </Columns>
           </>
         }
         isScrollable={false}

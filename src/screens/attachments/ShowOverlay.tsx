@@ -1,11 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Overlay } from '../../components/overlay/Overlay';
 import { Screen } from '../../components/Screen';
 import { SystemBars } from '../../components/SystemBars';
-import { useAppState } from '../../hooks/useAppState';
-import { useServices } from '../../hooks/useRuntime';
+import { useFullScreenDisplay } from '../../hooks/useFullScreenDisplay';
 import { SPACING } from '../../theme/metrics';
 import { ThemeContext } from '../../theme/theme';
 import { AttachmentViewer, type AttachmentViewerProps } from './AttachmentViewer';
@@ -15,28 +14,21 @@ export function ShowOverlay({
   onClose,
   ...viewerProps
 }: AttachmentViewerProps & { onClose: () => void }): ReactNode {
-  const { display, system } = useServices();
-  const themePreference = useAppState(({ settings }) => settings.theme);
+  const setFullScreen = useFullScreenDisplay();
 
   useEffect(() => {
-    function setShowing(isShowing: boolean): void {
-      Promise.all([display.setKeptAwake(isShowing), display.setRotationAllowed(isShowing)]).catch(
-        system.logError,
-      );
-      // The iOS status bar follows the color scheme, and this overlay is black in every theme.
-      if (Platform.OS === 'ios') display.setColorScheme(isShowing ? 'dark' : themePreference);
-    }
-
-    setShowing(true);
-    return () => setShowing(false);
-  }, [display, system, themePreference]);
+    setFullScreen(true);
+    return () => setFullScreen(false);
+  }, [setFullScreen]);
 
   return (
     <Overlay accessibilityLabel={`Showing ${viewerProps.title}`} onClose={onClose}>
       <ThemeContext value="driving">
         <SystemBars />
         <Screen isScrollable={false}>
-          <AttachmentViewer {...viewerProps} />
+          <View style={styles.viewer}>
+            <AttachmentViewer {...viewerProps} />
+          </View>
           <View style={styles.closeButton}>
             <IconButton icon="times" accessibilityLabel="Stop showing" onPress={onClose} />
           </View>
@@ -47,5 +39,6 @@ export function ShowOverlay({
 }
 
 const styles = StyleSheet.create({
+  viewer: { flex: 1, paddingBottom: SPACING.medium },
   closeButton: { position: 'absolute', top: SPACING.medium, left: SPACING.large },
 });

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { formatPageCount, type Attachment } from '../../domain/attachments/attachment';
-import { joinDetails } from '../../domain/common/text';
+import type { Attachment } from '../../domain/attachments/attachment';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { AttachmentPreview } from '../attachments/AttachmentPreview';
 import { useAttachmentSource } from '../attachments/useAttachmentSource';
 
-const ASPECT_RATIO = 0.84;
+// That of an A4 page, so that the first page of a PDF fills the tile.
+const ASPECT_RATIO = Math.SQRT1_2;
 
 interface PageTileProps {
   attachment: Attachment;
@@ -22,8 +22,7 @@ interface PageTileProps {
 export function PageTile({ attachment, label, height, onOpen, onRemove }: PageTileProps): ReactNode {
   const styles = useStyles();
   const source = useAttachmentSource(attachment);
-  const badgeText =
-    attachment.mediaType === 'pdf' ? joinDetails(['PDF', formatPageCount([attachment])]) : undefined;
+  const badgeText = attachment.mediaType === 'pdf' ? 'PDF' : undefined;
   return (
     <View style={[styles.tile, { height, width: height * ASPECT_RATIO }]}>
       <Touchable accessibilityLabel={label} onPress={onOpen} style={styles.preview}>

@@ -75,7 +75,7 @@ it.each([
   ['Fuel', 'Amount', 'Odometer'],
   ['Fuel', 'Odometer', 'Amount'],
   ['Reminder', 'Title', 'Notes'],
-  ['Service record', 'Total cost', 'Notes'],
+  ['Log service', 'Total cost', 'Notes'],
 ])('in the %s form, typing in %s does not render %s again', async (actionLabel, typedLabel, otherLabel) => {
   await pressButton('Quick add');
   await pressButton(actionLabel);
