@@ -9,7 +9,7 @@ test('keeps a dragged and a hidden widget after a restart', async ({ page }) => 
   await tapButton(page, 'Edit widgets');
 
   await getControl(page, 'switch', 'Odometer').tap();
-  await dragElement(getControl(page, 'button', 'Reorder Month expenses'), { x: 0, y: -80 });
+  await dragElement(getControl(page, 'button', 'Reorder Month expenses'), { x: 0, y: -150 });
   await tapButton(page, 'Save');
   await expect(page.getByText('Dashboard saved')).toBeVisible();
   await page.reload();

@@ -20,7 +20,8 @@ test('imports a spreadsheet on a fresh install, shares it, and finds nothing new
   await expect(getControl(page, 'button', '=Coast trip')).toContainText('54.00');
 
   await openTab(page, 'Dashboard');
-  await tapButton(page, 'Odometer');
+  await tapButton(page, 'Vehicle details');
+  await tapButton(page, 'Vehicle options');
   const download = page.waitForEvent('download');
   await tapButton(page, 'Share history as CSV');
   const sharedContent = await readFile(await (await download).path());

@@ -7,6 +7,7 @@ test('finds a vehicle, its expense and its reminder after a restart', async ({ p
   await tapButton(page, 'Add your first vehicle');
   await fillField(page, 'Nickname', 'Daily');
   await tapButton(page, 'Save vehicle');
+  await tapButton(page, 'Dismiss setup');
   await tapButton(page, 'Add fuel');
   await fillField(page, 'Amount', '40,50');
   await tapButton(page, 'Save expense');

@@ -1,6 +1,7 @@
 import { FakeDevice } from '../dev/fakes/FakeDevice';
 import { upsertReminder } from '../src/db/maintenance/reminderRepository';
 import { updateSettings } from '../src/db/settings/settingsRepository';
+import { getVehicle } from '../src/db/vehicles/vehicleRepository';
 import type { Expense } from '../src/domain/expenses/expense';
 import type { Reminder } from '../src/domain/maintenance/reminder';
 import type { ServiceJob, ServiceVisit } from '../src/domain/maintenance/serviceRecord';
@@ -10,7 +11,7 @@ import { saveExpense } from '../src/services/expenses/expenseService';
 import { saveServiceRecord } from '../src/services/maintenance/serviceRecordService';
 import type { Services } from '../src/services/services';
 import { startServices } from '../src/services/startServices';
-import { addVehicle } from '../src/services/vehicles/vehicleService';
+import { addVehicle, dismissVehicleSetup } from '../src/services/vehicles/vehicleService';
 import { buildExpense, buildRecord, buildReminder, buildVehicle } from './builders';
 
 /** Services whose adapters are the fakes of one `FakeDevice`. */
@@ -33,9 +34,11 @@ export function seedSettings({ database }: Services, changes: Partial<Settings>)
   return database.write((sql) => updateSettings(sql, changes));
 }
 
-/** The vehicle becomes the active one. */
-export function seedVehicle(services: Services, overrides: Partial<Vehicle> = {}) {
-  return addVehicle(services, buildVehicle(overrides));
+/** The vehicle becomes the active one, and its setup card is dismissed. */
+export async function seedVehicle(services: Services, overrides: Partial<Vehicle> = {}) {
+  const { id } = await addVehicle(services, buildVehicle(overrides));
+  await dismissVehicleSetup(services, id);
+  return services.database.read((sql) => getVehicle(sql, id));
 }
 
 export function seedExpense(services: Services, vehicle: Vehicle, overrides: Partial<Expense> = {}) {

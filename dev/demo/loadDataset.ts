@@ -2,6 +2,7 @@ import { updateSettings } from '../../src/db/settings/settingsRepository';
 import type { Services } from '../../src/services/services';
 import { addDrivingHistory } from './addDrivingHistory';
 import { addPluginHybrid } from './addPluginHybrid';
+import { addVehicleDetails } from './addVehicleDetails';
 import { addVehicleHistory } from './addVehicleHistory';
 import { addDemoDocuments } from './demoDocuments';
 import { addDemoRecurringExpenses } from './demoRecurringExpenses';
@@ -18,6 +19,7 @@ export async function loadDataset(services: Services, datasetName: DatasetName):
   }
 
   if (datasetName === 'extreme') await addPluginHybrid(services);
+  await addVehicleDetails(services, vehicles, datasetName);
 
   const activeVehicleId = vehicles[0]?.id ?? null;
   if (activeVehicleId) await addDemoDocuments(services, activeVehicleId, datasetName);

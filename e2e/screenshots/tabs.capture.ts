@@ -26,7 +26,6 @@ for (const dataset of ['typical', 'extreme'] as const) {
 
 test('tabs of a fresh install', async ({ page }) => {
   await openApp(page);
-  await captureScreen(page, 'onboarding');
   await tapButton(page, 'Skip');
   for (const tabName of ['Maintenance', 'Expenses', 'Dashboard']) {
     await openTab(page, tabName);

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getSettings } from '../db/settings/settingsRepository';
-import { listVehicles } from '../db/vehicles/vehicleRepository';
+import { getVehiclePhotoPaths, listVehicles } from '../db/vehicles/vehicleRepository';
 import { toCalendarDate, type CalendarDate } from '../domain/common/calendarDate';
 import type { Settings } from '../domain/settings/settings';
 import type { Vehicle } from '../domain/vehicles/vehicle';
@@ -12,6 +12,8 @@ export interface AppState {
   settings: Settings;
   /** Includes archived vehicles. */
   vehicles: Vehicle[];
+  /** By vehicle id. */
+  vehiclePhotoPaths: Record<string, string>;
   today: CalendarDate;
 }
 
@@ -21,6 +23,7 @@ function loadAppState({ clock, database }: Services): Promise<AppState> {
   return database.read(async (sql) => ({
     settings: await getSettings(sql),
     vehicles: await listVehicles(sql),
+    vehiclePhotoPaths: await getVehiclePhotoPaths(sql),
     today: toCalendarDate(clock.getNow()),
   }));
 }

@@ -14,7 +14,7 @@ import {
 } from './listPictures';
 import { OdometerPicture } from './OdometerPicture';
 import { PICTURE_SIZE } from './pictureParts';
-import { VehiclePicture, VinPicture } from './vehiclePictures';
+import { NoVehiclePicture, VinPicture } from './vehiclePictures';
 
 const PICTURES = {
   chat: ChatPicture,
@@ -28,7 +28,7 @@ const PICTURES = {
   reminders: RemindersPicture,
   serviceHistory: ServiceHistoryPicture,
   spending: SpendingPicture,
-  vehicle: VehiclePicture,
+  vehicle: NoVehiclePicture,
   vin: VinPicture,
   widgets: WidgetsPicture,
 };

@@ -5,7 +5,7 @@ import { Icon } from '../Icon';
 import { VehicleDrawing } from '../VehicleDrawing';
 import { MiniCard, PICTURE_SIZE, pictureStyles, TitleLine } from './pictureParts';
 
-export function VehiclePicture(): ReactNode {
+export function NoVehiclePicture(): ReactNode {
   return <VehicleDrawing bodyType="suv" color="amber" width={PICTURE_SIZE.width} />;
 }
 

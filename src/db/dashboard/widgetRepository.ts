@@ -1,13 +1,13 @@
-import { appendMissingWidgets, type Widget } from '../../domain/dashboard/widgets';
+import { completeWidgetLayout, type StoredWidget, type Widget } from '../../domain/dashboard/widgets';
 import type { SqlReader, SqlWriter } from '../database';
 import { insertRows, type StoredRow } from '../rows';
 
 /** Returns every widget type, in display order. */
 export async function listWidgets(sql: SqlReader): Promise<Widget[]> {
-  const rows = await sql.selectRows<StoredRow<Widget>>(
+  const rows = await sql.selectRows<StoredRow<StoredWidget>>(
     'SELECT type, isVisible FROM dashboardWidgets ORDER BY position',
   );
-  return appendMissingWidgets(rows.map(({ type, isVisible }) => ({ type, isVisible: Boolean(isVisible) })));
+  return completeWidgetLayout(rows.map(({ type, isVisible }) => ({ type, isVisible: Boolean(isVisible) })));
 }
 
 export async function replaceWidgets(

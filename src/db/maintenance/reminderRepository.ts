@@ -50,6 +50,13 @@ export async function listDueStatusesByVehicle(
   );
 }
 
+/** Returns the reminders of every vehicle that are not done. */
+export async function listOpenReminders(sql: SqlReader): Promise<Reminder[]> {
+  return (await sql.selectRows<StoredRow<Reminder>>('SELECT * FROM reminders WHERE NOT isDone')).map(
+    toReminder,
+  );
+}
+
 export async function hasOpenReminder(sql: SqlReader): Promise<boolean> {
   return Boolean(await selectValue(sql, 'SELECT EXISTS (SELECT 1 FROM reminders WHERE NOT isDone)'));
 }

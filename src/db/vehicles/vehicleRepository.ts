@@ -14,8 +14,20 @@ export function listVehicles(sql: SqlReader): Promise<Vehicle[]> {
   return sql.selectRows('SELECT * FROM vehicles ORDER BY createdAt, rowid');
 }
 
+/** Returns the file path of each vehicle's photo, by vehicle id. */
+export async function getVehiclePhotoPaths(sql: SqlReader): Promise<Record<string, string>> {
+  const rows = await sql.selectRows<{ vehicleId: string; filePath: string }>(
+    'SELECT vehicleId, filePath FROM attachments WHERE vehicleId IN (SELECT id FROM vehicles)',
+  );
+  return Object.fromEntries(rows.map(({ vehicleId, filePath }) => [vehicleId, filePath]));
+}
+
+export function findVehicle(sql: SqlReader, vehicleId: string): Promise<Vehicle | null> {
+  return selectRow(sql, 'SELECT * FROM vehicles WHERE id = ?', [vehicleId]);
+}
+
 export async function getVehicle(sql: SqlReader, vehicleId: string): Promise<Vehicle> {
-  const vehicle = await selectRow<Vehicle>(sql, 'SELECT * FROM vehicles WHERE id = ?', [vehicleId]);
+  const vehicle = await findVehicle(sql, vehicleId);
   if (!vehicle) throw new Error(`No vehicle has id ${vehicleId}`);
   return vehicle;
 }

@@ -31,7 +31,7 @@ export function createDocumentSchema(vehicleId: string | null): z.ZodType<Docume
 export function toDocumentFields({
   attachments = [],
   type,
-  title = '',
+  title = getDefaultTitle(type ?? null),
   expiryDate = null,
   vehicleId,
 }: Partial<DocumentDetails>): DocumentFields {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { attachmentsSchema } from '../attachments/attachment';
 import {
   allowBlank,
   createNameSchema,
@@ -57,4 +58,16 @@ export function createVehicleSchema(currentYear: number): z.ZodType<VehicleDetai
     plate: allowBlank(createTextSchema(MAX_PLATE_LENGTH)),
     odometer: allowBlank(odometerSchema),
   });
+}
+
+/** `attachments` holds the vehicle's photo, if it has one. */
+const photoSchema = z.object({ attachments: attachmentsSchema });
+
+export type VehicleFormFields = VehicleFields & z.infer<typeof photoSchema>;
+export type VehicleFormValues = VehicleDetails & z.infer<typeof photoSchema>;
+
+export function createVehicleFormSchema(
+  currentYear: number,
+): z.ZodType<VehicleFormValues, VehicleFormFields> {
+  return createVehicleSchema(currentYear).and(photoSchema);
 }

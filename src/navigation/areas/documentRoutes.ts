@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../../domain/common/calendarDate';
+import type { DocumentType } from '../../domain/documents/document';
 import { DocumentFormScreen } from '../../screens/documents/DocumentFormScreen';
 import { DocumentViewerScreen } from '../../screens/documents/DocumentViewerScreen';
 import type { ScreenDefinitions } from '../routes';
@@ -9,6 +10,8 @@ export type DocumentParams = {
     /** Omitted when no vehicle exists, which leaves only documents that belong to all vehicles. */
     vehicleId?: string;
     documentId?: string;
+    /** The preselected type of a new document. */
+    type?: DocumentType;
     /** The suggested expiry date of a renewal. */
     renewalDate?: CalendarDate;
     /** An attachment whose file is missing. The form opens without it. */

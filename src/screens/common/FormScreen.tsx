@@ -22,6 +22,8 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   onSubmit: (values: Output) => Promise<FormOutcome>;
   /** Adds a delete button to the header. */
   onDelete?: () => Promise<FormOutcome>;
+  /** An `IconButton` for the header of a form without `onDelete`. */
+  headerAction?: ReactNode;
   /** Returns the message for a failure whose cause is known, otherwise null. */
   describeFailure?: (error: unknown) => string | null;
   isScrollable?: boolean;
@@ -38,6 +40,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   submitLabel,
   onSubmit,
   onDelete,
+  headerAction,
   describeFailure,
   isScrollable,
   children,
@@ -81,7 +84,7 @@ export function FormScreen<Input extends FieldValues, Output>({
 
   return (
     <Screen
-      header={<StackHeader title={title} subtitle={subtitle} isModal action={deleteButton} />}
+      header={<StackHeader title={title} subtitle={subtitle} isModal action={deleteButton ?? headerAction} />}
       footer={
         <>
           {failure && <Banner {...failure} icon="exclamation-circle" color="danger" />}

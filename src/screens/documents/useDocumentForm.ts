@@ -29,6 +29,7 @@ interface DocumentFormState {
 export function useDocumentForm({
   vehicle,
   document,
+  type,
   renewalDate,
   missingAttachmentId,
 }: DocumentFormProps): DocumentFormState {
@@ -37,6 +38,7 @@ export function useDocumentForm({
   const form = useSchemaForm(
     createDocumentSchema(vehicle?.id ?? null),
     toDocumentFields({
+      type,
       ...document,
       expiryDate: renewalDate ?? document?.expiryDate,
       attachments: document?.attachments.filter(({ id }) => id !== missingAttachmentId),

@@ -117,7 +117,7 @@ export function ExpenseList(props: ExpenseListProps): ReactNode {
         isEmpty ? (
           <ScreenScrollView>
             {hasRecurringExpenses && <RecurringExpensesLink vehicleId={vehicleId} />}
-            <NoExpensesState picture="expenses" />
+            <NoExpensesState picture="expenses" vehicle={vehicle} />
           </ScreenScrollView>
         ) : (
           <>

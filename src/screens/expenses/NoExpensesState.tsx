@@ -1,11 +1,19 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import { useAppNavigation } from '../../navigation/routes';
 
-export function NoExpensesState({ picture }: { picture: 'expenses' | 'spending' }): ReactNode {
+interface NoExpensesStateProps {
+  picture: 'expenses' | 'spending';
+  /** The vehicle of a new expense. Null stands for the active vehicle. */
+  vehicle: Vehicle | null;
+}
+
+export function NoExpensesState({ picture, vehicle: selectedVehicle }: NoExpensesStateProps): ReactNode {
   const navigation = useAppNavigation();
-  const vehicle = useActiveVehicle();
+  const activeVehicle = useActiveVehicle();
+  const vehicle = selectedVehicle ?? activeVehicle;
   return (
     <EmptyState
       picture={picture}

@@ -130,7 +130,7 @@ export function SpendingReport({ vehicle, period, onPeriodChange }: SpendingRepo
         spending ? (
           <SpendingCards vehicle={vehicle} spending={spending} onPeriodChange={onPeriodChange} />
         ) : (
-          <NoExpensesState picture="spending" />
+          <NoExpensesState picture="spending" vehicle={vehicle} />
         )
       }
     </QueryView>

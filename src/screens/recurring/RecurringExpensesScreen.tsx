@@ -82,7 +82,7 @@ export function RecurringExpensesScreen({ navigation, route }: ScreenProps<'Recu
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
   const query = useQuery(useCallback((sql) => listRecurringExpenses(sql, vehicleId), [vehicleId]));
 
-  const formVehicle = vehicle ?? activeVehicle;
+  const formVehicle = vehicleId ? vehicle : activeVehicle;
   const addAction = formVehicle
     ? {
         label: 'Add recurring expense',

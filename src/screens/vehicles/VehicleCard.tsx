@@ -4,63 +4,91 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { RadialFill } from '../../components/GradientFill';
+import { LicensePlate } from '../../components/LicensePlate';
 import { Tag, TagRow, type TagProps } from '../../components/Tag';
-import { VehicleDrawing } from '../../components/VehicleDrawing';
+import { Touchable } from '../../components/Touchable';
+import { joinLabels } from '../../domain/common/text';
 import { VEHICLE_PAINTS } from '../../domain/vehicles/drawing/paints';
-import { formatVehicleModel, type Vehicle } from '../../domain/vehicles/vehicle';
+import { formatVehicleModel, isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../theme/useScaledWidth';
-import { useFuelLabels } from '../fuel/useFuelLabels';
+import { listDueTags, type DueCounts } from './useDueCounts';
+import { VehiclePicture } from './VehiclePicture';
 
 interface VehicleCardProps {
   vehicle: Vehicle;
   isActive: boolean;
-  reminderTag?: TagProps;
+  /** Undefined for an archived vehicle, and while the counts load. */
+  dueCounts: DueCounts | undefined;
+  onPress: () => void;
 }
 
-export function VehicleCard({ vehicle, isActive, reminderTag }: VehicleCardProps): ReactNode {
-  const { formatFuelType } = useFuelLabels();
-  const { formatNumber } = useFormatter();
-  const isSingleColumn = useIsSingleColumnLayout();
-  const illustrationWidth = useIsNarrowLayout() ? 116 : 160;
+function listStatusTags(vehicle: Vehicle, dueCounts: DueCounts | undefined): TagProps[] {
+  if (!isUnarchived(vehicle)) return [{ label: 'Archived', color: 'textMuted' }];
+  const dueTags = listDueTags(dueCounts);
+  return dueCounts && dueTags.length === 0 ? [{ label: 'No reminders yet', color: 'textMuted' }] : dueTags;
+}
+
+export function VehicleCard({ vehicle, isActive, dueCounts, onPress }: VehicleCardProps): ReactNode {
+  const { formatNumber, formatOdometer } = useFormatter();
+  const isStacked = useIsSingleColumnLayout();
+  const pictureWidth = useIsNarrowLayout() && !isStacked ? 132 : 192;
+  const modelText = formatVehicleModel(vehicle);
+  const tags = listStatusTags(vehicle, dueCounts);
+  const label = joinLabels([
+    vehicle.nickname,
+    modelText,
+    formatOdometer(vehicle),
+    isActive && 'Active',
+    vehicle.plate,
+    ...tags.map((tag) => tag.label),
+  ]);
+
   return (
-    <Card isHighlighted={isActive}>
-      <View style={styles.backdrop}>
-        <RadialFill color={VEHICLE_PAINTS[vehicle.color].base} />
-      </View>
-      <View style={!isSingleColumn && styles.row}>
-        <AppText variant="heading" numberOfLines={2} style={!isSingleColumn && styles.details}>
-          {vehicle.nickname}
-        </AppText>
-        {isActive && <Tag label="Active" color="accentText" />}
-        {vehicle.archivedAt !== null && <Tag label="Archived" color="textMuted" />}
-      </View>
-      <View style={[styles.row, styles.body]}>
-        <View style={styles.details}>
-          <AppText variant="caption" numberOfLines={2}>
-            {formatVehicleModel(vehicle)}
-          </AppText>
-          {vehicle.odometer !== null && (
-            <Figure value={formatNumber(vehicle.odometer)} unit={vehicle.odometerUnit} />
-          )}
+    <Touchable accessibilityLabel={label} onPress={onPress}>
+      <Card isHighlighted={isActive}>
+        <View style={styles.glow}>
+          <RadialFill color={VEHICLE_PAINTS[vehicle.color].base} />
         </View>
-        {!isSingleColumn && (
-          <VehicleDrawing bodyType={vehicle.bodyType} color={vehicle.color} width={illustrationWidth} />
-        )}
-      </View>
-      <TagRow>
-        <Tag label={formatFuelType(vehicle.fuelType)} color="textMuted" />
-        {vehicle.plate !== null && <Tag label={vehicle.plate} color="textMuted" />}
-        {reminderTag && <Tag {...reminderTag} />}
-      </TagRow>
-    </Card>
+        <View style={[styles.body, isStacked ? styles.stack : styles.row]}>
+          <View style={!isStacked && styles.details}>
+            <AppText variant="heading" numberOfLines={2}>
+              {vehicle.nickname}
+            </AppText>
+            {modelText ? (
+              <AppText variant="caption" numberOfLines={2} style={styles.model}>
+                {modelText}
+              </AppText>
+            ) : null}
+            {vehicle.odometer !== null && (
+              <Figure value={formatNumber(vehicle.odometer)} unit={vehicle.odometerUnit} maxFontSize={24} />
+            )}
+          </View>
+          <VehiclePicture vehicle={vehicle} width={pictureWidth} />
+        </View>
+        <TagRow>
+          {vehicle.plate !== null && <LicensePlate plate={vehicle.plate} />}
+          {tags.map((tag) => (
+            <Tag key={tag.label} {...tag} />
+          ))}
+          {isActive && (
+            <View style={styles.activeTag}>
+              <Tag label="Active" color="accentText" icon="check" />
+            </View>
+          )}
+        </TagRow>
+      </Card>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', top: '-45%', bottom: '-55%', left: '30%', right: '-25%' },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.small },
-  body: { marginBottom: SPACING.medium },
-  details: { flex: 1, gap: SPACING.medium },
+  glow: { position: 'absolute', top: '-45%', bottom: '-55%', left: '20%', right: '-30%' },
+  body: { gap: SPACING.tiny, marginBottom: SPACING.small },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  stack: { flexDirection: 'column-reverse' },
+  details: { flex: 1 },
+  model: { marginBottom: SPACING.small },
+  activeTag: { marginLeft: 'auto' },
 });

@@ -3,12 +3,13 @@ import { CheckRow } from '../../components/CheckRow';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
-import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { formatVehicleModel } from '../../domain/vehicles/vehicle';
 import { useActiveVehicle, useUnarchivedVehicles } from '../../hooks/useAppState';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { useAppNavigation } from '../../navigation/routes';
-import { useReminderTags } from './useReminderTags';
+import { useIsNarrowLayout } from '../../theme/useScaledWidth';
+import { listDueTags, useDueCounts } from './useDueCounts';
+import { VehiclePicture } from './VehiclePicture';
 
 export interface AllVehiclesOption {
   isSelected: boolean;
@@ -24,8 +25,9 @@ export function VehicleSwitcherSheet({ allVehiclesOption, onClose }: VehicleSwit
   const navigation = useAppNavigation();
   const vehicles = useUnarchivedVehicles();
   const activeVehicle = useActiveVehicle();
-  const reminderTags = useReminderTags();
+  const dueCounts = useDueCounts(activeVehicle?.id);
   const saveSettings = useSaveSettings();
+  const pictureWidth = useIsNarrowLayout() ? 64 : 96;
 
   async function selectVehicle(activeVehicleId: string): Promise<void> {
     onClose();
@@ -52,8 +54,8 @@ export function VehicleSwitcherSheet({ allVehiclesOption, onClose }: VehicleSwit
             role="radio"
             title={vehicle.nickname}
             caption={formatVehicleModel(vehicle)}
-            tag={reminderTags.get(vehicle.id)}
-            leading={<VehicleDrawing bodyType="sedan" color={vehicle.color} width={64} />}
+            tag={listDueTags(dueCounts[vehicle.id])[0]}
+            leading={<VehiclePicture vehicle={vehicle} width={pictureWidth} />}
             isChecked={vehicle.id === activeVehicle?.id && !allVehiclesOption?.isSelected}
             onPress={() => selectVehicle(vehicle.id)}
           />

@@ -6,48 +6,35 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
-import { Touchable } from '../../components/Touchable';
-import { joinLabels } from '../../domain/common/text';
-import { formatVehicleModel, isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
+import { isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useActiveVehicle, useAppState } from '../../hooks/useAppState';
-import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/routes';
 import { NoVehicleState } from '../common/NoVehicleState';
 import { StackHeader } from '../common/StackHeader';
 import { useDeleteVehicle } from './useDeleteVehicle';
-import { useReminderTags } from './useReminderTags';
+import { useDueCounts } from './useDueCounts';
 import { VehicleCard } from './VehicleCard';
 
 export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactNode {
   const vehicles = useAppState((state) => state.vehicles);
   const activeVehicle = useActiveVehicle();
-  const reminderTags = useReminderTags();
-  const { formatOdometer } = useFormatter();
+  const dueCounts = useDueCounts(activeVehicle?.id);
   const confirmAndDeleteVehicle = useDeleteVehicle();
   const archivedVehicles = vehicles.filter((vehicle) => !isUnarchived(vehicle));
 
   function renderVehicle(vehicle: Vehicle): ReactNode {
-    const isActive = vehicle.id === activeVehicle?.id;
-    const reminderTag = reminderTags.get(vehicle.id);
-    const odometerText = formatOdometer(vehicle);
     return (
       <SwipeToDelete
         key={vehicle.id}
         itemName={vehicle.nickname}
         onDelete={() => confirmAndDeleteVehicle(vehicle)}
       >
-        <Touchable
-          accessibilityLabel={joinLabels([
-            vehicle.nickname,
-            formatVehicleModel(vehicle),
-            odometerText,
-            isActive && 'Active',
-            reminderTag?.label,
-          ])}
+        <VehicleCard
+          vehicle={vehicle}
+          isActive={vehicle.id === activeVehicle?.id}
+          dueCounts={dueCounts[vehicle.id]}
           onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
-        >
-          <VehicleCard vehicle={vehicle} isActive={isActive} reminderTag={reminderTag} />
-        </Touchable>
+        />
       </SwipeToDelete>
     );
   }

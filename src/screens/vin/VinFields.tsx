@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -7,12 +7,12 @@ import { Columns } from '../../components/Columns';
 import { TextField } from '../../components/form/TextField';
 import { Touchable } from '../../components/Touchable';
 import { joinDetails, joinLabels } from '../../domain/common/text';
-import type { VehicleDetails, VehicleFields } from '../../domain/vehicles/vehicleForm';
 import { selectModelYear, type VinDecode } from '../../domain/vin/decodeVin';
 import { findVinError, normalizeVin } from '../../domain/vin/vinFormat';
 import { useAppNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { useFormDraft } from '../common/useFormDraft';
+import type { VehicleForm } from '../vehicles/form/useVehicleForm';
 import { DecodeConflictSheet } from './DecodeConflictSheet';
 import { DuplicateVinWarning } from './DuplicateVinWarning';
 import { SET_VALUE_OPTIONS, useAppliedDecode } from './useAppliedDecode';
@@ -24,7 +24,7 @@ import { VinSummaryCard } from './VinSummaryCard';
 interface VinFieldsProps {
   /** Null for a new vehicle. */
   vehicleId: string | null;
-  form: UseFormReturn<VehicleFields, unknown, VehicleDetails>;
+  form: VehicleForm;
   /** The latest decode, made here or on the Decode VIN screen. */
   decode: VinDecode | null;
   onDecode: (decode: VinDecode) => void;
@@ -87,7 +87,7 @@ export function VinFields({ vehicleId, form, decode, onDecode }: VinFieldsProps)
         control={control}
         name="vin"
         label="VIN"
-        placeholder="Optional"
+        placeholder="Optional. Fills in the rest."
         suffix={formatCharacterCount(input)}
       />
       <DuplicateVinWarning vin={normalizeVin(input)} vehicleId={vehicleId} />

@@ -1,6 +1,4 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import type { VehicleDetails, VehicleFields } from '../../domain/vehicles/vehicleForm';
 import {
   DECODED_FIELD_NAMES,
   proposeDecode,
@@ -9,6 +7,7 @@ import {
 } from '../../domain/vin/decodedFields';
 import type { VinDecode } from '../../domain/vin/decodeVin';
 import { useAppState } from '../../hooks/useAppState';
+import type { VehicleForm } from '../vehicles/form/useVehicleForm';
 import { useVinDecoder } from './useVinDecoder';
 
 interface AppliedDecode {
@@ -25,7 +24,7 @@ export const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
  * entered, it sets only the VIN and returns a `pendingProposal`.
  */
 export function useAppliedDecode(
-  { getValues, setValue }: UseFormReturn<VehicleFields, unknown, VehicleDetails>,
+  { getValues, setValue }: VehicleForm,
   decode: VinDecode | null,
   vehicleId: string | null,
 ): AppliedDecode {

@@ -1,17 +1,10 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { z } from 'zod';
-import { attachmentsSchema, PICK_PURPOSES } from '../../domain/attachments/attachment';
+import type { z } from 'zod';
 import { DRAFT_DIRECTORY } from '../../domain/common/storedFiles';
 import type { Adapters } from '../../platform/adapters';
+import { formDraftSchema } from './formDraftSchema';
 
 const DRAFT_FILE_PATH = `${DRAFT_DIRECTORY}/draft.json`;
-
-const formDraftSchema = z.object({
-  routeName: z.string(),
-  routeParams: z.looseObject({}),
-  fields: z.looseObject({ attachments: attachmentsSchema.optional() }),
-  purpose: z.enum(PICK_PURPOSES),
-});
 
 /** The route and the unvalidated fields of a form that has opened a picker. */
 export type FormDraft = z.infer<typeof formDraftSchema>;

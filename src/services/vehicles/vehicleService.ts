@@ -4,6 +4,7 @@ import { changeVehicleHistory } from '../../db/history/changeVehicleHistory';
 import { scaleDistances } from '../../db/odometer/odometerRepository';
 import { stopRecurringExpenses } from '../../db/recurring/recurringExpenseRepository';
 import { updateSettings } from '../../db/settings/settingsRepository';
+import { replaceVehicleFacts } from '../../db/vehicles/vehicleFactRepository';
 import {
   deleteVehicleRow,
   getVehicle,
@@ -15,6 +16,7 @@ import type { Attachment } from '../../domain/attachments/attachment';
 import { MIN_DATE } from '../../domain/common/calendarDate';
 import { convertDistance, type DistanceUnit } from '../../domain/common/units';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
+import type { VehicleFact } from '../../domain/vehicles/vehicleFacts';
 import type { VehicleDetails } from '../../domain/vehicles/vehicleForm';
 import { deleteWithAttachments, writeWithAttachments } from '../attachments/attachmentService';
 import { writeCurrentReading } from '../odometer/odometerService';
@@ -92,6 +94,21 @@ export function convertAllVehicles({ database }: Services, distanceUnit: Distanc
     await updateSettings(sql, { distanceUnit });
     for (const vehicle of await listVehicles(sql)) await convertVehicleDistances(sql, vehicle, distanceUnit);
   });
+}
+
+/** Replaces the vehicle's "Good to know" list with `facts`, which are in display order. */
+export function saveVehicleFacts(
+  { database }: Services,
+  vehicleId: string,
+  facts: VehicleFact[],
+): Promise<void> {
+  return database.write((sql) => replaceVehicleFacts(sql, vehicleId, facts));
+}
+
+export function dismissVehicleSetup({ clock, database }: Services, vehicleId: string): Promise<void> {
+  return database.write((sql) =>
+    updateVehicle(sql, vehicleId, { setupDismissedAt: clock.getNow().toISOString() }),
+  );
 }
 
 /** Also stops the vehicle's recurring expenses, which stay stopped after `unarchiveVehicle`. */

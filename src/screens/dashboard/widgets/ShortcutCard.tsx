@@ -11,15 +11,23 @@ import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../../theme/useSc
 interface ShortcutCardProps extends IconAppearance {
   title: string;
   caption: string;
+  gradient?: 'blue';
   onPress: () => void;
 }
 
 /** A half-width card that opens a screen. */
-export function ShortcutCard({ icon, color, title, caption, onPress }: ShortcutCardProps): ReactNode {
+export function ShortcutCard({
+  icon,
+  color,
+  title,
+  caption,
+  gradient,
+  onPress,
+}: ShortcutCardProps): ReactNode {
   const isNarrow = useIsNarrowLayout();
   const isSingleColumn = useIsSingleColumnLayout();
   return (
-    <Card isPadded={false}>
+    <Card gradient={gradient} isPadded={false}>
       <Touchable
         accessibilityLabel={joinLabels([title, caption])}
         onPress={onPress}
@@ -27,8 +35,12 @@ export function ShortcutCard({ icon, color, title, caption, onPress }: ShortcutC
       >
         <IconBadge icon={icon} color={color} />
         <View style={styles.text}>
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="caption">{caption}</AppText>
+          <AppText variant="strong" color={gradient && 'onGradient'}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color={gradient && 'onGradientMuted'}>
+            {caption}
+          </AppText>
         </View>
       </Touchable>
     </Card>

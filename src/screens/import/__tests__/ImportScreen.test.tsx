@@ -206,7 +206,8 @@ it('undoes an import from the list of past imports', async () => {
 describe('Share history as CSV', () => {
   async function pressShareRow() {
     await launchApp(services);
-    await pressButton(/^Odometer/);
+    await pressButton('Vehicle details');
+    await pressButton('Vehicle options');
     await pressButton(/^Share history as CSV/);
   }
 

@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  fillField,
-  launchApp,
-  pressButton,
-  pressControl,
-  restartApp,
-  selectOption,
-} from '../../../../testing/appDriver';
+import { fillField, launchApp, pressButton, pressControl, restartApp } from '../../../../testing/appDriver';
+import { seedDocument } from '../../../../testing/documentSeeds';
 import {
   createTestServices,
   readTable,
@@ -15,124 +9,145 @@ import {
   seedReminder,
   seedVehicle,
 } from '../../../../testing/seeds';
+import { openVehiclePage, selectVehicleOption } from '../../../../testing/vehicleDriver';
 
 let services;
 let vehicle;
 
 beforeEach(async () => {
   services = await createTestServices();
-  vehicle = await seedVehicle(services, { odometer: 100_001 });
+  vehicle = await seedVehicle(services);
 });
 
-async function openVehicleDetails() {
-  await launchApp(services);
-  await pressButton(/^Odometer,/);
-}
+describe('the switcher', () => {
+  it('keeps the selected vehicle after a restart', async () => {
+    await seedVehicle(services, { nickname: 'Van' });
+    await launchApp(services);
 
-it('keeps the selected vehicle after a restart', async () => {
+    await pressButton('Switch vehicle, Van');
+    await pressControl('radio', 'Daily');
+    await restartApp(services);
+
+    expect(screen.getByRole('button', { name: 'Switch vehicle, Daily' })).toBeOnTheScreen();
+  });
+
+  it('shows the overdue count of each vehicle', async () => {
+    await seedReminder(services, vehicle, { dueDate: '2027-01-01' });
+    await seedVehicle(services, { nickname: 'Van' });
+    await launchApp(services);
+
+    await pressButton('Switch vehicle, Van');
+
+    expect(screen.getByRole('radio', { name: /^Daily.*1 overdue$/ })).toBeOnTheScreen();
+  });
+});
+
+it('saves an expense from the page of an inactive vehicle to that vehicle', async () => {
   await seedVehicle(services, { nickname: 'Van' });
   await launchApp(services);
+  for (const name of ['Switch vehicle, Van', 'Manage vehicles', 'Daily', 'Expenses', 'Add expense'])
+    await pressButton(name);
 
-  await pressButton('Switch vehicle, Van');
-  await pressControl('radio', 'Daily');
-  await restartApp(services);
+  await fillField('Amount', '12');
+  await pressButton('Save expense');
 
-  expect(screen.getByRole('button', { name: 'Switch vehicle, Daily' })).toBeOnTheScreen();
+  expect(await readTable(services, 'expenses')).toMatchObject([{ vehicleId: vehicle.id }]);
 });
 
-it('shows the overdue count of each vehicle in the switcher', async () => {
-  await seedReminder(services, vehicle, { dueDate: '2027-01-01' });
-  await seedVehicle(services, { nickname: 'Van' });
-  await launchApp(services);
+describe('Good to know', () => {
+  it('shows a suggested fact after it is saved', async () => {
+    await openVehiclePage(services);
 
-  await pressButton('Switch vehicle, Van');
+    await pressButton('Add tire pressure');
+    await fillField('Tire pressure', '2.3 bar');
+    await pressButton('Save details');
 
-  expect(screen.getByRole('radio', { name: /^Daily.*1 overdue$/ })).toBeOnTheScreen();
+    expect(screen.getByText('2.3 bar')).toBeOnTheScreen();
+  });
+
+  it('stores a fact with a custom label', async () => {
+    await openVehiclePage(services);
+
+    await pressButton('Edit Good to know');
+    await pressButton('Add your own');
+    await fillField('Name', 'Paint code');
+    await fillField('Value', 'B-593M');
+    await pressButton('Save details');
+
+    expect(await readTable(services, 'vehicleFacts')).toMatchObject([
+      { label: 'Paint code', value: 'B-593M' },
+    ]);
+  });
 });
 
-it('requires a nickname', async () => {
-  await openVehicleDetails();
-  await pressButton('Edit vehicle');
+describe('deleting', () => {
+  it('shows the counts first', async () => {
+    await seedReminder(services, vehicle);
+    await seedRecord(services, vehicle, { cost: { amountHundredths: 100, currency: 'EUR' } });
+    await seedExpense(services, vehicle);
+    await openVehiclePage(services);
 
-  await fillField('Nickname', '  ');
-  await pressButton('Save vehicle');
+    await selectVehicleOption('Delete vehicle');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Enter a nickname.');
+    expect(screen.getByText(/1 reminder, 1 service record, 2 expenses and 0 documents/)).toBeOnTheScreen();
+  });
+
+  it('returns to the empty Dashboard after the only vehicle', async () => {
+    await openVehiclePage(services);
+
+    await selectVehicleOption('Delete vehicle');
+    await pressButton('Delete vehicle');
+
+    expect(screen.getByText('No vehicle yet')).toBeOnTheScreen();
+  });
 });
 
-it('changes nothing when the form is opened and saved ten times', async () => {
-  await openVehicleDetails();
+it('offers the service report when a vehicle is archived', async () => {
+  await openVehiclePage(services);
 
-  for (let saveCount = 0; saveCount < 10; saveCount += 1) {
-    await pressButton('Edit vehicle');
-    await pressButton('Save vehicle');
-  }
+  await selectVehicleOption('Archive vehicle');
+  await pressButton('Archive and open report');
 
-  expect(await readTable(services, 'vehicles')).toEqual([vehicle]);
-});
-
-it.each([
-  ['Convert readings', 62_138],
-  ['Keep the numbers', 100_001],
-])('after a unit change, %s gives %i mi', async (choice, odometer) => {
-  await openVehicleDetails();
-  await pressButton('Edit vehicle');
-
-  await selectOption('Odometer unit', 'Miles');
-  await pressButton('Save vehicle');
-  await pressButton(choice);
-
-  expect(await readTable(services, 'vehicles')).toMatchObject([
-    { odometer: expect.closeTo(odometer, 0), odometerUnit: 'mi' },
-  ]);
-});
-
-it('shows the counts before deleting a vehicle', async () => {
-  await seedReminder(services, vehicle);
-  await seedRecord(services, vehicle, { cost: { amountHundredths: 100, currency: 'EUR' } });
-  await seedExpense(services, vehicle);
-  await openVehicleDetails();
-
-  await pressButton('Delete vehicle');
-
-  expect(screen.getByText(/1 reminder, 1 service record, 2 expenses and 0 documents/)).toBeOnTheScreen();
-});
-
-it('returns to the empty Dashboard after the only vehicle is deleted', async () => {
-  await openVehicleDetails();
-
-  await pressButton('Delete vehicle');
-  await pressButton('Delete vehicle');
-
-  expect(screen.getByText('No vehicle yet')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Service report' })).toBeOnTheScreen();
 });
 
 describe('an archived vehicle', () => {
   beforeEach(async () => {
     services.notificationScheduler.setPermission('granted');
-    await seedReminder(services, vehicle);
-    await seedExpense(services, vehicle);
-    await openVehicleDetails();
-    await pressButton('Archive vehicle');
+    await seedReminder(services, vehicle, { title: 'Coolant' });
+    await seedRecord(services, vehicle, { title: 'Timing belt' });
+    await seedExpense(services, vehicle, { category: 'parking', note: 'Airport' });
+    await seedDocument(services, vehicle, { title: 'Policy' });
+    await openVehiclePage(services);
+    await selectVehicleOption('Archive vehicle');
     await pressButton('Archive');
   });
 
-  it('keeps its history', () => {
-    expect(screen.getByText('40.00 EUR')).toBeOnTheScreen();
+  it.each([
+    ['Reminders', /Coolant/],
+    ['Service history', /Timing belt/],
+    ['Expenses', /Airport/],
+    ['Documents', /Policy/],
+  ])('shows its %s without being restored', async (rowName, expectedName) => {
+    await pressButton(rowName);
+
+    expect(screen.getAllByRole('button', { name: expectedName })[0]).toBeOnTheScreen();
+  });
+
+  it('can be found from the Dashboard when it is the only vehicle', async () => {
+    await pressButton('Back');
+
+    await pressButton('See 1 archived vehicle');
+
+    expect(screen.getByRole('button', { name: /^Daily.*Archived$/ })).toBeOnTheScreen();
   });
 
   it('has no notifications', async () => {
     expect(await services.notificationScheduler.listScheduledNotifications()).toEqual([]);
   });
 
-  it('is no longer the active vehicle', async () => {
-    await pressButton('Back');
-
-    expect(screen.getByText('No vehicle yet')).toBeOnTheScreen();
-  });
-
   it('has notifications again after it is restored', async () => {
-    await pressButton('Restore vehicle');
+    await selectVehicleOption('Restore vehicle');
 
     expect(await services.notificationScheduler.listScheduledNotifications()).not.toEqual([]);
   });

@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+import { launchApp } from '../../../../testing/appDriver';
+import { createTestServices, seedReminder, seedVehicle } from '../../../../testing/seeds';
+
+const mockLoadedModules: string[] = [];
+
+function mockTrackLoading(moduleName: string) {
+  mockLoadedModules.push(moduleName);
+  return jest.requireActual(moduleName);
+}
+
+jest.mock('zod', () => mockTrackLoading('zod'));
+jest.mock('react-hook-form', () => mockTrackLoading('react-hook-form'));
+jest.mock('../../../components/overlay/Sheet', () => mockTrackLoading('../../../components/overlay/Sheet'));
+jest.mock('../widgets/FuelEconomyWidget', () => mockTrackLoading('../widgets/FuelEconomyWidget'));
+
+it('shows the Dashboard without loading a schema, a form, a sheet or a hidden widget', async () => {
+  const services = await createTestServices();
+  await seedReminder(services, await seedVehicle(services));
+
+  await launchApp(services);
+
+  expect(screen.getByText('Next reminder')).toBeOnTheScreen();
+  expect(mockLoadedModules).toEqual([]);
+});
