@@ -1,15 +1,17 @@
 import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
 import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
+import FontAwesome5_Solid from '@react-native-vector-icons/fontawesome5/fonts/FontAwesome5_Solid.ttf';
 import { StyleSheet } from 'react-native';
 
-export const FONT_ASSETS = { Barlow_500Medium, Barlow_600SemiBold, Barlow_700Bold };
+export const FONT_ASSETS = { Barlow_500Medium, Barlow_600SemiBold, Barlow_700Bold, FontAwesome5_Solid };
 
 /** Each weight is its own family: on Android, `fontWeight` replaces a loaded font with the system font. */
 export const FONT_FAMILIES = {
   medium: 'Barlow_500Medium',
   semiBold: 'Barlow_600SemiBold',
   bold: 'Barlow_700Bold',
+  icons: 'FontAwesome5_Solid',
 };
 
 export const MAX_FONT_SCALE = 2;
