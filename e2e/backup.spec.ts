@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
-import { getControl, openApp, tapButton } from './support/app';
+import { getControl, openApp, openTab, runDevAction, tapButton, tapRadio } from './support/app';
 import { downloadArchive, pickArchive } from './support/archives';
 
 function readContent(archive: Uint8Array) {
@@ -31,4 +31,24 @@ test('an export brings back every record and photo after all data is deleted', a
   const restoredContent = readContent(await downloadArchive(page));
   expect(restoredContent).toEqual(readContent(archive));
   expect(restoredContent.files).not.toEqual([]);
+});
+
+test('a photo of a lost database can be added again after a later launch', async ({ page }) => {
+  await openApp(page, 'typical');
+  await runDevAction(page, 'Lose the database');
+  await expect(getControl(page, 'button', 'Skip')).toBeVisible();
+  await openApp(page);
+  await tapButton(page, 'Skip');
+  await openTab(page, 'Documents');
+  await tapButton(page, 'Review');
+
+  await getControl(page, 'button', /^Photo \d/)
+    .first()
+    .tap();
+  await tapButton(page, 'Add as a document');
+  await tapRadio(page, 'Insurance');
+  await tapButton(page, 'Save document');
+  await tapButton(page, 'Back');
+
+  await expect(getControl(page, 'button', 'Insurance').locator('img')).toBeVisible();
 });

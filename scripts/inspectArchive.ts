@@ -1,6 +1,7 @@
 // Restores an export in memory and prints each vehicle's figures as JSON. Usage: npx tsx scripts/inspectArchive.ts FILE
 import { readFileSync } from 'node:fs';
 import { FakeDevice } from '../dev/fakes/FakeDevice';
+import { createSilentMonitor } from '../src/importer/rowProgress';
 import { restoreArchive } from '../src/services/backup/restoreArchive';
 import { pickAndStageArchive } from '../src/services/backup/stageArchive';
 import { startServices } from '../src/services/startServices';
@@ -11,11 +12,9 @@ async function inspectArchive(filePath: string | undefined): Promise<void> {
   const device = new FakeDevice(new Date().toISOString());
   device.documentPicker.nextFile = { name: 'export.zip', bytes: readFileSync(filePath) };
   const services = await startServices(device);
-  const archive = await pickAndStageArchive(services, {
-    signal: new AbortController().signal,
-    onProgress: () => undefined,
-  });
-  if (archive) await restoreArchive(services, archive);
+  const monitor = createSilentMonitor();
+  const archive = await pickAndStageArchive(services, monitor);
+  if (archive) await restoreArchive(services, archive, monitor);
   console.log(JSON.stringify(await services.database.read(describeGarage), null, 2));
 }
 

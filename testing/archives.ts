@@ -1,7 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 import type { FakeDevice } from '../dev/fakes/FakeDevice';
-import { readSnapshot } from '../src/db/backup/snapshot';
+import { listTables } from '../src/db/backup/tables';
+import type { SqlReader } from '../src/db/database';
 import { upsertDocument } from '../src/db/documents/documentRepository';
 import type { Vehicle } from '../src/domain/vehicles/vehicle';
 import { exportArchive } from '../src/services/backup/exportArchive';
@@ -57,7 +58,7 @@ export function stageBytes(device: FakeDevice, bytes: Uint8Array, monitor = UNUS
 
 export async function restoreBytes(services: TestServices, bytes: Uint8Array) {
   const archive = await stageBytes(services, bytes);
-  if (archive) await restoreArchive(services, archive);
+  if (archive) await restoreArchive(services, archive, UNUSED_MONITOR);
 }
 
 export async function exportBytes(services: TestServices) {
@@ -88,6 +89,14 @@ export async function createServicesWithPhoto() {
   const services = await createTestServices();
   await seedPhoto(services, await seedVehicle(services), 'photos/old.jpg', strToU8('old photo'));
   return services;
+}
+
+/** Returns the rows of every table, by table name. */
+export async function readSnapshot(sql: SqlReader) {
+  const snapshot: Record<string, Record<string, unknown>[]> = {};
+  for (const { tableName } of await listTables(sql))
+    snapshot[tableName] = await sql.selectRows(`SELECT * FROM ${tableName} ORDER BY rowid`);
+  return snapshot;
 }
 
 /** Returns every row, and every file of the sandbox by URI. */

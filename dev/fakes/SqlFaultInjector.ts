@@ -3,12 +3,14 @@ import type { SqlConnection } from '../../src/platform/sqlConnection';
 /** Wraps real connections so that chosen statements fail. */
 export class SqlFaultInjector {
   private shouldFail: (statement: string) => boolean = () => false;
+  private reason = '';
 
   constructor(private readonly openRealConnection: () => Promise<SqlConnection>) {}
 
   /** Fails each statement for which `predicate` returns true. ROLLBACK always succeeds. */
-  failWhen(predicate: (statement: string) => boolean): void {
+  failWhen(predicate: (statement: string) => boolean, reason = 'Injected failure'): void {
     this.shouldFail = predicate;
+    this.reason = reason;
   }
 
   failWrites(): void {
@@ -21,6 +23,11 @@ export class SqlFaultInjector {
 
   failOpening(): void {
     this.failWhen((statement) => statement === 'PRAGMA user_version');
+  }
+
+  /** Fails each statement that names `tableName` with SQLite's error for a damaged file. */
+  damageTable(tableName: string): void {
+    this.failWhen((statement) => statement.includes(tableName), 'database disk image is malformed');
   }
 
   clearFault(): void {
@@ -40,7 +47,7 @@ export class SqlFaultInjector {
 
   private checkStatement(statement: string): string {
     if (statement !== 'ROLLBACK' && this.shouldFail(statement))
-      throw new Error(`Injected failure of: ${statement}`);
+      throw new Error(`${this.reason} of: ${statement}`);
     return statement;
   }
 }

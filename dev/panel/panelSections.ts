@@ -1,4 +1,7 @@
+import { deleteAllRows } from '../../src/db/backup/tables';
+import { createSilentMonitor } from '../../src/importer/rowProgress';
 import type { Adapters } from '../../src/platform/adapters';
+import type { Services } from '../../src/services/services';
 import { loadDataset } from '../demo/loadDataset';
 import type { FakeClock } from '../fakes/FakeClock';
 import type { FakeNotificationScheduler } from '../fakes/FakeNotificationScheduler';
@@ -18,6 +21,11 @@ export interface PanelSection {
   actions: PanelAction[];
 }
 
+/** The next launch finds files and no settings, as it does after the database file was lost. */
+function deleteRowsOnly({ database }: Services): Promise<void> {
+  return database.write((sql) => deleteAllRows(sql, createSilentMonitor()));
+}
+
 export function createDataSection(adapters: Adapters): PanelSection {
   return {
     title: 'Data',
@@ -30,6 +38,11 @@ export function createDataSection(adapters: Adapters): PanelSection {
       {
         label: 'Load extreme values',
         runAction: () => runWithServices(adapters, (services) => loadDataset(services, 'extreme')),
+        restartsApp: true,
+      },
+      {
+        label: 'Lose the database',
+        runAction: () => runWithServices(adapters, deleteRowsOnly),
         restartsApp: true,
       },
       { label: 'Restart app', restartsApp: true },
@@ -55,6 +68,8 @@ export function createDatabaseSection(sqlFaults: SqlFaultInjector): PanelSection
       { label: 'Fail writes', runAction: () => sqlFaults.failWrites() },
       { label: 'Fail reads', runAction: () => sqlFaults.failReads() },
       { label: 'Fail to open', runAction: () => sqlFaults.failOpening(), restartsApp: true },
+      { label: 'Damage expenses', runAction: () => sqlFaults.damageTable('expenses') },
+      { label: 'Damage settings', runAction: () => sqlFaults.damageTable('settings'), restartsApp: true },
       { label: 'Stop failing', runAction: () => sqlFaults.clearFault() },
     ],
   };

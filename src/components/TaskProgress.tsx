@@ -13,14 +13,15 @@ interface TaskProgressProps {
   title: string;
   /** From 0 to 1. */
   fraction: number;
-  onCancel: () => void;
+  /** Omitted for a task that cannot be cancelled. */
+  onCancel?: () => void;
 }
 
 export function TaskProgress({ icon, title, fraction, onCancel }: TaskProgressProps): ReactNode {
   const percent = Math.floor(fraction * 100);
   useAnnouncement(title);
   return (
-    <Screen footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}>
+    <Screen footer={onCancel && <Button label="Cancel" variant="secondary" onPress={onCancel} />}>
       <IllustratedMessage
         illustration={
           <ArcGauge fraction={fraction} color="accent" width={156}>

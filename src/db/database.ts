@@ -1,5 +1,6 @@
 import { createTaskQueue } from '../lib/taskQueue';
 import type { SqlConnection } from '../platform/sqlConnection';
+import { isDamageError } from './databaseDamage';
 
 export type SqlReader = Pick<SqlConnection, 'selectRows'>;
 export type SqlWriter = Pick<SqlConnection, 'selectRows' | 'runStatement'>;
@@ -18,6 +19,12 @@ export interface Database {
   subscribeToWrites: (listener: () => void) => () => void;
   /** Truncates the write-ahead log, which retains deleted content despite `secure_delete`. */
   purgeDeletedContent: () => Promise<void>;
+  /** Returns true once a read or a write has found the database file damaged, and until the file is replaced. */
+  isDamaged: () => boolean;
+  /** Calls `listener` when the result of `isDamaged` may have changed. Returns the function that unsubscribes. */
+  subscribeToDamage: (listener: () => void) => () => void;
+  /** Closes the connection for the duration of `replaceFiles`. Reads and writes wait until it is open again. */
+  reopen: (replaceFiles: () => Promise<void>, openConnection: () => Promise<SqlConnection>) => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -37,25 +44,60 @@ export async function runTransaction<Result>(
   }
 }
 
-export function createDatabase(connection: SqlConnection): Database {
+function addListener(listeners: Set<() => void>, listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function createDatabase(initialConnection: SqlConnection): Database {
   const enqueueTask = createTaskQueue();
-  const listeners = new Set<() => void>();
+  const writeListeners = new Set<() => void>();
+  const damageListeners = new Set<() => void>();
+  let connection = initialConnection;
   let writeCount = 0;
+  let isDamaged = false;
+
+  function publishWrite(): void {
+    writeCount += 1;
+    writeListeners.forEach((listener) => listener());
+  }
+
+  function setDamaged(value: boolean): void {
+    isDamaged = value;
+    damageListeners.forEach((listener) => listener());
+  }
+
+  function recordFailure(error: unknown): never {
+    if (isDamageError(error)) setDamaged(true);
+    throw error;
+  }
 
   return {
-    read: (query) => enqueueTask(() => query(connection)),
+    read: (query) => enqueueTask(() => query(connection)).catch(recordFailure),
     write: async (operation) => {
-      const result = await enqueueTask(() => runTransaction(connection, () => operation(connection)));
-      writeCount += 1;
-      listeners.forEach((listener) => listener());
+      const result = await enqueueTask(() => runTransaction(connection, () => operation(connection))).catch(
+        recordFailure,
+      );
+      publishWrite();
       return result;
     },
     getWriteCount: () => writeCount,
-    subscribeToWrites: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToWrites: (listener) => addListener(writeListeners, listener),
     purgeDeletedContent: () => enqueueTask(() => connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)')),
-    close: () => enqueueTask(connection.close),
+    isDamaged: () => isDamaged,
+    subscribeToDamage: (listener) => addListener(damageListeners, listener),
+    reopen: async (replaceFiles, openConnection) => {
+      await enqueueTask(async () => {
+        await connection.close();
+        try {
+          await replaceFiles();
+        } finally {
+          connection = await openConnection();
+        }
+      });
+      setDamaged(false);
+      publishWrite();
+    },
+    close: () => enqueueTask(() => connection.close()),
   };
 }

@@ -15,12 +15,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
 `;
 
-export interface OpenedDatabase {
-  database: Database;
-  isNewlyCreated: boolean;
-}
-
-async function assertForeignKeys(connection: SqlConnection): Promise<void> {
+export async function assertForeignKeys(connection: SqlConnection): Promise<void> {
   const violation = await selectRow<{ table: string; parent: string }>(
     connection,
     'PRAGMA foreign_key_check',
@@ -30,7 +25,7 @@ async function assertForeignKeys(connection: SqlConnection): Promise<void> {
 }
 
 /** Runs the pending migrations and recomputes the derived values, all in one transaction. */
-async function applyMigrations(
+export async function applyMigrations(
   connection: SqlConnection,
   storedVersion: number,
   today: CalendarDate,
@@ -48,7 +43,10 @@ async function applyMigrations(
 }
 
 /** Configures and migrates `connection`. On failure it closes the connection and leaves the data unchanged. */
-export async function openDatabase(connection: SqlConnection, today: CalendarDate): Promise<OpenedDatabase> {
+export async function prepareConnection(
+  connection: SqlConnection,
+  today: CalendarDate,
+): Promise<SqlConnection> {
   try {
     const storedVersion = (await selectValue<number>(connection, 'PRAGMA user_version')) ?? 0;
     if (storedVersion > MIGRATIONS.length) {
@@ -57,9 +55,13 @@ export async function openDatabase(connection: SqlConnection, today: CalendarDat
     await connection.executeScript(CONNECTION_PRAGMAS);
     if (storedVersion < MIGRATIONS.length) await applyMigrations(connection, storedVersion, today);
     await connection.executeScript('PRAGMA foreign_keys = ON');
-    return { database: createDatabase(connection), isNewlyCreated: storedVersion === 0 };
+    return connection;
   } catch (error) {
     await connection.close();
     throw error;
   }
+}
+
+export async function openDatabase(connection: SqlConnection, today: CalendarDate): Promise<Database> {
+  return createDatabase(await prepareConnection(connection, today));
 }

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { useToast, type ToastAction } from '../components/overlay/ToastProvider';
+import { getFailureMessage } from './failureMessage';
 import { useServices } from './useRuntime';
 
 interface Feedback {
   /** Plays the success haptic and shows a toast. */
   showSuccess: (message: string, action?: ToastAction) => void;
-  /** Runs a user's action outside a form. On failure it logs the error and shows `failureMessage`. */
+  /** Runs a user's action outside a form. On failure it logs the error and shows `failureMessage`, or names a damaged database. */
   runAction: (action: () => Promise<unknown>, failureMessage?: string) => Promise<void>;
 }
 
@@ -24,7 +25,7 @@ export function useFeedback(): Feedback {
           await action();
         } catch (error) {
           system.logError(error);
-          showToast({ kind: 'error', message: failureMessage });
+          showToast({ kind: 'error', message: getFailureMessage(error, failureMessage) });
         }
       },
     }),

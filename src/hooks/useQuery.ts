@@ -7,7 +7,9 @@ import { useServices } from './useRuntime';
 type Query<Data> = (sql: SqlReader) => Promise<Data>;
 
 export type QueryState<Data> =
-  { status: 'loading' } | { status: 'loaded'; data: Data } | { status: 'failed'; retryQuery: () => void };
+  | { status: 'loading' }
+  | { status: 'loaded'; data: Data }
+  | { status: 'failed'; error: unknown; retryQuery: () => void };
 
 /**
  * Runs `query` while the screen has focus, and again after each write. A screen without focus runs nothing, and
@@ -33,7 +35,7 @@ export function useQuery<Data>(query: Query<Data>): QueryState<Data> {
         } catch (error) {
           lastReadRef.current = null;
           system.logError(error);
-          setState({ status: 'failed', retryQuery: runQuery });
+          setState({ status: 'failed', error, retryQuery: runQuery });
         }
       }
 

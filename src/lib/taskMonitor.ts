@@ -5,19 +5,55 @@ export interface TaskMonitor {
   onProgress: (fraction: number) => void;
 }
 
-/** Adds `byteCount` to the progress and yields to the event loop. Rejects once the task is aborted. */
-export type ReportProgress = (byteCount: number) => Promise<void>;
+/**
+ * Adds `unitCount` bytes, rows or other units of work to the progress. It yields to the event loop on the first call
+ * and after each time slice, and rejects once the task is aborted.
+ */
+export type ReportProgress = (unitCount: number) => Promise<void>;
+
+// One slice and the step that overruns it must stay below 100 ms, above which a tap feels delayed.
+const TIME_SLICE_MS = 30;
+
+/**
+ * Returns a function to await between the steps of a loop. File access and computation are synchronous, so rendering
+ * and input wait until that function yields to the event loop, which it does when the current time slice has ended.
+ */
+export function createTimeSlicer(firstSliceMs = TIME_SLICE_MS): () => Promise<void> {
+  let sliceEndTime = performance.now() + firstSliceMs;
+  return async () => {
+    if (performance.now() < sliceEndTime) return;
+    await new Promise((resolve) => setTimeout(resolve));
+    sliceEndTime = performance.now() + TIME_SLICE_MS;
+  };
+}
 
 export function createProgressReporter(
   { signal, onProgress }: TaskMonitor,
-  totalByteCount: number,
+  totalUnitCount: number,
 ): ReportProgress {
-  let processedByteCount = 0;
-  return async (byteCount) => {
-    processedByteCount += byteCount;
-    onProgress(processedByteCount < totalByteCount ? processedByteCount / totalByteCount : 1);
-    // File access is synchronous, so rendering and the Cancel button depend on this timer.
-    await new Promise((resolve) => setTimeout(resolve));
-    if (signal.aborted) throw new Error(`Aborted after ${processedByteCount} of ${totalByteCount} bytes`);
+  const yieldIfDue = createTimeSlicer(0);
+  let processedUnitCount = 0;
+  return async (unitCount) => {
+    processedUnitCount += unitCount;
+    onProgress(processedUnitCount < totalUnitCount ? processedUnitCount / totalUnitCount : 1);
+    await yieldIfDue();
+    if (signal.aborted) throw new Error(`Aborted after ${processedUnitCount} of ${totalUnitCount} units`);
+  };
+}
+
+/** Sets the progress to 1 and yields to the event loop. It rejects if the task is aborted. */
+export function reportCompletion(monitor: TaskMonitor): Promise<void> {
+  return createProgressReporter(monitor, 1)(1);
+}
+
+/** Returns the monitor of one phase, whose progress covers `startFraction` to `endFraction` of the whole task. */
+export function createPhaseMonitor(
+  { signal, onProgress }: TaskMonitor,
+  startFraction: number,
+  endFraction: number,
+): TaskMonitor {
+  return {
+    signal,
+    onProgress: (fraction) => onProgress(startFraction * (1 - fraction) + endFraction * fraction),
   };
 }

@@ -1,24 +1,27 @@
 import { failPendingMessages } from '../db/chat/chatMessageRepository';
 import { openDatabase } from '../db/openDatabase';
-import { initializeSettings } from '../db/settings/settingsRepository';
+import { hasSettings, initializeSettings } from '../db/settings/settingsRepository';
 import { getDefaultSettings } from '../domain/settings/settings';
 import type { Adapters } from '../platform/adapters';
 import { excludePhotosFromBackup } from './attachments/photoFiles';
 import { rollBackDatabaseReplacement } from './backup/databaseFiles';
-import { deleteLeftoverFiles } from './common/storedFiles';
+import { retainFiles } from './common/retainedFiles';
+import { deleteLeftoverFiles, listStoredPaths } from './common/storedFiles';
 import { getToday, type Services } from './services';
 
 /** Opens the database and runs the tasks that must precede the first screen. */
 export async function startServices(adapters: Adapters): Promise<Services> {
   excludePhotosFromBackup(adapters).catch(adapters.system.logError);
   await rollBackDatabaseReplacement(adapters);
-  const { database, isNewlyCreated } = await openDatabase(
-    await adapters.openSqlConnection(),
-    getToday(adapters),
-  );
+  const database = await openDatabase(await adapters.openSqlConnection(), getToday(adapters));
   try {
     await database.write(async (sql) => {
-      await initializeSettings(sql, getDefaultSettings(adapters.region));
+      if (!(await hasSettings(sql))) {
+        // Any stored file belongs to a database that was lost. The files are listed before the settings are
+        // committed, so that the launch after an interrupted one lists them again.
+        await retainFiles(adapters.fileStore, await listStoredPaths(adapters.fileStore));
+        await initializeSettings(sql, getDefaultSettings(adapters.region));
+      }
       await failPendingMessages(sql);
     });
   } catch (error) {
@@ -26,6 +29,6 @@ export async function startServices(adapters: Adapters): Promise<Services> {
     throw error;
   }
   const services = { ...adapters, database };
-  await deleteLeftoverFiles(services, isNewlyCreated);
+  await deleteLeftoverFiles(services);
   return services;
 }

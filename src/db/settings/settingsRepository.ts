@@ -4,9 +4,13 @@ import { insertRows, selectRow, updateRow, type StoredRow } from '../rows';
 
 const SETTINGS_ROW_ID = 1;
 
+export async function hasSettings(sql: SqlReader): Promise<boolean> {
+  return (await selectRow(sql, 'SELECT id FROM settings')) !== null;
+}
+
 /** Inserts `defaults` unless the settings row exists. */
 export async function initializeSettings(sql: SqlWriter, defaults: Settings): Promise<void> {
-  if (await selectRow(sql, 'SELECT id FROM settings')) return;
+  if (await hasSettings(sql)) return;
   await insertRows(sql, 'settings', [{ id: SETTINGS_ROW_ID, ...defaults }]);
 }
 

@@ -9,6 +9,7 @@ export type ArchiveProblem =
   | 'missingEntry'
   | 'checksumMismatch'
   | 'invalidSnapshot'
+  | 'oversizedSnapshot'
   | 'insufficientStorage';
 
 /** A failure of an export or a restore whose cause can be explained to the user. */

@@ -17,8 +17,16 @@ export function assertStoredFilePath(path: string): void {
   }
 }
 
-export function countPhotoPaths(paths: string[]): number {
-  return paths.filter((path) => path.startsWith(`${PHOTO_DIRECTORY}/`)).length;
+/** Returns true for the path of an attachment, which is a photo or a PDF. */
+export function isPhotoPath(path: string): boolean {
+  return path.startsWith(`${PHOTO_DIRECTORY}/`);
+}
+
+/** `withoutPhotos` is for photos that exceed an archive's limits or the phone's free storage. */
+export type ArchiveScope = 'everything' | 'withoutPhotos';
+
+export function selectPathsInScope(paths: string[], scope: ArchiveScope): string[] {
+  return scope === 'everything' ? paths : paths.filter((path) => !isPhotoPath(path));
 }
 
 /** Returns the directory prefix of the manifest. It is not empty when an unzipped archive was zipped again. */

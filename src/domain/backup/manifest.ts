@@ -16,10 +16,10 @@ const manifestSchema = versionsSchema.extend({
   // The digest of the snapshot. The released format fixes this property's name.
   records: digestSchema,
   files: z.array(digestSchema.extend({ path: z.string() })),
+  // Archives of release 1.0 lack this property, and always include the photos.
+  omitsPhotos: z.boolean().default(false),
 });
 
-/** The size and checksum of a file's uncompressed content. */
-export type Digest = z.infer<typeof digestSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
 export type ManifestFile = Manifest['files'][number];
 

@@ -7,8 +7,15 @@ export interface AiConsent {
   revokedAt: Timestamp | null;
 }
 
-export type ChatFailureReason =
-  'offline' | 'timeout' | 'rateLimited' | 'dailyLimitReached' | 'refused' | 'serverError';
+export const CHAT_FAILURE_REASONS = [
+  'offline',
+  'timeout',
+  'rateLimited',
+  'dailyLimitReached',
+  'refused',
+  'serverError',
+] as const;
+export type ChatFailureReason = (typeof CHAT_FAILURE_REASONS)[number];
 
 export interface ChatMessage {
   id: string;

@@ -1,5 +1,5 @@
 /** In the default order. */
-const WIDGET_TYPES = [
+export const WIDGET_TYPES = [
   'vehicle',
   'nextReminder',
   'monthExpenses',

@@ -1,14 +1,12 @@
-import { Inflate } from 'fflate';
 import type { RandomAccessReader } from '../../lib/randomAccessReader';
 import { createProgressReporter, type ReportProgress, type TaskMonitor } from '../../lib/taskMonitor';
-import { isStoredEntry, listZipEntries, readEntryData, type ZipEntry } from '../../lib/zip/zipReader';
+import { listZipEntries, readZipEntryChunks, type ZipEntry } from '../../lib/zip/zipReader';
 import { assertFileSize, assertRowCount, ImportError } from '../importError';
 import { readCsvRows } from './csvRows';
 import { assertSupportedZipPaths, createFormatError } from './otherFormats';
 import type { Sheet } from './rowList';
 import { readWorkbookSheets, WORKBOOK_PART_PATTERN, WORKBOOK_PATH } from './workbookSheets';
 
-const CHUNK_BYTE_COUNT = 16 * 1024;
 /** It excludes hidden files, such as the `._name.csv` that macOS adds for each entry. */
 const CSV_PATH_PATTERN = /(^|\/)[^./][^/]*\.[ct]sv$/i;
 
@@ -21,18 +19,12 @@ async function extractEntry(
   entry: ZipEntry,
   reportBytes: ReportProgress,
 ): Promise<Uint8Array> {
-  const data = readEntryData(reader, entry, Infinity);
-  if (isStoredEntry(entry)) return data;
-  // Writing past the end of `content` throws, which bounds the memory of an entry that understates its size.
   const content = new Uint8Array(entry.size);
   let contentLength = 0;
-  const inflater = new Inflate((chunk) => {
+  for (const chunk of readZipEntryChunks(reader, entry, Infinity)) {
+    if (contentLength > 0) await reportBytes(chunk.length);
     content.set(chunk, contentLength);
     contentLength += chunk.length;
-  });
-  for (let offset = 0; offset < data.length; offset += CHUNK_BYTE_COUNT) {
-    if (offset > 0) await reportBytes(CHUNK_BYTE_COUNT);
-    inflater.push(data.subarray(offset, offset + CHUNK_BYTE_COUNT), offset + CHUNK_BYTE_COUNT >= data.length);
   }
   return content;
 }
@@ -49,8 +41,8 @@ async function readEntries(reader: RandomAccessReader, monitor: TaskMonitor): Pr
   const contentSize = entries.reduce((sum, { size }) => sum + size, 0);
   assertFileSize(contentSize);
 
-  const compressedSize = entries.reduce((sum, entry) => sum + entry.compressedSize, 0);
-  const reportBytes = createProgressReporter(monitor, compressedSize + contentSize);
+  // Each byte is reported twice: when it is extracted and when it is parsed.
+  const reportBytes = createProgressReporter(monitor, 2 * contentSize);
   const contents = new Map<string, Uint8Array>();
   for (const entry of entries) contents.set(entry.path, await extractEntry(reader, entry, reportBytes));
   if (isWorkbook) return readWorkbookSheets(contents, reportBytes);

@@ -1,8 +1,8 @@
 // Reads a ZIP file through its central directory. Offsets follow PKWARE's APPNOTE.TXT, section 4.3.
 // fflate's `unzipSync` needs the whole file in memory, and its streaming `Unzip` ends a stored entry at the
 // first four bytes that equal the data descriptor's signature.
-import { inflateSync, strFromU8 } from 'fflate';
-import type { RandomAccessReader } from '../randomAccessReader';
+import { Inflate, strFromU8 } from 'fflate';
+import { readChunks, type RandomAccessReader } from '../randomAccessReader';
 import { ZipError } from './zipError';
 
 const LOCAL_HEADER = { signature: 0x04034b50, size: 30 };
@@ -12,13 +12,15 @@ const ZIP64_END_HEADER = { signature: 0x06064b50, size: 56 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, size: 20 };
 
 const MAX_COMMENT_SIZE = 0xffff;
-/** In a 32-bit field, it means that the value is in a ZIP64 structure. Some tools use it at any size. */
+/** A 32-bit field with this value has its real value in a ZIP64 structure. Some tools write it for small files too. */
 const ZIP64_MARKER = 0xffffffff;
 const ZIP64_EXTRA_FIELD_ID = 1;
 const MAX_DIRECTORY_SIZE = 25_000_000;
 const ENCRYPTED_FLAG = 1;
 const STORE_METHOD = 0;
 const DEFLATE_METHOD = 8;
+// Repetitive text inflates to a hundred times its size, and that output must take less than one time slice.
+const INFLATE_INPUT_SIZE = 2048;
 
 export interface ZipEntry {
   path: string;
@@ -38,10 +40,14 @@ function readInteger(bytes: Uint8Array, offset: number, byteCount: 2 | 4 | 8): n
   return field.reduceRight((value, byte) => value * 256 + byte, 0);
 }
 
-function readRange(reader: RandomAccessReader, offset: number, length: number): Uint8Array {
+function assertRange(reader: RandomAccessReader, offset: number, length: number): void {
   if (offset < 0 || offset + length > reader.size) {
     throw new ZipError('corrupt', `${length} bytes at ${offset} exceed the file size ${reader.size}`);
   }
+}
+
+function readRange(reader: RandomAccessReader, offset: number, length: number): Uint8Array {
+  assertRange(reader, offset, length);
   return reader.readBytes(offset, length);
 }
 
@@ -129,25 +135,53 @@ function assertMaxSize(name: string, size: number, maxSize: number): void {
     throw new ZipError('limitExceeded', `${name} has ${size} bytes, expected at most ${maxSize}`);
 }
 
-export function listZipEntries(reader: RandomAccessReader): ZipEntry[] {
+/** Parses one header for each iteration, so that the caller can yield to the event loop between entries. */
+export function* iterateZipEntries(reader: RandomAccessReader): Generator<ZipEntry> {
   const { size, offset } = locateDirectory(reader);
   assertMaxSize('The central directory', size, MAX_DIRECTORY_SIZE);
-  const entries: ZipEntry[] = [];
   let remainingHeaders = readRange(reader, offset, size);
   while (remainingHeaders.length > 0) {
     const { entry, headerSize } = parseDirectoryHeader(remainingHeaders);
-    entries.push(entry);
+    yield entry;
     remainingHeaders = remainingHeaders.subarray(headerSize);
   }
-  return entries;
 }
 
-export function isStoredEntry({ method }: ZipEntry): boolean {
-  return method === STORE_METHOD;
+export function listZipEntries(reader: RandomAccessReader): ZipEntry[] {
+  return [...iterateZipEntries(reader)];
 }
 
-/** Returns the bytes of `entry` as the file holds them: its content if it is stored, and otherwise a DEFLATE stream. */
-export function readEntryData(reader: RandomAccessReader, entry: ZipEntry, maxSize: number): Uint8Array {
+function* inflateChunks(
+  compressedChunks: Iterable<Uint8Array>,
+  { path, size }: ZipEntry,
+): Generator<Uint8Array> {
+  const outputChunks: Uint8Array[] = [];
+  let outputSize = 0;
+  const inflater = new Inflate((chunk) => {
+    outputSize += chunk.length;
+    if (chunk.length > 0) outputChunks.push(chunk);
+  });
+
+  for (const chunk of compressedChunks) {
+    for (let offset = 0; offset < chunk.length; offset += INFLATE_INPUT_SIZE) {
+      try {
+        inflater.push(chunk.subarray(offset, offset + INFLATE_INPUT_SIZE));
+      } catch (cause) {
+        throw new ZipError('corrupt', `${path} is not a valid DEFLATE stream`, { cause });
+      }
+      if (outputSize > size) throw new ZipError('corrupt', `${path} exceeds its declared size ${size}`);
+      yield* outputChunks.splice(0);
+    }
+  }
+  if (outputSize < size) throw new ZipError('corrupt', `${path} has ${outputSize} bytes, expected ${size}`);
+}
+
+/** Returns the uncompressed content as chunks that are read on demand. It does not verify the checksum. */
+export function readZipEntryChunks(
+  reader: RandomAccessReader,
+  entry: ZipEntry,
+  maxSize: number,
+): Iterable<Uint8Array> {
   const { path, method, size, compressedSize, headerOffset } = entry;
   if (entry.isEncrypted) throw new ZipError('encrypted', `${path} is encrypted`);
   if (method !== STORE_METHOD && method !== DEFLATE_METHOD) {
@@ -156,19 +190,10 @@ export function readEntryData(reader: RandomAccessReader, entry: ZipEntry, maxSi
   assertMaxSize(path, Math.max(size, compressedSize), maxSize);
 
   const header = readHeader(reader, headerOffset, LOCAL_HEADER);
-  const headerSize = LOCAL_HEADER.size + readInteger(header, 26, 2) + readInteger(header, 28, 2);
-  return readRange(reader, headerOffset + headerSize, compressedSize);
-}
-
-/** Returns the uncompressed content, without verifying its checksum. */
-export function readZipEntry(reader: RandomAccessReader, entry: ZipEntry, maxSize: number): Uint8Array {
-  const { path, size } = entry;
-  const data = readEntryData(reader, entry, maxSize);
-  if (isStoredEntry(entry)) return data;
-  try {
-    // The fixed output buffer bounds the memory of an entry that understates its size.
-    return inflateSync(data, { out: new Uint8Array(size) });
-  } catch (cause) {
-    throw new ZipError('corrupt', `${path} is not a valid DEFLATE stream`, { cause });
-  }
+  const dataOffset =
+    headerOffset + LOCAL_HEADER.size + readInteger(header, 26, 2) + readInteger(header, 28, 2);
+  const dataSize = method === STORE_METHOD ? size : compressedSize;
+  assertRange(reader, dataOffset, dataSize);
+  const chunks = readChunks(reader, dataOffset, dataSize);
+  return method === STORE_METHOD ? chunks : inflateChunks(chunks, entry);
 }

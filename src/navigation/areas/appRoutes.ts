@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import { RecoveredPhotosScreen } from '../../screens/backup/RecoveredPhotosScreen';
 import { ChatScreen } from '../../screens/chat/ChatScreen';
 import { OnboardingScreen } from '../../screens/onboarding/OnboardingScreen';
 import { AboutScreen } from '../../screens/settings/AboutScreen';
@@ -11,6 +12,7 @@ export type AppParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   About: undefined;
+  RecoveredPhotos: undefined;
   Chat: undefined;
 };
 
@@ -19,5 +21,6 @@ export const APP_SCREENS: ScreenDefinitions<keyof AppParams> = {
   Tabs: { getComponent: () => TabNavigator },
   Settings: { getComponent: () => SettingsScreen },
   About: { getComponent: () => AboutScreen },
+  RecoveredPhotos: { getComponent: () => RecoveredPhotosScreen },
   Chat: { getComponent: () => ChatScreen },
 };

@@ -1,3 +1,4 @@
+import type { Attachment } from '../../domain/attachments/attachment';
 import type { CalendarDate } from '../../domain/common/calendarDate';
 import type { DocumentType } from '../../domain/documents/document';
 import { DocumentFormScreen } from '../../screens/documents/DocumentFormScreen';
@@ -16,6 +17,8 @@ export type DocumentParams = {
     renewalDate?: CalendarDate;
     /** An attachment whose file is missing. The form opens without it. */
     missingAttachmentId?: string;
+    /** A file of a lost database, which has no row yet. A new document starts with it. */
+    recoveredAttachment?: Attachment;
   };
 };
 

@@ -8,11 +8,13 @@ import { Overlay } from '../../components/overlay/Overlay';
 import { Screen } from '../../components/Screen';
 import { TaskProgress } from '../../components/TaskProgress';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import type { ArchiveScope } from '../../domain/backup/archivePaths';
 import { formatCount, joinDetails } from '../../domain/common/text';
 import { useServices } from '../../hooks/useRuntime';
 import type { ExportedArchive } from '../../services/backup/exportArchive';
-import { ZIP_MIME_TYPE } from '../../services/backup/zipWriter';
+import { ZIP_MIME_TYPE } from '../../services/backup/sharedZipFile';
 import { formatFileSize } from './archiveMessages';
+import { getRetryActions } from './getRetryActions';
 import { TaskFailure } from './TaskFailure';
 import { useArchiveTask, type ArchiveTask } from './useArchiveTask';
 
@@ -50,11 +52,19 @@ function ExportResult({ archive, shareTask, onClose }: ExportResultProps): React
           message="Export your data again."
         />
       )}
+      {archive.omitsPhotos && (
+        <Banner
+          icon="image"
+          color="warning"
+          title="Photos and PDFs aren’t included"
+          message="The file holds all your records. Your photos stay on this phone."
+        />
+      )}
       {archive.missingPhotoCount > 0 && (
         <Banner
           icon="image"
           color="warning"
-          title={`${formatCount(archive.missingPhotoCount, 'document')} without a photo`}
+          title={formatCount(archive.missingPhotoCount, 'missing photo')}
           message="Photos that are missing from this phone can’t be exported."
         />
       )}
@@ -69,7 +79,11 @@ function ExportResult({ archive, shareTask, onClose }: ExportResultProps): React
   );
 }
 
-export function ExportOverlay({ task }: { task: ArchiveTask<ExportedArchive> }): ReactNode {
+export function ExportOverlay({
+  task,
+}: {
+  task: ArchiveTask<ExportedArchive, [scope?: ArchiveScope]>;
+}): ReactNode {
   const { state, startTask, closeTask } = task;
   const { fileSharer, system } = useServices();
   const shareTask = useArchiveTask(system, async () => {
@@ -96,8 +110,7 @@ export function ExportOverlay({ task }: { task: ArchiveTask<ExportedArchive> }):
         <TaskFailure
           title="Couldn’t export"
           error={state.error}
-          retryLabel="Try again"
-          onRetry={startTask}
+          actions={getRetryActions(state.error, 'Export', startTask)}
           onClose={closeOverlay}
         />
       )}

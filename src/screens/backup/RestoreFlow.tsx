@@ -3,9 +3,10 @@ import { Overlay } from '../../components/overlay/Overlay';
 import { TaskProgress } from '../../components/TaskProgress';
 import { toCalendarDate } from '../../domain/common/calendarDate';
 import { createFormatter } from '../../domain/common/formatter';
+import type { TaskMonitor } from '../../lib/taskMonitor';
 import type { Adapters } from '../../platform/adapters';
 import {
-  discardStagedFiles,
+  discardStagedArchive,
   pickAndStageArchive,
   type StagedArchive,
 } from '../../services/backup/stageArchive';
@@ -18,7 +19,7 @@ interface RestoreFlowProps {
   /** Describes the data that the restore replaces. Omitted on a fresh install. */
   replacementWarning?: string;
   /** Applies the archive that the user confirmed. It must change nothing when it rejects. */
-  onRestore: (archive: StagedArchive) => Promise<void>;
+  onRestore: (archive: StagedArchive, monitor: TaskMonitor) => Promise<void>;
   /** Renders the control that starts the flow. */
   children: (startRestore: () => void) => ReactNode;
 }
@@ -32,13 +33,14 @@ export function RestoreFlow({
 }: RestoreFlowProps): ReactNode {
   const { clock, region, system } = adapters;
   const staging = useArchiveTask(system, (monitor) => pickAndStageArchive(adapters, monitor));
-  const restoring = useArchiveTask(system, async () => {
-    if (staging.state.status === 'succeeded') await onRestore(staging.state.result);
+  const restoring = useArchiveTask<never, [StagedArchive]>(system, async (monitor, archive) => {
+    // `onRestore` discards the archive whatever its outcome, so the preview must not return.
     staging.closeTask();
+    await onRestore(archive, monitor);
     return null;
   });
-  const isRestoring = restoring.state.status === 'running';
-  const state = restoring.state.status === 'failed' ? restoring.state : staging.state;
+  const isConfirmed = restoring.state.status !== 'idle';
+  const state = isConfirmed ? restoring.state : staging.state;
 
   function startRestore(): Promise<void> {
     restoring.closeTask();
@@ -46,8 +48,7 @@ export function RestoreFlow({
   }
 
   function closeFlow(): void {
-    if (isRestoring) return;
-    if (state.status === 'succeeded') void discardStagedFiles(adapters);
+    if (state.status === 'succeeded') void discardStagedArchive(adapters, state.result);
     restoring.closeTask();
     staging.closeTask();
   }
@@ -59,8 +60,8 @@ export function RestoreFlow({
         <Overlay accessibilityLabel="Restore from an export" onClose={closeFlow}>
           {state.status === 'running' && (
             <TaskProgress
-              icon="file-archive"
-              title="Checking the export"
+              icon={isConfirmed ? 'history' : 'file-archive'}
+              title={isConfirmed ? 'Restoring your data' : 'Checking the export'}
               fraction={state.fraction}
               onCancel={closeFlow}
             />
@@ -69,8 +70,7 @@ export function RestoreFlow({
             <TaskFailure
               title="Couldn’t restore"
               error={state.error}
-              retryLabel="Choose a file"
-              onRetry={startRestore}
+              actions={[{ label: 'Choose a file', onPress: startRestore }]}
               onClose={closeFlow}
             />
           )}
@@ -79,8 +79,7 @@ export function RestoreFlow({
               archive={state.result}
               formatter={createFormatter(region, toCalendarDate(clock.getNow()))}
               replacementWarning={replacementWarning}
-              isRestoring={isRestoring}
-              onConfirm={restoring.startTask}
+              onConfirm={() => restoring.startTask(state.result)}
               onCancel={closeFlow}
             />
           )}

@@ -26,7 +26,6 @@ interface RestorePreviewProps {
   formatter: Formatter;
   /** Describes the data that the restore replaces. Omitted on a fresh install. */
   replacementWarning?: string;
-  isRestoring: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -53,11 +52,10 @@ export function RestorePreview({
   archive,
   formatter,
   replacementWarning,
-  isRestoring,
   onConfirm,
   onCancel,
 }: RestorePreviewProps): ReactNode {
-  const { counts, missingPhotoCount, vehicles } = archive;
+  const { counts, missingPhotoCount, photoCount, vehicles } = archive;
   const { formatDate, formatNumber, formatTime } = formatter;
   const exportTime = new Date(archive.exportedAt);
   useAnnouncement(TITLE);
@@ -69,10 +67,9 @@ export function RestorePreview({
           <Button
             label={replacementWarning ? 'Replace my data' : 'Restore'}
             variant={replacementWarning ? 'destructive' : 'primary'}
-            isBusy={isRestoring}
             onPress={onConfirm}
           />
-          <Button label="Cancel" variant="secondary" isDisabled={isRestoring} onPress={onCancel} />
+          <Button label="Cancel" variant="secondary" onPress={onCancel} />
         </>
       }
     >
@@ -115,8 +112,14 @@ export function RestorePreview({
           icon="folder"
           color="insurance"
           title="Documents"
-          caption={missingPhotoCount > 0 ? `${formatNumber(missingPhotoCount)} without a photo` : undefined}
           value={formatNumber(counts.documentCount)}
+        />
+        <RowContent
+          icon="images"
+          color="info"
+          title="Photos and PDFs"
+          caption={missingPhotoCount > 0 ? `${formatNumber(missingPhotoCount)} missing` : undefined}
+          value={formatNumber(photoCount)}
         />
       </ListGroup>
       <Footnote text="Your checklist, connection sound, chat history and settings come with it. AI Chat stays off until you agree again." />

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
-import { Overlay } from '../../components/overlay/Overlay';
-import { TaskProgress } from '../../components/TaskProgress';
-import type { Adapters } from '../../platform/adapters';
-import { shareRawFiles } from '../../services/backup/unreadableDatabase';
-import { TaskFailure } from './TaskFailure';
+import type { ArchiveScope } from '../../domain/backup/archivePaths';
+import type { RecoveryServices } from '../../services/backup/rewriteDatabase';
+import { shareRawFiles } from '../../services/backup/shareRawFiles';
+import { getRetryActions } from './getRetryActions';
+import { ShareFilesOverlay } from './ShareFilesOverlay';
 import { useArchiveTask } from './useArchiveTask';
 
 const TITLE = 'Share the raw files';
 
-export function ShareRawFilesRow({ adapters }: { adapters: Adapters }): ReactNode {
-  const { state, startTask, closeTask } = useArchiveTask(adapters.system, async (monitor) => {
-    await shareRawFiles(adapters, monitor);
+export function ShareRawFilesRow({ services }: { services: RecoveryServices }): ReactNode {
+  const task = useArchiveTask<never, [scope?: ArchiveScope]>(services.system, async (monitor, scope) => {
+    await shareRawFiles(services, monitor, scope);
     return null;
   });
 
@@ -22,29 +22,13 @@ export function ShareRawFilesRow({ adapters }: { adapters: Adapters }): ReactNod
         caption="A copy of the database and photos"
         icon="share-alt"
         color="success"
-        onPress={startTask}
+        onPress={task.startTask}
       />
-      {state.status !== 'idle' && (
-        <Overlay accessibilityLabel={TITLE} onClose={closeTask}>
-          {state.status === 'running' && (
-            <TaskProgress
-              icon="file-archive"
-              title="Packing your files"
-              fraction={state.fraction}
-              onCancel={closeTask}
-            />
-          )}
-          {state.status === 'failed' && (
-            <TaskFailure
-              title="Couldn’t share the files"
-              error={state.error}
-              retryLabel="Try again"
-              onRetry={startTask}
-              onClose={closeTask}
-            />
-          )}
-        </Overlay>
-      )}
+      <ShareFilesOverlay
+        title={TITLE}
+        task={task}
+        getFailureActions={(error) => getRetryActions(error, 'Share', task.startTask)}
+      />
     </>
   );
 }

@@ -1,27 +1,29 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { getFailureMessage } from './archiveMessages';
+import { getArchiveFailureMessage } from './archiveMessages';
 
 interface TaskFailureProps {
   title: string;
   error: unknown;
-  retryLabel: string;
-  onRetry: () => void;
+  /** The first action is the primary one. */
+  actions: ButtonProps[];
   onClose: () => void;
 }
 
-export function TaskFailure({ title, error, retryLabel, onRetry, onClose }: TaskFailureProps): ReactNode {
-  const message = getFailureMessage(error);
+export function TaskFailure({ title, error, actions, onClose }: TaskFailureProps): ReactNode {
+  const message = getArchiveFailureMessage(error);
   useAnnouncement(`${title}. ${message}`);
   return (
     <Screen
       footer={
         <>
-          <Button label={retryLabel} onPress={onRetry} />
+          {actions.map((action, index) => (
+            <Button key={action.label} {...action} variant={index === 0 ? 'primary' : 'secondary'} />
+          ))}
           <Button label="Close" variant="secondary" onPress={onClose} />
         </>
       }

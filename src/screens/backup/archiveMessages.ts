@@ -1,4 +1,4 @@
-import type { EntityCounts } from '../../db/backup/snapshot';
+import type { EntityCounts } from '../../db/backup/tables';
 import { ArchiveError, type ArchiveProblem } from '../../domain/backup/archiveError';
 import {
   MAX_FILE_COUNT,
@@ -6,7 +6,8 @@ import {
   MAX_SNAPSHOT_SIZE,
   MAX_TOTAL_SIZE,
 } from '../../domain/backup/archiveLimits';
-import { formatCount } from '../../domain/common/text';
+import { formatCount, formatList } from '../../domain/common/text';
+import { getFailureMessage } from '../../hooks/failureMessage';
 import { ZipError } from '../../lib/zip/zipError';
 
 /** Returns `12 KB`, `340 MB` or, for a whole number of gigabytes, `4 GB`. */
@@ -28,7 +29,8 @@ const PROBLEM_MESSAGES: Record<ArchiveProblem, string> = {
   unsafePath: 'This ZIP file points to a location outside the export’s own folders.',
   limitExceeded:
     `This is more than an export can hold: ${formatFileSize(MAX_TOTAL_SIZE)} in all, ` +
-    `${formatFileSize(MAX_SNAPSHOT_SIZE)} of records, and ${MAX_FILE_COUNT} files of up to ${formatFileSize(MAX_FILE_SIZE)} each.`,
+    `and ${MAX_FILE_COUNT} photos or PDFs of up to ${formatFileSize(MAX_FILE_SIZE)} each.`,
+  oversizedSnapshot: `These records exceed the ${formatFileSize(MAX_SNAPSHOT_SIZE)} that an export can hold.`,
   missingEntry: 'A file was removed from this export after it was made. Try another copy of it.',
   checksumMismatch: 'A file in this export was damaged or edited after it was made. Try another copy of it.',
   invalidSnapshot: 'Some records in this export aren’t valid. Try another export.',
@@ -37,22 +39,28 @@ const PROBLEM_MESSAGES: Record<ArchiveProblem, string> = {
 
 const UNKNOWN_PROBLEM_MESSAGE = 'Check that your phone has free storage, then try again.';
 
-export function getFailureMessage(error: unknown): string {
+export function getArchiveFailureMessage(error: unknown): string {
   return error instanceof ArchiveError || error instanceof ZipError
     ? PROBLEM_MESSAGES[error.problem]
-    : UNKNOWN_PROBLEM_MESSAGE;
+    : getFailureMessage(error, UNKNOWN_PROBLEM_MESSAGE);
 }
 
-/** Returns `['2 vehicles', '1 reminder']`, without the kinds whose count is 0. */
-export function describeCounts(counts: EntityCounts): string[] {
-  const countsByNoun = {
+/** Returns `['2 vehicles', '1 reminder']`, without the nouns whose count is 0. */
+export function describeCounts(countsByNoun: Record<string, number>): string[] {
+  return Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
+}
+
+/** Names everything that "Delete all data" deletes. `counts` is null when the database cannot be read. */
+export function describeAllData(counts: EntityCounts | null): string {
+  if (!counts) return 'all your records, photos and settings';
+  const countTexts = describeCounts({
     vehicle: counts.vehicleCount,
     reminder: counts.reminderCount,
     'service record': counts.serviceRecordCount,
     expense: counts.expenseCount,
     document: counts.documentCount,
-  };
-  return Object.entries(countsByNoun)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun));
+  });
+  return formatList([...countTexts, 'your photos', 'checklist', 'sound', 'chat history', 'settings']);
 }

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { RowContent } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { MAX_CONTEXT_MESSAGE_COUNT } from '../../domain/chat/chatApi';
+import { getFailureMessage } from '../../hooks/failureMessage';
 import { useServices } from '../../hooks/useRuntime';
 import { grantConsent } from '../../services/chat/aiConsentService';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -24,7 +25,7 @@ export function ConsentSheet({ providerName, onGranted, onDecline }: ConsentShee
   const styles = useStyles();
   const services = useServices();
   const [sharesVehicleData, setSharesVehicleData] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const isNarrow = useIsNarrowLayout();
 
   async function saveConsent(): Promise<void> {
@@ -33,7 +34,7 @@ export function ConsentSheet({ providerName, onGranted, onDecline }: ConsentShee
       onGranted();
     } catch (error) {
       services.system.logError(error);
-      setHasFailed(true);
+      setFailureMessage(getFailureMessage(error));
     }
   }
 
@@ -60,13 +61,8 @@ export function ConsentSheet({ providerName, onGranted, onDecline }: ConsentShee
       <View style={styles.sharing}>
         <VehicleSharingRow isOn={sharesVehicleData} onChange={setSharesVehicleData} />
       </View>
-      {hasFailed && (
-        <Banner
-          icon="exclamation-circle"
-          color="danger"
-          title="Couldn’t save"
-          message="Check your phone’s free storage and try again."
-        />
+      {failureMessage !== null && (
+        <Banner icon="exclamation-circle" color="danger" title="Couldn’t save" message={failureMessage} />
       )}
       <Button label="Agree and continue" onPress={saveConsent} />
       <Button label="Decline" variant="secondary" onPress={onDecline} />

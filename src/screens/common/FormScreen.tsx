@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { getFailureMessage } from '../../hooks/failureMessage';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useRuntime';
 import { useAppNavigation } from '../../navigation/routes';
@@ -29,8 +30,6 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   isScrollable?: boolean;
   children: ReactNode;
 }
-
-const DEFAULT_FAILURE_MESSAGE = 'Nothing was changed. Check your phone’s free storage and try again.';
 
 /** A modal form. It validates, saves once for a double tap, keeps the input on failure and guards unsaved changes. */
 export function FormScreen<Input extends FieldValues, Output>({
@@ -61,7 +60,10 @@ export function FormScreen<Input extends FieldValues, Output>({
         if ((await action()) === 'done') leaveScreen();
       } catch (error) {
         system.logError(error);
-        setFailure({ title: failureTitle, message: describeFailure?.(error) ?? DEFAULT_FAILURE_MESSAGE });
+        setFailure({
+          title: failureTitle,
+          message: getFailureMessage(error, describeFailure?.(error) ?? undefined),
+        });
       }
     });
   }

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
+import { getFailureMessage } from '../../hooks/failureMessage';
 import type { QueryState } from '../../hooks/useQuery';
 import { SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
@@ -20,7 +21,6 @@ const ERROR_CONTENT = {
   icon: 'exclamation-triangle',
   color: 'danger',
   title: 'Couldn’t load this',
-  message: 'Nothing was changed.',
 } as const;
 
 function DelayedIndicator(): ReactNode {
@@ -44,11 +44,12 @@ export function QueryView<Data>({ query, isInline = false, children }: QueryView
   if (query.status === 'loaded') return children(query.data);
   if (query.status === 'loading') return <DelayedIndicator />;
 
+  const message = getFailureMessage(query.error, 'Nothing was changed.');
   const action = { label: 'Retry', onPress: query.retryQuery };
-  if (isInline) return <Banner {...ERROR_CONTENT} action={action} />;
+  if (isInline) return <Banner {...ERROR_CONTENT} message={message} action={action} />;
   return (
     <ScrollView contentContainerStyle={styles.errorContent}>
-      <EmptyState {...ERROR_CONTENT} action={action} />
+      <EmptyState {...ERROR_CONTENT} message={message} action={action} />
     </ScrollView>
   );
 }

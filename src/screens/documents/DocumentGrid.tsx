@@ -11,6 +11,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { useIsSingleColumnLayout } from '../../theme/useScaledWidth';
+import { UnexportedPhotosNote } from '../backup/UnexportedPhotosNote';
 import { NoVehicleState } from '../common/NoVehicleState';
 import { QueryView } from '../common/QueryView';
 import { DocumentCard } from './DocumentCard';
@@ -63,7 +64,10 @@ export function DocumentGrid({ vehicleId }: { vehicleId?: string }): ReactNode {
             contentContainerStyle={styles.content}
             renderItem={renderCell}
             ListHeaderComponent={
-              <Footnote icon="lock" color="success" text="Photos and PDFs stay on this phone" />
+              <>
+                <Footnote icon="lock" color="success" text="Photos and PDFs stay on this phone" />
+                <UnexportedPhotosNote />
+              </>
             }
             ListHeaderComponentStyle={styles.cell}
             ListFooterComponent={<Button {...addAction} variant="secondary" />}

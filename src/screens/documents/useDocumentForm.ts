@@ -32,6 +32,7 @@ export function useDocumentForm({
   type,
   renewalDate,
   missingAttachmentId,
+  recoveredAttachment,
 }: DocumentFormProps): DocumentFormState {
   const services = useServices();
   const { showSuccess } = useFeedback();
@@ -41,7 +42,9 @@ export function useDocumentForm({
       type,
       ...document,
       expiryDate: renewalDate ?? document?.expiryDate,
-      attachments: document?.attachments.filter(({ id }) => id !== missingAttachmentId),
+      attachments: recoveredAttachment
+        ? [recoveredAttachment]
+        : document?.attachments.filter(({ id }) => id !== missingAttachmentId),
     }),
   );
 

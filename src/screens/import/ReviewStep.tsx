@@ -23,7 +23,7 @@ interface ReviewStepProps {
 
 /** Asks the open questions one at a time, then shows the preview. */
 export function ReviewStep({ step, isBusy, onAnswer, onChooseFile, onImport }: ReviewStepProps): ReactNode {
-  const { fileName, preview, hasFailed } = step;
+  const { fileName, preview, failureMessage } = step;
   const newEntryCount = countNewEntries(preview.plans);
   const [question] = preview.questions;
   useDiscardGuard(Object.keys(preview.answers).length > 0);
@@ -47,13 +47,8 @@ export function ReviewStep({ step, isBusy, onAnswer, onChooseFile, onImport }: R
 
   const footer = (
     <>
-      {hasFailed && (
-        <Banner
-          icon="exclamation-circle"
-          color="danger"
-          title="Couldn’t import"
-          message="Nothing was changed. Check your phone’s free storage and try again."
-        />
+      {failureMessage !== null && (
+        <Banner icon="exclamation-circle" color="danger" title="Couldn’t import" message={failureMessage} />
       )}
       <Button
         label={newEntryCount > 0 ? `Import ${formatCount(newEntryCount, 'row')}` : 'Nothing new to import'}

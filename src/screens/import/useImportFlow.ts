@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { getFailureMessage } from '../../hooks/failureMessage';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useRuntime';
 import type { ImportAnswers } from '../../importer/importAnswers';
@@ -18,7 +19,7 @@ export interface PreviewStep {
   fileName: string;
   createPreview: Previewer;
   preview: ImportPreview;
-  hasFailed: boolean;
+  failureMessage: string | null;
 }
 
 export interface ProgressStep {
@@ -78,7 +79,7 @@ export function useImportFlow(): ImportFlow {
         fileName: pickedFile.fileName,
         createPreview,
         preview,
-        hasFailed: false,
+        failureMessage: null,
       };
     } catch (error) {
       if (controller.signal.aborted) return step;
@@ -108,7 +109,7 @@ export function useImportFlow(): ImportFlow {
       return { status: 'done', batchId, plans };
     } catch (error) {
       if (!monitor.signal.aborted) services.system.logError(error);
-      return { ...previewStep, hasFailed: !monitor.signal.aborted };
+      return { ...previewStep, failureMessage: monitor.signal.aborted ? null : getFailureMessage(error) };
     }
   }
 

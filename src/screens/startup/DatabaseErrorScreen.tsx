@@ -3,10 +3,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { isDamageError } from '../../db/databaseDamage';
 import { NewerDatabaseError } from '../../db/openDatabase';
+import type { TaskMonitor } from '../../lib/taskMonitor';
 import type { Adapters } from '../../platform/adapters';
+import { restoreArchive } from '../../services/backup/restoreArchive';
 import type { StagedArchive } from '../../services/backup/stageArchive';
-import { replaceUnreadableDatabase } from '../../services/backup/unreadableDatabase';
+import { DeleteAllDataRow } from '../backup/DeleteAllDataRow';
 import { RestoreFlow } from '../backup/RestoreFlow';
 import { ShareRawFilesRow } from '../backup/ShareRawFilesRow';
 
@@ -27,22 +30,36 @@ const UNREADABLE_DATABASE_TEXT = {
   message: 'Nothing was changed or deleted. Check that your phone has free storage, then try again.',
 };
 
-export function DatabaseErrorScreen({ adapters, error, onRetry }: DatabaseErrorScreenProps): ReactNode {
-  const text = error instanceof NewerDatabaseError ? NEWER_DATABASE_TEXT : UNREADABLE_DATABASE_TEXT;
+const DAMAGED_DATABASE_TEXT = {
+  title: 'Your database is damaged',
+  message:
+    'Your photos are safe. Share the raw files to keep a copy, then restore an export or delete all data.',
+};
 
-  async function restoreAndRestart(archive: StagedArchive): Promise<void> {
-    await replaceUnreadableDatabase(adapters, archive);
+function getErrorText(error: unknown): { title: string; message: string } {
+  if (error instanceof NewerDatabaseError) return NEWER_DATABASE_TEXT;
+  return isDamageError(error) ? DAMAGED_DATABASE_TEXT : UNREADABLE_DATABASE_TEXT;
+}
+
+export function DatabaseErrorScreen({ adapters, error, onRetry }: DatabaseErrorScreenProps): ReactNode {
+  async function restoreAndRestart(archive: StagedArchive, monitor: TaskMonitor): Promise<void> {
+    await restoreArchive(adapters, archive, monitor);
     onRetry();
   }
 
   return (
     <Screen>
-      <EmptyState {...text} icon="database" color="danger" action={{ label: 'Retry', onPress: onRetry }} />
+      <EmptyState
+        {...getErrorText(error)}
+        icon="database"
+        color="danger"
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
       <ListGroup>
-        <ShareRawFilesRow adapters={adapters} />
+        <ShareRawFilesRow services={adapters} />
         <RestoreFlow
           adapters={adapters}
-          replacementWarning="The data that couldn’t be opened is deleted. To keep a copy, share the raw files first."
+          replacementWarning="The records that couldn’t be opened are deleted, and your photos stay. To keep a copy, share the raw files first."
           onRestore={restoreAndRestart}
         >
           {(startRestore) => (
@@ -55,6 +72,7 @@ export function DatabaseErrorScreen({ adapters, error, onRetry }: DatabaseErrorS
             />
           )}
         </RestoreFlow>
+        <DeleteAllDataRow services={adapters} onDeleted={onRetry} />
       </ListGroup>
     </Screen>
   );

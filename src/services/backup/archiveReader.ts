@@ -1,27 +1,55 @@
-import { buf as computeCrc32 } from 'crc-32';
-import { strFromU8 } from 'fflate';
 import { MIGRATIONS } from '../../db/migrations/migrations';
 import { ArchiveError } from '../../domain/backup/archiveError';
 import { MAX_FILE_SIZE, MAX_SNAPSHOT_SIZE } from '../../domain/backup/archiveLimits';
 import { findRootPrefix, MANIFEST_PATH, SNAPSHOT_PATH } from '../../domain/backup/archivePaths';
-import { parseManifest, type Digest, type Manifest, type ManifestFile } from '../../domain/backup/manifest';
+import { parseManifest, type Manifest, type ManifestFile } from '../../domain/backup/manifest';
 import type { RandomAccessReader } from '../../lib/randomAccessReader';
-import { listZipEntries, readZipEntry, type ZipEntry } from '../../lib/zip/zipReader';
+import { createTimeSlicer } from '../../lib/taskMonitor';
+import { areDigestsEqual, EMPTY_DIGEST, extendDigest } from '../../lib/zip/digest';
+import { iterateZipEntries, readZipEntryChunks, type ZipEntry } from '../../lib/zip/zipReader';
 
-/** Both functions verify the content against its digest in the manifest. */
+/** Both functions read on demand, and throw after the last chunk if the content differs from the manifest's digest. */
 export interface ArchiveReader {
   manifest: Manifest;
-  readSnapshotJson: () => unknown;
-  readFile: (file: ManifestFile) => Uint8Array;
+  readSnapshotChunks: () => Iterable<string>;
+  readFileChunks: (file: ManifestFile) => Iterable<Uint8Array>;
 }
 
-export function matchesDigest(bytes: Uint8Array, { size, crc32 }: Digest): boolean {
-  return bytes.length === size && computeCrc32(bytes) >>> 0 === crc32;
+function* verifyChunks(chunks: Iterable<Uint8Array>, file: ManifestFile): Generator<Uint8Array> {
+  let digest = EMPTY_DIGEST;
+  for (const chunk of chunks) {
+    digest = extendDigest(digest, chunk);
+    yield chunk;
+  }
+  if (!areDigestsEqual(digest, file)) {
+    throw new ArchiveError(
+      'checksumMismatch',
+      `${file.path} does not have size ${file.size} and CRC-32 ${file.crc32}`,
+    );
+  }
+}
+
+function* decodeChunks(chunks: Iterable<Uint8Array>): Generator<string> {
+  const decoder = new TextDecoder();
+  for (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
+}
+
+function parseManifestJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new ArchiveError('corrupt', `${MANIFEST_PATH} is not valid JSON`, { cause });
+  }
 }
 
 /** Reads and validates the manifest. Entries that it does not list, such as `.DS_Store`, are never read. */
-export function createArchiveReader(reader: RandomAccessReader): ArchiveReader {
-  const entriesByPath = new Map(listZipEntries(reader).map((entry) => [entry.path, entry]));
+export async function openArchiveReader(reader: RandomAccessReader): Promise<ArchiveReader> {
+  const yieldIfDue = createTimeSlicer();
+  const entriesByPath = new Map<string, ZipEntry>();
+  for (const entry of iterateZipEntries(reader)) {
+    entriesByPath.set(entry.path, entry);
+    await yieldIfDue();
+  }
   const rootPrefix = findRootPrefix([...entriesByPath.keys()]);
 
   function getEntry(path: string): ZipEntry {
@@ -30,31 +58,21 @@ export function createArchiveReader(reader: RandomAccessReader): ArchiveReader {
     return entry;
   }
 
-  function readVerifiedBytes(path: string, digest: Digest, maxSize: number): Uint8Array {
-    const bytes = readZipEntry(reader, getEntry(path), maxSize);
-    if (!matchesDigest(bytes, digest)) {
-      throw new ArchiveError(
-        'checksumMismatch',
-        `${path} does not have size ${digest.size} and CRC-32 ${digest.crc32}`,
-      );
-    }
-    return bytes;
+  function readVerifiedChunks(file: ManifestFile, maxSize: number): Iterable<Uint8Array> {
+    return verifyChunks(readZipEntryChunks(reader, getEntry(file.path), maxSize), file);
   }
 
-  function readJson(path: string, digest: Digest, maxSize: number): unknown {
-    const text = strFromU8(readVerifiedBytes(path, digest, maxSize));
-    try {
-      return JSON.parse(text);
-    } catch (cause) {
-      throw new ArchiveError('corrupt', `${path} is not valid JSON`, { cause });
-    }
+  const manifestFile = { ...getEntry(MANIFEST_PATH), path: MANIFEST_PATH };
+  let manifestText = '';
+  for (const chunk of decodeChunks(readVerifiedChunks(manifestFile, MAX_FILE_SIZE))) {
+    manifestText += chunk;
+    await yieldIfDue();
   }
-
-  const manifestJson = readJson(MANIFEST_PATH, getEntry(MANIFEST_PATH), MAX_FILE_SIZE);
-  const manifest = parseManifest(manifestJson, MIGRATIONS.length);
+  const manifest = parseManifest(parseManifestJson(manifestText), MIGRATIONS.length);
+  const snapshotFile = { ...manifest.records, path: SNAPSHOT_PATH };
   return {
     manifest,
-    readSnapshotJson: () => readJson(SNAPSHOT_PATH, manifest.records, MAX_SNAPSHOT_SIZE),
-    readFile: (file) => readVerifiedBytes(file.path, file, MAX_FILE_SIZE),
+    readSnapshotChunks: () => decodeChunks(readVerifiedChunks(snapshotFile, MAX_SNAPSHOT_SIZE)),
+    readFileChunks: (file) => readVerifiedChunks(file, MAX_FILE_SIZE),
   };
 }

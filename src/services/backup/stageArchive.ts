@@ -1,87 +1,102 @@
 import { openArchivedSnapshot, resetChatSharing } from '../../db/backup/archivedSnapshot';
-import {
-  countEntities,
-  listReferencedPaths,
-  readSnapshot,
-  type EntityCounts,
-  type Snapshot,
-} from '../../db/backup/snapshot';
+import { listReferencedPaths } from '../../db/backup/fileReferences';
+import { countEntities, type EntityCounts } from '../../db/backup/tables';
+import type { Database, SqlReader, SqlWriter } from '../../db/database';
 import { initializeSettings, updateSettings } from '../../db/settings/settingsRepository';
 import { listVehicles } from '../../db/vehicles/vehicleRepository';
 import { sumSizes } from '../../domain/backup/archiveLimits';
-import { assertStoredFilePath, countPhotoPaths, STAGING_DIRECTORY } from '../../domain/backup/archivePaths';
-import type { ManifestFile } from '../../domain/backup/manifest';
+import { assertStoredFilePath, isPhotoPath } from '../../domain/backup/archivePaths';
+import { getSnapshotFraction } from '../../domain/backup/archiveProgress';
+import type { Manifest } from '../../domain/backup/manifest';
 import type { Timestamp } from '../../domain/common/calendarDate';
 import { getDefaultSettings } from '../../domain/settings/settings';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
-import { createProgressReporter, type TaskMonitor } from '../../lib/taskMonitor';
+import {
+  createPhaseMonitor,
+  createProgressReporter,
+  reportCompletion,
+  type TaskMonitor,
+} from '../../lib/taskMonitor';
 import type { Adapters } from '../../platform/adapters';
+import { listStoredPaths } from '../common/storedFiles';
 import { getToday } from '../services';
-import { createArchiveReader, matchesDigest, type ArchiveReader } from './archiveReader';
+import { openArchiveReader, type ArchiveReader } from './archiveReader';
 import { assertAvailableStorage } from './assertAvailableStorage';
+import { deleteStagedFiles, stageFiles } from './stagedFiles';
 
-interface ValidatedSnapshot {
-  /** In the current schema. */
-  snapshot: Snapshot;
+interface ArchiveSummary {
+  exportedAt: Timestamp;
   vehicles: Vehicle[];
   counts: EntityCounts;
-  /** The number of documents that were exported without a photo. */
+  /** The number of photos and PDFs in the archive. */
+  photoCount: number;
+  /** The number of attachments whose file is neither in the archive nor on this device. */
   missingPhotoCount: number;
 }
 
-/** An archive that passed every check. Nothing outside the cache directory has changed yet. */
-export interface StagedArchive extends ValidatedSnapshot {
-  exportedAt: Timestamp;
+/**
+ * An archive that passed every check. Nothing outside the cache directory has changed yet. Pass it to `restoreArchive`
+ * or to `discardStagedArchive`.
+ */
+export interface StagedArchive extends ArchiveSummary {
+  /** An in-memory database with the archive's rows in the current schema. */
+  database: Database;
   /** The files in the staging directory. It omits those that this device already stores unchanged. */
-  stagedPaths: Set<string>;
+  stagedPaths: string[];
 }
 
-export function getStagedUri({ fileStore }: Adapters, path: string): string {
-  return fileStore.getCacheUri(`${STAGING_DIRECTORY}/${path}`);
-}
-
-/** It logs a failure, which the next launch retries. */
-export function discardStagedFiles({ fileStore, system }: Adapters): Promise<void> {
-  return fileStore.deleteDirectory(fileStore.getCacheUri(STAGING_DIRECTORY)).catch(system.logError);
-}
-
-/** Restores the snapshot into an in-memory database, so that it is validated before the stored one changes. */
-async function validateSnapshot(
+export async function discardStagedArchive(
   adapters: Adapters,
-  { manifest, readSnapshotJson }: ArchiveReader,
-): Promise<ValidatedSnapshot> {
-  const snapshotJson = readSnapshotJson();
-  const database = await openArchivedSnapshot(
+  { database }: Pick<StagedArchive, 'database'>,
+): Promise<void> {
+  await deleteStagedFiles(adapters);
+  await database.close().catch(adapters.system.logError);
+}
+
+async function stageRows(
+  adapters: Adapters,
+  archive: ArchiveReader,
+  monitor: TaskMonitor,
+): Promise<Database> {
+  const { schemaVersion, records: snapshotDigest } = archive.manifest;
+  const reportProgress = createProgressReporter(monitor, snapshotDigest.size);
+
+  async function readText(handleChunk: (chunk: string) => Promise<void>): Promise<void> {
+    for (const chunk of archive.readSnapshotChunks()) {
+      await handleChunk(chunk);
+      await reportProgress(chunk.length);
+    }
+  }
+
+  return openArchivedSnapshot(
     await adapters.openInMemoryConnection(),
-    snapshotJson,
-    manifest.schemaVersion,
+    { schemaVersion, readText },
     getToday(adapters),
   );
-  const archivedPaths = new Set(manifest.files.map(({ path }) => path));
-  try {
-    return await database.write(async (sql) => {
-      const referencedPaths = await listReferencedPaths(sql);
-      referencedPaths.forEach(assertStoredFilePath);
-      await resetChatSharing(sql);
-      await initializeSettings(sql, getDefaultSettings(adapters.region));
-      await updateSettings(sql, { hasCompletedOnboarding: true, lastExportAt: manifest.exportedAt });
-      return {
-        snapshot: await readSnapshot(sql),
-        vehicles: await listVehicles(sql),
-        counts: await countEntities(sql),
-        missingPhotoCount: countPhotoPaths(referencedPaths.filter((path) => !archivedPaths.has(path))),
-      };
-    });
-  } finally {
-    await database.close();
-  }
 }
 
-async function isAlreadyStored({ fileStore }: Adapters, file: ManifestFile): Promise<boolean> {
-  const uri = fileStore.getDocumentUri(file.path);
-  return (
-    (await fileStore.findFileSize(uri)) === file.size && matchesDigest(await fileStore.readBytes(uri), file)
-  );
+async function prepareSettings(sql: SqlWriter, { region }: Adapters, manifest: Manifest): Promise<void> {
+  await resetChatSharing(sql);
+  await initializeSettings(sql, getDefaultSettings(region));
+  await updateSettings(sql, { hasCompletedOnboarding: true });
+  if (!manifest.omitsPhotos) await updateSettings(sql, { lastExportAt: manifest.exportedAt });
+}
+
+async function summarizeArchive(
+  sql: SqlReader,
+  { fileStore }: Adapters,
+  { exportedAt, files }: Manifest,
+): Promise<ArchiveSummary> {
+  const archivedPaths = files.map(({ path }) => path);
+  const availablePaths = new Set([...archivedPaths, ...(await listStoredPaths(fileStore))]);
+  const missingPaths = (await listReferencedPaths(sql)).filter((path) => !availablePaths.has(path));
+  return {
+    exportedAt,
+    vehicles: await listVehicles(sql),
+    counts: await countEntities(sql),
+    photoCount: archivedPaths.filter(isPhotoPath).length,
+    missingPhotoCount: missingPaths.filter(isPhotoPath).length,
+  };
 }
 
 async function stageContent(
@@ -89,33 +104,31 @@ async function stageContent(
   archive: ArchiveReader,
   monitor: TaskMonitor,
 ): Promise<StagedArchive> {
-  const { exportedAt, records: snapshotDigest, files } = archive.manifest;
-  const contentSize = snapshotDigest.size + sumSizes(files);
-  assertAvailableStorage(adapters.fileStore, contentSize);
-  const reportProgress = createProgressReporter(monitor, contentSize);
-
-  const validatedSnapshot = await validateSnapshot(adapters, archive);
-  await reportProgress(snapshotDigest.size);
-
-  const stagedPaths = new Set<string>();
-  for (const file of files) {
-    const bytes = archive.readFile(file);
-    if (!(await isAlreadyStored(adapters, file))) {
-      await adapters.fileStore.writeBytes(getStagedUri(adapters, file.path), bytes);
-      stagedPaths.add(file.path);
-    }
-    await reportProgress(file.size);
+  const { manifest } = archive;
+  assertAvailableStorage(adapters.fileStore, manifest.records.size + sumSizes(manifest.files));
+  const snapshotFraction = getSnapshotFraction(manifest.records.size, manifest.files);
+  const database = await stageRows(adapters, archive, createPhaseMonitor(monitor, 0, snapshotFraction));
+  try {
+    (await database.read(listReferencedPaths)).forEach(assertStoredFilePath);
+    await database.write((sql) => prepareSettings(sql, adapters, manifest));
+    const summary = await database.read((sql) => summarizeArchive(sql, adapters, manifest));
+    const stagedPaths = await stageFiles(
+      adapters.fileStore,
+      archive,
+      createPhaseMonitor(monitor, snapshotFraction, 1),
+    );
+    await reportCompletion(monitor);
+    return { ...summary, database, stagedPaths };
+  } catch (error) {
+    await discardStagedArchive(adapters, { database });
+    throw error;
   }
-  return { ...validatedSnapshot, exportedAt, stagedPaths };
 }
 
 async function stageArchive(adapters: Adapters, uri: string, monitor: TaskMonitor): Promise<StagedArchive> {
   const reader = adapters.fileStore.openReader(uri);
   try {
-    return await stageContent(adapters, createArchiveReader(reader), monitor);
-  } catch (error) {
-    await discardStagedFiles(adapters);
-    throw error;
+    return await stageContent(adapters, await openArchiveReader(reader), monitor);
   } finally {
     reader.close();
   }

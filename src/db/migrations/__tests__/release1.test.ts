@@ -9,7 +9,7 @@ import { TODAY } from '../../../../testing/builders';
 import { createTestServices, readTable } from '../../../../testing/seeds';
 import { MIN_DATE } from '../../../domain/common/calendarDate';
 import { startServices } from '../../../services/startServices';
-import { listReferencedPaths } from '../../backup/snapshot';
+import { listReferencedPaths } from '../../backup/fileReferences';
 import { changeVehicleHistory } from '../../history/changeVehicleHistory';
 
 function readFixture(fileName) {

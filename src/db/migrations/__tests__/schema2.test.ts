@@ -1,11 +1,10 @@
 import { FakeDevice } from '../../../../dev/fakes/FakeDevice';
 import { openInMemoryConnection } from '../../../../dev/fakes/openInMemoryConnection';
-import { SNAPSHOT } from '../../../../testing/archives';
+import { readSnapshot, SNAPSHOT } from '../../../../testing/archives';
 import { TODAY } from '../../../../testing/builders';
 import { readTable } from '../../../../testing/seeds';
 import { deleteServiceRecord } from '../../../services/maintenance/serviceRecordService';
 import { startServices } from '../../../services/startServices';
-import { readSnapshot } from '../../backup/snapshot';
 import { openDatabase } from '../../openDatabase';
 import { insertRows, selectValue } from '../../rows';
 import { MIGRATIONS } from '../migrations';

@@ -1,8 +1,7 @@
-import { strFromU8 } from 'fflate';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FakeFileStore } from '../../../../dev/fakes/FakeFileStore';
-import { listZipEntries, readZipEntry } from '../zipReader';
+import { listZipEntries, readZipEntryChunks } from '../zipReader';
 
 it('reads the ZIP64 headers, extra fields and comment that `zip -fz -z` writes', async () => {
   const fileStore = new FakeFileStore();
@@ -11,7 +10,7 @@ it('reads the ZIP64 headers, extra fields and comment that `zip -fz -z` writes',
 
   const contents = listZipEntries(reader).map((entry) => [
     entry.path,
-    strFromU8(readZipEntry(reader, entry, 1000)),
+    Buffer.concat([...readZipEntryChunks(reader, entry, 1000)]).toString(),
   ]);
 
   expect(contents).toEqual([

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { zipSync } from 'fflate';
 import { FakeDevice } from '../../../../dev/fakes/FakeDevice';
 import { launchApp, openTab, pressButton, restartApp } from '../../../../testing/appDriver';
@@ -9,22 +9,13 @@ import {
   restoreBytes,
   SNAPSHOT,
 } from '../../../../testing/archives';
-import { createTestServices } from '../../../../testing/seeds';
-
-async function openSettings(services) {
-  await launchApp(services);
-  await pressButton('Settings');
-  return services;
-}
-
-function pickArchive({ documentPicker }, bytes = buildArchive()) {
-  documentPicker.nextFile = { name: 'dashkeep.zip', bytes };
-  return pressButton('Restore from an export');
-}
-
-function expectActiveVehicle(nickname: string) {
-  expect(screen.getByRole('button', { name: `Switch vehicle, ${nickname}` })).toBeOnTheScreen();
-}
+import {
+  expectActiveVehicle,
+  openSettings,
+  pickArchive,
+  startTaskWithoutTimers,
+} from '../../../../testing/backupDriver';
+import { createTestServices, seedSettings } from '../../../../testing/seeds';
 
 describe('export', () => {
   it('says that only an export includes the photos', async () => {
@@ -51,23 +42,38 @@ describe('export', () => {
     expect(fileSharer.sharedFiles).toEqual([fileSharer.sharedFiles[0], fileSharer.sharedFiles[0]]);
   });
 
-  it('shows progress, and shares nothing after Cancel', async () => {
-    const services = await openSettings(await createServicesWithPhoto());
-    // The export waits for a timer after its first entry, and this press advances none.
-    await act(async () => void fireEvent.press(screen.getByText('Export all data')));
+  it('shows progress', async () => {
+    await openSettings(await createServicesWithPhoto());
+
+    await startTaskWithoutTimers('Export all data');
+
     expect(screen.getByRole('progressbar', { name: 'Exporting your data' })).toBeOnTheScreen();
+  });
+
+  it('shares nothing after Cancel', async () => {
+    const { fileSharer } = await openSettings(await createServicesWithPhoto());
+    await startTaskWithoutTimers('Export all data');
 
     await pressButton('Cancel');
 
-    expect(screen.getByText('Never exported')).toBeOnTheScreen();
-    expect(services.fileSharer.sharedFiles).toEqual([]);
+    expect(fileSharer.sharedFiles).toEqual([]);
   });
 
-  it('names a full storage as the cause, and tries again', async () => {
-    const { fileStore } = await openSettings(await createServicesWithPhoto());
-    fileStore.setStorageFull(true);
+  async function exportWithFullStorage() {
+    const services = await openSettings(await createServicesWithPhoto());
+    services.fileStore.setStorageFull(true);
     await pressButton('Export all data');
+    return services;
+  }
+
+  it('names a full storage as the cause', async () => {
+    await exportWithFullStorage();
+
     expect(screen.getByText(/doesn’t have enough free storage/)).toBeOnTheScreen();
+  });
+
+  it('succeeds on Try again after storage was freed', async () => {
+    const { fileStore } = await exportWithFullStorage();
     fileStore.setStorageFull(false);
 
     await pressButton('Try again');
@@ -75,20 +81,79 @@ describe('export', () => {
     expect(screen.getByText('Your export is ready')).toBeOnTheScreen();
   });
 
-  it('warns about documents without a photo', async () => {
+  it('offers an export without photos when the photos exceed the limits', async () => {
+    const { fileStore } = await openSettings(await createServicesWithPhoto());
+    fileStore.findFileSize = async (uri) => (fileStore.files.has(uri) ? 5e9 : null);
+    await pressButton('Export all data');
+
+    await pressButton('Export without photos');
+
+    expect(screen.getByText('Photos and PDFs aren’t included')).toBeOnTheScreen();
+  });
+
+  it('warns about missing photos', async () => {
     const { fileStore } = await openSettings(await createServicesWithPhoto());
     fileStore.files.clear();
 
     await pressButton('Export all data');
 
-    expect(screen.getByText('1 document without a photo')).toBeOnTheScreen();
+    expect(screen.getByText('1 missing photo')).toBeOnTheScreen();
+  });
+});
+
+describe('the count of unexported photos', () => {
+  it('is shown in Settings before the first export', async () => {
+    await openSettings(await createServicesWithPhoto());
+
+    expect(screen.getByText('1 photo not exported yet')).toBeOnTheScreen();
+  });
+
+  it('is shown in Documents for a photo that is newer than the last export', async () => {
+    const services = await createServicesWithPhoto();
+    await seedSettings(services, { lastExportAt: '2026-01-01T12:00:00.000Z' });
+    await launchApp(services);
+
+    await openTab('Documents');
+
+    expect(screen.getByText('1 photo added since your last export')).toBeOnTheScreen();
+  });
+
+  it('disappears after an export', async () => {
+    await openSettings(await createServicesWithPhoto());
+
+    await pressButton('Export all data');
+    await pressButton('Done');
+
+    expect(screen.queryByText(/^1 photo/)).toBeNull();
   });
 });
 
 describe('restore', () => {
-  it('shows the content, then replaces the data', async () => {
+  it('shows the content before it asks for confirmation', async () => {
     await pickArchive(await openSettings(await createServicesWithPhoto()));
+
     expect(screen.getByText('131,905 km')).toBeOnTheScreen();
+  });
+
+  it('shows progress after the confirmation', async () => {
+    await pickArchive(await openSettings(await createServicesWithPhoto()));
+
+    await startTaskWithoutTimers('Replace my data');
+
+    expect(screen.getByRole('progressbar', { name: 'Restoring your data' })).toBeOnTheScreen();
+  });
+
+  it('returns to Settings when it is cancelled after the confirmation', async () => {
+    await pickArchive(await openSettings(await createServicesWithPhoto()));
+    await startTaskWithoutTimers('Replace my data');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Never exported')).toBeOnTheScreen();
+  });
+
+  it('replaces the data', async () => {
+    await pickArchive(await openSettings(await createServicesWithPhoto()));
 
     await pressButton('Replace my data');
 
@@ -125,11 +190,19 @@ describe('restore', () => {
     expect(screen.getByRole('button', { name: 'Skip' })).toBeOnTheScreen();
   });
 
-  it('names the problem of a file, and accepts another', async () => {
+  it('names the problem of a file', async () => {
+    const device = new FakeDevice();
+    await launchApp(device);
+
+    await pickArchive(device, zipSync({}));
+
+    expect(screen.getByText('This ZIP file isn’t a Dashkeep export.')).toBeOnTheScreen();
+  });
+
+  it('accepts another file after a refused one', async () => {
     const device = new FakeDevice();
     await launchApp(device);
     await pickArchive(device, zipSync({}));
-    expect(screen.getByText('This ZIP file isn’t a Dashkeep export.')).toBeOnTheScreen();
     device.documentPicker.nextFile.bytes = buildArchive();
 
     await pressButton('Choose a file');
@@ -175,43 +248,6 @@ describe('restore', () => {
   });
 });
 
-describe('database error screen', () => {
-  async function launchWithUnreadableDatabase() {
-    const device = new FakeDevice();
-    const databaseUri = device.fileStore.getDocumentUri('SQLite/dashkeep.db');
-    await device.fileStore.writeBytes(databaseUri, Uint8Array.of(1));
-    device.sqlFaults.failWhen(() => device.fileStore.files.has(databaseUri));
-    await launchApp(device);
-    return { device, databaseUri };
-  }
-
-  it('restores an archive and opens the Dashboard', async () => {
-    const { device } = await launchWithUnreadableDatabase();
-    await pickArchive(device);
-
-    await pressButton('Replace my data');
-
-    expectActiveVehicle('Weekend');
-  });
-
-  it('keeps the unreadable database when the archive is truncated', async () => {
-    const { device, databaseUri } = await launchWithUnreadableDatabase();
-
-    await pickArchive(device, buildArchive().slice(0, -100));
-
-    expect(screen.getByText(/This file is incomplete/)).toBeOnTheScreen();
-    expect([...device.fileStore.files.keys()]).toEqual([databaseUri]);
-  });
-
-  it('shares the raw files', async () => {
-    const { device } = await launchWithUnreadableDatabase();
-
-    await pressButton('Share the raw files');
-
-    expect(device.fileSharer.sharedFiles[0].uri).toMatch(/dashkeep-raw-files-2027-01-08\.zip$/);
-  });
-});
-
 describe('delete all data', () => {
   async function openDeleteDialog() {
     const services = await createTestServices();
@@ -222,34 +258,70 @@ describe('delete all data', () => {
     return services;
   }
 
-  it('names what it deletes, and returns to Onboarding', async () => {
+  it('names what it deletes', async () => {
     await openDeleteDialog();
+
     expect(
       screen.getByText(/1 vehicle, 1 reminder, 1 service record, 1 expense, 1 document/),
     ).toBeOnTheScreen();
+  });
+
+  it('shows progress', async () => {
+    await openDeleteDialog();
+
+    await startTaskWithoutTimers('Delete everything');
+
+    expect(screen.getByRole('progressbar', { name: 'Deleting your data' })).toBeOnTheScreen();
+  });
+
+  it('returns to Onboarding', async () => {
+    await openDeleteDialog();
 
     await pressButton('Delete everything');
 
     expect(screen.getByRole('button', { name: 'Add your first vehicle' })).toBeOnTheScreen();
   });
 
-  it('removes scheduled and delivered notifications', async () => {
+  it('reports a failed write', async () => {
+    const { sqlFaults } = await openDeleteDialog();
+    sqlFaults.failWrites();
+
+    await pressButton('Delete everything');
+
+    expect(screen.getByText('Couldn’t delete your data')).toBeOnTheScreen();
+  });
+
+  it('cancels scheduled notifications', async () => {
     const { notificationScheduler } = await openDeleteDialog();
-    notificationScheduler.deliveredCount = 1;
     expect(await notificationScheduler.listScheduledNotifications()).not.toEqual([]);
 
     await pressButton('Delete everything');
 
     expect(await notificationScheduler.listScheduledNotifications()).toEqual([]);
+  });
+
+  it('dismisses delivered notifications', async () => {
+    const { notificationScheduler } = await openDeleteDialog();
+    notificationScheduler.deliveredCount = 1;
+
+    await pressButton('Delete everything');
+
     expect(notificationScheduler.deliveredCount).toBe(0);
   });
 
-  it('exports instead when asked to export first', async () => {
+  it('exports when asked to export first', async () => {
+    const { fileSharer } = await openDeleteDialog();
+
+    await pressButton('Export first');
+
+    expect(fileSharer.sharedFiles).toHaveLength(1);
+  });
+
+  it('deletes nothing when asked to export first', async () => {
     const services = await openDeleteDialog();
 
     await pressButton('Export first');
 
-    expect(services.fileSharer.sharedFiles).toHaveLength(1);
     expect((await readStoredData(services)).rows.vehicles).toHaveLength(1);
   });
 });

@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 import { FakeDevice } from '../../../../dev/fakes/FakeDevice';
 import { buildArchive, readStoredData, restoreBytes, SNAPSHOT } from '../../../../testing/archives';
+import { expectRisingProgress } from '../../../../testing/expectRisingProgress';
 import { createTestServices } from '../../../../testing/seeds';
 import { startServices } from '../../startServices';
 import { deleteAllData } from '../deleteAllData';
@@ -52,6 +53,14 @@ it('truncates the write-ahead log after the commit', async () => {
   await deleteAllData(services);
 
   expect(statementSpy).toHaveBeenLastCalledWith(expect.stringContaining('wal_checkpoint(TRUNCATE)'));
+});
+
+it('reports progress that rises to 1', async () => {
+  const fractions = [];
+
+  await deleteAllData(await createFilledServices(), (fraction) => fractions.push(fraction));
+
+  expectRisingProgress(fractions);
 });
 
 it('deletes no file when the rows cannot be deleted', async () => {

@@ -9,9 +9,13 @@ import {
   restoreBytes,
   seedPhoto,
   SNAPSHOT,
+  stageBytes,
+  UNUSED_MONITOR,
 } from '../../../../testing/archives';
+import { expectRisingProgress } from '../../../../testing/expectRisingProgress';
 import { createTestServices, readTable, seedVehicle } from '../../../../testing/seeds';
 import { startServices } from '../../startServices';
+import { restoreArchive } from '../restoreArchive';
 
 /** The path of its photo is also the path of a different photo in the archive. */
 async function createConflictingServices() {
@@ -92,6 +96,35 @@ it('uses the photo of the archive when a different photo has its path', async ()
     FILES['photos/d1.jpg'],
   );
 });
+
+it('reports progress that rises to 1', async () => {
+  const services = await createTestServices();
+  const fractions = [];
+  const monitor = { ...UNUSED_MONITOR, onProgress: (fraction) => fractions.push(fraction) };
+
+  await restoreArchive(services, await stageBytes(services, buildArchive()), monitor);
+
+  expectRisingProgress(fractions);
+});
+
+it.each([0.1, 0.2, 0.5, 1])(
+  'keeps the old data when it is cancelled at fraction %d',
+  async (abortFraction) => {
+    const services = await createConflictingServices();
+    const initialData = await readStoredData(services);
+    const controller = new AbortController();
+    const monitor = {
+      signal: controller.signal,
+      onProgress: (fraction) => fraction >= abortFraction && controller.abort(),
+    };
+
+    await expect(
+      restoreArchive(services, await stageBytes(services, buildArchive()), monitor),
+    ).rejects.toThrow('Aborted');
+
+    expect(await readStoredData(services)).toEqual(initialData);
+  },
+);
 
 it('uses default settings when the archive has none', async () => {
   const services = await createTestServices();

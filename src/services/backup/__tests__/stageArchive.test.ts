@@ -7,6 +7,7 @@ import {
   changeRow,
   createServicesWithPhoto,
   FILES,
+  readSnapshot,
   readStoredData,
   SNAPSHOT,
   stageBytes,
@@ -57,7 +58,7 @@ it('describes the content of the archive', async () => {
   });
 });
 
-it('counts the documents that were exported without a photo', async () => {
+it('counts the attachments that were exported without their file', async () => {
   expect(await stageBytes(new FakeDevice(), buildArchive({ files: {} }))).toMatchObject({
     missingPhotoCount: 1,
   });
@@ -96,11 +97,11 @@ it.each([
   ['a total past the size limit', 'limitExceeded', declareFiles(160, MAX_FILE_SIZE)],
   [
     'records past the size limit',
-    'limitExceeded',
+    'oversizedSnapshot',
     buildArchive({ manifest: { records: { size: MAX_SNAPSHOT_SIZE + 1, crc32: 0 } } }),
   ],
   ['an entry that claims 2 GB', 'limitExceeded', patchDirectoryHeader(26, 0x8000)],
-  ['an entry that understates its size', 'checksumMismatch', patchDirectoryHeader(24, 10)],
+  ['an entry that understates its size', 'corrupt', patchDirectoryHeader(24, 10)],
   ['a removed photo', 'missingEntry', zipSync(omitProperty(ENTRIES, 'photos/d1.jpg'))],
   [
     'a changed sound of the same size',
@@ -162,7 +163,10 @@ it('either names the problem or stages the original content when any byte is cha
       );
 
       if (outcome instanceof ArchiveError || outcome instanceof ZipError) return;
-      expect(outcome).toEqual(expectedArchive);
+      expect(await outcome.database.read(readSnapshot)).toEqual(
+        await expectedArchive.database.read(readSnapshot),
+      );
+      await outcome.database.close();
       expect([...device.fileStore.files.values()]).toEqual(Object.values(FILES));
     }),
   );

@@ -66,7 +66,7 @@ describe('at launch', () => {
     ['deletes', 'restore/photos/1.jpg'],
     ['deletes', 'DocumentPicker/1.zip'],
     ['keeps', 'ImagePicker/1.jpg'],
-    ['keeps', 'documentDraft/draft.json'],
+    ['keeps', 'formDraft/draft.json'],
   ])('%s the cached file %s', async (expectedAction, path) => {
     const device = new FakeDevice();
     await device.fileStore.writeBytes(device.fileStore.getCacheUri(path), BYTES);
