@@ -77,7 +77,15 @@ const ELECTRIC_PROFILE: VehicleProfile = {
     { category: 'parking', amount: 8.5, ageDays: 9, intervalDays: 40 },
   ],
   records: [{ title: 'Winter tires', cost: 820, ageDays: 76 }],
-  reminders: [{ title: 'Insurance', remainingDays: 215, repeatMonths: 12, repeatsFromDueDate: true }],
+  reminders: [
+    {
+      title: 'Insurance',
+      expenseCategory: 'insurance',
+      remainingDays: 215,
+      repeatMonths: 12,
+      repeatsFromDueDate: true,
+    },
+  ],
 };
 
 const MILES_PROFILE: VehicleProfile = {
@@ -99,7 +107,13 @@ const MILES_PROFILE: VehicleProfile = {
   records: [{ title: 'Timing belt', cost: 690, ageDays: 300 }],
   reminders: [
     { title: 'Tire rotation', remainingDistance: -220, repeatDistance: 6000 },
-    { title: 'Insurance', remainingDays: 12, repeatMonths: 12, repeatsFromDueDate: true },
+    {
+      title: 'Insurance',
+      expenseCategory: 'insurance',
+      remainingDays: 12,
+      repeatMonths: 12,
+      repeatsFromDueDate: true,
+    },
     { title: 'Coolant', remainingDays: 430, repeatMonths: 24 },
   ],
 };

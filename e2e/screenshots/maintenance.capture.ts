@@ -10,6 +10,7 @@ import {
   tapRadio,
 } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { choosePhoto, createPageJpeg } from '../support/photos';
 
 test('reminder page, Log service and history', async ({ page }) => {
   await openApp(page, 'typical');
@@ -68,6 +69,8 @@ test('the reminder of a document', async ({ page }) => {
   await openTab(page, 'Maintenance');
   await tapButton(page, 'Motor policy');
   await captureScreen(page, 'reminder-page-document');
+  await tapButton(page, 'Remind me later');
+  await captureScreen(page, 'reminder-snooze');
 });
 
 test('long texts and large numbers', async ({ page }) => {
@@ -80,4 +83,30 @@ test('long texts and large numbers', async ({ page }) => {
   await captureScreen(page, 'reminder-page-extreme');
   await tapButton(page, 'Mark done');
   await captureScreen(page, 'log-service-extreme');
+});
+
+test('a done reminder', async ({ page }) => {
+  await openApp(page, 'typical');
+  await openTab(page, 'Maintenance');
+  await tapButton(page, 'Add reminder');
+  await fillField(page, 'Title', 'Airbag recall');
+  await pickDate(page, 'Due date', '2027-01-09');
+  await tapButton(page, 'Save reminder');
+  await tapButton(page, 'Airbag recall');
+  await tapButton(page, 'Mark done');
+  await fillField(page, 'Total cost', '50');
+  await tapButton(page, 'Mark done');
+  await captureScreen(page, 'reminder-page-done');
+  await tapButton(page, 'Reopen');
+  await captureScreen(page, 'reminder-reopen-dialog');
+});
+
+test('a scanned invoice', async ({ page }) => {
+  await openApp(page, 'typical');
+  await runDevAction(page, 'Read a workshop invoice');
+  await tapButton(page, 'Mark done');
+  await tapButton(page, 'Scan receipt');
+  await choosePhoto(page, await createPageJpeg(page, 800));
+  await page.getByText('Read from your receipt').waitFor();
+  await captureScreen(page, 'log-service-scanned');
 });

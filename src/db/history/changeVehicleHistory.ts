@@ -6,6 +6,8 @@ import { getVehicle } from '../vehicles/vehicleRepository';
 
 export interface HistoryChange {
   vehicleId: string;
+  /** The vehicle of the stored entry. An entry that moves to another vehicle changes both histories. */
+  previousVehicleId?: string;
   /** The earliest date of an entry that is added, changed or deleted, before or after the change. */
   changeDate: CalendarDate;
   today: CalendarDate;
@@ -17,11 +19,12 @@ export interface HistoryChange {
  */
 export async function changeVehicleHistory(
   sql: SqlWriter,
-  { vehicleId, changeDate, today }: HistoryChange,
+  { vehicleId, previousVehicleId = vehicleId, changeDate, today }: HistoryChange,
   writeEntries: () => Promise<void>,
 ): Promise<void> {
   const enteredDuePoints = await listEnteredDuePoints(sql, vehicleId);
-  await writeEntries();
+  if (previousVehicleId === vehicleId) await writeEntries();
+  else await changeVehicleHistory(sql, { vehicleId: previousVehicleId, changeDate, today }, writeEntries);
   await refreshOdometer(sql, await getVehicle(sql, vehicleId), changeDate, today);
   await refreshDuePoints(sql, vehicleId, enteredDuePoints);
 }

@@ -23,6 +23,8 @@ export interface JobSelection {
 export interface SelectedJob extends ServiceJob {
   /** The index in `typedJobs`, or null for a job that is only a selected reminder. */
   typedIndex: number | null;
+  /** False when a reminder has this title, whether or not it is selected. */
+  canCreateReminder: boolean;
 }
 
 export const EMPTY_TYPED_JOB: TypedJobFields = {
@@ -57,6 +59,7 @@ export function listSelectedJobs(
     title,
     reminderId: id,
     typedIndex: null,
+    canCreateReminder: false,
   }));
 
   for (const [typedIndex, { title, unlinkedTitle }] of typedJobs.entries()) {
@@ -66,8 +69,15 @@ export function listSelectedJobs(
       key === getTitleKey(unlinkedTitle ?? '') ? checkedReminders : [...checkedReminders, ...reminders];
     const reminder = candidates.find((candidate) => getTitleKey(candidate.title) === key);
     const reminderJob = reminder && jobs.find(({ reminderId }) => reminderId === reminder.id);
+    const canCreateReminder = reminders.every((candidate) => getTitleKey(candidate.title) !== key);
     if (reminderJob) reminderJob.typedIndex = typedIndex;
-    else jobs.push({ title: reminder?.title ?? title.trim(), reminderId: reminder?.id ?? null, typedIndex });
+    else
+      jobs.push({
+        title: reminder?.title ?? title.trim(),
+        reminderId: reminder?.id ?? null,
+        typedIndex,
+        canCreateReminder,
+      });
   }
   return jobs;
 }

@@ -27,7 +27,7 @@ export function listSelectedChoices(jobs: ServiceJob[], choices: ReminderChoice[
 
 /** Returns the jobs and reminders to store, or `needsReading` when a distance repeat has no reading to count from. */
 export function planJobs(
-  { vehicleId, jobs }: Pick<RecordDetails, 'vehicleId' | 'jobs'>,
+  { vehicleId, jobs, category }: Pick<RecordDetails, 'vehicleId' | 'jobs' | 'category'>,
   choices: ReminderChoice[],
   completion: RecordCompletion,
   generateId: () => string,
@@ -37,12 +37,14 @@ export function planJobs(
   );
   if (previews.includes('needsReading')) return 'needsReading';
 
+  // With several jobs, `category` may describe any one of them.
+  const expenseCategory = jobs.length === 1 ? category : 'service';
   const plan: JobPlan = { jobs: [], newReminders: [] };
   for (const { title, reminderId, repeat } of jobs) {
     const newReminder =
       repeat && createJobReminder({ id: generateId(), vehicleId, title }, repeat, completion);
     if (newReminder === 'needsReading') return newReminder;
-    if (newReminder) plan.newReminders.push(newReminder);
+    if (newReminder) plan.newReminders.push({ ...newReminder, expenseCategory });
     plan.jobs.push({ title, reminderId: newReminder?.id ?? reminderId });
   }
   return plan;

@@ -53,6 +53,10 @@ export function isSameDuePoint(first: DuePoint, second: DuePoint | null): boolea
   return first.dueDate === second?.dueDate && first.dueOdometer === second.dueOdometer;
 }
 
+export function findPendingSnoozeDate({ snoozeDate }: Reminder, today: CalendarDate): CalendarDate | null {
+  return snoozeDate !== null && snoozeDate > today ? snoozeDate : null;
+}
+
 export function getReminderKind({ dueDate, dueOdometer }: DuePoint): ReminderKind {
   if (dueDate === null) return 'odometer';
   return dueOdometer === null ? 'date' : 'both';

@@ -94,13 +94,13 @@ export function findRecordCategory(
   return categories.find((category) => category === chosenCategory) ?? findCommonCategory(jobs, reminders);
 }
 
-/** Only a visible repeat is validated: a job that selects a reminder hides its repeat fields. */
+/** The repeat is validated only while its fields are visible. */
 function parseJob(
-  { typedIndex, ...job }: SelectedJob,
+  { typedIndex, canCreateReminder, ...job }: SelectedJob,
   typedJobs: TypedJobFields[],
   context: z.RefinementCtx,
 ): EnteredJob {
-  if (job.reminderId !== null || typedIndex === null || !typedJobs[typedIndex]?.createsReminder)
+  if (!canCreateReminder || typedIndex === null || !typedJobs[typedIndex]?.createsReminder)
     return { ...job, repeat: null };
   const { data: repeat = null, error } = jobRepeatSchema.safeParse(typedJobs[typedIndex]);
   for (const { path, message } of error?.issues ?? [])
@@ -153,7 +153,9 @@ export function toRecordFields(
   { formatAmountInput, formatNumberInput }: Formatter,
 ): RecordFields {
   const { vehicleId, date, jobs, cost, category } = visit;
-  const isCategoryChosen = cost !== null && category !== findCommonCategory(jobs, reminders);
+  const commonCategory = findCommonCategory(jobs, reminders);
+  // For jobs of different categories, the form asks only when there is a cost.
+  const isCategoryChosen = commonCategory === null ? cost !== null : category !== commonCategory;
   return {
     ...toJobSelection(jobs),
     vehicleId,

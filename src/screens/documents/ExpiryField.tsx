@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Banner } from '../../components/Banner';
 import { useNotificationStatus } from '../../hooks/useNotificationStatus';
 import { DateField } from '../common/DateField';
+import { NotificationsOffBanner } from '../maintenance/NotificationsOffBanner';
 import type { DocumentForm } from './useDocumentForm';
 
 const RENEWAL_HINT = 'Suggested for a yearly renewal. Check it against the new document.';
@@ -14,7 +14,7 @@ export function ExpiryField({
   form: DocumentForm;
   isRenewal: boolean;
 }): ReactNode {
-  const { areNotificationsOff, isPermissionDenied, enableNotifications } = useNotificationStatus();
+  const { areNotificationsOff } = useNotificationStatus();
   const hasExpiryDate = useWatch({ control, name: 'expiryDate' }) !== null;
   const reminderHint = areNotificationsOff
     ? 'Adds a reminder under Maintenance.'
@@ -29,15 +29,7 @@ export function ExpiryField({
         hint={isRenewal ? RENEWAL_HINT : reminderHint}
         isOptional
       />
-      {hasExpiryDate && areNotificationsOff && (
-        <Banner
-          icon="bell-slash"
-          color="warning"
-          title="Notifications off"
-          message="Reminders only show in the app."
-          action={{ label: isPermissionDenied ? 'Open Settings' : 'Turn on', onPress: enableNotifications }}
-        />
-      )}
+      {hasExpiryDate && <NotificationsOffBanner />}
     </>
   );
 }

@@ -1,52 +1,59 @@
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader';
+import { TextButton } from '../../components/TextButton';
 import { listDueStatuses } from '../../db/maintenance/reminderRepository';
 import { DUE_STATE_LABELS, type DueStatus } from '../../domain/maintenance/dueStatus';
-import type { Vehicle } from '../../domain/vehicles/vehicle';
+import { isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
-import { useNotificationStatus } from '../../hooks/useNotificationStatus';
 import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
 import { PlanInvitation } from '../plan/PlanInvitation';
+import { ActionBar } from './ActionBar';
+import { NotificationsOffBanner } from './NotificationsOffBanner';
 import { ReminderCard } from './ReminderCard';
 
-function NotificationsOffBanner(): ReactNode {
-  const { areNotificationsOff, isPermissionDenied, enableNotifications } = useNotificationStatus();
-  if (!areNotificationsOff) return null;
+function ListHeader({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const navigation = useAppNavigation();
+  const routeParams = { vehicleId: vehicle.id };
   return (
-    <View style={styles.item}>
-      <Banner
-        icon="bell-slash"
-        color="warning"
-        title="Notifications off"
-        message="Reminders only show here."
-        action={{ label: isPermissionDenied ? 'Open Settings' : 'Turn on', onPress: enableNotifications }}
-      />
+    <View style={styles.header}>
+      {isUnarchived(vehicle) ? (
+        <NotificationsOffBanner />
+      ) : (
+        <Banner
+          icon="archive"
+          color="info"
+          title="Archived"
+          message="These reminders send no notifications."
+        />
+      )}
+      <ActionBar>
+        <TextButton
+          label="Add reminder"
+          icon="plus"
+          onPress={() => navigation.navigate('ReminderForm', routeParams)}
+        />
+        <TextButton
+          label="Maintenance plan"
+          icon="tasks"
+          onPress={() => navigation.navigate('MaintenancePlan', routeParams)}
+        />
+      </ActionBar>
     </View>
   );
 }
 
 function DueStatusList({ vehicle, statuses }: { vehicle: Vehicle; statuses: DueStatus[] }): ReactNode {
-  const navigation = useAppNavigation();
   return (
     <ScreenList
       data={statuses}
       keyExtractor={({ reminder }) => reminder.id}
-      ListHeaderComponent={NotificationsOffBanner}
-      ListFooterComponent={
-        <Button
-          label="Add reminder"
-          icon="plus"
-          variant="secondary"
-          onPress={() => navigation.navigate('ReminderForm', { vehicleId: vehicle.id })}
-        />
-      }
+      ListHeaderComponent={<ListHeader vehicle={vehicle} />}
       renderItem={({ item, index }) => (
         <View style={styles.item}>
           {item.state !== statuses[index - 1]?.state && (
@@ -76,5 +83,6 @@ export function ReminderList({ vehicle }: { vehicle: Vehicle }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  header: { gap: SPACING.small },
   item: { gap: SPACING.small, paddingBottom: SPACING.medium },
 });

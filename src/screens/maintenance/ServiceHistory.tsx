@@ -16,6 +16,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
+import { ActionBar } from './ActionBar';
 import { Timeline } from './history/Timeline';
 
 interface HistoryToolbarProps {
@@ -34,7 +35,7 @@ function HistoryToolbar({ vehicleId, onSearch }: HistoryToolbarProps): ReactNode
 
   if (isSearching) {
     return (
-      <View style={[styles.toolbar, styles.searchBar]}>
+      <View style={styles.searchBar}>
         <View style={styles.searchField}>
           <SearchField label="Search service history" autoFocus onSearch={onSearch} />
         </View>
@@ -43,14 +44,20 @@ function HistoryToolbar({ vehicleId, onSearch }: HistoryToolbarProps): ReactNode
     );
   }
   return (
-    <View style={[styles.toolbar, styles.actionBar]}>
+    <ActionBar>
       <TextButton
         label="Log service"
         icon="plus"
         onPress={() => navigation.navigate('ServiceRecordForm', { vehicleId })}
       />
+      <TextButton
+        label="Report"
+        accessibilityLabel="Service report"
+        icon="file-pdf"
+        onPress={() => navigation.navigate('ServiceReport', { vehicleId })}
+      />
       <TextButton label="Search" icon="search" onPress={() => setIsSearching(true)} />
-    </View>
+    </ActionBar>
   );
 }
 
@@ -87,7 +94,9 @@ function SearchableHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
   return (
     <>
-      <HistoryToolbar vehicleId={vehicleId} onSearch={setSearchText} />
+      <View style={styles.toolbar}>
+        <HistoryToolbar vehicleId={vehicleId} onSearch={setSearchText} />
+      </View>
       <QueryView query={query}>
         {(visits) =>
           visits.length === 0 ? (
@@ -127,18 +136,12 @@ export function ServiceHistory({ vehicle }: { vehicle: Vehicle }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
+  toolbar: { paddingHorizontal: SPACING.large },
+  searchBar: {
     flexDirection: 'row',
     alignItems: 'center',
-    columnGap: SPACING.small,
-    paddingHorizontal: SPACING.large,
+    gap: SPACING.small,
+    paddingBottom: SPACING.medium,
   },
-  actionBar: {
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    marginTop: -SPACING.tiny,
-    paddingBottom: SPACING.tiny,
-  },
-  searchBar: { paddingBottom: SPACING.medium },
   searchField: { flex: 1 },
 });

@@ -68,12 +68,8 @@ export function saveExpense(
       await upsertExpense(sql, expense);
     }
 
-    // An expense that moves to another vehicle changes both histories.
-    await changeVehicleHistory(sql, { vehicleId: vehicle.id, changeDate, today }, () =>
-      storedExpense && storedExpense.vehicleId !== vehicle.id
-        ? changeVehicleHistory(sql, { vehicleId: storedExpense.vehicleId, changeDate, today }, writeExpense)
-        : writeExpense(),
-    );
+    const change = { vehicleId: vehicle.id, previousVehicleId: storedExpense?.vehicleId, changeDate, today };
+    await changeVehicleHistory(sql, change, writeExpense);
     const { id: expenseId, serviceRecordId } = expense;
     if (serviceRecordId) await moveAttachmentsToRecord(sql, expenseId, serviceRecordId);
     await replaceAttachments(sql, serviceRecordId ? { serviceRecordId } : { expenseId }, attachments);

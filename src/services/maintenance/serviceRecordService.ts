@@ -123,21 +123,18 @@ export function saveServiceRecord(
 ): Promise<void> {
   return writeWithAttachments(services, attachments, async (sql) => {
     const storedVisit = await findServiceVisit(sql, visit.id);
-    const change = { changeDate: getEarlierDate(visit.date, storedVisit?.date), today: getToday(services) };
-
-    async function writeEntries(): Promise<void> {
+    const change = {
+      vehicleId: visit.vehicleId,
+      previousVehicleId: storedVisit?.vehicleId,
+      changeDate: getEarlierDate(visit.date, storedVisit?.date),
+      today: getToday(services),
+    };
+    await changeVehicleHistory(sql, change, async () => {
       for (const reminder of newReminders) await upsertReminder(sql, reminder);
       if (visit.cost && isPlainExpense(visit))
         await writePlainExpense(sql, services, visit, visit.cost, attachments);
       else await writeVisit(sql, services, visit, attachments);
-    }
-
-    // A record that moves to another vehicle changes both histories.
-    await changeVehicleHistory(sql, { ...change, vehicleId: visit.vehicleId }, () =>
-      storedVisit && storedVisit.vehicleId !== visit.vehicleId
-        ? changeVehicleHistory(sql, { ...change, vehicleId: storedVisit.vehicleId }, writeEntries)
-        : writeEntries(),
-    );
+    });
   });
 }
 

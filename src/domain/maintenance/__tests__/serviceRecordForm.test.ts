@@ -91,6 +91,12 @@ it('asks for the category when a renewal is added to a stored visit', () => {
   ]);
 });
 
+it('keeps the category of a stored renewal that has no cost and no reminder', () => {
+  expect(parseFields(buildFields({ title: 'Policy', category: 'insurance' })).data.category).toBe(
+    'insurance',
+  );
+});
+
 it('keeps the titles and the order of stored jobs', () => {
   const storedJobs = [
     { title: 'Wax', reminderId: null },

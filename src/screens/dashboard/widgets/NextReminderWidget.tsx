@@ -38,9 +38,9 @@ function NoReminderCard({ vehicle }: WidgetProps): ReactNode {
       </View>
       <TextButton
         isPadded
-        label="Add reminder"
-        icon="plus"
-        onPress={() => navigation.navigate('ReminderForm', { vehicleId: vehicle.id })}
+        label="Set up maintenance plan"
+        icon="tasks"
+        onPress={() => navigation.navigate('MaintenancePlan', { vehicleId: vehicle.id })}
       />
     </Card>
   );

@@ -76,4 +76,5 @@ it('restores the form when the app ends behind the camera', async () => {
   await restartApp(services);
 
   expect(await screen.findByLabelText('Job 1')).toHaveDisplayValue('Wiper blades');
+  expect(await screen.findByDisplayValue('164.00')).toBeOnTheScreen();
 });

@@ -108,6 +108,30 @@ it('selects and moves the overdue reminder whose title is typed', async () => {
   expect(await readTable(services, 'reminders')).toMatchObject([{ dueDate: '2029-01-08' }]);
 });
 
+it('suggests the typical interval for Remind me next time', async () => {
+  await openMarkDone(OIL);
+  await typeJob('Tire rotation');
+
+  await pressControl('checkbox', 'Remind me next time');
+
+  expect(screen.getByText('Next at 54,000 km')).toBeOnTheScreen();
+});
+
+it('keeps the second typed job when the first is removed', async () => {
+  await openMarkDone(OIL);
+  await typeJob('Wax');
+  await pressButton('Other job');
+  await fillField('Job 2', 'Polish');
+
+  await pressButton('Remove job 1');
+  await pressButton('Save 2 jobs');
+
+  expect(await readTable(services, 'serviceJobs')).toMatchObject([
+    { title: 'Oil and filter' },
+    { title: 'Polish' },
+  ]);
+});
+
 it('suggests an earlier workshop', async () => {
   await seedRecord(services, vehicle, { workshop: 'Northside Garage' });
   await openMarkDone(OIL);

@@ -8,12 +8,14 @@ import {
   seedReminder,
   seedVehicle,
 } from '../../../../testing/seeds';
+import { toCalendarDate } from '../../../domain/common/calendarDate';
 
 let services;
 let vehicle;
 
 beforeEach(async () => {
   services = await createTestServices();
+  services.notificationScheduler.setPermission('granted');
   vehicle = await seedVehicle(services);
 });
 
@@ -98,4 +100,32 @@ it('logs a job for a reminder of all vehicles on the vehicle that it was opened 
 
   expect(screen.getByText('All vehicles')).toBeOnTheScreen();
   expect(await readTable(services, 'expenses')).toMatchObject([{ vehicleId: vehicle.id }]);
+});
+
+async function listNotificationDates() {
+  const notifications = await services.notificationScheduler.listScheduledNotifications();
+  return notifications.map(({ triggerTime }) => toCalendarDate(new Date(triggerTime))).sort();
+}
+
+it('restores the due point and the notifications when the record is deleted', async () => {
+  await seedReminder(services, vehicle, { dueDate: '2027-01-20', repeatMonths: 12 });
+  await openReminder();
+  await markDone();
+
+  await pressButton('Today');
+  await pressButton('Delete');
+  await pressButton('Delete record');
+
+  expect(screen.getByLabelText(/^Due soon, 12 days left/)).toBeOnTheScreen();
+  expect((await listNotificationDates()).slice(0, 2)).toEqual(['2027-01-13', '2027-01-20']);
+});
+
+it('moves the next notification with Remind me later', async () => {
+  await seedReminder(services, vehicle, { dueDate: '2027-01-20' });
+  await openReminder();
+
+  await pressButton('Remind me later');
+  await pressButton('In a week');
+
+  expect((await listNotificationDates())[0]).toBe('2027-01-15');
 });

@@ -177,3 +177,12 @@ it('recomputes the due state at midnight', async () => {
 
   expect(await screen.findByText('1 day overdue')).toBeOnTheScreen();
 });
+
+it('offers the maintenance plan beside existing reminders', async () => {
+  await seedReminder(services, vehicle);
+  await openReminders();
+
+  await pressButton('Maintenance plan');
+
+  expect(screen.getByRole('heading', { name: 'Maintenance plan' })).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import type { ReminderOverview } from '../../../db/maintenance/reminderOverviewQ
 import type { VehicleDocument } from '../../../domain/documents/document';
 import { suggestRenewalDate } from '../../../domain/documents/documentExpiry';
 import { describeInterval, describeLimits } from '../../../domain/maintenance/dueDescription';
+import { findPendingSnoozeDate } from '../../../domain/maintenance/reminder';
 import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -64,7 +65,7 @@ function DocumentRows({ vehicleId, document }: { vehicleId: string; document: Ve
 export function ReminderFacts({ vehicle, status, lastReadingDate, document }: ReminderOverview): ReactNode {
   const { reminder } = status;
   const formatter = useFormatter();
-  const today = useToday();
+  const snoozeDate = findPendingSnoozeDate(reminder, useToday());
   const unit = vehicle.odometerUnit;
   const isRepeating = reminder.repeatMonths !== null || reminder.repeatDistance !== null;
 
@@ -84,8 +85,8 @@ export function ReminderFacts({ vehicle, status, lastReadingDate, document }: Re
             value={isRepeating ? describeInterval(reminder, unit, formatter) : 'Never'}
           />
         )}
-        {reminder.snoozeDate !== null && reminder.snoozeDate > today && (
-          <DetailRow label="Next notification" value={formatter.formatRelativeDate(reminder.snoozeDate)} />
+        {snoozeDate !== null && (
+          <DetailRow label="Remind me" value={formatter.formatRelativeDate(snoozeDate)} />
         )}
         {reminder.dueOdometer !== null && !reminder.isDone && (
           <ReadingRow vehicle={vehicle} lastReadingDate={lastReadingDate} />

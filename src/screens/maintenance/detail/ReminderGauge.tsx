@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ArcGauge } from '../../../components/charts/ArcGauge';
 import { Icon } from '../../../components/Icon';
@@ -18,7 +18,14 @@ import { DUE_STATE_COLORS } from '../reminderAppearance';
 
 const GAUGE_WIDTH = 204;
 const GAUGE_STROKE_WIDTH = 16;
-const MAX_LARGE_VALUE_LENGTH = 5;
+const MAX_VALUE_FONT_SIZE = 48;
+const MAX_FULL_SIZE_VALUE_LENGTH = 5;
+
+/** Scales a longer `value` down, so that it stays inside the arc. */
+function getValueStyle(value: string): TextStyle {
+  const fontSize = MAX_VALUE_FONT_SIZE * Math.min(1, MAX_FULL_SIZE_VALUE_LENGTH / value.length);
+  return { fontSize, lineHeight: fontSize * 1.15 };
+}
 
 /** The reminder's state, and what remains until it is due. */
 export function ReminderGauge({ vehicle, status }: ReminderOverview): ReactNode {
@@ -51,11 +58,7 @@ export function ReminderGauge({ vehicle, status }: ReminderOverview): ReactNode 
           </View>
         ) : (
           <>
-            <AppText
-              variant="title"
-              allowFontScaling={false}
-              style={remainder.value.length <= MAX_LARGE_VALUE_LENGTH && styles.largeValue}
-            >
+            <AppText variant="title" allowFontScaling={false} style={getValueStyle(remainder.value)}>
               {remainder.value}
             </AppText>
             <AppText color="textMuted" allowFontScaling={false} style={styles.unit}>
@@ -79,7 +82,6 @@ export function ReminderGauge({ vehicle, status }: ReminderOverview): ReactNode 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.extraLarge, paddingTop: SPACING.small },
   doneIcon: { marginBottom: 28 },
-  largeValue: { fontSize: 48, lineHeight: 54 },
   unit: { maxWidth: 136, marginBottom: SPACING.small, fontSize: 19, lineHeight: 22, textAlign: 'center' },
   stateRow: {
     maxWidth: '100%',

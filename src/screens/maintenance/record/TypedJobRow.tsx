@@ -13,6 +13,7 @@ import { joinLabels } from '../../../domain/common/text';
 import { createJobReminder } from '../../../domain/maintenance/jobPreview';
 import type { SelectedJob } from '../../../domain/maintenance/jobSelection';
 import { jobRepeatSchema } from '../../../domain/maintenance/serviceRecordForm';
+import { findPresetId, listPresets } from '../../../domain/plan/presets';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { describePreview, JobCaption } from './JobCaption';
@@ -62,13 +63,30 @@ function NextTimeFields({ editor, index, title }: TypedJobProps & { title: strin
   const {
     field: { value: isChecked, onChange },
   } = useController({ control: editor.form.control, name: `typedJobs.${index}.createsReminder` });
+
+  /** A job that the maintenance plan knows starts with its typical interval. */
+  function toggleReminder(): void {
+    const { form, vehicle } = editor;
+    const { repeatMonths, repeatDistance } = form.getValues(`typedJobs.${index}`);
+    const presetId = findPresetId(title);
+    const preset = listPresets(vehicle).find(({ id }) => id === presetId);
+    if (preset && repeatMonths === '' && repeatDistance === '') {
+      form.setValue(`typedJobs.${index}.repeatMonths`, String(preset.months ?? ''));
+      form.setValue(
+        `typedJobs.${index}.repeatDistance`,
+        String(preset.distance?.[vehicle.odometerUnit] ?? ''),
+      );
+    }
+    onChange(!isChecked);
+  }
+
   return (
     <>
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
         accessibilityLabel={joinLabels(['Remind me next time', title])}
-        onPress={() => onChange(!isChecked)}
+        onPress={toggleReminder}
         style={styles.toggle}
       >
         <CheckIndicator role="checkbox" isChecked={isChecked} size={20} />
@@ -119,7 +137,7 @@ export function TypedJobRow({
         error={error?.message}
         hint={job?.reminderId ? 'Its reminder is ticked above.' : undefined}
       />
-      {job?.reminderId === null && <NextTimeFields editor={editor} index={index} title={job.title} />}
+      {job?.canCreateReminder && <NextTimeFields editor={editor} index={index} title={job.title} />}
     </View>
   );
 }

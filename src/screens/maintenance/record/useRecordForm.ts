@@ -47,9 +47,14 @@ function createInitialVisit(
 ): ServiceVisit {
   const visit = createEmptyVisit(services, vehicle.id, today);
   if (!initialReminder) return visit;
-  const { id: reminderId, title, kind } = initialReminder;
+  const { id: reminderId, title, kind, expenseCategory: category } = initialReminder;
   const isPrefilled = kind !== 'date' && canPrefillReading(lastReadingDate, today);
-  return { ...visit, jobs: [{ title, reminderId }], odometer: isPrefilled ? vehicle.odometer : null };
+  return {
+    ...visit,
+    category,
+    jobs: [{ title, reminderId }],
+    odometer: isPrefilled ? vehicle.odometer : null,
+  };
 }
 
 export function useRecordForm(data: RecordFormData): RecordEditor {
