@@ -10,6 +10,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
 import type { ScreenProps, StackParams } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
+import { RecoveredPhotosBanner } from '../backup/RecoveredPhotosBanner';
 import { RestoreFlow } from '../backup/RestoreFlow';
 import { useRestoreArchive } from '../backup/useRestoreArchive';
 import { VehicleHero } from '../vehicles/VehiclePicture';
@@ -75,6 +76,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
 
   return (
     <Screen header={header} footer={footer}>
+      <RecoveredPhotosBanner />
       <View style={styles.picture}>
         <VehicleHero
           vehicle={{ bodyType: 'sedan', color: 'amber' }}

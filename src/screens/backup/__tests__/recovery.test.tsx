@@ -150,6 +150,12 @@ describe('the photo of a lost database', () => {
     return device;
   }
 
+  it('is announced on Onboarding', async () => {
+    await launchTwiceAfterLoss();
+
+    expect(screen.getByText('1 recovered photo')).toBeOnTheScreen();
+  });
+
   it('is announced in Settings', async () => {
     await launchTwiceAfterLoss();
     await pressButton('Skip');
