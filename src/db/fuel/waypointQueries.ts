@@ -48,11 +48,12 @@ export async function listFillsInRange(sql: SqlReader, vehicleId: string, range:
   }));
 }
 
-/** Returns the fills and all other fitting readings of `range`, in driving order. */
+/** Returns those of `fills` that are in `range` together with all other fitting readings, in driving order. */
 export async function listWaypoints(
   sql: SqlReader,
   vehicleId: string,
   range: DateRange,
+  fills: Fill[],
 ): Promise<Waypoint[]> {
   const restarts = await listRestarts(sql, vehicleId);
   const readings = await sql.selectRows<Omit<Waypoint, 'restartCount'>>(
@@ -62,7 +63,7 @@ export async function listWaypoints(
     [vehicleId, range.startDate, range.endDate],
   );
   return mergeWaypoints(
-    await listFillsInRange(sql, vehicleId, range),
+    fills.filter(({ date }) => date >= range.startDate && date <= range.endDate),
     readings.map((reading) => ({ ...reading, restartCount: countRestarts(restarts, reading) })),
   );
 }

@@ -1,8 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { getFuelCosts } from '../../db/fuel/costQueries';
-import { findAllTimeReport, findFuelReport } from '../../db/fuel/fillQueries';
+import { getFuelOverview } from '../../db/fuel/costQueries';
 import { getPeriodRange, type ReportPeriod } from '../../domain/expenses/reportPeriod';
 import type { MissingFuelData } from '../../domain/fuel/fuelReport';
 import { getMainEnergyType } from '../../domain/fuel/fuelType';
@@ -45,13 +44,7 @@ export function FuelStatistics({ vehicle, period, onPeriodChange }: FuelStatisti
   const today = useToday();
   const query = useQuery(
     useCallback(
-      async (sql) => {
-        const range = getPeriodRange(period, today);
-        const report = await findFuelReport(sql, vehicle, range);
-        const hasAllTimeReport =
-          typeof report === 'string' && (await findAllTimeReport(sql, vehicle, range)) !== null;
-        return { report, hasAllTimeReport, costs: await getFuelCosts(sql, vehicle, range) };
-      },
+      (sql) => getFuelOverview(sql, vehicle, getPeriodRange(period, today)),
       [vehicle, period, today],
     ),
   );

@@ -8,7 +8,7 @@ import { useIsNarrowLayout } from '../../../theme/useScaledWidth';
 import { getCategoryAppearance } from '../categoryAppearance';
 import type { ExpenseEditor } from './useExpenseForm';
 
-const COMMON_CATEGORIES: ExpenseCategory[] = ['fuel', 'service'];
+const COMMON_CATEGORIES: ExpenseCategory[] = ['fuel', 'service', 'parking'];
 
 /** The common categories and the selected one as chips, and all categories in a sheet. */
 export function CategoryField({ editor: { form, vehicle } }: { editor: ExpenseEditor }): ReactNode {
@@ -19,11 +19,10 @@ export function CategoryField({ editor: { form, vehicle } }: { editor: ExpenseEd
     ...getCategoryAppearance(value, getStoredUnit(vehicle)),
   }));
   // On a narrow screen a third chip would push More out of view.
-  const defaultThirdCategory = useIsNarrowLayout() ? null : 'parking';
-  const chipCategories = [
-    ...COMMON_CATEGORIES,
-    COMMON_CATEGORIES.includes(field.value) ? defaultThirdCategory : field.value,
-  ];
+  const commonCategories = COMMON_CATEGORIES.slice(0, useIsNarrowLayout() ? 2 : 3);
+  const chipCategories = commonCategories.includes(field.value)
+    ? commonCategories
+    : [...commonCategories.slice(0, -1), field.value];
   const selection = { label: 'Category', value: field.value, onChange: field.onChange };
   return (
     <>
