@@ -93,3 +93,16 @@ test('scanned receipts', async ({ page }) => {
   await getControl(page, 'textbox', 'Workshop').waitFor();
   await captureScreen(page, 'fuel-invoice-service');
 });
+
+test('a period without a figure', async ({ page }) => {
+  await openApp(page, 'typical');
+  await openTab(page, 'Expenses');
+  await tapButton(page, /^Fuel,.*Today/);
+  await tapButton(page, 'Delete');
+  await tapButton(page, 'Delete expense');
+  await tapRadio(page, 'Summary');
+  await tapRadio(page, 'Fuel');
+  await tapRadio(page, '2027');
+  await getControl(page, 'button', 'Show all time').waitFor();
+  await captureScreen(page, 'fuel-empty-period');
+});

@@ -1,6 +1,7 @@
 import { createTestServices, seedExpense, seedRecord, seedVehicle } from '../../../../testing/seeds';
 import { addDays } from '../../../domain/common/calendarDate';
 import { listTankIntervals } from '../../../domain/fuel/fuelEconomy';
+import { saveOdometerReading } from '../../../services/odometer/odometerService';
 import { listVehicleTotals } from '../../expenses/expenseQueries';
 import { findCostPerDistance } from '../costQueries';
 import { findFuelReport, getLastEnergyType, listFills } from '../fillQueries';
@@ -12,13 +13,15 @@ const CHARGE = { energyType: 'electricity', isFullTank: false };
 let services;
 let vehicle;
 
-/** Saves one entry a week from 1 January 2026: a service record for `isRecord`, and otherwise an expense. */
+/** Saves one entry a week from 1 January 2026: a service record, a manual reading or by default an expense. */
 async function seedWeeklyEntries(entries, fuelType = 'petrol') {
   services = await createTestServices();
   vehicle = await seedVehicle(services, { odometer: null, fuelType });
-  for (const [index, { isRecord, ...entry }] of entries.entries()) {
+  for (const [index, { isRecord, isManual, ...entry }] of entries.entries()) {
     const date = addDays(YEAR.startDate, index * 7);
     if (isRecord) await seedRecord(services, vehicle, { date, ...entry });
+    else if (isManual)
+      await saveOdometerReading(services, vehicle.id, entry.odometer, entry.isOdometerConfirmed, date);
     else await seedExpense(services, vehicle, { date, ...(!entry.category && FULL_TANK), ...entry });
   }
 }
@@ -138,6 +141,7 @@ describe('the cost per distance', () => {
 
 describe.each([
   ['a service record', { isRecord: true }],
+  ['a manual reading', { isManual: true }],
   ['a parking fee', { category: 'parking', currency: 'CHF' }],
 ])('an odometer restart at %s', (_description, entry) => {
   beforeEach(() =>
