@@ -30,7 +30,7 @@ export function OdometerWidget({ vehicle }: WidgetProps): ReactNode {
           value={vehicle.odometer === null ? '–' : formatNumber(vehicle.odometer)}
           unit={vehicle.odometerUnit}
           caption={getCaption(summary)}
-          onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
+          onPress={() => navigation.navigate('OdometerHistory', { vehicleId: vehicle.id })}
           action={{
             label: 'Update',
             accessibilityLabel: 'Update odometer',
