@@ -18,10 +18,11 @@ test('maintenance plan', async ({ page }) => {
   await captureScreen(page, 'plan-invitation');
   await tapButton(page, 'Set up maintenance plan');
   await tapButton(page, 'Add 3 reminders');
-  await captureScreen(page, 'plan-invalid');
-  await tapButton(page, 'Date');
   await captureScreen(page, 'plan-month-sheet');
   await tapRadio(page, 'September 2026');
+  await fillField(page, 'Odometer', '40k');
+  await tapButton(page, 'Add 3 reminders');
+  await captureScreen(page, 'plan-invalid');
   await fillField(page, 'Odometer', '40,600');
   await pickDate(page, 'Insurance next due', '2027-01-20');
   await getControl(page, 'heading', 'When was its last service?').scrollIntoViewIfNeeded();

@@ -1,9 +1,6 @@
-import type { DocumentType } from '../../domain/documents/document';
 import { createPlanOffer, type LoggedJob, type PlanOffer } from '../../domain/plan/planOffer';
 import type { SqlReader } from '../database';
-import { listDocuments } from '../documents/documentRepository';
 import { listReminders } from '../maintenance/reminderRepository';
-import { selectRow } from '../rows';
 import { getVehicle } from '../vehicles/vehicleRepository';
 
 /** Returns the latest job of each title, the earliest first. A mistyped reading is returned as null. */
@@ -20,9 +17,9 @@ function listLatestJobs(sql: SqlReader, vehicleId: string): Promise<LoggedJob[]>
 }
 
 export async function getPlanOffer(sql: SqlReader, vehicleId: string): Promise<PlanOffer> {
-  return createPlanOffer(await getVehicle(sql, vehicleId), {
-    reminders: await listReminders(sql, vehicleId),
-    documents: await listDocuments(sql, vehicleId),
-    jobs: await listLatestJobs(sql, vehicleId),
-  });
+  return createPlanOffer(
+    await getVehicle(sql, vehicleId),
+    await listReminders(sql, vehicleId),
+    await listLatestJobs(sql, vehicleId),
+  );
 }

@@ -145,9 +145,27 @@ export function fitReadings<Reading extends EntryReading>(
   return { fittingReadings: fittingReadings.reverse(), marks };
 }
 
+/** Returns the reading before `candidate` if `candidate`, once confirmed, restarts the count. Otherwise returns null. */
+function findReadingBeforeRestart(
+  candidate: EntryReading,
+  otherReadings: EntryReading[],
+  unit: DistanceUnit,
+  today: CalendarDate,
+): EntryReading | null {
+  const confirmedCandidate = { ...candidate, isOdometerConfirmed: true };
+  // The readings of the same day are left out, because they fit in any order.
+  const readings = [...otherReadings.filter(({ date }) => date !== candidate.date), confirmedCandidate];
+  const { fittingReadings, marks } = fitReadings(readings, unit, today);
+  const earlierCount = fittingReadings.indexOf(confirmedCandidate);
+  // A single earlier reading is more likely mistyped than the history of another odometer.
+  if (marks.get(candidate.id) !== 'restart' || earlierCount < 2) return null;
+  return fittingReadings[earlierCount - 1] ?? null;
+}
+
 /**
  * Returns the reading that the unconfirmed `candidate` contradicts, or null when a form need not ask about it. It must
- * ask when `candidate` would not fit, or would fit only in place of the reading after it.
+ * ask when `candidate` would not fit, would fit only in place of the reading after it, or is the first reading of a
+ * replaced odometer, which needs a confirmation to keep the readings before it.
  */
 export function findContradictedReading(
   candidate: EntryReading,
@@ -163,6 +181,8 @@ export function findContradictedReading(
 
   const isMistyped = marks.get(candidate.id) === 'mistyped';
   if (isMistyped && previous && !canFollow(previous, candidate, maxDailyDistance)) return previous;
-  if (!next || canFollow(candidate, next, maxDailyDistance)) return null;
+  if (!next) return null;
+  if (canFollow(candidate, next, maxDailyDistance))
+    return previous ? null : findReadingBeforeRestart(candidate, otherReadings, unit, today);
   return isMistyped || marks.get(next.id) === 'mistyped' ? next : null;
 }

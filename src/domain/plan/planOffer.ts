@@ -1,4 +1,3 @@
-import type { DocumentType } from '../documents/document';
 import type { Reminder } from '../maintenance/reminder';
 import type { Completion } from '../maintenance/rollReminderForward';
 import type { Vehicle } from '../vehicles/vehicle';
@@ -21,21 +20,11 @@ export interface PlanOffer {
   coveredTitles: string[];
 }
 
-interface PlanSources {
-  reminders: Reminder[];
-  documents: { type: DocumentType; reminderId: string | null }[];
-  /** The earliest first. */
-  jobs: LoggedJob[];
-}
-
-export function createPlanOffer(vehicle: Vehicle, { reminders, documents, jobs }: PlanSources): PlanOffer {
+/** `jobs` are in date order, the earliest first. */
+export function createPlanOffer(vehicle: Vehicle, reminders: Reminder[], jobs: LoggedJob[]): PlanOffer {
   const openReminders = reminders.filter(({ isDone }) => !isDone);
   const coveredIds = new Set(openReminders.map(({ title }) => findPresetId(title)));
-  const coveredTypes = new Set(
-    openReminders.map(
-      ({ id, documentType }) => documents.find(({ reminderId }) => reminderId === id)?.type ?? documentType,
-    ),
-  );
+  const coveredTypes = new Set(openReminders.map(({ documentType }) => documentType));
   const latestJobs = new Map(jobs.map((job) => [findPresetId(job.title), job]));
 
   function isCovered({ id, renewal }: Preset): boolean {

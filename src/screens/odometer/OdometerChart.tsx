@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { ChartFrame, type ChartGeometry } from '../../components/charts/ChartFrame';
 import { listMonths, toCalendarMonth } from '../../domain/common/calendarDate';
-import { createChartScale } from '../../domain/common/chartScale';
+import { createChartScale, type ChartScale } from '../../domain/common/chartScale';
 import type { DistanceUnit } from '../../domain/common/units';
 import type { HistoryReading, OdometerReading } from '../../domain/odometer/odometer';
 import { splitAtRestarts } from '../../domain/odometer/odometerHistory';
@@ -12,6 +12,15 @@ import { useFillPalette } from '../../theme/theme';
 const CHART_HEIGHT = 150;
 const MAX_MONTH_LABEL_COUNT = 14;
 const MAX_DAYS_PER_MONTH = 31;
+// Keeps the ticks whole numbers for a vehicle that has not moved.
+const MIN_SCALE_DISTANCE = 10;
+
+function createOdometerScale(odometers: number[]): ChartScale {
+  const maxOdometer = Math.max(...odometers, Math.min(...odometers) + MIN_SCALE_DISTANCE);
+  const scale = createChartScale(Math.min(...odometers), maxOdometer);
+  // A scale that is requested from 0 has finer steps, so it leaves less space above the line.
+  return scale.min === 0 ? createChartScale(0, maxOdometer) : scale;
+}
 
 interface OdometerChartProps {
   fittingReadings: HistoryReading[];
@@ -27,8 +36,7 @@ export function OdometerChart({ fittingReadings, unit }: OdometerChartProps): Re
   const [first, last] = [readings[0], readings.at(-1)];
   if (!first || !last || first.date === last.date) return null;
 
-  const odometers = readings.map(({ odometer }) => odometer);
-  const scale = createChartScale(Math.min(...odometers), Math.max(...odometers));
+  const scale = createOdometerScale(readings.map(({ odometer }) => odometer));
   const months = listMonths({ startDate: first.date, endDate: last.date });
   const lastReadingsByMonth = new Map(readings.map((reading) => [toCalendarMonth(reading.date), reading]));
 

@@ -13,7 +13,6 @@ import { addDistances, type ListedReading } from '../../domain/odometer/odometer
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useVehicle } from '../../hooks/useAppState';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useQuery } from '../../hooks/useQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
@@ -75,7 +74,9 @@ function ReadingList({ vehicle, readings, onEndReached }: ReadingListProps): Rea
 export function OdometerHistoryScreen({ navigation, route }: ScreenProps<'OdometerHistory'>): ReactNode {
   const { vehicleId } = route.params;
   const vehicle = useVehicle(vehicleId);
-  const { query, loadNextPage } = usePagedQuery(useCallback((sql, page) => listSourcedReadings(sql, vehicleId, page), [vehicleId]));
+  const { query, loadNextPage } = usePagedQuery(
+    useCallback((sql, page) => listSourcedReadings(sql, vehicleId, page), [vehicleId]),
+  );
 
   function openForm(): void {
     navigation.navigate('OdometerForm', { vehicleId });
@@ -91,11 +92,7 @@ export function OdometerHistoryScreen({ navigation, route }: ScreenProps<'Odomet
         <QueryView query={query}>
           {(readings) =>
             readings.length > 0 ? (
-              <ReadingList
-                vehicle={vehicle}
-                readings={addDistances(readings)}
-                onEndReached={loadNextPage}
-              />
+              <ReadingList vehicle={vehicle} readings={addDistances(readings)} onEndReached={loadNextPage} />
             ) : (
               <ScreenScrollView>
                 <EmptyState

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Columns } from '../../components/Columns';
 import { FieldFrame } from '../../components/form/FieldFrame';
@@ -52,15 +52,20 @@ export function CompletionFields({
   unit,
 }: CompletionFieldsProps): ReactNode {
   const { formatMonth } = useFormatter();
-  const { field, fieldState } = useController({ control, name: `${name}.date` });
+  const {
+    field: { ref: fieldRef, value: date, onChange },
+    fieldState,
+  } = useController({ control, name: `${name}.date` });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The form focuses its first invalid field, which can be scrolled out of view.
+  useImperativeHandle(fieldRef, () => ({ focus: () => setIsSheetOpen(true) }));
 
   return (
     <Columns>
       <FieldFrame label={dateLabel} error={fieldState.error?.message}>
         <PickerButton
           label={dateLabel}
-          text={field.value && formatMonth(field.value, 'shortWithYear')}
+          text={date && formatMonth(date, 'shortWithYear')}
           placeholder="Choose"
           icon="calendar-alt"
           isInvalid={fieldState.invalid}
@@ -70,8 +75,8 @@ export function CompletionFields({
           <MonthSheet
             label={sheetTitle}
             monthCount={monthCount}
-            value={field.value}
-            onChange={field.onChange}
+            value={date}
+            onChange={onChange}
             onClose={() => setIsSheetOpen(false)}
           />
         )}

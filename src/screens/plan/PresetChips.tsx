@@ -53,7 +53,7 @@ export function PresetChips({ form, vehicle }: PresetChipsProps): ReactNode {
     const previousFields = getPresetFields(selectedPreset);
     const typedEntries = TYPED_FIELD_NAMES.filter(
       (name) => values[name]?.trim() && values[name] !== previousFields[name],
-    ).map((name) => [name, values[name]]);
+    ).map((name) => [name, values[name]] as const);
     form.reset(
       { ...getPresetFields(preset), ...Object.fromEntries(typedEntries) },
       { keepDefaultValues: true },

@@ -80,6 +80,9 @@ describe('findContradictedReading', () => {
     ['a back-dated reading below an earlier day’s', HISTORY, [30, 42_500], 43_000],
     ['a back-dated reading above a later day’s', HISTORY, [10, 43_500], 43_000],
     ['a back-dated reading above the only other one', [[10, 39_600]], [5, 41_000], 39_600],
+    ['the first reading of a replaced odometer', [[0, 90_000], [5, 90_200], [20, 500], [30, 900], [40, 1300]], [10, 12], 90_200],
+    ['a back-dated reading after a mistyped first one', [[0, 90_000], [20, 9100], [30, 9200]], [10, 9050], undefined],
+    ['a reading before all others', HISTORY, [-10, 41_500], undefined],
     ['a reading far below one of the same day', [[10, 44_000]], [10, 4460], 44_000],
   ])('for %s', (_, entries, candidateEntry, expectedOdometer) => {
     const readings = buildReadings(...entries, candidateEntry);

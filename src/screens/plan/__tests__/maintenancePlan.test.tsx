@@ -8,7 +8,9 @@ import {
   pressControl,
   selectOption,
 } from '../../../../testing/appDriver';
-import { createTestServices, readTable, seedVehicle } from '../../../../testing/seeds';
+import { buildVehicle } from '../../../../testing/builders';
+import { createTestServices, readTable, seedReminder, seedVehicle } from '../../../../testing/seeds';
+import { listPresets } from '../../../domain/plan/presets';
 
 let services;
 
@@ -16,8 +18,9 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-async function openPlan(vehicle) {
-  await seedVehicle(services, vehicle);
+async function openPlan(vehicleDetails, reminderTitles = []) {
+  const vehicle = await seedVehicle(services, vehicleDetails);
+  for (const title of reminderTitles) await seedReminder(services, vehicle, { title });
   await launchApp(services);
   await openTab('Maintenance');
   await pressButton(/maintenance plan$/i);
@@ -44,7 +47,8 @@ it('asks for the last service before it saves', async () => {
 
   await pressButton('Add 3 reminders');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Choose a month.');
+  expect(screen.getByRole('radio', { name: 'January 2027' })).toBeOnTheScreen();
+  expect(await readTable(services, 'reminders')).toEqual([]);
 });
 
 it('makes each job due in two weeks when the last service is unknown', async () => {
@@ -94,4 +98,20 @@ it('asks about a reading above the current one', async () => {
   await pressButton('Add 3 reminders');
 
   expect(screen.getByText('Is 406,000 km right?')).toBeOnTheScreen();
+});
+
+it('does not offer a job that has a reminder', async () => {
+  await openPlan({}, ['Oil change']);
+
+  expect(screen.queryByRole('checkbox', { name: 'Oil and filter' })).toBeNull();
+  expect(screen.getByText('Already in your reminders: Oil and filter.')).toBeOnTheScreen();
+});
+
+it('says so when nothing is left to offer', async () => {
+  await openPlan(
+    {},
+    listPresets(buildVehicle()).map(({ title }) => title),
+  );
+
+  expect(screen.getByText('The plan is complete')).toBeOnTheScreen();
 });
