@@ -1,5 +1,6 @@
 import { updateSettings } from '../../src/db/settings/settingsRepository';
 import type { Services } from '../../src/services/services';
+import { addDemoImport } from './addDemoImport';
 import { addDrivingHistory } from './addDrivingHistory';
 import { addPluginHybrid } from './addPluginHybrid';
 import { addVehicleDetails } from './addVehicleDetails';
@@ -24,6 +25,7 @@ export async function loadDataset(services: Services, datasetName: DatasetName):
   const activeVehicleId = vehicles[0]?.id ?? null;
   if (activeVehicleId) await addDemoDocuments(services, activeVehicleId, datasetName);
   if (vehicles[0]) await addDemoRecurringExpenses(services, vehicles[0], datasetName);
+  if (activeVehicleId) await addDemoImport(services, activeVehicleId);
   await addDrivingHistory(services, activeVehicleId, datasetName);
   await services.database.write((sql) =>
     updateSettings(sql, {

@@ -1,7 +1,8 @@
 import { test, type Page } from '@playwright/test';
+import { createWorkbook } from '../../testing/createWorkbook';
 import { getControl, openApp, runDevAction, tapButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { chooseCsvFile, openImportScreen } from '../support/importFile';
+import { chooseImportFile, openImportScreen } from '../support/importFile';
 
 const FUELIO_FILE = `## Vehicle
 Name,DistUnit,FuelUnit,Make,Model,Year
@@ -42,7 +43,9 @@ test.beforeEach(async ({ page }) => {
 
 test('import of a Fuelio file', async ({ page }) => {
   await captureScreen(page, 'import-start');
-  await chooseCsvFile(page, 'vehicle-1-sync.csv', FUELIO_FILE);
+  await chooseImportFile(page, 'vehicle-1-sync.csv', FUELIO_FILE);
+  await captureScreen(page, 'import-vehicle-question');
+  await tapButton(page, 'New vehicle');
   await captureScreen(page, 'import-preview');
   await captureSection(page, 'Worth a look', 'import-preview-notices');
   await tapButton(page, '2 rows skipped');
@@ -56,25 +59,56 @@ test('import of a Fuelio file', async ({ page }) => {
   await tapButton(page, 'Import 8 rows');
   await captureScreen(page, 'import-unit-dialog');
   await tapButton(page, /^Yes, import/);
+  await page.getByText('8 rows imported').waitFor();
   await captureScreen(page, 'import-done');
-  await chooseCsvFile(page, 'vehicle-1-sync.csv', FUELIO_FILE);
+  await tapButton(page, 'Undo import');
+  await captureScreen(page, 'import-undo-dialog');
+  await tapButton(page, 'Cancel');
+  await chooseImportFile(page, 'vehicle-1-sync.csv', FUELIO_FILE);
   await captureScreen(page, 'import-duplicates');
 });
 
+test('import of a workbook', async ({ page }) => {
+  const header = ['Date', 'Description', 'Cost'];
+  const descriptions = ['Petrol Tesco', 'Airport parking for work', 'Parking sensor replaced', 'Car wash'];
+  const rows = descriptions.map((text, index) => [new Date(`2026-03-1${index}`), text, 24.5 + index * 12]);
+  await chooseImportFile(
+    page,
+    'Car costs.xlsx',
+    createWorkbook({ 'This year': [header, ...rows], 'Last year': [header, ...rows.slice(2)] }),
+  );
+  await getControl(page, 'button', 'This year').waitFor();
+  await captureScreen(page, 'import-sheet-question');
+  await tapButton(page, 'This year');
+  await captureScreen(page, 'import-workbook');
+  await tapButton(page, 'Categories');
+  await captureSection(page, 'Sample rows', 'import-categories');
+});
+
+test('import screen after the only import is undone', async ({ page }) => {
+  await tapButton(page, /^Undo the import/);
+  await tapButton(page, /^Remove/);
+  await page.getByText('You check it first').waitFor();
+  await captureScreen(page, 'import-undone');
+});
+
 test('import of difficult files', async ({ page }) => {
-  await chooseCsvFile(page, 'latin1.csv', Buffer.from('Währung', 'latin1'));
+  await chooseImportFile(page, 'invoice.pdf', '%PDF-1.7');
+  await captureScreen(page, 'import-other-format');
+  await chooseImportFile(page, 'latin1.csv', Buffer.from('Währung', 'latin1'));
   await captureScreen(page, 'import-refused');
-  await chooseCsvFile(page, 'service.csv', 'Date,Description,Cost\n03/04/2026,Inspection,89.00');
+  await chooseImportFile(page, 'service.csv', 'Date,Description,Cost\n03/04/2026,Inspection,89.00');
   await captureScreen(page, 'import-question');
-  await chooseCsvFile(page, 'notes.csv', 'Date,Cost\nlast week,20');
+  await chooseImportFile(page, 'notes.csv', 'Date,Cost\nlast week,20');
   await captureScreen(page, 'import-no-rows');
-  await chooseCsvFile(page, `${'a very long file name '.repeat(4)}.csv`, EXTREME_FILE);
+  await chooseImportFile(page, `${'a very long file name '.repeat(4)}.csv`, EXTREME_FILE);
+  await getControl(page, 'button', /^Import \d+ rows/).waitFor();
   await captureScreen(page, 'import-extreme');
   await captureSection(page, 'Worth a look', 'import-extreme-rows');
 });
 
 test('import whose write fails', async ({ page }) => {
-  await chooseCsvFile(page, 'service.csv', 'Date,Description,Cost\n2026-04-03,Inspection,89.00');
+  await chooseImportFile(page, 'service.csv', 'Date,Description,Cost\n2026-04-03,Inspection,89.00');
   await runDevAction(page, 'Fail writes');
   await tapButton(page, 'Import 1 row');
   await tapButton(page, /^Yes, import/);

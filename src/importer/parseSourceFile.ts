@@ -14,6 +14,7 @@ import {
 import {
   collectSeparatorEvidence,
   detectDecimalSeparators,
+  NUMBER_FIELDS,
   type SeparatorEvidence,
 } from './columns/decimalSeparators';
 import { applyAssignment, type ImportAnswers, type Question } from './importAnswers';
@@ -85,8 +86,9 @@ export function createFileParser(file: SourceFile, today: CalendarDate): FilePar
       mappings.map(({ date, day, month, year }) => [date, day, month, year]),
       () => collectDateEvidence(tables, reportRows),
     );
-    const separatorEvidence = await getSeparatorEvidence(mappings, () =>
-      collectSeparatorEvidence(tables, parsers, reportRows),
+    const separatorEvidence = await getSeparatorEvidence(
+      mappings.map((columns) => NUMBER_FIELDS.map((field) => columns[field])),
+      () => collectSeparatorEvidence(tables, parsers, reportRows),
     );
     const { separators, questions: numberQuestions } = detectDecimalSeparators(separatorEvidence, answers);
     const dateOrder = dateEvidence.orders[0] ? (answers.dateOrder ?? dateEvidence.orders[0]) : null;

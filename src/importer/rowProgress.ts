@@ -7,7 +7,7 @@ export function createSilentMonitor(): TaskMonitor {
   return { signal: new AbortController().signal, onProgress: () => undefined };
 }
 
-/** Returns a reporter that counts rows. It yields only once per `CHUNK_ROW_COUNT` rows, so a short file never waits. */
+/** Returns a reporter that counts rows. It reports once per `CHUNK_ROW_COUNT` rows, so a short file shows no progress. */
 export function createRowReporter(monitor: TaskMonitor, totalRowCount: number): ReportProgress {
   const reportProgress = createProgressReporter(monitor, totalRowCount);
   let unreportedRowCount = 0;
@@ -19,6 +19,12 @@ export function createRowReporter(monitor: TaskMonitor, totalRowCount: number): 
   };
 }
 
+export function splitIntoChunks<Row>(rows: Row[], chunkLength: number): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / chunkLength) }, (_, index) =>
+    rows.slice(index * chunkLength, (index + 1) * chunkLength),
+  );
+}
+
 /** Returns `rows.map(mapRow)`, and calls `reportRows` after each chunk so that the JS thread is not blocked. */
 export async function mapInChunks<Row, Result>(
   rows: Row[],
@@ -26,8 +32,7 @@ export async function mapInChunks<Row, Result>(
   reportRows: ReportProgress,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  while (results.length < rows.length) {
-    const chunk = rows.slice(results.length, results.length + CHUNK_ROW_COUNT);
+  for (const chunk of splitIntoChunks(rows, CHUNK_ROW_COUNT)) {
     results.push(...chunk.map(mapRow));
     await reportRows(chunk.length);
   }

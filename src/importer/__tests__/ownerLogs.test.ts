@@ -123,6 +123,26 @@ it.each([
   expect(await previewLines(lines)).toMatchObject({ questions: [], skippedRows: [], plans: [{ entries }] });
 });
 
+it('warns of an unknown unit in a unit column', async () => {
+  const { rows } = await previewLines([
+    'Date,Total,Volume,Fuel unit',
+    '2026-03-10,60,40,L',
+    '2026-03-20,60,3,cans',
+  ]);
+
+  expect(rows).toMatchObject([{ warnings: [] }, { warnings: [expect.stringContaining('“cans”')] }]);
+});
+
+it('takes the models of a fuel log without a vehicle column as its vehicles', async () => {
+  const { plans } = await previewLines([
+    'Modelo,Data,Litros,Total',
+    'City,2026-03-10,40,60',
+    'Ka,2026-03-20,30,45',
+  ]);
+
+  expect(plans.map(({ target }) => target.nickname)).toEqual(['City', 'Ka']);
+});
+
 describe('Road Trip’s export', () => {
   const LINES = [
     'ROAD TRIP CSV ",."',

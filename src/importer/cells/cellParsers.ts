@@ -1,5 +1,6 @@
 import type { DatesByOrder } from '../../domain/common/dateText';
-import { findUnits, type StatedUnits } from '../../domain/common/unitNames';
+import { findUnits, isUnitWord, type StatedUnits } from '../../domain/common/unitNames';
+import { splitWords } from '../../domain/common/words';
 import type { ExpenseCategory } from '../../domain/expenses/expense';
 import type { EnergyType } from '../../domain/fuel/energyType';
 import {
@@ -10,7 +11,7 @@ import {
 } from './categoryCells';
 import { parseFlag, type Flag } from './codeCells';
 import { parseDateCell } from './dateCells';
-import { parseNumberCell, type NumberCell } from './numberCells';
+import { isBlankCell, parseNumberCell, type NumberCell } from './numberCells';
 
 /** Parsers that remember their results, because cells repeat within a file and each answer parses the file again. */
 export interface CellParsers {
@@ -21,6 +22,7 @@ export interface CellParsers {
   findCategory: (text: string) => ExpenseCategory | undefined;
   findEnergyType: (text: string) => EnergyType | undefined;
   findUnits: (text: string) => StatedUnits;
+  isUnitCell: (cell: string) => boolean;
 }
 
 export function memoizeByText<Result>(compute: (text: string) => Result): (text: string) => Result {
@@ -43,5 +45,6 @@ export function createCellParsers(): CellParsers {
     findCategory: memoizeByText(findNamedCategory),
     findEnergyType: memoizeByText(findNamedEnergyType),
     findUnits: memoizeByText(findUnits),
+    isUnitCell: memoizeByText((cell) => isBlankCell(cell) || splitWords(cell).some(isUnitWord)),
   };
 }

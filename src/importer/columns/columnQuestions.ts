@@ -38,6 +38,8 @@ export const FIELD_LABELS: Partial<Record<Field, string>> = {
 const SAMPLE_ROW_COUNT = 50;
 const SAMPLE_CELL_COUNT = 3;
 const MAX_SAMPLE_CELL_LENGTH = 24;
+/** The fraction by which rounding alone can make a total differ from unit price × quantity. */
+const MAX_ROUNDING_DEVIATION = 0.02;
 
 /** A field that the owner is asked for when no header names it and an unrecognized column could hold it. */
 interface EssentialField {
@@ -51,14 +53,17 @@ function hasNumbers({ rows }: Table, columnIndex: number): boolean {
   return listColumnCells(rows, columnIndex).some((cell) => !cell.includes('%') && parseSmallNumber(cell));
 }
 
-/** In a table with a unit price and a quantity, only a column that is close to their product can be the total. */
+/** In a table with a unit price and a quantity, only a column that equals their product can be the total. */
 function canHoldTotal(table: Table, columnIndex: number): boolean {
   const priceIndex = table.columns.unitPrice ?? table.columns.unitPriceCents;
   if (priceIndex === undefined || !hasAnyField(table.columns, FILL_QUANTITY_FIELDS))
     return hasNumbers(table, columnIndex);
   return (
-    findUnitPriceField({ ...table, columns: { ...table.columns, total: columnIndex } }, priceIndex) !==
-    undefined
+    findUnitPriceField(
+      { ...table, columns: { ...table.columns, total: columnIndex } },
+      priceIndex,
+      MAX_ROUNDING_DEVIATION,
+    ) !== undefined
   );
 }
 

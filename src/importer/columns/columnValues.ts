@@ -160,13 +160,23 @@ function classifyType({ rows }: Table, columnIndex: number): Field[] {
   return isMajority(cells, (cell) => parseFlag(cell) !== undefined) ? ['fullTank'] : ['category'];
 }
 
+/** In a fuel log without a vehicle column, different models are different vehicles. */
+function classifyModel({ rows, columns }: Table, columnIndex: number): Field[] {
+  const hasSeveralModels = new Set(listColumnCells(rows, columnIndex)).size > 1;
+  return hasSeveralModels && hasAnyField(columns, FILL_QUANTITY_FIELDS) ? ['vehicle'] : [];
+}
+
 /** Returns the kind of unit price in a column whose product with the quantity is close to the total. */
-export function findUnitPriceField(table: Table, columnIndex: number): Field | undefined {
+export function findUnitPriceField(
+  table: Table,
+  columnIndex: number,
+  maxDeviation = MAX_TOTAL_DEVIATION,
+): Field | undefined {
   const ratios = listPricedFills(table, columnIndex)
     .filter(({ total }) => total > 0)
     .map(({ price, quantity, total }) => (price * quantity) / total);
   const hasScale = (scale: number): boolean =>
-    isMajority(ratios, (ratio) => Math.abs(ratio / scale - 1) < MAX_TOTAL_DEVIATION);
+    isMajority(ratios, (ratio) => Math.abs(ratio / scale - 1) < maxDeviation);
   if (hasScale(100)) return 'unitPriceCents';
   return hasScale(1) ? 'unitPrice' : undefined;
 }
@@ -193,4 +203,5 @@ export const COLUMN_CLASSIFIERS: Record<AmbiguousName, ColumnClassifier> = {
   amount: classifyAmount,
   price: classifyPrice,
   mileage: classifyMileage,
+  model: classifyModel,
 };

@@ -33,6 +33,15 @@ interface ColumnEvidence {
 /** What the numbers of each kind of column show about the decimal separator. */
 export type SeparatorEvidence = Record<'totals' | 'unitPrices' | 'quantities' | 'odometers', ColumnEvidence>;
 
+export const NUMBER_FIELDS: Field[] = [
+  'total',
+  'unitPrice',
+  'unitPriceCents',
+  'odometer',
+  ...FILL_QUANTITY_FIELDS,
+];
+
+/** Reads the columns of `NUMBER_FIELDS`. */
 export async function collectSeparatorEvidence(
   tables: SourceTable[],
   parsers: CellParsers,

@@ -4,14 +4,13 @@ import { findHeaderMeaning } from '../columns/headerNames';
 import { ImportError } from '../importError';
 import { MAX_TITLE_ROW_COUNT } from '../readers/headerRows';
 import type { CsvRow } from '../sourceFile';
-import { addRow, cleanText } from './rowList';
+import { addRow, assertPendingTextLength, cleanText } from './rowList';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 4000;
 const CHUNK_BYTE_COUNT = 48 * 1024;
 /** A row is accepted only when this many lines after its start were decoded, since a quoted cell can span lines. */
 const LOOKAHEAD_LINE_COUNT = 60;
-const MAX_PENDING_TEXT_LENGTH = 1024 ** 2;
 // These two limits bound the search for a closing quote, which would otherwise be quadratic in the length of the text.
 const MAX_REPAIRED_CELL_LENGTH = 2000;
 const MAX_BACKSLASH_QUOTE_COUNT = 20;
@@ -79,8 +78,7 @@ export async function readCsvRows(bytes: Uint8Array, reportBytes: ReportProgress
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
     const isLastChunk = offset + CHUNK_BYTE_COUNT >= bytes.length;
     pendingText += decodeChunk(decoder, bytes.subarray(offset, offset + CHUNK_BYTE_COUNT), isLastChunk);
-    if (pendingText.length > MAX_PENDING_TEXT_LENGTH)
-      throw new ImportError('rowTooLong', `The rows from line ${firstLineNumber} on are too long`);
+    assertPendingTextLength(pendingText);
 
     // A final CR stays in its line, because the next chunk can start with the LF of the same line break.
     const lines = pendingText.replace(/\r\n|\r(?!$)/g, '\n').split('\n');

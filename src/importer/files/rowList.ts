@@ -10,6 +10,13 @@ export interface Sheet {
 
 /** Matches the control characters other than tab and line feed. */
 const CONTROL_PATTERN = /[^\t\n\x20-\uffff]/g;
+const MAX_PENDING_TEXT_LENGTH = 1024 ** 2;
+
+/** Limits the text of unfinished rows that a reader carries from one chunk to the next, since it is scanned each time. */
+export function assertPendingTextLength({ length }: string): void {
+  if (length > MAX_PENDING_TEXT_LENGTH)
+    throw new ImportError('rowTooLong', `Consecutive rows have over ${MAX_PENDING_TEXT_LENGTH} characters`);
+}
 
 /** Composes accents, and removes control characters because SQLite would truncate a stored text at a NUL. */
 export function cleanText(text: string): string {

@@ -4,7 +4,7 @@ import { strToU8, zipSync } from 'fflate';
 import readXlsxFile, { type Row } from 'read-excel-file/universal';
 import type { ReportProgress } from '../../lib/taskMonitor';
 import { assertRowCount } from '../importError';
-import { addRow, cleanText, type Sheet } from './rowList';
+import { addRow, assertPendingTextLength, cleanText, type Sheet } from './rowList';
 
 export const WORKBOOK_PATH = 'xl/workbook.xml';
 /** Matches the entries that hold the sheets, their names, their strings and their number formats. */
@@ -46,7 +46,11 @@ async function listElements(
       elements.push(match[0]);
       endIndex = match.index + match[0].length;
     }
-    pendingText = pendingText.slice(endIndex);
+    // Only an unfinished element, or else an unfinished tag, is carried over to the next chunk.
+    const remainder = pendingText.slice(endIndex);
+    const startIndex = remainder.search(`<${name}[\\s>]`);
+    pendingText = remainder.slice(startIndex >= 0 ? startIndex : remainder.lastIndexOf('<'));
+    assertPendingTextLength(pendingText);
   }
   return elements;
 }
@@ -104,14 +108,15 @@ export async function readWorkbookSheets(
   const stringElements = await listElements(contents.get(stringsPath) ?? new Uint8Array(), 'si', reportBytes);
 
   function createBatchWorkbook(sheetPath: string, rowsXml: string): Uint8Array {
-    const usedStrings: string[] = [];
+    const newIndexes = new Map<string, number>();
     const renumberedXml = rowsXml.replace(
       STRING_REFERENCE_PATTERN,
       (_match, cellStart: string, index: string) => {
-        usedStrings.push(stringElements[Number(index)] ?? '<si/>');
-        return `${cellStart}${usedStrings.length - 1}`;
+        if (!newIndexes.has(index)) newIndexes.set(index, newIndexes.size);
+        return `${cellStart}${newIndexes.get(index)}`;
       },
     );
+    const usedStrings = [...newIndexes.keys()].map((index) => stringElements[Number(index)] ?? '<si/>');
     const strings = strToU8(`<sst>${usedStrings.join('')}</sst>`);
     return zipSync(
       { ...emptyWorkbook, [sheetPath]: createSheetXml(renumberedXml), [stringsPath]: strings },

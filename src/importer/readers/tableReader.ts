@@ -1,6 +1,7 @@
 import { splitWords } from '../../domain/common/words';
 import { FUEL_TYPE_LABELS, FUEL_TYPES } from '../../domain/fuel/fuelType';
 import { findNonSpendingReason } from '../cells/categoryCells';
+import { memoizeByText } from '../cells/cellParsers';
 import { toCode } from '../cells/codeCells';
 import { detectColumns } from '../columns/detectColumns';
 import { findColumnIndex, mapNamedColumns } from '../columns/headerNames';
@@ -37,16 +38,19 @@ function findLayout({ headers }: Section): TableLayout | undefined {
   );
 }
 
-function decodeCells(cells: string[], columns: ColumnMapping, codes: TableLayout['codes']): string[] {
-  if (!codes) return cells;
-  const decodedCells = [...cells];
-  for (const [field, words] of Object.entries(codes)) {
-    const columnIndex = columns[field as Field];
-    const code = toCode(getCell(cells, columnIndex));
-    if (columnIndex !== undefined && Object.hasOwn(words, code))
-      decodedCells[columnIndex] = words[code] ?? code;
-  }
-  return decodedCells;
+/** Returns a function that replaces the `codes` in a row's cells with their words. */
+function createCellDecoder(
+  columns: ColumnMapping,
+  codes: TableLayout['codes'],
+): (cells: string[]) => string[] {
+  if (!codes) return (cells) => cells;
+  const decoders = new Map(
+    Object.entries(codes).map(([field, words]) => [
+      columns[field as Field],
+      memoizeByText((cell) => new Map(Object.entries(words)).get(toCode(cell))),
+    ]),
+  );
+  return (cells) => cells.map((cell, columnIndex) => decoders.get(columnIndex)?.(cell) ?? cell);
 }
 
 /** Returns false for a section of income, valuations, trips or settings, whose numbers must not become expenses. */
@@ -67,13 +71,14 @@ function readSection(section: Section, sectionIndex: number): SourceTable {
   const detection = detectColumns(headers, rows, Object.fromEntries(knownColumns));
   if (!holdsSpending(section, detection.columns, sectionIndex)) return createSkippedTable(section);
 
+  const decodeCells = createCellDecoder(detection.columns, layout?.codes);
   return {
     ...detection,
     name,
     headers,
     rows: rows.map(({ lineNumber, cells }) => ({
       lineNumber,
-      cells: decodeCells(cells, detection.columns, layout?.codes),
+      cells: decodeCells(cells),
       // Surplus cells come from a delimiter inside an unquoted value, which moves later values into wrong columns.
       skipReason:
         cells.length > headers.length && cells.slice(headers.length).some(Boolean)

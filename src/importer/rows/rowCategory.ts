@@ -1,8 +1,11 @@
 import type { ExpenseCategory } from '../../domain/expenses/expense';
 import { findNamedCategory } from '../cells/categoryCells';
 import { FILL_QUANTITY_FIELDS, getCell, hasAnyField, type SourceTable } from '../sourceFile';
-import type { ImportRow } from './importRow';
+import { truncateText, type ImportRow } from './importRow';
 import type { RowContext } from './rowContext';
+
+/** Only the start of a long note says what the row is about. Later words would cause wrong guesses. */
+const MAX_NOTE_GUESS_LENGTH = 80;
 
 interface CategoryMatch {
   /** Undefined when neither the row nor its table indicates a category. */
@@ -37,7 +40,7 @@ export function findRowCategory(
   if (quantity) return { category: 'fuel', categoryText: '' };
 
   // In a list of services, a note such as `Smelled of petrol` does not make the row a fill.
-  const note = cells.category || tableCategory === 'service' ? '' : cells.note;
+  const note = cells.category || tableCategory === 'service' ? '' : truncateText(cells.note, MAX_NOTE_GUESS_LENGTH);
   const text = [cells.title, cells.serviceItems, note].find(parsers.findCategory);
   if (text) return { category: parsers.findCategory(text), categoryText: text };
   return {

@@ -11,20 +11,21 @@ export interface RowContext {
   warnings: string[];
 }
 
-const EMPTY_CELLS = Object.fromEntries(
-  [...Object.keys(headerSynonyms), 'unitPriceCents'].map((field) => [field, '']),
-) as RowContext['cells'];
-
+/** Returns a function that gives the context of a row. Each call overwrites the `cells` of the previous one, for speed. */
 export function createContextReader(
   columns: ColumnMapping,
   parsers: CellParsers,
 ): (rowCells: string[]) => RowContext {
-  const mappedColumns = Object.entries(columns).flatMap(([field, columnIndex]) =>
-    columnIndex === undefined ? [] : { field: field as Field, columnIndex },
-  );
+  const fields = [...Object.keys(headerSynonyms), 'unitPriceCents'] as Field[];
+  const cells = Object.fromEntries(fields.map((field) => [field, ''])) as RowContext['cells'];
+  const mappedColumns = fields.flatMap((field) => {
+    const columnIndex = columns[field];
+    return columnIndex === undefined ? [] : { field, columnIndex };
+  });
   return (rowCells) => {
-    const cells = { ...EMPTY_CELLS };
-    for (const { field, columnIndex } of mappedColumns) cells[field] = rowCells[columnIndex] ?? '';
+    mappedColumns.forEach(({ field, columnIndex }) => {
+      cells[field] = rowCells[columnIndex] ?? '';
+    });
     return { cells, parsers, warnings: [] };
   };
 }

@@ -30,8 +30,8 @@ function getValue(number: NumberCell | null, separator: DecimalSeparator): numbe
   return number ? number.values[separator] : NaN;
 }
 
-function appendUnitText(text: string, number: NumberCell | null): string {
-  return number?.unitText ? `${text} ${number.unitText}` : text;
+function getUnitText(number: NumberCell | null): string {
+  return number?.unitText ? ` ${number.unitText}` : '';
 }
 
 export function isFreeCell(cell: string): boolean {
@@ -101,19 +101,18 @@ export function readRowNumbers(
   if (amount < 0) return { skipReason: `The price ${quoteCell(amountCell)} is negative, like a refund.` };
   if (amount > MAX_AMOUNT) return { skipReason: 'The amount is over the limit of 1 million.' };
 
-  const numbers = [
-    totalNumber,
-    odometerNumber,
-    quantityNumber,
-    priceNumber,
-    parsers.parseNumber(cells.tripDistance),
-  ];
+  const tripNumber = cells.tripDistance ? parsers.parseNumber(cells.tripDistance) : null;
   return {
     amountHundredths: Number.isNaN(amount) ? null : toHundredths(Math.abs(amount)),
     odometer,
     quantity,
     tripDistance: readTripDistance(context),
     impliedQuantity: amount > 0 && unitPrice > 0 ? amount / unitPrice : null,
-    unitText: numbers.reduce(appendUnitText, ''),
+    unitText:
+      getUnitText(totalNumber) +
+      getUnitText(odometerNumber) +
+      getUnitText(quantityNumber) +
+      getUnitText(priceNumber) +
+      getUnitText(tripNumber),
   };
 }

@@ -1,6 +1,7 @@
 import { findUnits, type StatedUnits } from '../../domain/common/unitNames';
 import type { EnergyType } from '../../domain/fuel/energyType';
 import { getCell, type Field, type SourceRow, type SourceTable } from '../sourceFile';
+import { quoteCell } from './importRow';
 import type { RowContext } from './rowContext';
 import { selectQuantityField } from './rowNumbers';
 
@@ -26,6 +27,16 @@ function readEnergyType({ cells, parsers }: RowContext): EnergyType | null {
   return energyType && energyType !== 'petrol' ? energyType : null;
 }
 
+/** Warns of a cell in a unit or currency column that names no known unit, since its row gets the assumed one. */
+function checkUnitCells({ cells, parsers, warnings }: RowContext): void {
+  for (const cell of [cells.currency, cells.distanceUnit, cells.quantityUnit]) {
+    if (cell && !parsers.isUnitCell(cell))
+      warnings.push(
+        `${quoteCell(cell)} isn’t a known unit or currency, so the one chosen for this file is used.`,
+      );
+  }
+}
+
 /** Returns a function that finds a row's fuel and units: from its reader, else in its cells, else in the headers. */
 export function createUnitReader({ headers, columns }: SourceTable): UnitReader {
   const headerUnits = findUnits(HEADER_FIELDS.map((field) => getCell(headers, columns[field])).join(' '));
@@ -33,8 +44,10 @@ export function createUnitReader({ headers, columns }: SourceTable): UnitReader 
 
   return (row, context, unitText) => {
     const { cells, parsers } = context;
+    const hasUnitCell = cells.currency || cells.distanceUnit || cells.quantityUnit;
+    if (hasUnitCell) checkUnitCells(context);
     const cellUnits = parsers.findUnits(
-      `${cells.currency} ${cells.distanceUnit} ${cells.quantityUnit}${unitText}`,
+      hasUnitCell ? `${cells.currency} ${cells.distanceUnit} ${cells.quantityUnit}${unitText}` : unitText,
     );
     const energyType = row.energyType ?? readEnergyType(context);
     const quantityField = selectQuantityField(context);

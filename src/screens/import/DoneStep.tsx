@@ -1,5 +1,4 @@
-import { useRoute } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,16 +18,6 @@ interface DoneStepProps {
   onUndone: () => void;
 }
 
-/** An import completes onboarding, so Back must lead to the tabs instead of the welcome screen. */
-function useOnboardingExit(): void {
-  const navigation = useAppNavigation();
-  const { key } = useRoute();
-  useEffect(() => {
-    if (navigation.getState().routes[0]?.name === 'Onboarding')
-      navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'Import', key }] });
-  }, [key, navigation]);
-}
-
 export function DoneStep({ batchId, plans, onChooseFile, onUndone }: DoneStepProps): ReactNode {
   const navigation = useAppNavigation();
   const undoImport = useUndoImport(onUndone);
@@ -38,7 +27,6 @@ export function DoneStep({ batchId, plans, onChooseFile, onUndone }: DoneStepPro
     plans.filter(({ newEntries }) => newEntries.length > 0).map(({ target }) => target.nickname),
   );
   useAnnouncement(title);
-  useOnboardingExit();
 
   return (
     <Screen

@@ -14,11 +14,14 @@ import type { ServiceRecord, ServiceVisit } from '../../domain/maintenance/servi
 import type { ManualReading } from '../../domain/odometer/odometer';
 import { isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
 import { countNewEntries, type VehiclePlan } from '../../importer/plan/vehiclePlan';
+import { splitIntoChunks } from '../../importer/rowProgress';
 import { createProgressReporter, type TaskMonitor } from '../../lib/taskMonitor';
 import { createRecordExpense } from '../maintenance/serviceRecordService';
 import { getToday, type Services } from '../services';
 
 const ENTRIES_PER_PROGRESS_STEP = 500;
+// `changeVehicleHistory` fits all changed readings in one synchronous step, so a very long log is stored in several parts.
+const ENTRIES_PER_HISTORY_CHANGE = 2500;
 
 async function insertEntries(
   sql: SqlWriter,
@@ -103,7 +106,7 @@ async function ensureVehicle(
 
 /**
  * Stores the new entries of `plans` in one transaction, which aborting `monitor` rolls back. It activates their first
- * unarchived vehicle, completes onboarding, and resolves to the id that `undoImport` takes.
+ * unarchived vehicle, and resolves to the id that `undoImport` takes.
  */
 export function importPlans(
   services: Services,
@@ -124,18 +127,23 @@ export function importPlans(
       if (newEntries.length === 0) continue;
       const vehicle = await ensureVehicle(sql, services, target, importBatchId);
       vehicles.push(vehicle);
-      const change = { vehicleId: vehicle.id, changeDate: MIN_DATE, today: getToday(services) };
-      await changeVehicleHistory(sql, change, async () => {
-        for (let startIndex = 0; startIndex < newEntries.length; startIndex += ENTRIES_PER_PROGRESS_STEP) {
-          const entries = newEntries.slice(startIndex, startIndex + ENTRIES_PER_PROGRESS_STEP);
-          await insertEntries(sql, services, { vehicleId: vehicle.id, importBatchId }, entries);
-          await reportEntries(entries.length);
-        }
-      });
+      const origin = { vehicleId: vehicle.id, importBatchId };
+      for (const changedEntries of splitIntoChunks(newEntries, ENTRIES_PER_HISTORY_CHANGE)) {
+        const change = {
+          vehicleId: vehicle.id,
+          changeDate: changedEntries[0]?.date ?? MIN_DATE,
+          today: getToday(services),
+        };
+        await changeVehicleHistory(sql, change, async () => {
+          for (const entries of splitIntoChunks(changedEntries, ENTRIES_PER_PROGRESS_STEP)) {
+            await insertEntries(sql, services, origin, entries);
+            await reportEntries(entries.length);
+          }
+        });
+      }
     }
     const activeVehicle = vehicles.find(isUnarchived);
-    if (activeVehicle)
-      await updateSettings(sql, { activeVehicleId: activeVehicle.id, hasCompletedOnboarding: true });
+    if (activeVehicle) await updateSettings(sql, { activeVehicleId: activeVehicle.id });
     return importBatchId;
   });
 }

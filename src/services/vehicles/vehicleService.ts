@@ -83,7 +83,8 @@ export function editVehicle(
     const today = getToday(services);
     const changeDate = details.odometerUnit === storedVehicle.odometerUnit ? today : MIN_DATE;
     await changeVehicleHistory(sql, { vehicleId, changeDate, today }, () =>
-      updateVehicle(sql, vehicleId, details),
+      // Without `importBatchId`, undoing the import that created the vehicle keeps it and the owner's edits.
+      updateVehicle(sql, vehicleId, { ...details, importBatchId: null }),
     );
   });
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchApp, openTab, pressButton, runInApp, selectOption } from '../../../../testing/appDriver';
 import { createWorkbook } from '../../../../testing/createWorkbook';
 import { encodeLines, importLines } from '../../../../testing/importFiles';
@@ -179,6 +179,30 @@ it('imports with a corrected category', async () => {
   await pressButton('Import 1 row');
 
   expect(await readTable(services, 'expenses')).toMatchObject([{ category: 'wash' }]);
+});
+
+it('returns to the file choice when reading is cancelled', async () => {
+  const bytes = encodeLines(['Date,Total', ...Array<string>(15_000).fill('2026-12-01,10')]);
+  services.documentPicker.nextFile = { name: 'history.csv', bytes };
+  await openImportScreen();
+  // No time passes here, so reading stays paused at its first progress report.
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Choose a file' })));
+
+  await pressButton('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('shows the economy of a log that has only trip distances', async () => {
+  await openFile(
+    encodeLines(['Date,Trip (km),Liters,Total (EUR)', '2026-12-01,500,40,60.50', '2026-12-15,600,36,54.00']),
+  );
+
+  await pressButton('Import 2 rows');
+  await pressButton('See expenses');
+
+  expect(await screen.findByRole('button', { name: /54.00.*6.0 L\/100 km/ })).toBeOnTheScreen();
 });
 
 it('undoes the import from the result screen', async () => {

@@ -15,11 +15,7 @@ export function CategoryEditor({ preview, onChange }: CorrectionProps): ReactNod
   const guesses = listCategoryGuesses(preview.rows);
   if (guesses.length === 0) return null;
   return (
-    <ExpandableGroup
-      title="Categories"
-      caption={`${guesses.length} guessed from the file’s words`}
-      icon="tags"
-    >
+    <ExpandableGroup title="Categories" caption={`${guesses.length} guessed from the text`} icon="tags">
       {guesses.slice(0, rowLimit).map(({ text, category }) => (
         <SelectRow
           key={text}

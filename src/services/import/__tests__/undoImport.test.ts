@@ -7,7 +7,12 @@ import {
   seedVehicle,
   type TestServices,
 } from '../../../../testing/seeds';
+import { findExpense } from '../../../db/expenses/expenseRepository';
 import { listPastImports } from '../../../db/import/importBatchRepository';
+import { PHOTO_DIRECTORY } from '../../../domain/common/storedFiles';
+import { getAttachmentUri } from '../../attachments/attachmentService';
+import { saveExpense } from '../../expenses/expenseService';
+import { editVehicle } from '../../vehicles/vehicleService';
 import { undoImport } from '../undoImport';
 
 const LINES = [
@@ -65,6 +70,16 @@ it('keeps an empty vehicle that the owner created', async () => {
 it.each([
   ['logged an expense', (vehicle) => seedExpense(services, vehicle)],
   ['added a reminder', (vehicle) => seedReminder(services, vehicle)],
+  [
+    'entered a plate',
+    (vehicle) =>
+      editVehicle(
+        services,
+        vehicle.id,
+        { ...vehicle, odometer: null, plate: 'AB 123' },
+        { convertsDistances: false },
+      ),
+  ],
   ['imported another file', () => importLines(services, ['Date,Total', '2026-01-05,7'])],
 ])('keeps a created vehicle for which the owner %s', async (_name, changeVehicle) => {
   const batchId = await importLines(services, LINES);
@@ -74,6 +89,28 @@ it.each([
   await undoImport(services, batchId);
 
   expect(await readTable(services, 'vehicles')).toMatchObject([{ id: vehicle.id, odometer: null }]);
+});
+
+it('deletes the file of a receipt that the owner attached to an imported row', async () => {
+  const batchId = await importLines(services, LINES);
+  const [{ id, createdAt }] = await readTable(services, 'expenses');
+  const expense = await services.database.read((sql) => findExpense(sql, id));
+  const receipt = {
+    id,
+    filePath: `${PHOTO_DIRECTORY}/receipt.jpg`,
+    mediaType: 'photo',
+    pageCount: 1,
+    createdAt,
+    isDraft: true,
+  };
+  await services.fileStore.writeBytes(getAttachmentUri(services.fileStore, receipt), Uint8Array.of(1));
+  await saveExpense(services, expense, [receipt]);
+  const storedUri = services.fileStore.getDocumentUri(receipt.filePath);
+  expect(await services.fileStore.findFileSize(storedUri)).toBe(1);
+
+  await undoImport(services, batchId);
+
+  expect(await services.fileStore.findFileSize(storedUri)).toBeNull();
 });
 
 it('changes nothing when its last statement fails', async () => {
