@@ -62,6 +62,9 @@ test('a back-dated visit with a renewal', async ({ page }) => {
   await fillField(page, 'Total cost', '680');
   await tapButton(page, 'Save 2 jobs');
   await captureScreen(page, 'log-service-invalid');
+  await tapButton(page, 'Use the estimate');
+  await tapButton(page, 'Save 2 jobs');
+  await captureScreen(page, 'log-service-category-dialog');
 });
 
 test('the reminder of a document', async ({ page }) => {

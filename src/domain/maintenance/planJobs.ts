@@ -38,7 +38,7 @@ export function planJobs(
   if (previews.includes('needsReading')) return 'needsReading';
 
   // With several jobs, `category` may describe any one of them.
-  const expenseCategory = jobs.length === 1 ? category : 'service';
+  const expenseCategory = jobs.length === 1 && category !== null ? category : 'service';
   const plan: JobPlan = { jobs: [], newReminders: [] };
   for (const { title, reminderId, repeat } of jobs) {
     const newReminder =

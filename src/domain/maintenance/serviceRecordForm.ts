@@ -48,9 +48,11 @@ interface EnteredJob extends ServiceJob {
 
 export interface RecordDetails extends Pick<
   ServiceVisit,
-  'vehicleId' | 'date' | 'odometer' | 'cost' | 'category' | 'workshop' | 'notes'
+  'vehicleId' | 'date' | 'odometer' | 'cost' | 'workshop' | 'notes'
 > {
   jobs: EnteredJob[];
+  /** Null when the jobs' categories differ and the owner has chosen none. */
+  category: ExpenseCategory | null;
   attachments: Attachment[];
 }
 
@@ -142,8 +144,7 @@ export function createRecordSchema(
       const cost = amountHundredths === null ? null : { amountHundredths, currency };
       if (cost) addError('cost', findMinorUnitError(cost.amountHundredths, currency));
       if (!cost && jobs.length === 0) addError('cost', 'Enter a cost, or choose what was done.');
-      if (cost && category === null) addError('category', 'Choose what this total counts under.');
-      return { ...details, jobs, cost, category: category ?? 'service' };
+      return { ...details, jobs, cost, category };
     });
 }
 

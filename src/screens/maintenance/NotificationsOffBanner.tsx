@@ -11,7 +11,7 @@ export function NotificationsOffBanner(): ReactNode {
       icon="bell-slash"
       color="warning"
       title="Notifications off"
-      message="Reminders only show in the app."
+      message="Reminders stay in the app."
       action={{ label: isPermissionDenied ? 'Open Settings' : 'Turn on', onPress: enableNotifications }}
     />
   );

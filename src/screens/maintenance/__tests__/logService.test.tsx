@@ -206,10 +206,12 @@ describe('the cost of an insurance renewal', () => {
     expect(await readTable(services, 'expenses')).toMatchObject([{ category: 'other' }]);
   });
 
-  it('needs a chosen category together with a workshop job', async () => {
+  it('asks for the category together with a workshop job', async () => {
     await pressControl('checkbox', 'Oil and filter');
     await pressButton('Save 2 jobs');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Choose what this total counts under.');
+    expect(screen.getByText('What does 620.00 EUR count under?')).toBeOnTheScreen();
+    await pressButton('Insurance');
+    expect(await readTable(services, 'expenses')).toMatchObject([{ category: 'insurance' }]);
   });
 });

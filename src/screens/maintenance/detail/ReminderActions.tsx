@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Columns } from '../../../components/Columns';
 import type { ReminderOverview } from '../../../db/maintenance/reminderOverviewQuery';
 import { isUnarchived } from '../../../domain/vehicles/vehicle';
 import { useAppNavigation } from '../../../navigation/routes';
+import { SPACING } from '../../../theme/metrics';
 import { useReopenReminder } from '../useReopenReminder';
 import { SnoozeSheet } from './SnoozeSheet';
 
@@ -24,18 +25,28 @@ export function ReminderActions({ vehicle, status: { reminder } }: ReminderOverv
   }
   return (
     <>
-      <Columns>
+      <View style={styles.row}>
         {isUnarchived(vehicle) && (
-          <Button label="Remind me later" variant="secondary" onPress={() => setIsSnoozeOpen(true)} />
+          <View style={styles.action}>
+            <Button label="Remind me later" variant="secondary" onPress={() => setIsSnoozeOpen(true)} />
+          </View>
         )}
-        <Button
-          label="Mark done"
-          onPress={() =>
-            navigation.navigate('ServiceRecordForm', { vehicleId: vehicle.id, reminderId: reminder.id })
-          }
-        />
-      </Columns>
+        <View style={styles.action}>
+          <Button
+            label="Mark done"
+            onPress={() =>
+              navigation.navigate('ServiceRecordForm', { vehicleId: vehicle.id, reminderId: reminder.id })
+            }
+          />
+        </View>
+      </View>
       {isSnoozeOpen && <SnoozeSheet reminder={reminder} onClose={() => setIsSnoozeOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.medium },
+  // Equal widths would wrap the longer label on a small phone.
+  action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+});

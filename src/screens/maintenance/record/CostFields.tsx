@@ -78,7 +78,7 @@ function CategoryField({ editor }: { editor: RecordEditor }): ReactNode {
   } = editor;
   const jobs = useSelectedJobs(editor);
   const hasCost = useWatch({ control, name: 'cost', compute: (text) => text.trim() !== '' });
-  const { field, fieldState } = useController({ control, name: 'category' });
+  const { field } = useController({ control, name: 'category' });
   const categories = listSelectableCategories(jobs.length, data.storedVisit !== null);
   if (!hasCost || categories.length === 1) return null;
 
@@ -87,7 +87,7 @@ function CategoryField({ editor }: { editor: RecordEditor }): ReactNode {
 
   function getHint(): string | undefined {
     if (jobLabels.length > 1)
-      return `These jobs are ${formatList(jobLabels)} costs, and a total counts under one category. Log them separately to split it.`;
+      return `These jobs are ${formatList(jobLabels)} costs. Log them separately to split the total.`;
     if (jobs.length === 0 && category !== 'service')
       return 'It becomes an expense and leaves the service history.';
     return undefined;
@@ -105,7 +105,6 @@ function CategoryField({ editor }: { editor: RecordEditor }): ReactNode {
         />
       </View>
       <FieldMessage hint={getHint()} />
-      <FieldMessage error={fieldState.error?.message} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { canPrefillReading } from '../../../domain/maintenance/visitReading';
 import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
+import { useIsNarrowLayout } from '../../../theme/useScaledWidth';
 import { DateField } from '../../common/DateField';
 import { useScanHint } from '../../receipts/useScanHint';
 import type { RecordEditor } from './useRecordForm';
@@ -38,6 +39,7 @@ export function DateAndReadingFields({
   const { form, data, vehicle, readings } = editor;
   const { control } = form;
   const today = useToday();
+  const isNarrow = useIsNarrowLayout();
   const { formatDistance, formatNumber, formatNumberInput } = useFormatter();
   const dateHint = useScanHint(editor.form.control, scannedFields, 'date');
   const odometerText = useWatch({ control, name: 'odometer' });
@@ -59,7 +61,9 @@ export function DateAndReadingFields({
           control={control}
           name="odometer"
           label="Odometer"
-          placeholder={vehicle.odometer === null ? undefined : `Last ${formatNumber(vehicle.odometer)}`}
+          placeholder={
+            isNarrow || vehicle.odometer === null ? undefined : `Last ${formatNumber(vehicle.odometer)}`
+          }
           suffix={vehicle.odometerUnit}
           hint={isMistyped ? 'Looks mistyped' : undefined}
           inputMode="numeric"

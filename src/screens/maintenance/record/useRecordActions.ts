@@ -2,9 +2,10 @@ import { useDialogs } from '../../../components/overlay/DialogProvider';
 import type { RecordFormData } from '../../../db/maintenance/recordFormQueries';
 import type { Formatter } from '../../../domain/common/formatter';
 import { formatCount, formatList } from '../../../domain/common/text';
-import { EXPENSE_CATEGORY_LABELS } from '../../../domain/expenses/expense';
+import { EXPENSE_CATEGORY_LABELS, type ExpenseCategory } from '../../../domain/expenses/expense';
 import {
   alignWithStoredJobs,
+  listJobCategories,
   listSelectedJobs,
   type JobSelection,
 } from '../../../domain/maintenance/jobSelection';
@@ -67,7 +68,7 @@ export function useRecordActions({
   const { storedVisit } = data;
   const services = useServices();
   const formatter = useFormatter();
-  const { requestConfirmation } = useDialogs();
+  const { requestChoice, requestConfirmation } = useDialogs();
   const { runAction, showSuccess } = useFeedback();
   const { checkEntryReading } = useOdometerChecks();
   const offerRenewal = useRenewalOffer();
@@ -86,6 +87,24 @@ export function useRecordActions({
     });
   }
 
+  /** Resolves to null when the owner cancels the question about a total for jobs of different categories. */
+  async function resolveCategory({
+    category,
+    cost,
+    jobs,
+  }: Omit<RecordDetails, 'attachments'>): Promise<ExpenseCategory | null> {
+    if (category !== null) return category;
+    if (cost === null) return 'service';
+    return requestChoice({
+      title: `What does ${formatter.formatMoney(cost)} count under?`,
+      message: 'A total counts under one category. To split it, log these jobs separately.',
+      choices: listJobCategories(jobs, data.reminders).map((value) => ({
+        value,
+        label: EXPENSE_CATEGORY_LABELS[value],
+      })),
+    });
+  }
+
   async function submitRecord({ attachments, ...details }: RecordDetails): Promise<FormOutcome> {
     const completion = {
       serviceRecordId: initialVisit.id,
@@ -97,6 +116,8 @@ export function useRecordActions({
       form.setError('odometer', { message: 'Enter the odometer reading.' }, { shouldFocus: true });
       return 'cancelled';
     }
+    const category = await resolveCategory(details);
+    if (!category) return 'cancelled';
     const storedEntry = storedVisit?.vehicleId === vehicle.id ? storedVisit : undefined;
     const check = await checkEntryReading(vehicle, details, storedEntry);
     if (!check) return 'cancelled';
@@ -105,6 +126,7 @@ export function useRecordActions({
       ...initialVisit,
       ...details,
       ...check,
+      category,
       jobs: alignWithStoredJobs(plan.jobs, initialVisit.jobs),
     };
     await saveServiceRecord(services, visit, attachments, plan.newReminders);
