@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -29,11 +30,13 @@ export function AttachmentEditorOverlay({
   onClose,
 }: AttachmentEditorOverlayProps): ReactNode {
   const shareAttachment = useShareAttachment();
+  const isFocused = useIsFocused();
   const [index, setIndex] = useState(initialIndex);
   const [isShowing, setIsShowing] = useState(false);
   const attachment = editor.attachments[index];
   const viewerProps = { attachments: editor.attachments, title, index, onIndexChange: setIndex };
-  if (!attachment) return null;
+  // The overlay would otherwise cover a screen that a notification or a link opens.
+  if (!attachment || !isFocused) return null;
   if (isShowing) return <ShowOverlay {...viewerProps} onClose={() => setIsShowing(false)} />;
 
   return (

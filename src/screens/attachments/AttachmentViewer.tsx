@@ -14,6 +14,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { PHOTO_BACKDROP_COLOR } from '../../theme/palettes';
 import { createStylesHook } from '../../theme/theme';
+import { MAX_DISPLAY_FONT_SCALE } from '../../theme/typography';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
 import type { PhotoSource } from './Photo';
 import { useAttachmentSource } from './useAttachmentSource';
@@ -43,7 +44,10 @@ function PdfPages({ source, pageCount }: { source: PhotoSource; pageCount: numbe
         style={styles.pdf}
       />
       <View style={styles.pageNumber}>
-        <AppText variant="captionStrong">{`Page ${pageNumber} of ${pageCount}`}</AppText>
+        <AppText
+          variant="captionStrong"
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        >{`Page ${pageNumber} of ${pageCount}`}</AppText>
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -48,6 +48,9 @@ function DocumentViewer({ document }: { document: DocumentWithAttachments }): Re
   // An edit can remove the selected attachment.
   const index = selectedIndex < attachments.length ? selectedIndex : 0;
   const viewerProps = { attachments, title, index, onIndexChange: setSelectedIndex };
+
+  // The overlay would otherwise cover a screen that a notification or a link opens.
+  useEffect(() => navigation.addListener('blur', () => setIsShowing(false)), [navigation]);
 
   function openForm(missingAttachmentId?: string): void {
     const vehicleId = (vehicle ?? activeVehicle)?.id;

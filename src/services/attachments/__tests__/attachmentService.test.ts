@@ -1,3 +1,4 @@
+import { exportBytes, restoreBytes } from '../../../../testing/archives';
 import { buildExpense, buildVehicle } from '../../../../testing/builders';
 import { createDraftPhoto, seedDocument, SEEDED_PHOTO_BYTES } from '../../../../testing/documentSeeds';
 import { createTestServices, seedVehicle, type TestServices } from '../../../../testing/seeds';
@@ -116,6 +117,15 @@ describe.each(Object.entries(OWNER_FACTORIES))('the attachments of %s', (_descri
     await expect(saveOwner([drafts[0], await createPhoto(3)])).rejects.toThrow('Injected');
 
     expect(await listStoredPaths()).toEqual(drafts.map(({ filePath }) => filePath));
+  });
+
+  it('are restored from an export on another phone', async () => {
+    const archiveBytes = await exportBytes(services);
+    services = await createTestServices();
+
+    await restoreBytes(services, archiveBytes);
+
+    expect(await readPhotos(owner)).toEqual([1, 2]);
   });
 
   it('are deleted with their owner', async () => {
