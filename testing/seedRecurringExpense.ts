@@ -1,9 +1,10 @@
 import type { Expense } from '../src/domain/expenses/expense';
 import type { Repeat } from '../src/domain/recurring/repeat';
 import type { Vehicle } from '../src/domain/vehicles/vehicle';
-import { startRecurringExpense } from '../src/services/recurring/recurringExpenseService';
+import { saveExpense } from '../src/services/expenses/expenseService';
 import type { Services } from '../src/services/services';
-import { readTable, seedExpense } from './seeds';
+import { buildExpense } from './builders';
+import { readTable } from './seeds';
 
 const MONTHLY: Repeat = { interval: 'monthly', endDate: null };
 
@@ -13,12 +14,14 @@ export async function seedRecurringExpense(
   vehicle: Vehicle,
   overrides: Partial<Expense> = {},
 ) {
-  const expense = await seedExpense(services, vehicle, {
+  const expense = buildExpense({
+    id: services.generateId(),
+    vehicleId: vehicle.id,
     date: '2027-01-05',
     category: 'loan',
     amountHundredths: 30_000,
     ...overrides,
   });
-  await services.database.write((sql) => startRecurringExpense(sql, services, expense, MONTHLY));
+  await saveExpense(services, expense, [], MONTHLY);
   return (await readTable(services, 'recurringExpenses')).at(-1)?.id;
 }

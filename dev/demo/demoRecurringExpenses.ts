@@ -4,7 +4,6 @@ import type { Expense } from '../../src/domain/expenses/expense';
 import type { RepeatInterval } from '../../src/domain/recurring/recurringExpense';
 import type { Vehicle } from '../../src/domain/vehicles/vehicle';
 import { saveExpense } from '../../src/services/expenses/expenseService';
-import { startRecurringExpense } from '../../src/services/recurring/recurringExpenseService';
 import { getToday, type Services } from '../../src/services/services';
 import type { DatasetName } from './loadDataset';
 
@@ -57,13 +56,7 @@ export async function addDemoRecurringExpenses(
   for (const { amount, interval, ageMonths, durationMonths, ...details } of SERIES_PROFILES[datasetName]) {
     const date = addMonths(addDays(getToday(services), DAYS_UNTIL_NEXT_PAYMENT), -ageMonths);
     const repeat = { interval, endDate: durationMonths ? addMonths(date, durationMonths) : null };
-    const expense = await saveExpense(services, {
-      ...details,
-      vehicleId: vehicle.id,
-      date,
-      amountHundredths: toHundredths(amount),
-      currency: vehicle.currency,
-    });
-    await services.database.write((sql) => startRecurringExpense(sql, services, expense, repeat));
+    const cost = { amountHundredths: toHundredths(amount), currency: vehicle.currency };
+    await saveExpense(services, { ...details, ...cost, vehicleId: vehicle.id, date }, [], repeat);
   }
 }

@@ -1,10 +1,11 @@
 import { test } from '@playwright/test';
-import { fillField, getControl, openApp, openTab, tapButton, tapRadio } from '../support/app';
+import { fillField, getControl, openApp, openTab, pickDate, tapButton, tapRadio } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 test('expense list and search', async ({ page }) => {
   await openApp(page, 'typical');
   await openTab(page, 'Expenses');
+  await getControl(page, 'heading', 'January 2027').waitFor();
   await captureScreen(page, 'costs-list');
   await tapButton(page, 'Search');
   await fillField(page, 'Search expenses', 'rent parking');
@@ -36,7 +37,7 @@ test('recurring expenses', async ({ page }) => {
   await captureScreen(page, 'recurring-form');
 });
 
-test('no recurring expenses', async ({ page }) => {
+test('a first recurring expense', async ({ page }) => {
   await openApp(page, 'typical');
   await openTab(page, 'Expenses');
   await tapButton(page, 'Switch vehicle');
@@ -44,6 +45,17 @@ test('no recurring expenses', async ({ page }) => {
   await tapRadio(page, 'Summary');
   await tapButton(page, 'Recurring expenses');
   await captureScreen(page, 'recurring-empty');
+  await tapButton(page, 'Add recurring expense');
+  await fillField(page, 'Amount', '48.50');
+  await pickDate(page, 'Date', '2026-10-31');
+  await captureScreen(page, 'recurring-new');
+  await tapButton(page, 'Save expense');
+  await tapButton(page, 'Back');
+  await tapRadio(page, 'List');
+  await getControl(page, 'button', /^Insurance.*Recurring/)
+    .first()
+    .tap();
+  await captureScreen(page, 'recurring-occurrence');
 });
 
 test('costs with long texts and large amounts', async ({ page }) => {

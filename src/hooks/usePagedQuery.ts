@@ -3,7 +3,7 @@ import { createPagedReader, PAGE_SIZE, type PageQuery } from '../db/paging';
 import { useQuery, type QueryState } from './useQuery';
 import { useServices } from './useRuntime';
 
-interface PagedQuery<Row> {
+export interface PagedQuery<Row> {
   /** The rows of all loaded pages. */
   query: QueryState<Row[]>;
   /** Does nothing while a page is loading, or at the end of the list. */

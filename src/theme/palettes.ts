@@ -23,7 +23,7 @@ const DARK_PALETTE = {
   parking: '#2DD4BF',
   toll: '#F57EBC',
   tax: '#A3E635',
-  loan: '#FDA47F',
+  loan: '#FB8A9A',
   wash: '#67E8F9',
   other: '#9FB0C8',
   /** The sum of the categories that a chart does not show separately. */
@@ -52,7 +52,7 @@ const LIGHT_PALETTE: Palette = {
   parking: '#0F766E',
   toll: '#C81E68',
   tax: '#4A7810',
-  loan: '#B93E0B',
+  loan: '#9F1239',
   wash: '#0E7490',
   other: '#5B6B82',
 };
@@ -87,7 +87,7 @@ export const FILL_PALETTES: Record<ThemeName, Palette> = {
     parking: '#0D9488',
     toll: '#EC4899',
     tax: '#65A30D',
-    loan: '#EA580C',
+    loan: '#BE123C',
     wash: '#0891B2',
     other: '#7C8BA1',
     remainder: '#475569',

@@ -18,7 +18,7 @@ export type Repeat = z.infer<typeof repeatSchema>;
 
 export const NO_REPEAT: Repeat = { interval: 'never', endDate: null };
 
-export type RepeatedExpense = Pick<Expense, 'category' | 'date'> & { repeat: Repeat };
+type RepeatedExpense = Pick<Expense, 'category' | 'date'> & { repeat: Repeat };
 
 /** Returns the schedule whose first occurrence is the given expense, or null when it does not repeat. */
 export function findSchedule({ category, date, repeat }: RepeatedExpense): Schedule | null {

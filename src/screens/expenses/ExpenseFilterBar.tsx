@@ -4,6 +4,7 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { SearchField } from '../../components/form/SearchField';
 import { IconButton } from '../../components/IconButton';
 import type { Option } from '../../components/option';
+import type { ExpenseFilter } from '../../db/expenses/expenseQueries';
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../../domain/expenses/expense';
 import { getStoredUnit } from '../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
@@ -13,18 +14,16 @@ import { getCategoryAppearance } from './categoryAppearance';
 interface ExpenseFilterBarProps {
   vehicle: Vehicle | null;
   category: ExpenseCategory | undefined;
-  onCategoryChange: (category: ExpenseCategory | undefined) => void;
   /** Undefined while the search field is closed. */
   searchText: string | undefined;
-  onSearchTextChange: (searchText: string | undefined) => void;
+  onFilterChange: (changes: ExpenseFilter) => void;
 }
 
 export function ExpenseFilterBar({
   vehicle,
   category,
-  onCategoryChange,
   searchText,
-  onSearchTextChange,
+  onFilterChange,
 }: ExpenseFilterBarProps): ReactNode {
   const isSearchOpen = searchText !== undefined;
   const options: Option<ExpenseCategory | 'all'>[] = [
@@ -41,12 +40,12 @@ export function ExpenseFilterBar({
         label="Category"
         options={options}
         value={category ?? 'all'}
-        onChange={(value) => onCategoryChange(value === 'all' ? undefined : value)}
+        onChange={(value) => onFilterChange({ category: value === 'all' ? undefined : value })}
         leading={
           <IconButton
             icon={isSearchOpen ? 'times' : 'search'}
             accessibilityLabel={isSearchOpen ? 'Close search' : 'Search'}
-            onPress={() => onSearchTextChange(isSearchOpen ? undefined : '')}
+            onPress={() => onFilterChange({ searchText: isSearchOpen ? undefined : '' })}
           />
         }
       />
@@ -55,7 +54,7 @@ export function ExpenseFilterBar({
           label="Search expenses"
           initialText={searchText}
           autoFocus={searchText === ''}
-          onSearch={onSearchTextChange}
+          onSearch={(text) => onFilterChange({ searchText: text })}
         />
       )}
     </View>

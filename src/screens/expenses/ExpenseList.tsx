@@ -16,7 +16,7 @@ import { joinDetails } from '../../domain/common/text';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useSettings } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
 import { useQuery } from '../../hooks/useQuery';
 import { SPACING } from '../../theme/metrics';
 import { QueryView } from '../common/QueryView';
@@ -36,18 +36,14 @@ function MatchingExpenses({
   category,
   searchText,
   onFilterChange,
+  query,
+  loadNextPage,
   hasRecurringExpenses,
-}: ExpenseListProps & { hasRecurringExpenses: boolean }): ReactNode {
+}: ExpenseListProps & PagedQuery<ExpenseEntry> & { hasRecurringExpenses: boolean }): ReactNode {
   const { formatMoney, formatMonth } = useFormatter();
   const defaultCurrency = useSettings().currency;
   const primaryCurrency = vehicle?.currency ?? defaultCurrency;
   const vehicleId = vehicle?.id;
-  const { query, loadNextPage } = usePagedQuery(
-    useCallback(
-      (sql, page) => listExpenseEntries(sql, { vehicleId, category, searchText }, page),
-      [vehicleId, category, searchText],
-    ),
-  );
 
   function clearFilters(): void {
     onFilterChange({ category: undefined, searchText: undefined });
@@ -111,28 +107,34 @@ export function ExpenseList(props: ExpenseListProps): ReactNode {
     ),
   );
 
+  const pagedQuery = usePagedQuery(
+    useCallback(
+      (sql, page) => listExpenseEntries(sql, { vehicleId, category, searchText }, page),
+      [vehicleId, category, searchText],
+    ),
+  );
+  const isEmpty = query.status === 'loaded' && query.data.isEmpty;
+  const hasRecurringExpenses = query.status === 'loaded' && query.data.hasRecurringExpenses;
+
+  if (query.status === 'loading') return null;
+  if (isEmpty) {
+    return (
+      <ScreenScrollView>
+        {hasRecurringExpenses && <RecurringExpensesLink vehicleId={vehicleId} />}
+        <NoExpensesState picture="expenses" vehicle={vehicle} />
+      </ScreenScrollView>
+    );
+  }
   return (
-    <QueryView query={query}>
-      {({ isEmpty, hasRecurringExpenses }) =>
-        isEmpty ? (
-          <ScreenScrollView>
-            {hasRecurringExpenses && <RecurringExpensesLink vehicleId={vehicleId} />}
-            <NoExpensesState picture="expenses" vehicle={vehicle} />
-          </ScreenScrollView>
-        ) : (
-          <>
-            <ExpenseFilterBar
-              vehicle={vehicle}
-              category={category}
-              onCategoryChange={(value) => onFilterChange({ category: value })}
-              searchText={searchText}
-              onSearchTextChange={(value) => onFilterChange({ searchText: value })}
-            />
-            <MatchingExpenses {...props} hasRecurringExpenses={hasRecurringExpenses} />
-          </>
-        )
-      }
-    </QueryView>
+    <>
+      <ExpenseFilterBar
+        vehicle={vehicle}
+        category={category}
+        searchText={searchText}
+        onFilterChange={onFilterChange}
+      />
+      <MatchingExpenses {...props} {...pagedQuery} hasRecurringExpenses={hasRecurringExpenses} />
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ListRow, type CaptionIcon } from '../../components/ListRow';
 import type { ExpenseEntry } from '../../db/expenses/expenseQueries';
 import { formatCount, joinDetails } from '../../domain/common/text';
-import { findCost, isIncompleteFill } from '../../domain/expenses/expense';
+import { findCost, isIncompleteFill, type Expense } from '../../domain/expenses/expense';
 import { findDisplayQuantity, getFuelUnit, getStoredUnit } from '../../domain/fuel/fuelUnit';
 import { useSettings } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -12,7 +12,7 @@ import { useEconomyFormatter } from '../fuel/useEconomyFormatter';
 import { useFuelLabels } from '../fuel/useFuelLabels';
 import { getCategoryAppearance } from './categoryAppearance';
 
-function listCaptionIcons({ expense, attachmentCount }: ExpenseEntry): CaptionIcon[] {
+function listCaptionIcons(expense: Expense, attachmentCount: number): CaptionIcon[] {
   const icons: CaptionIcon[] = [];
   if (expense.recurringExpenseId) icons.push({ icon: 'redo', label: 'Recurring' });
   if (attachmentCount > 0)
@@ -27,7 +27,7 @@ export function ExpenseRow({
   entry: ExpenseEntry;
   showsVehicle: boolean;
 }): ReactNode {
-  const { expense, description, odometer, workshop, vehicle, tankInterval } = entry;
+  const { expense, description, odometer, workshop, attachmentCount, vehicle, tankInterval } = entry;
   const navigation = useAppNavigation();
   const { formatAmount, formatDistance, formatMoney, formatNumber, formatDay } = useFormatter();
   const formatEconomy = useEconomyFormatter(vehicle);
@@ -60,7 +60,7 @@ export function ExpenseRow({
         tankInterval ? formatEconomy(tankInterval).text : odometerText,
         workshop,
       ])}
-      captionIcons={listCaptionIcons(entry)}
+      captionIcons={listCaptionIcons(expense, attachmentCount)}
       tag={
         isIncompleteFill(expense)
           ? { label: getFuelTerms(expense.energyType).incompleteFillPrompt, color: 'accentText' }

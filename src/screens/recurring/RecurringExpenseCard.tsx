@@ -64,6 +64,7 @@ export function RecurringExpenseCard({ series, showsVehicle }: RecurringExpenseC
             : undefined
         }
         icon={icon}
+        trailing={null}
         color={isActive ? color : 'textMuted'}
         onPress={() => navigation.navigate('RecurringExpenseForm', { recurringExpenseId: series.id })}
       />
@@ -73,6 +74,7 @@ export function RecurringExpenseCard({ series, showsVehicle }: RecurringExpenseC
           label="Stop repeating"
           accessibilityLabel={joinLabels(['Stop repeating', title])}
           icon="stop-circle"
+          color="textMuted"
           onPress={() => runAction(confirmAndStopSeries)}
         />
       )}

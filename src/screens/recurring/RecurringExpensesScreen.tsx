@@ -88,7 +88,11 @@ export function RecurringExpensesScreen({ navigation, route }: ScreenProps<'Recu
         label: 'Add recurring expense',
         icon: 'plus' as const,
         onPress: () =>
-          navigation.navigate('ExpenseForm', { vehicleId: formVehicle.id, category: 'insurance' }),
+          navigation.navigate('ExpenseForm', {
+            vehicleId: formVehicle.id,
+            category: 'insurance',
+            repeatInterval: 'monthly',
+          }),
       }
     : undefined;
   const addButton = addAction && query.status === 'loaded' && query.data.length > 0 && (

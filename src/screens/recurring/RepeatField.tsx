@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { SelectField } from '../../components/form/SelectField';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -10,16 +10,15 @@ import {
   REPEAT_INTERVAL_LABELS,
   REPEAT_INTERVALS,
 } from '../../domain/recurring/recurringExpense';
-import { findSchedule, type RepeatedExpense } from '../../domain/recurring/repeat';
+import { findSchedule } from '../../domain/recurring/repeat';
 import { useVehicle } from '../../hooks/useAppState';
 import { useAppNavigation } from '../../navigation/routes';
 import { DateField } from '../common/DateField';
+import type { ExpenseControl } from '../expenses/form/useExpenseForm';
 import { ScheduleHint } from './ScheduleHint';
 
-type RepeatFormFields = RepeatedExpense & Pick<Expense, 'vehicleId'>;
-
-interface RepeatFieldProps<Input extends RepeatFormFields, Output> {
-  control: Control<Input, unknown, Output>;
+interface RepeatFieldProps {
+  control: ExpenseControl;
   /** The expense being edited. */
   expense?: Expense;
 }
@@ -29,30 +28,23 @@ const INTERVAL_OPTIONS = [
   ...createOptions(REPEAT_INTERVALS, REPEAT_INTERVAL_LABELS),
 ];
 
-/**
- * The expense form's `repeat` field, which starts as `NO_REPEAT`, is validated by `repeatSchema` and `checkRepeat`,
- * and is saved by `startRecurringExpense`. An occurrence shows a link to its series instead.
- */
-export function RepeatField<Input extends RepeatFormFields, Output>(
-  props: RepeatFieldProps<Input, Output>,
-): ReactNode {
-  // `Control` is invariant in its field values, so the control of a larger form needs a cast.
-  const control = props.control as unknown as Control<RepeatFormFields>;
+/** The expense form's `repeat` field. An occurrence of a series shows a link to that series instead. */
+export function RepeatField({ control, expense }: RepeatFieldProps): ReactNode {
   const navigation = useAppNavigation();
   const [category, date, repeat, vehicleId] = useWatch({
     control,
     name: ['category', 'date', 'repeat', 'vehicleId'],
   });
   const vehicle = useVehicle(vehicleId);
-  const recurringExpenseId = props.expense?.recurringExpenseId;
+  const recurringExpenseId = expense?.recurringExpenseId;
 
   if (vehicle?.archivedAt) return null;
   if (recurringExpenseId) {
     return (
       <ListGroup>
         <ListRow
-          title="Recurring expense"
-          caption="Changes here apply to this payment only. Tap to change later ones."
+          title="Change later payments"
+          caption="This form changes this payment only."
           icon="redo"
           onPress={() => navigation.navigate('RecurringExpenseForm', { recurringExpenseId })}
         />

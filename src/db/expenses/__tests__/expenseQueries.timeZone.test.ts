@@ -1,5 +1,6 @@
 import { createTestServices, seedExpense, seedRecord, seedVehicle } from '../../../../testing/seeds';
 import { FIRST_PAGE } from '../../paging';
+import { insertRows } from '../../rows';
 import { listExpenseEntries } from '../expenseQueries';
 
 let services;
@@ -54,4 +55,20 @@ it.each([0, null])('lists a fill with the amount %s, and counts it in no total',
   await seedExpenses([{ amountHundredths, quantity: 28 }]);
 
   expect(await readPage()).toMatchObject([{ expense: { amountHundredths }, monthTotals: [] }]);
+});
+
+it.each(['parking', 'service'])('counts the attachments of a %s expense', async (category) => {
+  const { id: expenseId, serviceRecordId, createdAt } = await seedExpense(services, vehicle, { category });
+  const owner = serviceRecordId ? { serviceRecordId } : { expenseId };
+  const attachment = {
+    id: 'a1',
+    position: 0,
+    filePath: 'photos/a1.jpg',
+    mediaType: 'photo',
+    pageCount: 1,
+    createdAt,
+  };
+  await services.database.write((sql) => insertRows(sql, 'attachments', [{ ...attachment, ...owner }]));
+
+  expect(await readPage()).toMatchObject([{ attachmentCount: 1 }]);
 });

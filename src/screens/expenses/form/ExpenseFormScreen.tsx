@@ -92,7 +92,7 @@ function ExpenseForm({ data, initialCategory, startsScan }: ExpenseFormProps): R
 }
 
 export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactNode {
-  const { vehicleId, expenseId, category = 'fuel', startsScan = false } = route.params;
+  const { vehicleId, expenseId, category = 'fuel', startsScan = false, repeatInterval } = route.params;
   const loadData = useCallback(
     async (sql: SqlReader): Promise<ExpenseFormData | null> => {
       const storedExpense = expenseId ? await findExpense(sql, expenseId) : undefined;
@@ -101,11 +101,12 @@ export function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>): ReactN
       return {
         vehicle,
         storedExpense,
+        repeatInterval,
         lastEnergyType: await getLastEnergyType(sql, vehicle),
         attachments: expenseId ? await listAttachments(sql, { expenseId }) : [],
       };
     },
-    [vehicleId, expenseId],
+    [vehicleId, expenseId, repeatInterval],
   );
   return (
     <FormLoader loadData={loadData}>

@@ -11,6 +11,7 @@ import {
 import { createExpenseSchema, type ExpenseValues } from '../../../domain/expenses/expenseForm';
 import type { EnergyType } from '../../../domain/fuel/energyType';
 import { recalculateFigures } from '../../../domain/fuel/fillFigures';
+import type { RepeatInterval } from '../../../domain/recurring/recurringExpense';
 import type { Vehicle } from '../../../domain/vehicles/vehicle';
 import { useSettings, useToday, useVehicle } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -25,6 +26,8 @@ export interface ExpenseFormData {
   lastEnergyType: EnergyType;
   storedExpense?: Expense;
   attachments: Attachment[];
+  /** Preselected for a new recurring expense. */
+  repeatInterval?: RepeatInterval;
 }
 
 /** The state that the parts of the expense form share. */
@@ -41,7 +44,7 @@ export interface ExpenseEditor {
 }
 
 export function useExpenseForm(data: ExpenseFormData, category: ExpenseCategory): ExpenseEditor {
-  const { lastEnergyType, storedExpense, attachments } = data;
+  const { lastEnergyType, storedExpense, attachments, repeatInterval } = data;
   const { region } = useServices();
   const { volumeUnit } = useSettings();
   const formatter = useFormatter();
@@ -50,6 +53,7 @@ export function useExpenseForm(data: ExpenseFormData, category: ExpenseCategory)
   const initialFields = {
     ...createBlankFields(data.vehicle, { date: today, category, energyType: lastEnergyType }),
     ...(storedExpense && toExpenseFields(storedExpense, context)),
+    ...(repeatInterval && { repeat: { interval: repeatInterval, endDate: null } }),
     attachments,
   };
   const form = useSchemaForm(createExpenseSchema({ region, volumeUnit, storedExpense }), initialFields);

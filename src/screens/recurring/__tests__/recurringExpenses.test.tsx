@@ -53,3 +53,41 @@ it('shows the empty state after the last series is deleted', async () => {
 
   expect(screen.getByText('Nothing repeats yet')).toBeOnTheScreen();
 });
+
+it('opens the series from one of its payments', async () => {
+  await pressButton(/^Lease,/);
+
+  await pressButton('Change later payments');
+
+  expect(screen.getByRole('button', { name: 'Next payment, Feb 5' })).toBeOnTheScreen();
+});
+
+describe('a new series', () => {
+  beforeEach(async () => {
+    await pressButton('Recurring expenses');
+    await pressButton('Add recurring expense');
+    await fillField('Amount', '48.50');
+  });
+
+  it('is monthly by default', async () => {
+    await pressButton('Save expense');
+
+    expect(
+      screen.getByRole('button', { name: 'Insurance, 48.50 EUR, Monthly · next Feb 8' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('says how many payments an earlier date adds', async () => {
+    await pickDate(services, 'Date', '2026-10-31');
+
+    expect(screen.getByText(/^Saving also adds 2 payments up to today.* Jan 31.$/)).toBeOnTheScreen();
+  });
+
+  it('rejects an end date before the first repeat', async () => {
+    await pickDate(services, 'End date', '2027-02-07');
+
+    await pressButton('Save expense');
+
+    expect(screen.getByText('This is before the first repeat. Choose a later date.')).toBeOnTheScreen();
+  });
+});
