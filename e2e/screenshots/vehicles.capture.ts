@@ -12,6 +12,7 @@ for (const dataset of ['typical', 'extreme'] as const) {
     await tapButton(page, 'Manage vehicles');
     await captureScreen(page, `vehicles-${dataset}`);
     await tapButton(page, /, Active/);
+    await page.getByText('Last 12 months').waitFor();
     await captureScreen(page, `vehicle-detail-${dataset}`);
     await page.getByText('Fuel type').scrollIntoViewIfNeeded();
     await captureScreen(page, `vehicle-detail-end-${dataset}`);

@@ -8,6 +8,7 @@ import type { Money } from '../../domain/common/money';
 import { getPeriodRange, getRecentMonthsRange } from '../../domain/expenses/reportPeriod';
 import type { FuelReport } from '../../domain/fuel/fuelReport';
 import { isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
+import type { VehicleFact } from '../../domain/vehicles/vehicleFacts';
 import type { SqlReader } from '../database';
 import { listVehicleTotals } from '../expenses/expenseQueries';
 import { findPeriodSpending, type PeriodSpending } from '../expenses/periodSpendingQuery';
@@ -15,19 +16,19 @@ import { findCostPerDistance } from '../fuel/costQueries';
 import { findFuelReport } from '../fuel/fillQueries';
 import { findLastReadingDate, listReadings } from '../odometer/readingQueries';
 import { selectValue } from '../rows';
+import { listVehicleFacts } from './vehicleFactRepository';
 import { countVehicleRows, type VehicleRowCounts } from './vehicleRepository';
 
 // A single month often has only one fill, which gives no cost per distance.
 const COST_TREND_INTERVAL_MONTHS = 2;
 const COST_TREND_POINT_COUNT = 6;
 
-/** The figures of the 12 months that end with the month of `endDate`. Trends are in chronological order. */
+/** The figures of the 12 months that end with the month of `endDate`. */
 export interface VehicleFigures {
   endDate: CalendarDate;
   /** The last reading of each month that has one. */
   odometerTrend: number[];
   fuelReport: FuelReport | null;
-  costTrend: number[];
   /** Null when the vehicle has no expense. */
   spending: PeriodSpending | null;
 }
@@ -44,7 +45,12 @@ async function listMonthlyReadings(sql: SqlReader, vehicleId: string, range: Dat
   return [...new Map(readings.map(({ date, odometer }) => [toCalendarMonth(date), odometer])).values()];
 }
 
-async function listCostTrend(sql: SqlReader, vehicle: Vehicle, endDate: CalendarDate): Promise<number[]> {
+/** Returns the cost per distance of each two months up to `endDate`. It runs many queries, so the page loads it last. */
+export async function listCostTrend(
+  sql: SqlReader,
+  vehicle: Vehicle,
+  endDate: CalendarDate,
+): Promise<number[]> {
   const costs: number[] = [];
   for (let index = 0; index < COST_TREND_POINT_COUNT; index += 1) {
     const intervalEndDate = addMonths(endDate, -index * COST_TREND_INTERVAL_MONTHS);
@@ -69,7 +75,6 @@ async function getVehicleFigures(
     endDate,
     odometerTrend: await listMonthlyReadings(sql, vehicle.id, range),
     fuelReport: typeof fuelReport === 'object' ? fuelReport : null,
-    costTrend: await listCostTrend(sql, vehicle, endDate),
     spending: await findPeriodSpending(sql, vehicle, 'twelveMonths', endDate),
   };
 }
@@ -93,8 +98,12 @@ export async function getVehicleProfile(
   sql: SqlReader,
   vehicle: Vehicle,
   today: CalendarDate,
-): Promise<{ figures: VehicleFigures; overview: HistoryOverview }> {
+): Promise<{ figures: VehicleFigures; facts: VehicleFact[]; overview: HistoryOverview }> {
   const overview = await getHistoryOverview(sql, vehicle.id);
   const endDate = isUnarchived(vehicle) ? today : (overview.lastExpenseDate ?? today);
-  return { figures: await getVehicleFigures(sql, vehicle, endDate), overview };
+  return {
+    figures: await getVehicleFigures(sql, vehicle, endDate),
+    facts: await listVehicleFacts(sql, vehicle.id),
+    overview,
+  };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -10,13 +10,13 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Tag } from '../../components/Tag';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { toCalendarDate } from '../../domain/common/calendarDate';
 import type { Formatter } from '../../domain/common/formatter';
 import { formatCount } from '../../domain/common/text';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { StagedArchive } from '../../services/backup/stageArchive';
 import { SPACING } from '../../theme/metrics';
+import { PhotoOrDrawing } from '../vehicles/VehiclePicture';
 
 const TITLE = 'Restore this export?';
 const MAX_LISTED_VEHICLES = 5;
@@ -30,14 +30,22 @@ interface RestorePreviewProps {
   onCancel: () => void;
 }
 
-function VehicleList({ vehicles, formatter }: { vehicles: Vehicle[]; formatter: Formatter }): ReactNode {
+/** `VehiclePicture` needs the runtime, which does not exist when the stored database cannot be opened. */
+function StagedPicture({ vehicle, photoUri }: { vehicle: Vehicle; photoUri?: string }): ReactNode {
+  const [isDecodable, setIsDecodable] = useState(true);
+  const photo = photoUri && isDecodable ? { uri: photoUri, onError: () => setIsDecodable(false) } : null;
+  return <PhotoOrDrawing vehicle={vehicle} photo={photo} width={64} />;
+}
+
+function VehicleList({ archive, formatter }: Pick<RestorePreviewProps, 'archive' | 'formatter'>): ReactNode {
+  const { vehicles, vehiclePhotos } = archive;
   const unlistedCount = vehicles.length - MAX_LISTED_VEHICLES;
   return (
     <ListGroup>
       {vehicles.slice(0, MAX_LISTED_VEHICLES).map((vehicle) => (
         <RowContent
           key={vehicle.id}
-          leading={<VehicleDrawing bodyType={vehicle.bodyType} color={vehicle.color} width={64} />}
+          leading={<StagedPicture vehicle={vehicle} photoUri={vehiclePhotos[vehicle.id]?.uri} />}
           title={vehicle.nickname}
           caption={formatter.formatOdometer(vehicle)}
         />
@@ -55,7 +63,7 @@ export function RestorePreview({
   onConfirm,
   onCancel,
 }: RestorePreviewProps): ReactNode {
-  const { counts, missingPhotoCount, photoCount, vehicles } = archive;
+  const { counts, missingPhotoCount, photoCount } = archive;
   const { formatDate, formatNumber, formatTime } = formatter;
   const exportTime = new Date(archive.exportedAt);
   useAnnouncement(TITLE);
@@ -93,7 +101,7 @@ export function RestorePreview({
         title="In this export"
         trailing={<Tag label="Files checked" color="success" icon="check" />}
       />
-      <VehicleList vehicles={vehicles} formatter={formatter} />
+      <VehicleList archive={archive} formatter={formatter} />
       <ListGroup>
         <RowContent icon="wallet" color="fuel" title="Expenses" value={formatNumber(counts.expenseCount)} />
         <RowContent

@@ -8,6 +8,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/theme';
 import { MAX_DISPLAY_FONT_SCALE } from '../../theme/typography';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
+import { VehiclePicture } from '../vehicles/VehiclePicture';
 import { VehicleSwitcherSheet, type AllVehiclesOption } from '../vehicles/VehicleSwitcherSheet';
 
 /** A tab's title and the vehicle switcher. */
@@ -20,6 +21,7 @@ export function TabHeader({
 }): ReactNode {
   const styles = useStyles();
   const vehicle = useActiveVehicle();
+  const isNarrow = useIsNarrowLayout();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const selectionLabel = allVehiclesOption?.isSelected ? 'All vehicles' : (vehicle?.nickname ?? 'Vehicles');
 
@@ -27,7 +29,7 @@ export function TabHeader({
     <View style={styles.header}>
       <AppText
         role="heading"
-        variant={useIsNarrowLayout() ? 'heading' : 'title'}
+        variant={isNarrow ? 'heading' : 'title'}
         maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
       >
         {title}
@@ -37,7 +39,11 @@ export function TabHeader({
         onPress={() => setIsSwitcherOpen(true)}
         style={styles.switcher}
       >
-        <Icon name="car-side" color="accentText" size={14} />
+        {vehicle && !allVehiclesOption?.isSelected && !isNarrow ? (
+          <VehiclePicture vehicle={vehicle} width={44} />
+        ) : (
+          <Icon name="car-side" color="accentText" size={14} />
+        )}
         <AppText
           variant="captionStrong"
           numberOfLines={1}

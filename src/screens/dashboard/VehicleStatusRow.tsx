@@ -7,7 +7,6 @@ import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useUnarchivedVehicles } from '../../hooks/useAppState';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { useAppNavigation } from '../../navigation/routes';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { DUE_STATE_COLORS } from '../maintenance/reminderAppearance';
 import { listDueTags, useDueCounts, type DueCounts } from '../vehicles/useDueCounts';
 
@@ -37,7 +36,9 @@ export function VehicleStatusRow({ vehicle, plate }: { vehicle: Vehicle; plate: 
     await saveSettings({ activeVehicleId: overdueVehicles[0]?.id });
   }
 
-  if (plate === null && dueTags.length === 0 && overdueVehicles.length === 0) return null;
+  // The row keeps its height while the counts load, so that the widgets below it do not move.
+  const isLoaded = vehicle.id in dueCounts;
+  if (isLoaded && plate === null && dueTags.length === 0 && overdueVehicles.length === 0) return null;
   return (
     <View style={styles.row}>
       {plate !== null && (
@@ -66,7 +67,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 6,
-    marginVertical: -10,
+    minHeight: 34,
+    marginVertical: -5,
   },
-  item: { maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  item: { maxWidth: '100%', paddingVertical: 11, marginVertical: -5 },
 });

@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
 import type { IconAppearance } from '../../components/IconBadge';
 import type { WidgetType } from '../../domain/dashboard/widgets';
-import { VehicleFactList } from '../vehicles/facts/VehicleFactList';
 import { ChecklistWidget } from './widgets/ChecklistWidget';
 import { DocumentsWidget } from './widgets/DocumentsWidget';
 import { DrivingModeWidget } from './widgets/DrivingModeWidget';
@@ -11,6 +10,7 @@ import { MonthExpensesWidget } from './widgets/MonthExpensesWidget';
 import { NextReminderWidget } from './widgets/NextReminderWidget';
 import { OdometerWidget } from './widgets/OdometerWidget';
 import { SoundWidget } from './widgets/SoundWidget';
+import { VehicleFactsWidget } from './widgets/VehicleFactsWidget';
 import { VehicleWidget } from './widgets/VehicleWidget';
 import type { WidgetProps } from './widgets/widgetProps';
 
@@ -97,6 +97,6 @@ export const WIDGET_DEFINITIONS: Record<WidgetType, WidgetDefinition> = {
     caption: 'Oil, tire pressure and more',
     icon: 'lightbulb',
     color: 'warning',
-    getComponent: () => VehicleFactList,
+    getComponent: () => VehicleFactsWidget,
   },
 };

@@ -10,10 +10,11 @@ import { useServices } from '../../hooks/useRuntime';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
 import type { ScreenProps, StackParams } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
+import { useIsNarrowLayout } from '../../theme/useScaledWidth';
 import { RecoveredPhotosBanner } from '../backup/RecoveredPhotosBanner';
 import { RestoreFlow } from '../backup/RestoreFlow';
 import { useRestoreArchive } from '../backup/useRestoreArchive';
-import { VehicleHero } from '../vehicles/VehiclePicture';
+import { VehicleHero } from '../vehicles/VehicleHero';
 
 const MIN_HEIGHT_FOR_LARGE_LAYOUT = 760;
 
@@ -43,6 +44,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const services = useServices();
   const restoreArchive = useRestoreArchive();
   const saveSettings = useSaveSettings();
+  const isNarrow = useIsNarrowLayout();
   const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_LAYOUT;
 
   async function finishOnboarding(routeNames: (keyof StackParams)[]): Promise<void> {
@@ -61,13 +63,19 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       <Button label="Add your first vehicle" onPress={() => finishOnboarding(['Tabs', 'VehicleForm'])} />
       <View style={styles.secondaryActions}>
         <TextButton
-          label="Import history"
+          label={isNarrow ? 'Import' : 'Import history'}
+          accessibilityLabel="Import history"
           icon="file-import"
           onPress={() => finishOnboarding(['Tabs', 'Import'])}
         />
         <RestoreFlow adapters={services} onRestore={restoreArchive}>
           {(startRestore) => (
-            <TextButton label="Restore from an export" icon="history" onPress={startRestore} />
+            <TextButton
+              label={isNarrow ? 'Restore' : 'Restore from an export'}
+              accessibilityLabel="Restore from an export"
+              icon="history"
+              onPress={startRestore}
+            />
           )}
         </RestoreFlow>
       </View>
@@ -80,8 +88,8 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       <View style={styles.picture}>
         <VehicleHero
           vehicle={{ bodyType: 'sedan', color: 'amber' }}
-          photoUri={null}
-          maxDrawingWidth={isTall ? 342 : 220}
+          photo={null}
+          maxDrawingWidth={isTall ? 342 : 180}
         />
       </View>
       <AppText role="heading" variant={isTall ? 'hero' : 'heading'}>

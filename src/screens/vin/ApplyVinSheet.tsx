@@ -3,8 +3,8 @@ import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
-import { VehicleDrawing } from '../../components/VehicleDrawing';
 import { formatVehicleModel, type Vehicle } from '../../domain/vehicles/vehicle';
+import { VehiclePicture } from '../vehicles/VehiclePicture';
 
 interface ApplyVinSheetProps {
   vehicles: Vehicle[];
@@ -26,7 +26,7 @@ export function ApplyVinSheet({ vehicles, onSelect, onClose }: ApplyVinSheetProp
             key={vehicle.id}
             title={vehicle.nickname}
             caption={formatVehicleModel(vehicle)}
-            leading={<VehicleDrawing bodyType={vehicle.bodyType} color={vehicle.color} width={64} />}
+            leading={<VehiclePicture vehicle={vehicle} width={64} />}
             onPress={() => onSelect(vehicle)}
           />
         ))}

@@ -3,7 +3,7 @@ import { listReferencedPaths } from '../../db/backup/fileReferences';
 import { countEntities, type EntityCounts } from '../../db/backup/tables';
 import type { Database, SqlReader, SqlWriter } from '../../db/database';
 import { initializeSettings, updateSettings } from '../../db/settings/settingsRepository';
-import { listVehicles } from '../../db/vehicles/vehicleRepository';
+import { getVehiclePhotoPaths, listVehicles } from '../../db/vehicles/vehicleRepository';
 import { sumSizes } from '../../domain/backup/archiveLimits';
 import { assertStoredFilePath, isPhotoPath } from '../../domain/backup/archivePaths';
 import { getSnapshotFraction } from '../../domain/backup/archiveProgress';
@@ -22,7 +22,7 @@ import { listStoredPaths } from '../common/storedFiles';
 import { getToday } from '../services';
 import { openArchiveReader, type ArchiveReader } from './archiveReader';
 import { assertAvailableStorage } from './assertAvailableStorage';
-import { deleteStagedFiles, stageFiles } from './stagedFiles';
+import { deleteStagedFiles, getStagedUri, stageFiles } from './stagedFiles';
 
 interface ArchiveSummary {
   exportedAt: Timestamp;
@@ -43,6 +43,8 @@ export interface StagedArchive extends ArchiveSummary {
   database: Database;
   /** The files in the staging directory. It omits those that this device already stores unchanged. */
   stagedPaths: string[];
+  /** The image source of each vehicle's photo, by vehicle id. Null for a missing file. */
+  vehiclePhotos: Record<string, { uri: string } | null>;
 }
 
 export async function discardStagedArchive(
@@ -99,6 +101,20 @@ async function summarizeArchive(
   };
 }
 
+async function getVehiclePhotos(
+  { fileStore }: Adapters,
+  database: Database,
+  stagedPaths: string[],
+): Promise<StagedArchive['vehiclePhotos']> {
+  const photoPaths = await database.read(getVehiclePhotoPaths);
+  return Object.fromEntries(
+    Object.entries(photoPaths).map(([vehicleId, path]) => {
+      const uri = stagedPaths.includes(path) ? getStagedUri(fileStore, path) : fileStore.getDocumentUri(path);
+      return [vehicleId, fileStore.findMediaSource(uri)];
+    }),
+  );
+}
+
 async function stageContent(
   adapters: Adapters,
   archive: ArchiveReader,
@@ -117,8 +133,9 @@ async function stageContent(
       archive,
       createPhaseMonitor(monitor, snapshotFraction, 1),
     );
+    const vehiclePhotos = await getVehiclePhotos(adapters, database, stagedPaths);
     await reportCompletion(monitor);
-    return { ...summary, database, stagedPaths };
+    return { ...summary, database, stagedPaths, vehiclePhotos };
   } catch (error) {
     await discardStagedArchive(adapters, { database });
     throw error;

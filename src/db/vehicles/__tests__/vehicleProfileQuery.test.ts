@@ -1,5 +1,5 @@
 import { createTestServices, seedExpense, seedVehicle } from '../../../../testing/seeds';
-import { getVehicleProfile } from '../vehicleProfileQuery';
+import { getVehicleProfile, listCostTrend } from '../vehicleProfileQuery';
 
 let services;
 let vehicle;
@@ -34,7 +34,9 @@ it('uses the last fitting reading of each month as the odometer trend', async ()
 });
 
 it('has one cost for every two months, the earliest first', async () => {
-  expect((await getFigures('2027-01-08')).costTrend).toEqual([0.15, 0.1]);
+  expect(await services.database.read((sql) => listCostTrend(sql, vehicle, '2027-01-08'))).toEqual([
+    0.15, 0.1,
+  ]);
 });
 
 it('has no figures for an unarchived vehicle whose entries are older than 12 months', async () => {

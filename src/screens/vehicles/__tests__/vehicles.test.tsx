@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { FakeDevice } from '../../../../dev/fakes/FakeDevice';
 import { fillField, launchApp, pressButton, pressControl, restartApp } from '../../../../testing/appDriver';
-import { seedDocument } from '../../../../testing/documentSeeds';
+import { exportBytes } from '../../../../testing/archives';
+import { pickArchive } from '../../../../testing/backupDriver';
+import { buildVehicle } from '../../../../testing/builders';
+import { createDraftPhoto, seedDocument, SEEDED_PHOTO_BYTES } from '../../../../testing/documentSeeds';
 import {
   createTestServices,
   readTable,
@@ -10,6 +14,8 @@ import {
   seedVehicle,
 } from '../../../../testing/seeds';
 import { openVehiclePage, selectVehicleOption } from '../../../../testing/vehicleDriver';
+import { addVehicle } from '../../../services/vehicles/vehicleService';
+import { Photo } from '../../attachments/Photo';
 
 let services;
 let vehicle;
@@ -52,6 +58,18 @@ it('saves an expense from the page of an inactive vehicle to that vehicle', asyn
   await pressButton('Save expense');
 
   expect(await readTable(services, 'expenses')).toMatchObject([{ vehicleId: vehicle.id }]);
+});
+
+it('shows the photo of an exported vehicle in the restore preview', async () => {
+  await addVehicle(services, buildVehicle(), [await createDraftPhoto(services)]);
+  const archiveBytes = await exportBytes(services);
+  const newDevice = new FakeDevice();
+  await launchApp(newDevice);
+
+  await pickArchive(newDevice, archiveBytes);
+
+  const { uri } = screen.UNSAFE_getByType(Photo).props.source;
+  expect(newDevice.fileStore.files.get(uri)).toEqual(SEEDED_PHOTO_BYTES);
 });
 
 describe('Good to know', () => {

@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -8,14 +8,11 @@ import { DetailRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
-import { listVehicleFacts } from '../../../db/vehicles/vehicleFactRepository';
 import type { Vehicle } from '../../../domain/vehicles/vehicle';
-import { listFactSuggestions } from '../../../domain/vehicles/vehicleFacts';
-import { useQuery } from '../../../hooks/useQuery';
+import { listFactSuggestions, type VehicleFact } from '../../../domain/vehicles/vehicleFacts';
 import { useAppNavigation } from '../../../navigation/routes';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/theme';
-import { QueryView } from '../../common/QueryView';
 
 function FactSuggestions({
   vehicle,
@@ -48,10 +45,9 @@ function FactSuggestions({
 }
 
 /** The "Good to know" section of the vehicle page, which is also a widget. */
-export function VehicleFactList({ vehicle }: { vehicle: Vehicle }): ReactNode {
+export function VehicleFactList({ vehicle, facts }: { vehicle: Vehicle; facts: VehicleFact[] }): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const query = useQuery(useCallback((sql) => listVehicleFacts(sql, vehicle.id), [vehicle.id]));
 
   function openEditor(focusedLabel?: string): void {
     navigation.navigate('VehicleFactsForm', { vehicleId: vehicle.id, focusedLabel });
@@ -65,19 +61,15 @@ export function VehicleFactList({ vehicle }: { vehicle: Vehicle }): ReactNode {
           <TextButton label="Edit" accessibilityLabel="Edit Good to know" icon="pen" onPress={openEditor} />
         }
       />
-      <QueryView query={query} isInline>
-        {(facts) =>
-          facts.length === 0 ? (
-            <FactSuggestions vehicle={vehicle} onSelect={openEditor} />
-          ) : (
-            <ListGroup>
-              {facts.map((fact, index) => (
-                <DetailRow key={index} {...fact} />
-              ))}
-            </ListGroup>
-          )
-        }
-      </QueryView>
+      {facts.length === 0 ? (
+        <FactSuggestions vehicle={vehicle} onSelect={openEditor} />
+      ) : (
+        <ListGroup>
+          {facts.map((fact, index) => (
+            <DetailRow key={index} {...fact} />
+          ))}
+        </ListGroup>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { VehicleDrawing } from '../../../components/VehicleDrawing';
@@ -16,10 +16,14 @@ export function BodyTypeField({ control }: Pick<VehicleForm, 'control'>): ReactN
   const color = useWatch({ control, name: 'color' });
   const scrollViewRef = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
+  const [contentWidth, setContentWidth] = useState(0);
+  const selectedIndex = BODY_TYPES.indexOf(field.value);
 
-  function centerOption({ x, width }: LayoutRectangle): void {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, x + (width - windowWidth) / 2), animated: false });
-  }
+  // A stored vehicle or a decoded VIN can select an option that is out of view.
+  useEffect(() => {
+    const selectedCenter = (contentWidth * (selectedIndex + 0.5)) / BODY_TYPES.length;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [contentWidth, selectedIndex, windowWidth]);
 
   function renderOption(bodyType: BodyType): ReactNode {
     const isSelected = bodyType === field.value;
@@ -30,7 +34,6 @@ export function BodyTypeField({ control }: Pick<VehicleForm, 'control'>): ReactN
         aria-checked={isSelected}
         accessibilityLabel={BODY_TYPE_LABELS[bodyType]}
         onPress={() => field.onChange(bodyType)}
-        onLayout={({ nativeEvent }) => isSelected && centerOption(nativeEvent.layout)}
         style={[styles.option, isSelected && styles.selectedOption]}
       >
         <VehicleDrawing bodyType={bodyType} color={isSelected ? color : 'silver'} width={62} />
@@ -46,6 +49,7 @@ export function BodyTypeField({ control }: Pick<VehicleForm, 'control'>): ReactN
       <ScrollView
         ref={scrollViewRef}
         horizontal
+        onContentSizeChange={(width) => setContentWidth(width)}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

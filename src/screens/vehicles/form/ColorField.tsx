@@ -8,6 +8,7 @@ import { VEHICLE_PAINTS } from '../../../domain/vehicles/drawing/paints';
 import { VEHICLE_COLORS, type VehicleColor } from '../../../domain/vehicles/vehicle';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/theme';
+import { useIsNarrowLayout } from '../../../theme/useScaledWidth';
 import type { VehicleForm } from './useVehicleForm';
 
 const SWATCH_RADIUS = 17;
@@ -38,9 +39,10 @@ function Swatch({ color }: { color: VehicleColor }): ReactNode {
 
 export function ColorField({ control }: Pick<VehicleForm, 'control'>): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const { field } = useController({ control, name: 'color' });
   return (
-    <View role="radiogroup" aria-label="Color" style={styles.group}>
+    <View role="radiogroup" aria-label="Color" style={[styles.group, isNarrow && styles.narrowGroup]}>
       {VEHICLE_COLORS.map((color) => (
         <Touchable
           key={color}
@@ -58,8 +60,9 @@ export function ColorField({ control }: Pick<VehicleForm, 'control'>): ReactNode
 }
 
 const useStyles = createStylesHook((palette) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   // The negative margin lets the seven touch targets fit a window that is 320 wide.
-  group: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: -10 },
+  narrowGroup: { marginHorizontal: -10 },
   option: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -9,21 +9,20 @@ import { listAttachments } from '../../../db/attachments/attachmentRepository';
 import type { SqlReader } from '../../../db/database';
 import { findVehicle } from '../../../db/vehicles/vehicleRepository';
 import { FUEL_TYPES } from '../../../domain/fuel/fuelType';
-import { useServices } from '../../../hooks/useRuntime';
 import type { ScreenProps } from '../../../navigation/routes';
-import { getAttachmentUri } from '../../../services/attachments/attachmentService';
 import { useIsNarrowLayout } from '../../../theme/useScaledWidth';
 import { AttachmentsField } from '../../attachments/AttachmentsField';
 import { PickerStatus } from '../../attachments/PickerStatus';
 import { SourceSheet } from '../../attachments/SourceSheet';
 import { useAttachmentPicker } from '../../attachments/useAttachmentPicker';
 import { useAttachments } from '../../attachments/useAttachments';
+import { useAttachmentSource } from '../../attachments/useAttachmentSource';
 import { FormLoader } from '../../common/FormLoader';
 import { FormScreen } from '../../common/FormScreen';
 import { useCurrencyOptions } from '../../common/useCurrencyOptions';
 import { useFuelLabels } from '../../fuel/useFuelLabels';
 import { VinFields } from '../../vin/VinFields';
-import { VehicleHero } from '../VehiclePicture';
+import { VehicleHero } from '../VehicleHero';
 import { BodyTypeField } from './BodyTypeField';
 import { ColorField } from './ColorField';
 import { OdometerField } from './OdometerField';
@@ -39,12 +38,9 @@ async function loadFormRows(sql: SqlReader, vehicleId: string | undefined): Prom
 }
 
 function PicturePreview({ control }: Pick<VehicleForm, 'control'>): ReactNode {
-  const { fileStore } = useServices();
-  const [bodyType, color, [photo]] = useWatch({ control, name: ['bodyType', 'color', 'attachments'] });
-  const photoUri = photo ? getAttachmentUri(fileStore, photo) : null;
-  return (
-    <VehicleHero vehicle={{ bodyType, color }} photoUri={photoUri} maxDrawingWidth={270} hasFixedHeight />
-  );
+  const [bodyType, color, [attachment]] = useWatch({ control, name: ['bodyType', 'color', 'attachments'] });
+  const photo = useAttachmentSource(attachment);
+  return <VehicleHero vehicle={{ bodyType, color }} photo={photo} maxDrawingWidth={270} hasFixedHeight />;
 }
 
 function LoadedVehicleForm({

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -7,7 +7,7 @@ import { Columns } from '../../../components/Columns';
 import { Figure } from '../../../components/Figure';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Touchable } from '../../../components/Touchable';
-import type { VehicleFigures } from '../../../db/vehicles/vehicleProfileQuery';
+import { listCostTrend, type VehicleFigures } from '../../../db/vehicles/vehicleProfileQuery';
 import { toCalendarMonth } from '../../../domain/common/calendarDate';
 import type { CurrencyCode } from '../../../domain/common/money';
 import { joinDetails, joinLabels } from '../../../domain/common/text';
@@ -17,6 +17,7 @@ import type { FuelReport } from '../../../domain/fuel/fuelReport';
 import { isUnarchived, type Vehicle } from '../../../domain/vehicles/vehicle';
 import { useSettings } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useQuery } from '../../../hooks/useQuery';
 import type { VehicleSection } from '../../../navigation/areas/vehicleRoutes';
 import { useAppNavigation } from '../../../navigation/routes';
 import { SPACING } from '../../../theme/metrics';
@@ -28,7 +29,6 @@ interface TrendFigure {
   unit: string;
   /** In chronological order. */
   trend: number[];
-
   caption?: string;
 }
 
@@ -74,6 +74,17 @@ function useEconomyFigure(vehicle: Vehicle, report: FuelReport | null): TrendFig
   };
 }
 
+function useCostFigure(vehicle: Vehicle, { spending, endDate }: VehicleFigures): TrendFigure | null {
+  const { formatNumber } = useFormatter();
+  const trendQuery = useQuery(useCallback((sql) => listCostTrend(sql, vehicle, endDate), [vehicle, endDate]));
+  if (!spending?.costPerDistance) return null;
+  return {
+    value: formatNumber(spending.costPerDistance, 2),
+    unit: vehicle.currency,
+    trend: trendQuery.status === 'loaded' ? trendQuery.data : [],
+  };
+}
+
 function useSpendingFigure(
   currency: CurrencyCode,
   { spending, endDate }: VehicleFigures,
@@ -94,7 +105,6 @@ function useSpendingFigure(
 /** The vehicle's four main figures. Each one opens the screen that explains it. */
 export function FigureGrid({ vehicle, figures }: { vehicle: Vehicle; figures: VehicleFigures }): ReactNode {
   const { id: vehicleId, currency, odometer, odometerUnit } = vehicle;
-  const costPerDistance = figures.spending?.costPerDistance ?? null;
   const navigation = useAppNavigation();
   const { formatMonth, formatNumber } = useFormatter();
   const economyFigure = useEconomyFigure(vehicle, figures.fuelReport);
@@ -102,10 +112,7 @@ export function FigureGrid({ vehicle, figures }: { vehicle: Vehicle; figures: Ve
     odometer === null
       ? null
       : { value: formatNumber(odometer), unit: odometerUnit, trend: figures.odometerTrend };
-  const costFigure =
-    costPerDistance === null
-      ? null
-      : { value: formatNumber(costPerDistance, 2), unit: currency, trend: figures.costTrend };
+  const costFigure = useCostFigure(vehicle, figures);
   const spendingFigure = useSpendingFigure(currency, figures);
 
   function openSection(section: VehicleSection): void {
@@ -139,7 +146,7 @@ export function FigureGrid({ vehicle, figures }: { vehicle: Vehicle; figures: Ve
       </Columns>
       <Columns hasEqualHeights>
         <TrendCard
-          title={`Cost per ${odometerUnit}`}
+          title={odometerUnit === 'km' ? 'Cost per km' : 'Cost per mile'}
           figure={costFigure}
           emptyText="After a few entries"
           color="info"

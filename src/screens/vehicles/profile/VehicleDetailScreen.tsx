@@ -20,7 +20,8 @@ import { QueryView } from '../../common/QueryView';
 import { StackHeader } from '../../common/StackHeader';
 import { useFuelLabels } from '../../fuel/useFuelLabels';
 import { VehicleFactList } from '../facts/VehicleFactList';
-import { VehicleHero } from '../VehiclePicture';
+import { VehicleHero } from '../VehicleHero';
+import { useVehiclePhoto } from '../VehiclePicture';
 import { FigureGrid } from './FigureGrid';
 import { SectionLinks } from './SectionLinks';
 import { useVehicleActions } from './useVehicleActions';
@@ -28,10 +29,11 @@ import { VehicleMenuSheet } from './VehicleMenuSheet';
 
 function VehicleIdentity({ vehicle, onEdit }: { vehicle: Vehicle; onEdit: () => void }): ReactNode {
   const { formatFuelType } = useFuelLabels();
+  const photo = useVehiclePhoto(vehicle.id);
   return (
     <View style={styles.identity}>
       <Touchable accessibilityLabel="Edit vehicle" onPress={onEdit}>
-        <VehicleHero vehicle={vehicle} maxDrawingWidth={320} />
+        <VehicleHero vehicle={vehicle} photo={photo} maxDrawingWidth={320} />
       </Touchable>
       <View style={styles.modelRow}>
         <AppText variant="strong" style={styles.centeredText}>
@@ -77,10 +79,10 @@ function VehiclePage({ vehicle }: { vehicle: Vehicle }): ReactNode {
         />
       )}
       <QueryView query={query} isInline>
-        {({ figures, overview }) => (
+        {({ figures, facts, overview }) => (
           <>
             <FigureGrid vehicle={vehicle} figures={figures} />
-            <VehicleFactList vehicle={vehicle} />
+            <VehicleFactList vehicle={vehicle} facts={facts} />
             <SectionLinks vehicle={vehicle} overview={overview} />
             <ListGroup>
               <DetailRow label="Fuel type" value={formatFuelType(vehicle.fuelType)} />

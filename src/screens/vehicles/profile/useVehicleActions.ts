@@ -20,7 +20,7 @@ export interface VehicleActions {
 }
 
 const ARCHIVE_MESSAGE =
-  'Its history stays, and its reminders and repeating expenses stop. Selling it? The service report shows the buyer what was done.';
+  'Its history stays, and its reminders and recurring expenses stop. Selling it? The service report shows the buyer what was done.';
 
 /** The actions of the vehicle page. Each one reports its own failure. */
 export function useVehicleActions(vehicle: Vehicle): VehicleActions {
