@@ -2,7 +2,7 @@ import type { Region } from '../common/region';
 import { convertVolume, type VolumeUnit } from '../common/units';
 import { EXPENSE_CATEGORY_LABELS } from '../expenses/expense';
 import { ENERGY_DEFINITIONS, type EnergyType, type StoredUnit } from '../fuel/energyType';
-import { FUEL_TYPE_LABELS } from '../fuel/fuelType';
+import { getEnergyLabel, getFuelTypeLabel } from '../fuel/fuelLabels';
 import type { Vehicle } from '../vehicles/vehicle';
 import { escapeFormula } from './csvFormula';
 import { JOB_SEPARATOR, type HistoryEntry } from './historyEntry';
@@ -15,7 +15,7 @@ const VOLUME_UNIT_NAMES: Record<VolumeUnit, string> = { liter: 'L', usGallon: 'U
 interface CsvContext {
   vehicle: Vehicle;
   volumeUnit: VolumeUnit;
-  region: Pick<Region, 'decimalSeparator'>;
+  region: Region;
 }
 
 function formatTextCell(text: string | null): string {
@@ -27,10 +27,10 @@ function formatFillFlag({ energyType }: HistoryEntry, flag: boolean): string {
   return flag ? 'Yes' : 'No';
 }
 
-function formatEnergyType(energyType: EnergyType | null): string {
+function formatEnergyType(energyType: EnergyType | null, region: Region): string {
   // The label of `other` is "Fuel", which the importer would read as a fill that names no fuel.
   if (energyType === 'other') return 'Other fuel';
-  return energyType ? ENERGY_DEFINITIONS[energyType].label : '';
+  return energyType ? getEnergyLabel(energyType, region) : '';
 }
 
 /** Returns the quantity of a fill whose energy type is measured in `storedUnit`, and otherwise null. */
@@ -74,12 +74,12 @@ export function createHistoryCsv(
     'Fuel weight (kg)': (entry) => formatNumberCell(findQuantity(entry, 'kilograms')),
     'Full tank': (entry) => formatFillFlag(entry, entry.isFullTank),
     'Missed fill': (entry) => formatFillFlag(entry, entry.hasMissedFill),
-    'Fuel type': ({ energyType }) => formatEnergyType(energyType),
+    'Fuel type': ({ energyType }) => formatEnergyType(energyType, region),
     Note: ({ note }) => formatTextCell(note),
     Workshop: ({ workshop }) => formatTextCell(workshop),
     [`Trip distance (${vehicle.odometerUnit})`]: ({ tripDistance }) => formatNumberCell(tripDistance),
     'Odometer confirmed': ({ isOdometerConfirmed }) => (isOdometerConfirmed ? 'Yes' : ''),
-    'Vehicle fuel': () => FUEL_TYPE_LABELS[vehicle.fuelType],
+    'Vehicle fuel': () => getFuelTypeLabel(vehicle.fuelType, region),
   };
   const rows = [
     Object.keys(cellFormatters),

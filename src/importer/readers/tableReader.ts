@@ -1,5 +1,5 @@
 import { splitWords } from '../../domain/common/words';
-import { FUEL_TYPE_LABELS, FUEL_TYPES } from '../../domain/fuel/fuelType';
+import { findFuelTypeByLabel } from '../../domain/fuel/fuelLabels';
 import { findNonSpendingReason } from '../cells/categoryCells';
 import { memoizeByText } from '../cells/cellParsers';
 import { toCode } from '../cells/codeCells';
@@ -95,6 +95,6 @@ export function readTables(sections: Section[]): SourceFile {
   return {
     appName: sections.map(findLayout).find(Boolean)?.appName ?? null,
     tables,
-    vehicleFields: { fuelType: FUEL_TYPES.find((fuelType) => FUEL_TYPE_LABELS[fuelType] === fuelLabel) },
+    vehicleFields: { fuelType: findFuelTypeByLabel(fuelLabel) },
   };
 }

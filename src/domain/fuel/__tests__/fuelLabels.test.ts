@@ -1,5 +1,5 @@
 import { US_REGION } from '../../../../testing/builders';
-import { getEnergyLabel, getFuelTypeLabel } from '../fuelLabels';
+import { findFuelTypeByLabel, getEnergyLabel, getFuelTypeLabel } from '../fuelLabels';
 
 it.each([
   ['US', 'Gasoline'],
@@ -11,4 +11,8 @@ it.each([
 
 it('uses the regional name in a fuel type with two fuels', () => {
   expect(getFuelTypeLabel('petrolLpg', US_REGION)).toBe('Gasoline and LPG');
+});
+
+it.each(['Petrol and LPG', 'Gasoline and LPG'])('reads the label %s back', (label) => {
+  expect(findFuelTypeByLabel(label)).toBe('petrolLpg');
 });

@@ -112,7 +112,7 @@ it('shares a UTF-8 file with a byte order mark and one row for a record and its 
 
   expect(await shareLines()).toEqual([
     '\uFEFFDate,Vehicle,Category,Title,Amount,Currency,Odometer (mi),Volume (L),Energy (kWh),Fuel weight (kg),Full tank,Missed fill,Fuel type,Note,Workshop,Trip distance (mi),Odometer confirmed,Vehicle fuel',
-    '2027-01-08,"Mum’s / Škoda",Service,"Brake pads",180.50,EUR,50300,,,,,,,,,,,Petrol',
+    '2027-01-08,"Mum’s / Škoda",Service,"Brake pads",180.50,EUR,50300,,,,,,,,,,,Gasoline',
     '',
   ]);
 });
