@@ -21,7 +21,7 @@ export interface MonthTotal extends CategoryTotal {
 }
 
 /** One color of the chart: a category, or the sum of the smaller categories. */
-export type SpendingGroup = ExpenseCategory | 'remainder';
+type SpendingGroup = ExpenseCategory | 'remainder';
 
 interface SpendingBucket {
   /** `YYYY-MM`, or `YYYY` when the summary's `bucketSize` is `year`. */
