@@ -1,7 +1,7 @@
 // Restores an export in memory and prints each vehicle's figures as JSON. Usage: npx tsx scripts/inspectArchive.ts FILE
 import { readFileSync } from 'node:fs';
 import { FakeDevice } from '../dev/fakes/FakeDevice';
-import { createSilentMonitor } from '../src/importer/rowProgress';
+import { createSilentMonitor } from '../src/lib/taskMonitor';
 import { restoreArchive } from '../src/services/backup/restoreArchive';
 import { pickAndStageArchive } from '../src/services/backup/stageArchive';
 import { startServices } from '../src/services/startServices';

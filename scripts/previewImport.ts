@@ -10,7 +10,7 @@ import { createPreviewer, type ImportPreview } from '../src/importer/importPrevi
 import { summarizePreview } from '../src/importer/importSummary';
 import { listPreviewNotices, type RowNotice } from '../src/importer/previewNotices';
 import { readSourceFiles } from '../src/importer/readSourceFiles';
-import { createSilentMonitor } from '../src/importer/rowProgress';
+import { createSilentMonitor } from '../src/lib/taskMonitor';
 
 const TODAY = toCalendarDate(new Date());
 /** The preview is that of a fresh install in this region, which has metric units. */

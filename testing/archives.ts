@@ -5,6 +5,7 @@ import { listTables } from '../src/db/backup/tables';
 import type { SqlReader } from '../src/db/database';
 import { upsertDocument } from '../src/db/documents/documentRepository';
 import type { Vehicle } from '../src/domain/vehicles/vehicle';
+import { createSilentMonitor } from '../src/lib/taskMonitor';
 import { exportArchive } from '../src/services/backup/exportArchive';
 import { restoreArchive } from '../src/services/backup/restoreArchive';
 import { pickAndStageArchive } from '../src/services/backup/stageArchive';
@@ -18,7 +19,7 @@ type Entries = Record<string, Uint8Array>;
 export const SNAPSHOT = schema1Snapshot;
 export const FILES = { 'photos/d1.jpg': strToU8('photo content'), 'sounds/s1.mp3': strToU8('sound content') };
 export const EXPORTED_AT = '2026-12-24T12:00:00.000Z';
-export const UNUSED_MONITOR = { signal: new AbortController().signal, onProgress: () => undefined };
+export const UNUSED_MONITOR = createSilentMonitor();
 
 function getDigest(bytes: Uint8Array) {
   return { size: bytes.length, crc32: crc32(bytes) };

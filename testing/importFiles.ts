@@ -2,7 +2,7 @@ import { getDefaultSettings } from '../src/domain/settings/settings';
 import type { ImportAnswers } from '../src/importer/importAnswers';
 import { createPreviewer } from '../src/importer/importPreview';
 import { readSourceFiles } from '../src/importer/readSourceFiles';
-import { createSilentMonitor } from '../src/importer/rowProgress';
+import { createSilentMonitor } from '../src/lib/taskMonitor';
 import { importPlans } from '../src/services/import/importService';
 import { openImportFile } from '../src/services/import/openImportFile';
 import { TODAY } from './builders';

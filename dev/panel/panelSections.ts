@@ -1,5 +1,5 @@
 import { deleteAllRows } from '../../src/db/backup/tables';
-import { createSilentMonitor } from '../../src/importer/rowProgress';
+import { createSilentMonitor } from '../../src/lib/taskMonitor';
 import type { Adapters } from '../../src/platform/adapters';
 import type { Services } from '../../src/services/services';
 import { loadDataset } from '../demo/loadDataset';

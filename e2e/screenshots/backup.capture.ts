@@ -40,6 +40,9 @@ test('export with a full storage', async ({ page }) => {
   await captureScreen(page, 'settings-backup');
   await tapButton(page, 'Export all data');
   await captureScreen(page, 'export-failed');
+  await runDevAction(page, 'Free storage');
+  await tapButton(page, 'Export without photos');
+  await captureScreen(page, 'export-without-photos');
 });
 
 test('restore from Onboarding', async ({ page }) => {

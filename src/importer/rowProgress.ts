@@ -2,11 +2,6 @@ import { createProgressReporter, type ReportProgress, type TaskMonitor } from '.
 
 const CHUNK_ROW_COUNT = 1000;
 
-/** Returns a monitor for a task that shows no progress and cannot be cancelled. */
-export function createSilentMonitor(): TaskMonitor {
-  return { signal: new AbortController().signal, onProgress: () => undefined };
-}
-
 /** Returns a reporter that counts rows. It reports once per `CHUNK_ROW_COUNT` rows, so a short file shows no progress. */
 export function createRowReporter(monitor: TaskMonitor, totalRowCount: number): ReportProgress {
   const reportProgress = createProgressReporter(monitor, totalRowCount);

@@ -46,6 +46,11 @@ export function reportCompletion(monitor: TaskMonitor): Promise<void> {
   return createProgressReporter(monitor, 1)(1);
 }
 
+/** Returns a monitor for a task that shows no progress and cannot be cancelled. */
+export function createSilentMonitor(): TaskMonitor {
+  return { signal: new AbortController().signal, onProgress: () => undefined };
+}
+
 /** Returns the monitor of one phase, whose progress covers `startFraction` to `endFraction` of the whole task. */
 export function createPhaseMonitor(
   { signal, onProgress }: TaskMonitor,

@@ -75,7 +75,7 @@ export function BackupSettings(): ReactNode {
       <UnexportedPhotosNote />
       <Footnote
         icon="lock"
-        text="Your phone’s own backup holds your records, but never your photos and PDFs. Only an export includes the photos."
+        text="Your phone’s own backup holds your records, but never your photos. Only an export includes the photos and PDFs."
       />
       <ExportOverlay task={exportTask} />
     </>

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { useDialogs } from '../../components/overlay/DialogProvider';
-import { Overlay } from '../../components/overlay/Overlay';
 import { useToast } from '../../components/overlay/ToastProvider';
-import { TaskProgress } from '../../components/TaskProgress';
 import { countEntities } from '../../db/backup/tables';
 import { deleteAllData } from '../../services/backup/deleteAllData';
 import type { RecoveryServices } from '../../services/backup/rewriteDatabase';
 import { describeAllData } from './archiveMessages';
-import { TaskFailure } from './TaskFailure';
+import { TaskOverlay } from './TaskOverlay';
 import { useArchiveTask } from './useArchiveTask';
 
 interface DeleteAllDataRowProps {
@@ -56,21 +54,16 @@ export function DeleteAllDataRow({ services, onExport, onDeleted }: DeleteAllDat
   return (
     <>
       <ListRow title={TITLE} icon="trash-alt" color="danger" trailing={null} onPress={confirmDeletion} />
-      {state.status !== 'idle' && (
-        <Overlay accessibilityLabel={TITLE} onClose={closeTask}>
-          {state.status === 'running' && (
-            <TaskProgress icon="trash-alt" title="Deleting your data" fraction={state.fraction} />
-          )}
-          {state.status === 'failed' && (
-            <TaskFailure
-              title="Couldn’t delete your data"
-              error={state.error}
-              actions={[{ label: 'Try again', onPress: startTask }]}
-              onClose={closeTask}
-            />
-          )}
-        </Overlay>
-      )}
+      <TaskOverlay
+        accessibilityLabel={TITLE}
+        state={state}
+        icon="trash-alt"
+        progressTitle="Deleting your data"
+        failureTitle="Couldn’t delete your data"
+        getFailureActions={() => [{ label: 'Try again', onPress: startTask }]}
+        isCancellable={false}
+        onClose={closeTask}
+      />
     </>
   );
 }

@@ -4,9 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { RowContent } from '../../components/ListRow';
-import { Overlay } from '../../components/overlay/Overlay';
 import { Screen } from '../../components/Screen';
-import { TaskProgress } from '../../components/TaskProgress';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ArchiveScope } from '../../domain/backup/archivePaths';
 import { formatCount, joinDetails } from '../../domain/common/text';
@@ -15,7 +13,7 @@ import type { ExportedArchive } from '../../services/backup/exportArchive';
 import { ZIP_MIME_TYPE } from '../../services/backup/sharedZipFile';
 import { formatFileSize } from './archiveMessages';
 import { getRetryActions } from './getRetryActions';
-import { TaskFailure } from './TaskFailure';
+import { TaskOverlay } from './TaskOverlay';
 import { useArchiveTask, type ArchiveTask } from './useArchiveTask';
 
 interface ExportResultProps {
@@ -95,28 +93,17 @@ export function ExportOverlay({
     closeTask();
   }
 
-  if (state.status === 'idle') return null;
   return (
-    <Overlay accessibilityLabel="Export all data" onClose={closeOverlay}>
-      {state.status === 'running' && (
-        <TaskProgress
-          icon="file-export"
-          title="Exporting your data"
-          fraction={state.fraction}
-          onCancel={closeOverlay}
-        />
-      )}
-      {state.status === 'failed' && (
-        <TaskFailure
-          title="Couldn’t export"
-          error={state.error}
-          actions={getRetryActions(state.error, 'Export', startTask)}
-          onClose={closeOverlay}
-        />
-      )}
-      {state.status === 'succeeded' && (
-        <ExportResult archive={state.result} shareTask={shareTask} onClose={closeOverlay} />
-      )}
-    </Overlay>
+    <TaskOverlay
+      accessibilityLabel="Export all data"
+      state={state}
+      icon="file-export"
+      progressTitle="Exporting your data"
+      failureTitle="Couldn’t export"
+      getFailureActions={(error) => getRetryActions(error, 'Export', startTask)}
+      onClose={closeOverlay}
+    >
+      {(archive) => <ExportResult archive={archive} shareTask={shareTask} onClose={closeOverlay} />}
+    </TaskOverlay>
   );
 }

@@ -23,7 +23,7 @@ import { QueryView } from '../common/QueryView';
 import { StackHeader } from '../common/StackHeader';
 import { RecoveredPhotoOverlay } from './RecoveredPhotoOverlay';
 import { RecoveredPhotoTile, TILE_MARGIN } from './RecoveredPhotoTile';
-import { ShareFilesOverlay } from './ShareFilesOverlay';
+import { FILE_SHARING_PROPS, TaskOverlay } from './TaskOverlay';
 import { useArchiveTask } from './useArchiveTask';
 import { useRecoveredPaths } from './useRecoveredPaths';
 
@@ -51,8 +51,8 @@ function PhotoGrid({ paths, onOpen }: { paths: string[]; onOpen: (path: string) 
       )}
       ListHeaderComponent={
         <AppText color="textMuted">
-          The records of these photos were lost. The photos stay here until you add them again or delete them.
-          Restoring an export puts back those that it lists.
+          The records of these photos were lost. Tap one to add it again, share it or delete it. If you have
+          an export, restore it first.
         </AppText>
       }
       ListHeaderComponentStyle={styles.introduction}
@@ -118,9 +118,11 @@ export function RecoveredPhotosScreen({ navigation }: ScreenProps<'RecoveredPhot
           onClose={() => setOpenAttachment(null)}
         />
       )}
-      <ShareFilesOverlay
-        title="Share all"
-        task={shareTask}
+      <TaskOverlay
+        {...FILE_SHARING_PROPS}
+        accessibilityLabel="Share all"
+        state={shareTask.state}
+        onClose={shareTask.closeTask}
         getFailureActions={() => [{ label: 'Try again', onPress: shareTask.startTask }]}
       />
     </Screen>

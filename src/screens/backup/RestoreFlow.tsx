@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { Overlay } from '../../components/overlay/Overlay';
-import { TaskProgress } from '../../components/TaskProgress';
 import { toCalendarDate } from '../../domain/common/calendarDate';
 import { createFormatter } from '../../domain/common/formatter';
 import type { TaskMonitor } from '../../lib/taskMonitor';
@@ -11,7 +9,7 @@ import {
   type StagedArchive,
 } from '../../services/backup/stageArchive';
 import { RestorePreview } from './RestorePreview';
-import { TaskFailure } from './TaskFailure';
+import { TaskOverlay } from './TaskOverlay';
 import { useArchiveTask } from './useArchiveTask';
 
 interface RestoreFlowProps {
@@ -56,35 +54,25 @@ export function RestoreFlow({
   return (
     <>
       {children(startRestore)}
-      {state.status !== 'idle' && (
-        <Overlay accessibilityLabel="Restore from an export" onClose={closeFlow}>
-          {state.status === 'running' && (
-            <TaskProgress
-              icon={isConfirmed ? 'history' : 'file-archive'}
-              title={isConfirmed ? 'Restoring your data' : 'Checking the export'}
-              fraction={state.fraction}
-              onCancel={closeFlow}
-            />
-          )}
-          {state.status === 'failed' && (
-            <TaskFailure
-              title="Couldn’t restore"
-              error={state.error}
-              actions={[{ label: 'Choose a file', onPress: startRestore }]}
-              onClose={closeFlow}
-            />
-          )}
-          {state.status === 'succeeded' && (
-            <RestorePreview
-              archive={state.result}
-              formatter={createFormatter(region, toCalendarDate(clock.getNow()))}
-              replacementWarning={replacementWarning}
-              onConfirm={() => restoring.startTask(state.result)}
-              onCancel={closeFlow}
-            />
-          )}
-        </Overlay>
-      )}
+      <TaskOverlay
+        accessibilityLabel="Restore from an export"
+        state={state}
+        icon={isConfirmed ? 'history' : 'file-archive'}
+        progressTitle={isConfirmed ? 'Restoring your data' : 'Checking the export'}
+        failureTitle="Couldn’t restore"
+        getFailureActions={() => [{ label: 'Choose a file', onPress: startRestore }]}
+        onClose={closeFlow}
+      >
+        {(archive) => (
+          <RestorePreview
+            archive={archive}
+            formatter={createFormatter(region, toCalendarDate(clock.getNow()))}
+            replacementWarning={replacementWarning}
+            onConfirm={() => restoring.startTask(archive)}
+            onCancel={closeFlow}
+          />
+        )}
+      </TaskOverlay>
     </>
   );
 }

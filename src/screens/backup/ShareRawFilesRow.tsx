@@ -4,7 +4,7 @@ import type { ArchiveScope } from '../../domain/backup/archivePaths';
 import type { RecoveryServices } from '../../services/backup/rewriteDatabase';
 import { shareRawFiles } from '../../services/backup/shareRawFiles';
 import { getRetryActions } from './getRetryActions';
-import { ShareFilesOverlay } from './ShareFilesOverlay';
+import { FILE_SHARING_PROPS, TaskOverlay } from './TaskOverlay';
 import { useArchiveTask } from './useArchiveTask';
 
 const TITLE = 'Share the raw files';
@@ -24,9 +24,11 @@ export function ShareRawFilesRow({ services }: { services: RecoveryServices }): 
         color="success"
         onPress={task.startTask}
       />
-      <ShareFilesOverlay
-        title={TITLE}
-        task={task}
+      <TaskOverlay
+        {...FILE_SHARING_PROPS}
+        accessibilityLabel={TITLE}
+        state={task.state}
+        onClose={task.closeTask}
         getFailureActions={(error) => getRetryActions(error, 'Share', task.startTask)}
       />
     </>

@@ -15,7 +15,7 @@ export function UnexportedPhotosNote(): ReactNode {
   if (!countsText) return null;
   return (
     <Footnote
-      icon="file-export"
+      icon="save"
       text={`${countsText} ${hasExported ? 'added since your last export' : 'not exported yet'}`}
     />
   );

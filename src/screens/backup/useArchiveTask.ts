@@ -3,7 +3,7 @@ import { reuseUnchangedValues } from '../../lib/structuralSharing';
 import type { TaskMonitor } from '../../lib/taskMonitor';
 import type { System } from '../../platform/system';
 
-type TaskState<Result> =
+export type TaskState<Result> =
   | { status: 'idle' }
   | { status: 'running'; fraction: number }
   | { status: 'failed'; error: unknown }

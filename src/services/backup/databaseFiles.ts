@@ -6,7 +6,10 @@ const MAIN_PATH = `${DATABASE_DIRECTORY}/${DATABASE_FILE_NAME}`;
 const WAL_PATHS = [`${MAIN_PATH}-shm`, `${MAIN_PATH}-wal`];
 const BACKUP_SUFFIX = '.backup';
 
-/** The main file is last, so that its backup exists exactly while a new database may be incomplete. */
+/**
+ * The main file is renamed last and its backup is deleted last. That backup therefore exists only while the files at
+ * these paths belong to a new database that may be incomplete.
+ */
 export const DATABASE_PATHS = [...WAL_PATHS, MAIN_PATH];
 
 async function hasFile(fileStore: FileStore, path: string): Promise<boolean> {

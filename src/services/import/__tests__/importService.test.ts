@@ -4,7 +4,7 @@ import { createTestServices, readTable, seedVehicle, type TestServices } from '.
 import { listFills } from '../../../db/fuel/fillQueries';
 import { listTankIntervals } from '../../../domain/fuel/fuelEconomy';
 import type { Vehicle } from '../../../domain/vehicles/vehicle';
-import { createSilentMonitor } from '../../../importer/rowProgress';
+import { createSilentMonitor } from '../../../lib/taskMonitor';
 import { convertAllVehicles } from '../../vehicles/vehicleService';
 import { importPlans } from '../importService';
 import { pickImportFile } from '../openImportFile';
