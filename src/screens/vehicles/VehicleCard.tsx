@@ -48,7 +48,7 @@ export function VehicleCard({ vehicle, isActive, dueCounts, onPress }: VehicleCa
   return (
     <Touchable accessibilityLabel={label} onPress={onPress}>
       <Card isHighlighted={isActive}>
-        <View style={styles.glow}>
+        <View style={isStacked ? styles.stackedGlow : styles.glow}>
           <RadialFill color={VEHICLE_PAINTS[vehicle.color].base} />
         </View>
         <View style={[styles.body, isStacked ? styles.stack : styles.row]}>
@@ -73,7 +73,7 @@ export function VehicleCard({ vehicle, isActive, dueCounts, onPress }: VehicleCa
             <Tag key={tag.label} {...tag} />
           ))}
           {isActive && (
-            <View style={styles.activeTag}>
+            <View style={!isStacked && styles.activeTag}>
               <Tag label="Active" color="accentText" icon="check" />
             </View>
           )}
@@ -85,6 +85,7 @@ export function VehicleCard({ vehicle, isActive, dueCounts, onPress }: VehicleCa
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: '-45%', bottom: '-55%', left: '20%', right: '-30%' },
+  stackedGlow: { position: 'absolute', top: -60, left: -80, width: 380, height: 240 },
   body: { gap: SPACING.tiny, marginBottom: SPACING.small },
   row: { flexDirection: 'row', alignItems: 'center' },
   stack: { flexDirection: 'column-reverse' },

@@ -7,7 +7,7 @@ import { formatVehicleModel } from '../../domain/vehicles/vehicle';
 import { useActiveVehicle, useUnarchivedVehicles } from '../../hooks/useAppState';
 import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { useAppNavigation } from '../../navigation/routes';
-import { useIsNarrowLayout } from '../../theme/useScaledWidth';
+import { useIsNarrowLayout, useIsSingleColumnLayout } from '../../theme/useScaledWidth';
 import { listDueTags, useDueCounts } from './useDueCounts';
 import { VehiclePicture } from './VehiclePicture';
 
@@ -27,6 +27,8 @@ export function VehicleSwitcherSheet({ allVehiclesOption, onClose }: VehicleSwit
   const activeVehicle = useActiveVehicle();
   const dueCounts = useDueCounts(activeVehicle?.id);
   const saveSettings = useSaveSettings();
+  // With large text, a picture would leave too little width for whole words.
+  const hasPictures = !useIsSingleColumnLayout();
   const pictureWidth = useIsNarrowLayout() ? 64 : 96;
 
   async function selectVehicle(activeVehicleId: string): Promise<void> {
@@ -55,7 +57,7 @@ export function VehicleSwitcherSheet({ allVehiclesOption, onClose }: VehicleSwit
             title={vehicle.nickname}
             caption={formatVehicleModel(vehicle)}
             tag={listDueTags(dueCounts[vehicle.id])[0]}
-            leading={<VehiclePicture vehicle={vehicle} width={pictureWidth} />}
+            leading={hasPictures && <VehiclePicture vehicle={vehicle} width={pictureWidth} />}
             isChecked={vehicle.id === activeVehicle?.id && !allVehiclesOption?.isSelected}
             onPress={() => selectVehicle(vehicle.id)}
           />

@@ -10,11 +10,13 @@ function mockTrackLoading(moduleName: string) {
 }
 
 jest.mock('zod', () => mockTrackLoading('zod'));
+jest.mock('@shopify/flash-list', () => mockTrackLoading('@shopify/flash-list'));
+jest.mock('fflate', () => mockTrackLoading('fflate'));
 jest.mock('react-hook-form', () => mockTrackLoading('react-hook-form'));
 jest.mock('../../../components/overlay/Sheet', () => mockTrackLoading('../../../components/overlay/Sheet'));
 jest.mock('../widgets/FuelEconomyWidget', () => mockTrackLoading('../widgets/FuelEconomyWidget'));
 
-it('shows the Dashboard without loading a schema, a form, a sheet or a hidden widget', async () => {
+it('shows the Dashboard without loading the modules of other screens or of a hidden widget', async () => {
   const services = await createTestServices();
   await seedReminder(services, await seedVehicle(services));
 
