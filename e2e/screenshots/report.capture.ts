@@ -11,7 +11,7 @@ for (const dataset of ['typical', 'extreme'] as const) {
     await openApp(page, dataset);
     await openTab(page, 'Maintenance');
     await tapRadio(page, 'Service history');
-    await tapButton(page, 'Report');
+    await tapButton(page, 'Service report');
     await waitForPages(page);
     await captureScreen(page, `report-${dataset}`);
     for (const name of ['Include prices', 'Include receipts', 'Include notes'])
@@ -27,7 +27,7 @@ test('service report while it is created, and after a failure', async ({ page })
   await openTab(page, 'Maintenance');
   await tapRadio(page, 'Service history');
   const pendingFontRoute = new Promise((resolve) => void page.route(/Barlow/, resolve));
-  await tapButton(page, 'Report');
+  await tapButton(page, 'Service report');
   const fontRoute = await pendingFontRoute;
   await captureScreen(page, 'report-progress');
   await fontRoute.abort();

@@ -1,6 +1,6 @@
 import type { Region } from '../common/region';
 import type { Reminder } from '../maintenance/reminder';
-import type { ServiceVisit } from '../maintenance/serviceRecord';
+import type { ServiceJob, ServiceVisit } from '../maintenance/serviceRecord';
 import type { OdometerReading } from '../odometer/odometer';
 import type { Vehicle } from '../vehicles/vehicle';
 
@@ -16,13 +16,18 @@ export const DEFAULT_REPORT_OPTIONS: ReportOptions = {
   includesNotes: false,
 };
 
+export interface ReportVisit extends ServiceVisit {
+  /** Whether jobs were left out. The visit's cost, notes and receipts cover those too, so they must not be printed. */
+  hasPrivateJobs: boolean;
+}
+
 /** What a buyer or a workshop may see of a vehicle's history. */
 export interface ServiceReport {
   vehicle: Vehicle;
   /** The last fitting reading of each month, the earliest first. */
   readings: OdometerReading[];
   /** The newest first. A mistyped reading is null. */
-  visits: ServiceVisit[];
+  visits: ReportVisit[];
   /** The most urgent first. */
   openReminders: Reminder[];
 }
@@ -58,18 +63,20 @@ function isMaintenanceReminder({ title, expenseCategory, documentType }: Reminde
 }
 
 /** Omits the renewal of a policy, a tax or a document, whether it is a whole visit or one of a visit's jobs. */
-export function selectMaintenanceVisits(visits: ServiceVisit[], reminders: Reminder[]): ServiceVisit[] {
-  const privateIds = new Set<string | null>(
-    reminders.filter((reminder) => !isMaintenanceReminder(reminder)).map(({ id }) => id),
-  );
-  return visits.flatMap((visit) => {
-    if (visit.category !== 'service') return [];
-    const jobs = visit.jobs.filter(
-      ({ title, reminderId }) => !privateIds.has(reminderId) && !PRIVATE_TITLE_PATTERN.test(title),
+export function selectMaintenanceVisits(visits: ServiceVisit[], reminders: Reminder[]): ReportVisit[] {
+  function isMaintenanceJob({ title, reminderId }: ServiceJob, { category }: ServiceVisit): boolean {
+    const reminder = reminders.find(({ id }) => id === reminderId);
+    return (
+      !PRIVATE_TITLE_PATTERN.test(title) &&
+      (reminder ? isMaintenanceReminder(reminder) : category === 'service')
     );
-    if (jobs.length === visit.jobs.length) return visit;
-    // The visit's cost includes that of the omitted jobs.
-    return jobs.length === 0 ? [] : { ...visit, jobs, cost: null };
+  }
+
+  return visits.flatMap((visit) => {
+    const jobs = visit.jobs.filter((job) => isMaintenanceJob(job, visit));
+    const hasPrivateJobs = jobs.length < visit.jobs.length;
+    const isIncluded = hasPrivateJobs ? jobs.length > 0 : visit.category === 'service';
+    return isIncluded ? { ...visit, jobs, hasPrivateJobs } : [];
   });
 }
 

@@ -12,7 +12,7 @@ import { createStylesHook } from '../../theme/theme';
 import type { ReportState } from './useReportFile';
 
 // The share of the window's height at which the three switches still fit below the page.
-const WINDOW_HEIGHT_FRACTION = 0.45;
+const WINDOW_HEIGHT_FRACTION = 0.5;
 
 interface ReportPreviewProps {
   state: ReportState;

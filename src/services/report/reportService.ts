@@ -6,8 +6,13 @@ import { MIN_DATE } from '../../domain/common/calendarDate';
 import { createFormatter, type Formatter } from '../../domain/common/formatter';
 import { listFileNameWords, SHARED_FILE_DIRECTORY } from '../../domain/common/storedFiles';
 import { joinDetails } from '../../domain/common/text';
-import { formatVisitTitle, type ServiceVisit } from '../../domain/maintenance/serviceRecord';
-import { getPageSize, type ReportOptions, type ServiceReport } from '../../domain/report/serviceReport';
+import { formatVisitTitle } from '../../domain/maintenance/serviceRecord';
+import {
+  getPageSize,
+  type ReportOptions,
+  type ReportVisit,
+  type ServiceReport,
+} from '../../domain/report/serviceReport';
 import { CANVAS } from '../../domain/vehicles/drawing/shapes';
 import { formatVehicleModel, type Vehicle } from '../../domain/vehicles/vehicle';
 import { createProgressReporter, type TaskMonitor } from '../../lib/taskMonitor';
@@ -61,8 +66,11 @@ function listVisitRows(
     date: formatter.formatDate(visit.date),
     odometer: visit.odometer === null ? null : formatter.formatDistance(visit.odometer, vehicle.odometerUnit),
     title: formatVisitTitle(visit),
-    details: [visit.workshop, options.includesNotes ? visit.notes : null],
-    price: options.includesPrices && visit.cost ? formatter.formatMoney(visit.cost) : null,
+    details: [visit.workshop, options.includesNotes && !visit.hasPrivateJobs ? visit.notes : null],
+    price:
+      options.includesPrices && !visit.hasPrivateJobs && visit.cost
+        ? formatter.formatMoney(visit.cost)
+        : null,
   }));
 }
 
@@ -76,11 +84,11 @@ function listDueRows({ vehicle, openReminders }: ServiceReport, formatter: Forma
 
 async function listReceipts(
   sql: SqlReader,
-  visits: ServiceVisit[],
+  visits: ReportVisit[],
   { formatDate }: Formatter,
 ): Promise<Receipt[]> {
   const receipts: Receipt[] = [];
-  for (const visit of visits) {
+  for (const visit of visits.filter(({ hasPrivateJobs }) => !hasPrivateJobs)) {
     for (const attachment of await listAttachments(sql, { serviceRecordId: visit.id })) {
       receipts.push({ attachment, caption: joinDetails([formatDate(visit.date), formatVisitTitle(visit)]) });
     }

@@ -28,7 +28,9 @@ export function writeOdometerChart(
   );
   const [startDate = '', endDate = ''] = [allReadings[0]?.date, allReadings.at(-1)?.date];
   const odometers = allReadings.map(({ odometer }) => odometer);
-  const scale = createChartScale(Math.min(...odometers), Math.max(...odometers));
+  const [minOdometer, maxOdometer] = [Math.min(...odometers), Math.max(...odometers)];
+  // A scale from 0 has finer steps, which fit better when the readings cover most of it.
+  const scale = createChartScale(minOdometer < maxOdometer / 2 ? 0 : minOdometer, maxOdometer);
   const dayCount = countDaysBetween(startDate, endDate);
   const bottomY = writer.cursorY - TOP_GAP - CHART_HEIGHT;
 

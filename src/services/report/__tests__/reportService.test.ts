@@ -104,6 +104,19 @@ it.each([
   expect(lines.join()).not.toMatch(/Private|620/);
 });
 
+it('prints only the workshop jobs of a visit that also renewed a policy', async () => {
+  const reminders = [
+    await seedReminder(services, vehicle, { title: 'Brake fluid' }),
+    await seedReminder(services, vehicle, { title: 'Private', expenseCategory: 'insurance' }),
+  ];
+  const jobs = reminders.map(({ id, title }) => ({ title, reminderId: id }));
+  await seedRecord(services, vehicle, { jobs, category: 'insurance', cost: COST, notes: 'Private' });
+
+  const { lines } = await createReport(ALL_OPTIONS);
+
+  expect(lines.filter((line) => /Brake|Private|620/.test(line))).toEqual(['Brake fluid']);
+});
+
 it('omits a mistyped reading', async () => {
   await seedRecord(services, vehicle, { odometer: 440_000 });
 
