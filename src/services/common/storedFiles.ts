@@ -8,7 +8,7 @@ import type { FileStore } from '../../platform/fileStore';
 import type { Services } from '../services';
 import { readRetainedPaths, releaseRetainedFiles } from './retainedFiles';
 
-export const STORED_FILE_DIRECTORIES = [PHOTO_DIRECTORY, SOUND_DIRECTORY];
+const STORED_FILE_DIRECTORIES = [PHOTO_DIRECTORY, SOUND_DIRECTORY];
 
 // The rest of the cache is kept, because a camera's pending photo and a form's draft must survive a launch.
 const TEMPORARY_DIRECTORIES = [SHARED_FILE_DIRECTORY, STAGING_DIRECTORY, PICKED_FILE_DIRECTORY];
