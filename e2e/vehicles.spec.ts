@@ -7,11 +7,11 @@ test('finds a vehicle, its expense and its reminder after a restart', async ({ p
   await tapButton(page, 'Add your first vehicle');
   await fillField(page, 'Nickname', 'Daily');
   await tapButton(page, 'Save vehicle');
-  await tapButton(page, 'Dismiss setup');
   await tapButton(page, 'Add fuel');
   await fillField(page, 'Amount', '40,50');
   await tapButton(page, 'Save expense');
-  await tapButton(page, 'Add reminder');
+  await tapButton(page, 'Quick add');
+  await tapButton(page, 'Reminder');
   await fillField(page, 'Title', 'Inspection');
   await pickDate(page, 'Due date', '2027-01-20');
   await tapButton(page, 'Save reminder');

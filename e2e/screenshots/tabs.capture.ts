@@ -45,6 +45,18 @@ test('tabs whose queries fail', async ({ page }) => {
   await captureTabs(page, 'error');
 });
 
+test('Good to know in place of the Vehicle widget', async ({ page }) => {
+  await openApp(page, 'typical');
+  await tapButton(page, 'Edit widgets');
+  await getControl(page, 'switch', 'Vehicle').tap();
+  await getControl(page, 'switch', 'Good to know').tap();
+  await tapButton(page, 'Reorder Good to know');
+  await tapButton(page, 'Move to top');
+  await tapButton(page, 'Save');
+  await getControl(page, 'button', 'Edit Good to know').waitFor();
+  await captureScreen(page, 'dashboard-facts');
+});
+
 test('widgets and quick add', async ({ page }) => {
   await openApp(page, 'typical');
   await tapButton(page, 'Edit widgets');
