@@ -1,5 +1,6 @@
-// The checksum is most of the cost of exporting a photo. Without a JIT, that cost is proportional to the number of
-// table lookups, so this CRC-32 makes one for every two bytes, where fflate makes one for every byte.
+// The checksum is most of the cost of exporting a photo. Without a JIT, that cost follows the number of loop steps and
+// array reads, so this CRC-32 handles four bytes in each step, where fflate handles one. Its three tables of 8 KB fit
+// in a processor's first-level cache.
 
 /** The size and the CRC-32 of uncompressed content. */
 export interface Digest {
@@ -19,21 +20,12 @@ function shiftRegister(register: number, bitCount: number): number {
   return result;
 }
 
-/** Tabulates `shiftRegister(value << bitOffset, 32)` for each 16-bit value. The function is linear under XOR. */
-function createHalfWordTable(bitOffset: number): Int32Array {
-  const table = new Int32Array(0x10000);
-  for (let highestBit = 1; highestBit < table.length; highestBit *= 2) {
-    const bitResult = shiftRegister(highestBit << bitOffset, 32);
-    table.set(
-      table.subarray(0, highestBit).map((result) => result ^ bitResult),
-      highestBit,
-    );
-  }
-  return table;
+/** Tabulates `shiftRegister(word, 32)` for the 11 bits of a word at `bitOffset`. The parts combine by XOR. */
+function createTable(bitOffset: number): Int32Array {
+  return new Int32Array(0x800).map((_, bits) => shiftRegister(bits << bitOffset, 32));
 }
 
-const LOW_HALF_TABLE = createHalfWordTable(0);
-const HIGH_HALF_TABLE = createHalfWordTable(16);
+const TABLES = { low: createTable(0), middle: createTable(11), high: createTable(22) };
 
 /** Returns the digest of the content of `digest` followed by `bytes`. It requires a little-endian processor. */
 export function extendDigest({ size, crc32 }: Digest, bytes: Uint8Array): Digest {
@@ -41,10 +33,12 @@ export function extendDigest({ size, crc32 }: Digest, bytes: Uint8Array): Digest
   const wordCount = Math.floor(bytes.length / WORD_SIZE);
   const words = new Int32Array(buffer, byteOffset, wordCount);
 
+  const { low, middle, high } = TABLES;
   let register = ~crc32;
   for (let index = 0; index < wordCount; index += 1) {
     register ^= words[index] ?? 0;
-    register = (LOW_HALF_TABLE[register & 0xffff] ?? 0) ^ (HIGH_HALF_TABLE[register >>> 16] ?? 0);
+    register =
+      (low[register & 0x7ff] ?? 0) ^ (middle[(register >>> 11) & 0x7ff] ?? 0) ^ (high[register >>> 22] ?? 0);
   }
   for (const byte of bytes.subarray(wordCount * WORD_SIZE)) register = shiftRegister(register ^ byte, 8);
   return { size: size + bytes.length, crc32: ~register >>> 0 };
