@@ -4,7 +4,7 @@ import { moveAttachment, type Attachment } from '../../domain/attachments/attach
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
-import { rotatePhoto } from '../../services/attachments/draftAttachments';
+import { createRotatedDraft } from '../../services/attachments/draftAttachments';
 import { ToolButton } from './ToolButton';
 import type { AttachmentEditor } from './useAttachments';
 
@@ -15,6 +15,11 @@ interface AttachmentToolbarProps {
   /** Called after the last attachment is removed. */
   onEmpty: () => void;
 }
+
+const ROTATION_FAILURE_MESSAGES: Record<Attachment['mediaType'], string> = {
+  photo: 'The photo couldn’t be rotated.',
+  pdf: 'The PDF couldn’t be rotated. It may be protected against changes.',
+};
 
 /** Moves, rotates or removes `attachment` in the form's field. */
 export function AttachmentToolbar({
@@ -35,8 +40,8 @@ export function AttachmentToolbar({
   }
 
   async function rotateAttachment(): Promise<void> {
-    const rotatedPhoto = await rotatePhoto(services, attachment);
-    setAttachments(attachments.map((other) => (other === attachment ? rotatedPhoto : other)));
+    const rotatedDraft = await createRotatedDraft(services, attachment);
+    setAttachments(attachments.map((other) => (other === attachment ? rotatedDraft : other)));
   }
 
   function removeAttachment(): void {
@@ -66,8 +71,10 @@ export function AttachmentToolbar({
       <ToolButton
         title="Rotate"
         icon="redo"
-        isDisabled={isRotating || attachment.mediaType === 'pdf'}
-        onPress={() => runExclusively(() => runAction(rotateAttachment, 'The photo couldn’t be rotated.'))}
+        isDisabled={isRotating}
+        onPress={() =>
+          runExclusively(() => runAction(rotateAttachment, ROTATION_FAILURE_MESSAGES[attachment.mediaType]))
+        }
       />
       <ToolButton
         title="Remove"

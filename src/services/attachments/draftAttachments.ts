@@ -9,6 +9,7 @@ import { runWithDraft, type FormDraft } from '../common/formDraft';
 import { getAttachmentUri } from './attachmentService';
 import { inspectPdf } from './inspectPdf';
 import { isStorageFull } from './photoFiles';
+import { rotatePdf } from './rotatePdf';
 
 const PDF_SIGNATURE = '%PDF-';
 
@@ -65,10 +66,19 @@ export async function deleteDraftAttachments(
   }
 }
 
-/** Returns a draft of `photo` that is rotated 90° clockwise. The file of `photo` is not changed. */
-export async function rotatePhoto(adapters: Adapters, photo: Attachment): Promise<Attachment> {
-  const { fileStore, photoEncoder } = adapters;
-  return createDraftAttachment(adapters, await photoEncoder.rotateJpeg(getAttachmentUri(fileStore, photo)));
+/** Returns a draft of `attachment` that is rotated 90° clockwise. The file of `attachment` is not changed. */
+export async function createRotatedDraft(adapters: Adapters, attachment: Attachment): Promise<Attachment> {
+  const { fileStore, photoEncoder, generateId } = adapters;
+  const uri = getAttachmentUri(fileStore, attachment);
+  if (attachment.mediaType === 'photo')
+    return createDraftAttachment(adapters, await photoEncoder.rotateJpeg(uri));
+
+  const bytes = await rotatePdf(await fileStore.readBytes(uri));
+  if (bytes.length > MAX_FILE_SIZE)
+    throw new RangeError(`Rotated PDF must be at most ${MAX_FILE_SIZE} bytes, received ${bytes.length}`);
+  const rotatedUri = fileStore.getCacheUri(`${generateId()}.pdf`);
+  await fileStore.writeBytes(rotatedUri, bytes);
+  return createDraftAttachment(adapters, rotatedUri, 'pdf', attachment.pageCount);
 }
 
 function reportFailure(adapters: Adapters, error: unknown, defaultFailure: PickFailure): PickResult {

@@ -1,10 +1,11 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { toFakeJpeg } from '../../../../dev/fakes/FakePhotoEncoder';
 import { createPdf } from '../../../../testing/pdfFiles';
 import { createTestServices, type TestServices } from '../../../../testing/seeds';
 import { MAX_FILE_SIZE } from '../../../domain/backup/archiveLimits';
 import type { FormDraft } from '../../common/formDraft';
 import { getAttachmentUri } from '../attachmentService';
-import { pickAttachment } from '../draftAttachments';
+import { createRotatedDraft, pickAttachment } from '../draftAttachments';
 
 const IMAGE_BYTES = Uint8Array.of(7, 7, 7);
 const DRAFT: FormDraft = { routeName: 'DocumentForm', routeParams: {}, fields: {}, purpose: 'addAttachment' };
@@ -113,4 +114,20 @@ describe('a PDF', () => {
 
     expect(readSpy).not.toHaveBeenCalled();
   });
+});
+
+it('rotates every page of a PDF', async () => {
+  const { attachment } = await pickFile(await createPdf(2));
+
+  const draft = await createRotatedDraft(services, await createRotatedDraft(services, attachment));
+
+  const { fileStore } = services;
+  const pdf = await PDFDocument.load(await fileStore.readBytes(getAttachmentUri(fileStore, draft)));
+  expect(pdf.getPages().map((page) => page.getRotation().angle)).toEqual([180, 180]);
+});
+
+it('refuses to rotate a PDF with restricted permissions', async () => {
+  const { attachment } = await pickFile(await createPdf(2, { ownerPassword: 'insurer' }));
+
+  await expect(createRotatedDraft(services, attachment)).rejects.toThrow('encrypted');
 });
