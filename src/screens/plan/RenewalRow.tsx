@@ -1,22 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { CalendarDate } from '../../domain/common/calendarDate';
 import type { Preset } from '../../domain/plan/presets';
 import { useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useRuntime';
-import { CalendarSheet } from '../common/DateField';
+import { useDatePicker } from '../common/useDatePicker';
 import type { PlanControl } from './planControl';
 import { PlanRow } from './PlanRow';
 
 /** A renewal of the plan. It has no default date, so choosing its date is what selects it. */
 export function RenewalRow({ control, preset }: { control: PlanControl; preset: Preset }): ReactNode {
-  const { datePicker } = useServices();
   const { formatDate } = useFormatter();
   const today = useToday();
   const { field: selectionField } = useController({ control, name: `rows.${preset.id}.isSelected` });
   const { field: dateField } = useController({ control, name: `rows.${preset.id}.dueDate` });
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dueDate = dateField.value;
   const question = `${preset.title} next due`;
 
@@ -25,11 +22,11 @@ export function RenewalRow({ control, preset }: { control: PlanControl; preset: 
     selectionField.onChange(true);
   }
 
-  async function openPicker(): Promise<void> {
-    if (datePicker.kind === 'inline') return setIsSheetOpen(true);
-    const pickedDate = await datePicker.pickDate({ date: dueDate ?? today });
-    if (pickedDate) selectDate(pickedDate);
-  }
+  const { openPicker, pickerSheet } = useDatePicker({
+    title: question,
+    date: dueDate ?? today,
+    onChange: selectDate,
+  });
 
   return (
     <>
@@ -45,15 +42,7 @@ export function RenewalRow({ control, preset }: { control: PlanControl; preset: 
           onPress: openPicker,
         }}
       />
-      {isSheetOpen && datePicker.kind === 'inline' && (
-        <CalendarSheet
-          title={question}
-          date={dueDate ?? today}
-          Calendar={datePicker.Calendar}
-          onChange={selectDate}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      {pickerSheet}
     </>
   );
 }
