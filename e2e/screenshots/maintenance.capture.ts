@@ -45,6 +45,8 @@ test('search, edit and delete', async ({ page }) => {
   await captureScreen(page, 'service-search');
   await getControl(page, 'button', /^Oil and filter, 118/).tap();
   await captureScreen(page, 'record-form');
+  await tapButton(page, 'Rename Oil and filter');
+  await captureScreen(page, 'record-rename');
   await tapButton(page, 'Delete');
   await captureScreen(page, 'record-delete-dialog');
 });

@@ -62,7 +62,7 @@ function describeFractionLimit(maxFractionDigits: number): string {
 /** Returns a schema that parses an amount in `currency` into integer hundredths. */
 export function createAmountSchema(
   region: Region,
-  currency = region.currency,
+  currency: CurrencyCode,
   zeroMessage = 'Enter an amount above 0.',
 ): z.ZodType<number, string> {
   const groupSeparator = THREE_DECIMAL_CURRENCIES.has(currency) ? null : region.groupSeparator;
@@ -73,13 +73,11 @@ export function createAmountSchema(
   })
     .refine((amount) => amount > 0, zeroMessage)
     .refine((amount) => amount <= MAX_AMOUNT, 'Enter an amount of at most 1 million.')
+    .refine(
+      (amount) => getCurrencyFractionDigits(currency) > 0 || Number.isInteger(amount),
+      `${currency} has no decimals. Enter a whole amount.`,
+    )
     .transform(toHundredths);
-}
-
-/** Returns the field error for a fractional amount in a currency without minor units, otherwise null. */
-export function findMinorUnitError(amountHundredths: number, currency: CurrencyCode): string | null {
-  const isRepresentable = getCurrencyFractionDigits(currency) > 0 || amountHundredths % 100 === 0;
-  return isRepresentable ? null : `${currency} has no decimals. Enter a whole amount.`;
 }
 
 /** Returns a schema for an odometer reading or a distance, where `44,600` and `44.600` are both 44600. */
@@ -111,3 +109,15 @@ export function allowBlank<Output>(schema: z.ZodType<Output, string>): z.ZodType
 }
 
 export const noteSchema = allowBlank(createTextSchema(MAX_NOTE_LENGTH));
+
+/** Returns a schema for a form whose rules depend on its own fields, as an amount does on the selected currency. */
+export function createDependentSchema<Fields, Output>(
+  createSchema: (fields: Fields) => z.ZodType<Output>,
+): z.ZodType<Output, Fields> {
+  return z.custom<Fields>().transform((fields, context) => {
+    const result = createSchema(fields).safeParse(fields);
+    for (const { path, message } of result.error?.issues ?? [])
+      context.addIssue({ code: 'custom', path, message });
+    return result.data ?? z.NEVER;
+  });
+}

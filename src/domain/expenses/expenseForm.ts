@@ -3,8 +3,8 @@ import { attachmentsSchema } from '../attachments/attachment';
 import {
   allowBlank,
   createAmountSchema,
+  createDependentSchema,
   createNumberSchema,
-  findMinorUnitError,
   noteSchema,
   odometerSchema,
 } from '../common/fieldSchemas';
@@ -70,12 +70,7 @@ function createCostSchema(
 ): z.ZodType<number | null, string> {
   if (category === 'fuel' && isFree) return z.string().transform(() => 0);
   const zeroMessage = category === 'fuel' ? 'Enter an amount above 0, or turn on Free.' : undefined;
-  const schema = createAmountSchema(region, currency, zeroMessage).superRefine(
-    (amountHundredths, context) => {
-      const message = findMinorUnitError(amountHundredths, currency);
-      if (message) context.addIssue({ code: 'custom', message });
-    },
-  );
+  const schema = createAmountSchema(region, currency, zeroMessage);
   // An imported fill without a price can be edited without inventing one.
   return category === 'fuel' && storedExpense?.amountHundredths === null ? allowBlank(schema) : schema;
 }
@@ -134,12 +129,6 @@ function createValuesSchema(fields: ExpenseFields, context: SchemaContext): z.Zo
     .and(createFillSchema(fields, context));
 }
 
-/** The rules depend on the category, the currency and the fuel, so each validation builds them from the fields. */
-export function createExpenseSchema(schemaContext: SchemaContext): z.ZodType<ExpenseValues, ExpenseFields> {
-  return z.custom<ExpenseFields>().transform((fields, context) => {
-    const result = createValuesSchema(fields, schemaContext).safeParse(fields);
-    for (const { path, message } of result.error?.issues ?? [])
-      context.addIssue({ code: 'custom', path, message });
-    return result.data ?? z.NEVER;
-  });
+export function createExpenseSchema(context: SchemaContext): z.ZodType<ExpenseValues, ExpenseFields> {
+  return createDependentSchema((fields: ExpenseFields) => createValuesSchema(fields, context));
 }

@@ -17,6 +17,8 @@ export interface TypedJobFields {
 export interface JobSelection {
   /** The reminders whose checkbox the owner selected. A typed job can select further ones by its title. */
   reminderIds: string[];
+  /** The stored jobs that complete a reminder. Their titles are editable, and can differ from the reminders' titles. */
+  linkedJobs: { reminderId: string; title: string }[];
   typedJobs: TypedJobFields[];
 }
 
@@ -41,8 +43,12 @@ function getTitleKey(title: string): string {
 }
 
 export function toJobSelection(jobs: ServiceJob[]): JobSelection {
+  const linkedJobs = jobs.flatMap(({ reminderId, title }) =>
+    reminderId === null ? [] : { reminderId, title },
+  );
   return {
-    reminderIds: jobs.flatMap(({ reminderId }) => reminderId ?? []),
+    reminderIds: linkedJobs.map(({ reminderId }) => reminderId),
+    linkedJobs,
     typedJobs: jobs
       .filter(({ reminderId }) => reminderId === null)
       .map(({ title }) => ({ ...EMPTY_TYPED_JOB, title, unlinkedTitle: title })),
@@ -51,12 +57,14 @@ export function toJobSelection(jobs: ServiceJob[]): JobSelection {
 
 /** Returns the selected reminders' jobs, then the other typed ones. A title that `reminders` share selects the first. */
 export function listSelectedJobs(
-  { reminderIds, typedJobs }: JobSelection,
+  { reminderIds, linkedJobs, typedJobs }: JobSelection,
   reminders: Reminder[],
 ): SelectedJob[] {
+  const linkedTitles = new Map(linkedJobs.map(({ reminderId, title }) => [reminderId, title]));
   const checkedReminders = reminders.filter(({ id }) => reminderIds.includes(id));
+  const addedReminders = checkedReminders.filter(({ id }) => !linkedTitles.has(id));
   const jobs = checkedReminders.map(({ id, title }): SelectedJob => ({
-    title,
+    title: linkedTitles.get(id) ?? title,
     reminderId: id,
     typedIndex: null,
     canCreateReminder: false,
@@ -65,19 +73,22 @@ export function listSelectedJobs(
   for (const [typedIndex, { title, unlinkedTitle }] of typedJobs.entries()) {
     const key = getTitleKey(title);
     if (key === '') continue;
-    const candidates =
-      key === getTitleKey(unlinkedTitle ?? '') ? checkedReminders : [...checkedReminders, ...reminders];
+    const isUnlinked = key === getTitleKey(unlinkedTitle ?? '');
+    const candidates = isUnlinked ? addedReminders : [...checkedReminders, ...reminders];
     const reminder = candidates.find((candidate) => getTitleKey(candidate.title) === key);
     const reminderJob = reminder && jobs.find(({ reminderId }) => reminderId === reminder.id);
-    const canCreateReminder = reminders.every((candidate) => getTitleKey(candidate.title) !== key);
-    if (reminderJob) reminderJob.typedIndex = typedIndex;
-    else
+    if (reminderJob) {
+      reminderJob.typedIndex = typedIndex;
+      // A stored job keeps its title when the owner selects its reminder.
+      if (isUnlinked) reminderJob.title = title.trim();
+    } else {
       jobs.push({
         title: reminder?.title ?? title.trim(),
         reminderId: reminder?.id ?? null,
         typedIndex,
-        canCreateReminder,
+        canCreateReminder: reminders.every((candidate) => getTitleKey(candidate.title) !== key),
       });
+    }
   }
   return jobs;
 }
@@ -87,7 +98,7 @@ export function setReminderSelected(
   { reminderIds, typedJobs }: JobSelection,
   reminder: Reminder,
   isSelected: boolean,
-): JobSelection {
+): Pick<JobSelection, 'reminderIds' | 'typedJobs'> {
   const otherIds = reminderIds.filter((id) => id !== reminder.id);
   if (isSelected) return { reminderIds: [...otherIds, reminder.id], typedJobs };
   return {
@@ -98,18 +109,16 @@ export function setReminderSelected(
   };
 }
 
-/** Gives the `jobs` that are among `storedJobs` their stored titles and order. New jobs come last. */
-export function alignWithStoredJobs(jobs: ServiceJob[], storedJobs: ServiceJob[]): ServiceJob[] {
-  return jobs
-    .map(({ title, reminderId }) => {
-      const storedIndex = storedJobs.findIndex(
-        (stored) => stored.reminderId === reminderId && (reminderId !== null || stored.title === title),
-      );
-      const job = storedJobs[storedIndex] ?? { title, reminderId };
-      return { job, position: storedIndex < 0 ? storedJobs.length : storedIndex };
-    })
-    .sort((first, second) => first.position - second.position)
-    .map(({ job }) => job);
+/** Returns `jobs` in the order of `storedJobs`. New jobs come last. */
+export function sortByStoredOrder(jobs: ServiceJob[], storedJobs: ServiceJob[]): ServiceJob[] {
+  function getPosition({ title, reminderId }: ServiceJob): number {
+    const storedIndex = storedJobs.findIndex(
+      (stored) => stored.reminderId === reminderId && (reminderId !== null || stored.title === title),
+    );
+    return storedIndex < 0 ? storedJobs.length : storedIndex;
+  }
+
+  return [...jobs].sort((first, second) => getPosition(first) - getPosition(second));
 }
 
 /** Returns the distinct expense categories of `jobs`. A job without a reminder counts under Service. */

@@ -4,8 +4,9 @@ import type { CalendarDate } from '../common/calendarDate';
 import {
   allowBlank,
   createAmountSchema,
+  createDependentSchema,
+  createNameSchema,
   createTextSchema,
-  findMinorUnitError,
   MAX_NAME_LENGTH,
   noteSchema,
   odometerSchema,
@@ -110,13 +111,17 @@ function parseJob(
   return { ...job, repeat };
 }
 
-export function createRecordSchema(
+function createDetailsSchema(
   region: Region,
+  currency: CurrencyCode,
   formContext: RecordFormContext,
-): z.ZodType<RecordDetails, RecordFields> {
+): z.ZodType<RecordDetails> {
   return z
     .object({
       reminderIds: z.array(z.string()),
+      linkedJobs: z.array(
+        z.object({ reminderId: z.string(), title: createNameSchema('Enter what was done.') }),
+      ),
       typedJobs: z.array(typedJobSchema),
       vehicleId: z.string(),
       date: z.iso.date(),
@@ -125,27 +130,35 @@ export function createRecordSchema(
       cost: z
         .string()
         .transform((text) => text.replace(ZERO_AMOUNT_PATTERN, ''))
-        .pipe(allowBlank(createAmountSchema(region))),
-      currency: z.string(),
+        .pipe(allowBlank(createAmountSchema(region, currency))),
       category: z.enum(EXPENSE_CATEGORIES).nullable(),
       workshop: allowBlank(createTextSchema(MAX_NAME_LENGTH)),
       notes: noteSchema,
       attachments: attachmentsSchema,
     })
-    .transform(({ reminderIds, typedJobs, cost: amountHundredths, currency, ...details }, context) => {
-      function addError(fieldName: keyof RecordFields, message: string | null): void {
-        if (message) context.addIssue({ code: 'custom', path: [fieldName], message });
-      }
-
-      const jobs = listSelectedJobs({ reminderIds, typedJobs }, formContext.reminders).map((job) =>
-        parseJob(job, typedJobs, context),
+    .transform(({ reminderIds, linkedJobs, typedJobs, cost: amountHundredths, ...details }, context) => {
+      const jobs = listSelectedJobs({ reminderIds, linkedJobs, typedJobs }, formContext.reminders).map(
+        (job) => parseJob(job, typedJobs, context),
       );
       const category = findRecordCategory(details.category, jobs, formContext);
       const cost = amountHundredths === null ? null : { amountHundredths, currency };
-      if (cost) addError('cost', findMinorUnitError(cost.amountHundredths, currency));
-      if (!cost && jobs.length === 0) addError('cost', 'Enter a cost, or choose what was done.');
+      if (!cost && jobs.length === 0)
+        context.addIssue({
+          code: 'custom',
+          path: ['cost'],
+          message: 'Enter a cost, or choose what was done.',
+        });
       return { ...details, jobs, cost, category };
     });
+}
+
+export function createRecordSchema(
+  region: Region,
+  formContext: RecordFormContext,
+): z.ZodType<RecordDetails, RecordFields> {
+  return createDependentSchema(({ currency }: RecordFields) =>
+    createDetailsSchema(region, currency, formContext),
+  );
 }
 
 export function toRecordFields(

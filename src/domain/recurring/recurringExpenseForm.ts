@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../common/calendarDate';
-import { createAmountSchema, findMinorUnitError, noteSchema } from '../common/fieldSchemas';
+import { createAmountSchema, createDependentSchema, noteSchema } from '../common/fieldSchemas';
 import type { Region } from '../common/region';
 import {
   getNextDate,
@@ -38,27 +38,28 @@ export function createRecurringExpenseSchema(
   region: Region,
   storedSchedule: Schedule,
 ): z.ZodType<RecurringExpenseChanges, RecurringExpenseFields> {
-  return z
-    .object({
-      category: z.enum(RECURRING_CATEGORIES),
-      amount: createAmountSchema(region),
-      currency: z.string(),
-      note: noteSchema,
-      interval: z.enum(REPEAT_INTERVALS),
-      nextDate: z.iso
-        .date()
-        .refine((date) => date > storedSchedule.lastOccurrenceDate, 'Choose a date after the last payment.'),
-      endDate: z.iso.date().nullable(),
-    })
-    .transform(({ category, amount, currency, note, ...scheduleFields }, context) => {
-      const message = findMinorUnitError(amount, currency);
-      if (message) context.addIssue({ code: 'custom', path: ['amount'], message });
-      return {
+  return createDependentSchema((fields: RecurringExpenseFields) =>
+    z
+      .object({
+        category: z.enum(RECURRING_CATEGORIES),
+        amount: createAmountSchema(region, fields.currency),
+        currency: z.string(),
+        note: noteSchema,
+        interval: z.enum(REPEAT_INTERVALS),
+        nextDate: z.iso
+          .date()
+          .refine(
+            (date) => date > storedSchedule.lastOccurrenceDate,
+            'Choose a date after the last payment.',
+          ),
+        endDate: z.iso.date().nullable(),
+      })
+      .transform(({ category, amount, currency, note, ...scheduleFields }) => ({
         category,
         amountHundredths: amount,
         currency,
         note,
         ...getScheduleChanges(storedSchedule, scheduleFields),
-      };
-    });
+      })),
+  );
 }

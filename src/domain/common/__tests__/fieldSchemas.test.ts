@@ -4,7 +4,7 @@ import { createAmountSchema, odometerSchema } from '../fieldSchemas';
 import { createFormatter } from '../formatter';
 
 describe.each([US_REGION, GERMAN_REGION])('an amount in $countryCode', (region) => {
-  const amountSchema = createAmountSchema(region);
+  const amountSchema = createAmountSchema(region, 'EUR');
 
   it.each([
     ['572,69', 57_269],
@@ -51,11 +51,11 @@ describe.each([US_REGION, GERMAN_REGION])('an amount in $countryCode', (region) 
 });
 
 it('reads the group separator of the region before three digits as grouping', () => {
-  expect(createAmountSchema(US_REGION).parse('1,200')).toBe(120_000);
+  expect(createAmountSchema(US_REGION, 'USD').parse('1,200')).toBe(120_000);
 });
 
 it('rejects the decimal separator of the region before three digits as ambiguous', () => {
-  expect(createAmountSchema(US_REGION).safeParse('1.200').error.issues[0].message).toMatch(
+  expect(createAmountSchema(US_REGION, 'USD').safeParse('1.200').error.issues[0].message).toMatch(
     /1.200 can be read two ways/,
   );
 });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { US_REGION } from '../../../../testing/builders';
 import { createAmountSchema } from '../../common/fieldSchemas';
 import { applyKey, type KeypadKey } from '../amountKeypad';
 
@@ -27,14 +28,21 @@ it('ignores the point for a currency without minor units', () => {
   expect(typeKeys('5000.', 0)).toBe('5000');
 });
 
+it('reads the keys 5.250 as 5.25 in a currency with three decimals', () => {
+  expect(createAmountSchema(US_REGION, 'KWD').parse(typeKeys('5.250'))).toBe(525);
+});
+
 it('produces text that parses to the displayed amount where the point groups digits', () => {
-  const schema = createAmountSchema({
-    countryCode: 'DE',
-    currency: 'EUR',
-    decimalSeparator: ',',
-    groupSeparator: '.',
-    uses24HourClock: true,
-  });
+  const schema = createAmountSchema(
+    {
+      countryCode: 'DE',
+      currency: 'EUR',
+      decimalSeparator: ',',
+      groupSeparator: '.',
+      uses24HourClock: true,
+    },
+    'EUR',
+  );
   const keySequences = fc.string({ unit: fc.constantFrom(...'0123456789..<'), maxLength: 12 });
 
   fc.assert(

@@ -1,7 +1,7 @@
 import { buildRecord, buildReminder, buildVehicle, TODAY, US_REGION } from '../../../../testing/builders';
 import { createFormatter } from '../../common/formatter';
 import { getInvoiceFields } from '../invoiceFields';
-import { alignWithStoredJobs, EMPTY_TYPED_JOB, setReminderSelected } from '../jobSelection';
+import { EMPTY_TYPED_JOB, setReminderSelected, sortByStoredOrder } from '../jobSelection';
 import { createRecordSchema, toRecordFields } from '../serviceRecordForm';
 
 const OIL = buildReminder({ id: 'oil' });
@@ -91,15 +91,41 @@ it('keeps the category of a stored renewal that has no cost and no reminder', ()
   );
 });
 
-it('keeps the titles and the order of stored jobs', () => {
-  const storedJobs = [
-    { title: 'Wax', reminderId: null },
-    { title: 'Oil 5W-30', reminderId: 'oil' },
-  ];
+it('rejects an ambiguous cost in the selected three-decimal currency', () => {
+  expect(parseFields({ cost: '5,250', currency: 'KWD' }).error.issues).toMatchObject([
+    { path: ['cost'], message: expect.stringContaining('Type 5,25,') },
+  ]);
+});
 
-  expect(alignWithStoredJobs([{ title: OIL.title, reminderId: 'oil' }, storedJobs[0]], storedJobs)).toEqual(
-    storedJobs,
-  );
+describe('stored jobs', () => {
+  const LINKED_JOB = { title: 'Oil 5W-30', reminderId: 'oil' };
+  const UNLINKED_JOB = { title: 'oil & filter', reminderId: null };
+
+  it('keep their titles', () => {
+    const jobs = [LINKED_JOB, UNLINKED_JOB];
+
+    expect(parseFields(buildFields({ jobs })).data.jobs).toMatchObject(jobs);
+  });
+
+  it('keep their titles when their reminder is selected', () => {
+    const fields = buildFields({ jobs: [UNLINKED_JOB] });
+
+    expect(parseFields({ ...fields, reminderIds: ['oil'] }).data.jobs).toMatchObject([
+      { title: 'oil & filter', reminderId: 'oil' },
+    ]);
+  });
+
+  it('keep their order', () => {
+    const storedJobs = [UNLINKED_JOB, LINKED_JOB];
+
+    expect(sortByStoredOrder([LINKED_JOB, UNLINKED_JOB], storedJobs)).toEqual(storedJobs);
+  });
+
+  it('cannot be renamed to a blank title', () => {
+    const { error } = parseFields({ reminderIds: ['oil'], linkedJobs: [{ ...LINKED_JOB, title: ' ' }] });
+
+    expect(error.issues).toMatchObject([{ path: ['linkedJobs', 0, 'title'] }]);
+  });
 });
 
 describe('a scanned invoice', () => {

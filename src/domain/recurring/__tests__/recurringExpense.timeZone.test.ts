@@ -89,6 +89,7 @@ describe('the form of a series that started on 31 January', () => {
     [{ nextDate: '2027-01-31' }, 'Choose a date after the last payment.'],
     [{ amount: '0' }, 'Enter an amount above 0.'],
     [{ amount: '10.5', currency: 'JPY' }, 'JPY has no decimals. Enter a whole amount.'],
+    [{ amount: '5,250', currency: 'KWD' }, expect.stringContaining('Type 5,25,')],
   ])('rejects %j', (changes, message) => {
     expect(parseFields(changes).error.issues).toMatchObject([{ message }]);
   });

@@ -12,6 +12,7 @@ import {
   readTable,
   seedExpense,
   seedRecord,
+  seedReminder,
   seedVehicle,
 } from '../../../../testing/seeds';
 
@@ -65,6 +66,19 @@ it('edits a record from its expense', async () => {
 
   await openTab('Maintenance');
   expect(screen.getByRole('button', { name: /^Brake pads, 99.00 EUR/ })).toBeOnTheScreen();
+});
+
+it('renames a job without unlinking it from its reminder', async () => {
+  const { id: reminderId } = await seedReminder(services, vehicle, { repeatMonths: 12 });
+  await seedRecord(services, vehicle, { title: 'Oil 5W-30', reminderId });
+  await openHistory();
+
+  await pressButton('Oil 5W-30');
+  await pressButton('Rename Oil 5W-30');
+  await fillField('Title', 'Oil 0W-20');
+  await pressButton('Save record');
+
+  expect(await readTable(services, 'serviceJobs')).toMatchObject([{ title: 'Oil 0W-20', reminderId }]);
 });
 
 it('deletes the expense with its record', async () => {

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CheckIndicator } from '../../../components/CheckRow';
+import { TextField } from '../../../components/form/TextField';
+import { IconButton } from '../../../components/IconButton';
 import { Tag, TagRow } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
 import { joinLabels } from '../../../domain/common/text';
@@ -38,6 +40,21 @@ export function ReminderJobRow({
   const unit = editor.vehicle.odometerUnit;
   const storedJob = editor.data.storedVisit?.jobs.find(({ reminderId }) => reminderId === reminder.id);
   const { title } = storedJob ?? reminder;
+  // The index in the form's `linkedJobs`, while the title field is visible.
+  const [renamedIndex, setRenamedIndex] = useState<number | null>(null);
+
+  function startRenaming(): void {
+    setRenamedIndex(
+      editor.form.getValues('linkedJobs').findIndex(({ reminderId }) => reminderId === reminder.id),
+    );
+  }
+
+  /** Discards an edited title, because an error in the hidden field would block saving. */
+  function toggleSelection(): void {
+    if (renamedIndex !== null) editor.form.resetField(`linkedJobs.${renamedIndex}.title`);
+    setRenamedIndex(null);
+    onPress();
+  }
 
   function describeRenewal(): CaptionParts {
     // The reminder stays due after a job, so the date of the last one guards against logging a renewal twice.
@@ -62,29 +79,55 @@ export function ReminderJobRow({
 
   const caption = isSelected ? describeJob() : describeStatus();
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isSelected}
-      accessibilityLabel={joinLabels([title, joinCaptionParts(caption), isSuggested && 'On the receipt'])}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <CheckIndicator role="checkbox" isChecked={isSelected} size={26} />
-      <View style={styles.body}>
-        <TagRow>
-          <AppText variant="strong" style={styles.title}>
-            {title}
-          </AppText>
-          {isSuggested && <Tag label="On the receipt" color="info" />}
-        </TagRow>
-        <JobCaption {...caption} color={isSelected ? 'success' : DUE_STATE_COLORS[state]} />
+    <View>
+      <View style={styles.header}>
+        <Touchable
+          role="checkbox"
+          aria-checked={isSelected}
+          accessibilityLabel={joinLabels([title, joinCaptionParts(caption), isSuggested && 'On the receipt'])}
+          onPress={toggleSelection}
+          style={styles.row}
+        >
+          <CheckIndicator role="checkbox" isChecked={isSelected} size={26} />
+          <View style={styles.body}>
+            <TagRow>
+              <AppText variant="strong" style={styles.title}>
+                {title}
+              </AppText>
+              {isSuggested && <Tag label="On the receipt" color="info" />}
+            </TagRow>
+            <JobCaption {...caption} color={isSelected ? 'success' : DUE_STATE_COLORS[state]} />
+          </View>
+        </Touchable>
+        {storedJob && isSelected && renamedIndex === null && (
+          <IconButton
+            icon="pen"
+            variant="plain"
+            accessibilityLabel={`Rename ${title}`}
+            onPress={startRenaming}
+          />
+        )}
       </View>
-    </Touchable>
+      {renamedIndex !== null && (
+        <View style={styles.titleField}>
+          <TextField
+            control={editor.form.control}
+            name={`linkedJobs.${renamedIndex}.title`}
+            label="Title"
+            hint="The reminder keeps its own title."
+            autoFocus
+          />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.tiny },
+  titleField: { paddingHorizontal: SPACING.large, paddingBottom: SPACING.medium },
   row: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.medium,

@@ -4,9 +4,9 @@ import type { Formatter } from '../../../domain/common/formatter';
 import { formatCount, formatList } from '../../../domain/common/text';
 import { EXPENSE_CATEGORY_LABELS, type ExpenseCategory } from '../../../domain/expenses/expense';
 import {
-  alignWithStoredJobs,
   listJobCategories,
   listSelectedJobs,
+  sortByStoredOrder,
   type JobSelection,
 } from '../../../domain/maintenance/jobSelection';
 import { listSelectedChoices, planJobs } from '../../../domain/maintenance/planJobs';
@@ -127,7 +127,7 @@ export function useRecordActions({
       ...details,
       ...check,
       category,
-      jobs: alignWithStoredJobs(plan.jobs, initialVisit.jobs),
+      jobs: sortByStoredOrder(plan.jobs, initialVisit.jobs),
     };
     await saveServiceRecord(services, visit, attachments, plan.newReminders);
     // `announceNewVisit` is not awaited, so that this form closes before a document's form opens.
