@@ -35,3 +35,15 @@ test('stale reading', async ({ page }) => {
   await tapButton(page, 'Oil and filter');
   await captureScreen(page, 'stale-reading-page');
 });
+
+test('reminders after a replaced odometer', async ({ page }) => {
+  await openApp(page, 'typical');
+  await tapButton(page, 'Odometer');
+  await addReading(page, '120');
+  await tapButton(page, 'Lower it');
+  await tapButton(page, 'Back');
+  await openTab(page, 'Maintenance');
+  await captureScreen(page, 'odometer-review-list');
+  await tapButton(page, 'Oil and filter');
+  await captureScreen(page, 'odometer-review-page');
+});

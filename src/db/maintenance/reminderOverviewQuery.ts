@@ -5,9 +5,9 @@ import type { ServiceVisit } from '../../domain/maintenance/serviceRecord';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { SqlReader } from '../database';
 import { findDocumentByReminder } from '../documents/documentRepository';
-import { findDistanceForecast, findLastReadingDate } from '../odometer/readingQueries';
+import { findLastReadingDate } from '../odometer/readingQueries';
 import { getVehicle } from '../vehicles/vehicleRepository';
-import { findReminder } from './reminderRepository';
+import { findReminder, getDueContext } from './reminderRepository';
 import { listReminderVisits } from './serviceRecordRepository';
 
 export interface ReminderOverview {
@@ -29,10 +29,9 @@ export async function findReminderOverview(
   const reminder = await findReminder(sql, reminderId);
   if (!reminder) return null;
   const vehicle = await getVehicle(sql, reminder.vehicleId ?? vehicleId);
-  const forecast = await findDistanceForecast(sql, vehicle, today);
   return {
     vehicle,
-    status: getDueStatus(reminder, { vehicle, today, forecast }),
+    status: getDueStatus(reminder, await getDueContext(sql, vehicle, today)),
     lastReadingDate: await findLastReadingDate(sql, vehicle.id),
     document: await findDocumentByReminder(sql, reminderId),
     visits: await listReminderVisits(sql, reminderId),

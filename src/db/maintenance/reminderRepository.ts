@@ -1,10 +1,16 @@
 import type { CalendarDate } from '../../domain/common/calendarDate';
-import { compareUrgency, getDueStatus, type DueStatus } from '../../domain/maintenance/dueStatus';
+import {
+  compareUrgency,
+  createDateOnlyContext,
+  getDueStatus,
+  type DueContext,
+  type DueStatus,
+} from '../../domain/maintenance/dueStatus';
 import type { Reminder } from '../../domain/maintenance/reminder';
 import type { VehicleDueStatuses } from '../../domain/notifications/notificationPlan';
 import { isUnarchived, type Vehicle } from '../../domain/vehicles/vehicle';
 import type { SqlReader, SqlWriter } from '../database';
-import { findDistanceForecast } from '../odometer/readingQueries';
+import { findDistanceForecast, findLastRestartDate } from '../odometer/readingQueries';
 import { selectRow, selectValue, upsertRow, type StoredRow } from '../rows';
 import { listVehicles } from '../vehicles/vehicleRepository';
 
@@ -26,6 +32,19 @@ export async function listReminders(sql: SqlReader, vehicleId: string): Promise<
   return rows.map(toReminder);
 }
 
+export async function getDueContext(
+  sql: SqlReader,
+  vehicle: Vehicle,
+  today: CalendarDate,
+): Promise<DueContext> {
+  return {
+    vehicle,
+    today,
+    forecast: await findDistanceForecast(sql, vehicle, today),
+    restartDate: await findLastRestartDate(sql, vehicle.id),
+  };
+}
+
 /** Returns the vehicle's reminders with their due states, the most urgent first and the done ones last. */
 export async function listDueStatuses(
   sql: SqlReader,
@@ -33,28 +52,34 @@ export async function listDueStatuses(
   today: CalendarDate,
 ): Promise<DueStatus[]> {
   const reminders = await listReminders(sql, vehicle.id);
-  const forecast = await findDistanceForecast(sql, vehicle, today);
-  return reminders
-    .map((reminder) => getDueStatus(reminder, { vehicle, today, forecast }))
-    .sort(compareUrgency);
+  const context = await getDueContext(sql, vehicle, today);
+  return reminders.map((reminder) => getDueStatus(reminder, context)).sort(compareUrgency);
 }
 
-/** Omits archived vehicles, whose reminders are stopped. */
+/** Groups the open reminders by vehicle. It omits archived vehicles, whose reminders are stopped. */
 export async function listDueStatusesByVehicle(
   sql: SqlReader,
   today: CalendarDate,
 ): Promise<VehicleDueStatuses[]> {
   const vehicles = (await listVehicles(sql)).filter(isUnarchived);
+  const reminders = await listOpenReminders(sql);
   return Promise.all(
-    vehicles.map(async (vehicle) => ({ vehicle, dueStatuses: await listDueStatuses(sql, vehicle, today) })),
+    [null, ...vehicles].map(async (vehicle) => {
+      const context = vehicle ? await getDueContext(sql, vehicle, today) : createDateOnlyContext(today);
+      const dueStatuses = reminders
+        .filter(({ vehicleId }) => vehicleId === (vehicle?.id ?? null))
+        .map((reminder) => getDueStatus(reminder, context))
+        .sort(compareUrgency);
+      return { vehicle, dueStatuses };
+    }),
   );
 }
 
 /** Returns the reminders of every vehicle that are not done. */
 export async function listOpenReminders(sql: SqlReader): Promise<Reminder[]> {
-  return (await sql.selectRows<StoredRow<Reminder>>('SELECT * FROM reminders WHERE NOT isDone')).map(
-    toReminder,
-  );
+  return (
+    await sql.selectRows<StoredRow<Reminder>>('SELECT * FROM reminders WHERE NOT isDone ORDER BY title, id')
+  ).map(toReminder);
 }
 
 export async function hasOpenReminder(sql: SqlReader): Promise<boolean> {

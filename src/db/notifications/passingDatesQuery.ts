@@ -10,6 +10,7 @@ export async function listPassingDates(
 ): Promise<PassingDates> {
   const passingDates: PassingDates = new Map();
   for (const { vehicle, dueStatuses } of vehicleStatuses) {
+    if (!vehicle) continue;
     for (const { reminder, remainingDistance } of dueStatuses) {
       if (reminder.isDone || reminder.dueOdometer === null || (remainingDistance ?? 0) >= 0) continue;
       passingDates.set(reminder.id, await findPassingDate(sql, vehicle.id, reminder.dueOdometer));

@@ -88,6 +88,12 @@ export function findLastReadingDate(sql: SqlReader, vehicleId: string): Promise<
   return selectValue(sql, `SELECT date ${FROM_FITTING_READINGS} ORDER BY date DESC LIMIT 1`, [vehicleId]);
 }
 
+export function findLastRestartDate(sql: SqlReader, vehicleId: string): Promise<CalendarDate | null> {
+  return selectValue(sql, "SELECT max(date) FROM odometerMarks WHERE vehicleId = ? AND mark = 'restart'", [
+    vehicleId,
+  ]);
+}
+
 /** Returns the fitting reading that is closest to `date`, if it is at most `maxDayCount` days from it. */
 export function findNearestOdometer(
   sql: SqlReader,

@@ -1,14 +1,12 @@
 import type { Formatter } from '../common/formatter';
 import { formatCount } from '../common/text';
 import type { DistanceUnit } from '../common/units';
-import type { DueStatus } from './dueStatus';
+import { DEFAULT_INTERVAL, type DueStatus } from './dueStatus';
 import type { ReminderDetails } from './reminder';
 
 const AVERAGE_DAYS_PER_MONTH = 30.4375;
 const MAX_DAYS_SHOWN_AS_DAYS = 60;
 const MAX_MONTHS_SHOWN_AS_MONTHS = 24;
-/** The scale of the progress bar for a reminder that does not repeat. */
-const DEFAULT_INTERVAL = { months: 12, distance: 10_000 };
 
 /** The time or distance until a limit, split for a gauge: `400` and `km left`. */
 export interface Remainder {

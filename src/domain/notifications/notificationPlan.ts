@@ -20,29 +20,9 @@ export interface ReminderNotification {
 }
 
 export interface VehicleDueStatuses {
-  vehicle: Vehicle;
-  /** Includes the reminders that belong to all vehicles. */
+  /** Null for the reminders that belong to all vehicles. */
+  vehicle: Vehicle | null;
   dueStatuses: DueStatus[];
-}
-
-/** The open reminders of one vehicle or, with a null `nickname`, those that belong to all vehicles. */
-interface ReminderGroup {
-  nickname: string | null;
-  statuses: DueStatus[];
-}
-
-function selectOpenStatuses(statuses: DueStatus[], vehicleId: string | null): DueStatus[] {
-  return statuses.filter(({ reminder }) => !reminder.isDone && reminder.vehicleId === vehicleId);
-}
-
-function groupOpenReminders(vehicleStatuses: VehicleDueStatuses[]): ReminderGroup[] {
-  return [
-    { nickname: null, statuses: selectOpenStatuses(vehicleStatuses[0]?.dueStatuses ?? [], null) },
-    ...vehicleStatuses.map(({ vehicle, dueStatuses }) => ({
-      nickname: vehicle.nickname,
-      statuses: selectOpenStatuses(dueStatuses, vehicle.id),
-    })),
-  ];
 }
 
 function createNotification(
@@ -65,12 +45,13 @@ export function planNotifications(
   now: Date,
 ): ReminderNotification[] {
   const today = toCalendarDate(now);
-  return groupOpenReminders(vehicleStatuses)
-    .flatMap(({ nickname, statuses }) =>
-      [...statuses.flatMap(listDueNotifications), ...listFollowUps(statuses, passingDates, today)].map(
-        (content) => createNotification(content, nickname),
-      ),
-    )
+  return vehicleStatuses
+    .flatMap(({ vehicle, dueStatuses }) => {
+      const statuses = dueStatuses.filter(({ reminder }) => !reminder.isDone);
+      return [...statuses.flatMap(listDueNotifications), ...listFollowUps(statuses, passingDates, today)].map(
+        (content) => createNotification(content, vehicle?.nickname ?? null),
+      );
+    })
     .filter(({ triggerTime }) => triggerTime > now.getTime())
     .sort((first, second) => first.triggerTime - second.triggerTime)
     .slice(0, MAX_SCHEDULED_NOTIFICATIONS);

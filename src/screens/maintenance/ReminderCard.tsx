@@ -20,6 +20,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useAppNavigation } from '../../navigation/routes';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
+import { OdometerReviewBanner } from './OdometerReviewBanner';
 import { DUE_STATE_COLORS, getMaintenanceIcon } from './reminderAppearance';
 import { useReopenReminder } from './useReopenReminder';
 
@@ -76,8 +77,12 @@ export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: Du
         )}
       </View>
       {!reminder.isDone && (
-        <View style={styles.progress}>
-          <ProgressBar fraction={getElapsedFraction(status)} color={color} />
+        <View style={styles.footer}>
+          {status.needsOdometerReview ? (
+            <OdometerReviewBanner {...routeParams} />
+          ) : (
+            <ProgressBar fraction={getElapsedFraction(status)} color={color} />
+          )}
         </View>
       )}
     </Card>
@@ -87,5 +92,5 @@ export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: Du
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
   body: { flex: 1 },
-  progress: { marginTop: SPACING.medium },
+  footer: { marginTop: SPACING.medium },
 });

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { findDocumentByReminder } from '../../db/documents/documentRepository';
 import { findReminder } from '../../db/maintenance/reminderRepository';
 import { findActiveVehicle } from '../../domain/vehicles/vehicle';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -14,13 +15,19 @@ export function useNotificationTaps(): void {
   const { runAction } = useFeedback();
 
   useEffect(() => {
+    async function openReminderDocument(reminderId: string): Promise<void> {
+      const document = await database.read((sql) => findDocumentByReminder(sql, reminderId));
+      if (document) navigation.navigate('DocumentViewer', { documentId: document.id });
+    }
+
     async function openTappedReminder(reminderId: string): Promise<void> {
       const reminder = await database.read((sql) => findReminder(sql, reminderId));
       // A delivered notification can outlive its reminder.
       if (!reminder) return;
       const { vehicles, settings } = appStore.getState();
       const vehicleId = reminder.vehicleId ?? findActiveVehicle(vehicles, settings.activeVehicleId)?.id;
-      if (!vehicleId) return;
+      // The reminder page needs a vehicle.
+      if (!vehicleId) return openReminderDocument(reminderId);
       await saveSettings(services, { activeVehicleId: vehicleId });
       // A screen above the tabs may hold unsaved input, so it stays in the stack.
       if (navigation.isFocused())

@@ -73,3 +73,20 @@ it('sorts a distance reminder by its estimated date', () => {
 
   expect(sortTitles(reminders, { forecast: FORECAST })).toEqual(['February', 'March', 'April']);
 });
+
+it.each([
+  ['more than one interval away after a restart', true, { dueOdometer: 5_101 }, '2027-01-05'],
+  ['one interval away after a restart', false, { dueOdometer: 5_100 }, '2027-01-05'],
+  ['far away without a repeat', true, { dueOdometer: 45_000, repeatDistance: null }, '2027-01-05'],
+  ['far away without a restart', false, { dueOdometer: 45_000 }, null],
+  ['entered after the restart', false, { dueOdometer: 45_000, dueEntryDate: '2027-01-06' }, '2027-01-05'],
+])('a due odometer that is %s needs a review: %s', (_description, expected, reminder, restartDate) => {
+  const context = { vehicle: buildVehicle({ odometer: 100 }), today: TODAY, forecast: null, restartDate };
+
+  const status = getDueStatus(
+    buildReminder({ repeatDistance: 5_000, dueEntryDate: '2026-06-01', ...reminder }),
+    context,
+  );
+
+  expect(status.needsOdometerReview).toBe(expected);
+});

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, launchApp, pressButton } from '../../../../testing/appDriver';
+import { fillField, launchApp, openTab, pressButton } from '../../../../testing/appDriver';
 import { seedDocument } from '../../../../testing/documentSeeds';
 import {
   createTestServices,
@@ -9,6 +9,7 @@ import {
   seedVehicle,
 } from '../../../../testing/seeds';
 import { toCalendarDate } from '../../../domain/common/calendarDate';
+import { saveOdometerReading } from '../../../services/odometer/odometerService';
 
 let services;
 let vehicle;
@@ -128,4 +129,30 @@ it('moves the next notification with Remind me later', async () => {
   await pressButton('In a week');
 
   expect((await listNotificationDates())[0]).toBe('2027-01-15');
+});
+
+describe('a distance reminder after an odometer restart', () => {
+  beforeEach(async () => {
+    await seedReminder(services, vehicle, { dueDate: null, dueOdometer: 45_000, repeatDistance: 10_000 });
+    services.clock.advanceDays(1);
+    await saveOdometerReading(services, vehicle.id, 120, true);
+  });
+
+  it('asks for a review on its page', async () => {
+    await openReminder();
+
+    expect(screen.getByText('Check the due reading')).toBeOnTheScreen();
+  });
+
+  it('is corrected from its card', async () => {
+    await launchApp(services);
+    await openTab('Maintenance');
+
+    await pressButton('Edit');
+    await fillField('Due odometer', '1120');
+    await pressButton('Save reminder');
+
+    expect(screen.getByText('1,000 km left')).toBeOnTheScreen();
+    expect(screen.queryByText('Check the due reading')).toBeNull();
+  });
 });

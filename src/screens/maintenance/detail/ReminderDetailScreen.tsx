@@ -7,6 +7,7 @@ import { useQuery } from '../../../hooks/useQuery';
 import type { ScreenProps } from '../../../navigation/routes';
 import { QueryView } from '../../common/QueryView';
 import { StackHeader } from '../../common/StackHeader';
+import { OdometerReviewBanner } from '../OdometerReviewBanner';
 import { EarlierJobs } from './EarlierJobs';
 import { ReminderActions } from './ReminderActions';
 import { ReminderFacts } from './ReminderFacts';
@@ -51,6 +52,9 @@ export function ReminderDetailScreen({ navigation, route }: ScreenProps<'Reminde
           data && (
             <>
               <ReminderGauge {...data} />
+              {data.status.needsOdometerReview && (
+                <OdometerReviewBanner vehicleId={data.vehicle.id} reminderId={reminderId} />
+              )}
               <ReminderFacts {...data} />
               <EarlierJobs visits={data.visits} />
             </>

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, openTab, pressButton, pressControl, runInApp } from '../../../../testing/appDriver';
+import { seedDocument } from '../../../../testing/documentSeeds';
 import { createTestServices, seedReminder, seedVehicle } from '../../../../testing/seeds';
+import { archiveVehicle } from '../../../services/vehicles/vehicleService';
 
 let services;
 let scheduler;
@@ -111,6 +113,16 @@ it('opens a reminder of all vehicles from its notification', async () => {
   await launchApp(services);
 
   await runInApp(() => scheduler.emitTap(reminder.id));
+
+  expect(screen.getByRole('heading', { name: 'My license' })).toBeOnTheScreen();
+});
+
+it('opens the document of a reminder of all vehicles when the only vehicle is archived', async () => {
+  const { reminderId } = await seedDocument(services, vehicle, { title: 'My license', vehicleId: null });
+  await archiveVehicle(services, vehicle.id);
+  await launchApp(services);
+
+  await runInApp(() => scheduler.emitTap(reminderId));
 
   expect(screen.getByRole('heading', { name: 'My license' })).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import {
 import { toCalendarDate } from '../../../domain/common/calendarDate';
 import { snoozeReminder } from '../../maintenance/reminderService';
 import { saveOdometerReading } from '../../odometer/odometerService';
+import { archiveVehicle, deleteVehicle } from '../../vehicles/vehicleService';
 import { reconcileNotifications } from '../reconcileNotifications';
 
 let services;
@@ -95,6 +96,17 @@ it('notifies once for a reminder of all vehicles', async () => {
     ['2027-01-17', 'License', '7 days overdue.'],
     ['2027-02-09', 'License', '30 days overdue.'],
   ]);
+});
+
+it.each([
+  ['archived', archiveVehicle],
+  ['deleted', deleteVehicle],
+])('notifies for a reminder of all vehicles after the only vehicle is %s', async (_state, removeVehicle) => {
+  await seedReminder(services, vehicle, { title: 'License', vehicleId: null, dueDate: '2027-01-10' });
+
+  await removeVehicle(services, vehicle.id);
+
+  expect(await listSchedule(1)).toEqual([['2027-01-10', 'License', 'Due today.']]);
 });
 
 it('delivers a follow-up whose alarm was lost exactly once', async () => {
