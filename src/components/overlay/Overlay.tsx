@@ -58,6 +58,8 @@ interface OverlayProps {
 export function Overlay({ accessibilityLabel, onClose, children }: OverlayProps): ReactNode {
   const overlayId = useId();
   const setOverlayIds = use(SetOverlayIdsContext);
+  // Each of two modal siblings would hide the other from VoiceOver.
+  const isCovered = (use(TopOverlayIdContext) ?? overlayId) !== overlayId;
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -72,7 +74,8 @@ export function Overlay({ accessibilityLabel, onClose, children }: OverlayProps)
       <Animated.View
         key={overlayId}
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
         aria-label={accessibilityLabel}
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(FADE_DURATION_MS)}
