@@ -34,13 +34,17 @@ async function createRuntime(services: Services): Promise<Runtime> {
   const soundStore = createSoundStore(services);
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function updateSchedules(): void {
+    notificationStore.getState().synchronizeNotifications().catch(system.logError);
+    clearTimeout(midnightTimer);
+    midnightTimer = setTimeout(refreshStores, getMillisecondsUntilMidnight(clock.getNow()));
+  }
+
   function refreshStores(): void {
     // A write can also make an occurrence due, as a restore or a changed schedule does.
     addDueOccurrences(services).catch(system.logError);
     reloadAppStore(appStore, services).catch(system.logError);
-    notificationStore.getState().synchronizeNotifications().catch(system.logError);
-    clearTimeout(midnightTimer);
-    midnightTimer = setTimeout(refreshStores, getMillisecondsUntilMidnight(clock.getNow()));
+    updateSchedules();
   }
 
   const unsubscribeFunctions = [
@@ -48,7 +52,7 @@ async function createRuntime(services: Services): Promise<Runtime> {
     system.subscribeToForeground(refreshStores),
     watchAudioRoute(soundStore, services),
   ];
-  refreshStores();
+  updateSchedules();
 
   function stopRuntime(): Promise<void> {
     clearTimeout(midnightTimer);

@@ -54,11 +54,10 @@ export async function trackDeletedPaths<Result>(
   operation: (sql: SqlWriter) => Promise<Result>,
 ): Promise<{ result: Result; deletedPaths: string[] }> {
   // One JSON value avoids converting thousands of rows to objects on each write.
-  const previousPathsJson = await selectValue<string>(
-    sql,
-    'SELECT json_group_array(filePath) FROM attachments',
-  );
+  const selectPathsJson = 'SELECT json_group_array(filePath) FROM attachments';
+  const previousPathsJson = await selectValue<string>(sql, selectPathsJson);
   const result = await operation(sql);
+  if ((await selectValue(sql, selectPathsJson)) === previousPathsJson) return { result, deletedPaths: [] };
   const rows = await sql.selectRows<{ value: string }>(
     'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT filePath FROM attachments)',
     [previousPathsJson],

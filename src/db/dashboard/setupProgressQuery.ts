@@ -12,6 +12,7 @@ export async function findSetupProgress(
 ): Promise<SetupProgress | null> {
   if (setupDismissedAt !== null) return null;
   // The table soundSettings has no row until the owner changes a sound setting.
+  // The unary plus makes the planner use the index of imported expenses.
   const flags = await selectRow<SetupFlags>(
     sql,
     `SELECT
@@ -20,7 +21,7 @@ export async function findSetupProgress(
        EXISTS (SELECT 1 FROM documents WHERE (vehicleId = ?1 OR vehicleId IS NULL) AND type = 'insurance') AS insuranceCard,
        EXISTS (SELECT 1 FROM soundSettings) OR EXISTS (SELECT 1 FROM vehicleSounds WHERE vehicleId = ?1) AS sound,
        EXISTS (SELECT 1 FROM reminders WHERE vehicleId = ?1 OR vehicleId IS NULL) AS hasReminder,
-       EXISTS (SELECT 1 FROM expenses WHERE vehicleId = ?1 AND importBatchId IS NOT NULL) AS hasImportedHistory`,
+       EXISTS (SELECT 1 FROM expenses WHERE +vehicleId = ?1 AND importBatchId IS NOT NULL) AS hasImportedHistory`,
     [id],
   );
   return (

@@ -43,8 +43,8 @@ export async function listFills(
   vehicle: Pick<Vehicle, 'id'>,
   range: DateRange,
 ): Promise<Fill[]> {
-  const startDate = (await findIntervalStartDate(sql, vehicle.id, range)) ?? range.startDate;
-  return listFillsInRange(sql, vehicle.id, { ...range, startDate });
+  const startDate = range.startDate > MIN_DATE ? await findIntervalStartDate(sql, vehicle.id, range) : null;
+  return listFillsInRange(sql, vehicle.id, startDate ? { ...range, startDate } : range);
 }
 
 export async function findFuelReport(

@@ -40,11 +40,20 @@ export async function listFillsInRange(sql: SqlReader, vehicleId: string, range:
      FROM expenses WHERE vehicleId = ?1 AND ${IS_FUEL_FILL} AND date BETWEEN ?2 AND ?3 ORDER BY date, rowid`,
     [vehicleId, range.startDate, range.endDate],
   );
+  // Spreading each of thousands of rows would take longer than the calculations that use them.
   return rows.map((row) => ({
-    ...row,
+    id: row.id,
+    date: row.date,
+    createdAt: row.createdAt,
+    odometer: row.odometer,
+    restartCount: countRestarts(restarts, row),
+    energyType: row.energyType,
+    quantity: row.quantity,
+    tripDistance: row.tripDistance,
     isFullTank: Boolean(row.isFullTank),
     hasMissedFill: Boolean(row.hasMissedFill),
-    restartCount: countRestarts(restarts, row),
+    amountHundredths: row.amountHundredths,
+    currency: row.currency,
   }));
 }
 
@@ -57,9 +66,9 @@ export async function listWaypoints(
 ): Promise<Waypoint[]> {
   const restarts = await listRestarts(sql, vehicleId);
   const readings = await sql.selectRows<Omit<Waypoint, 'restartCount'>>(
-    `SELECT id, date, createdAt, odometer FROM odometerHistory AS reading
-     WHERE vehicleId = ? AND date BETWEEN ? AND ? AND mark IS NOT 'mistyped'
-       AND NOT EXISTS (SELECT 1 FROM expenses WHERE id = reading.id AND ${IS_FUEL_FILL})`,
+    `SELECT id, date, createdAt, odometer FROM odometerHistory
+     WHERE vehicleId = ? AND date BETWEEN ? AND ? AND (energyType IS NULL OR energyType IN (${ADDITIVE_LIST}))
+       AND mark IS NOT 'mistyped'`,
     [vehicleId, range.startDate, range.endDate],
   );
   return mergeWaypoints(

@@ -128,15 +128,18 @@ export async function findPassingDate(
   );
 }
 
-/** Returns at most `rowLimit` fitting readings, the latest day first. */
+/** Returns at most `rowLimit` fitting readings of at most `dateLimit` different dates, the latest date first. */
 export async function listLatestFittingReadings(
   sql: SqlReader,
   vehicleId: string,
   rowLimit: number,
+  dateLimit = rowLimit,
 ): Promise<HistoryReading[]> {
   const rows = await sql.selectRows<StoredRow<HistoryReading>>(
-    `SELECT ${READING_COLUMNS} ${FROM_FITTING_READINGS} ORDER BY date DESC LIMIT ?`,
-    [vehicleId, rowLimit],
+    `WITH latest AS (SELECT ${READING_COLUMNS} ${FROM_FITTING_READINGS} ORDER BY date DESC LIMIT ?)
+     SELECT * FROM latest WHERE date IN (SELECT DISTINCT date FROM latest ORDER BY date DESC LIMIT ?)
+     ORDER BY date DESC`,
+    [vehicleId, rowLimit, dateLimit],
   );
   return rows.map(toReading);
 }
@@ -147,7 +150,12 @@ export async function findDistanceForecast(
   vehicle: Vehicle,
   today: CalendarDate,
 ): Promise<DistanceForecast | null> {
-  const readings = await listLatestFittingReadings(sql, vehicle.id, MAX_FORECAST_ROW_COUNT);
+  const readings = await listLatestFittingReadings(
+    sql,
+    vehicle.id,
+    MAX_FORECAST_ROW_COUNT,
+    FORECAST_READING_COUNT,
+  );
   const { fittingReadings, marks } = fitReadings(readings, vehicle.odometerUnit, today);
   const restartIndex = fittingReadings.findLastIndex(({ id }) => marks.has(id));
   const lastReadingsByDate = new Map(

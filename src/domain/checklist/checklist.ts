@@ -1,6 +1,4 @@
-import { z } from 'zod';
 import type { Timestamp } from '../common/calendarDate';
-import { createNameSchema } from '../common/fieldSchemas';
 
 export interface ChecklistItem {
   id: string;
@@ -32,8 +30,6 @@ export interface ChecklistRunSummary extends ChecklistProgress {
   finishedAt: Timestamp;
   vehicleNickname: string | null;
 }
-
-export const checklistItemSchema = z.object({ label: createNameSchema('Enter what to check.') });
 
 export const SUGGESTED_LABELS = [
   'Tires look inflated',

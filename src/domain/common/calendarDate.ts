@@ -39,8 +39,16 @@ export function getMonthStart(date: CalendarDate): CalendarDate {
   return `${toCalendarMonth(date)}-01`;
 }
 
-export function getMonthEnd(date: CalendarDate): CalendarDate {
-  return dayjs(date).endOf('month').format(DATE_FORMAT);
+/** `Date` parses a `CalendarDate` as UTC, so printing it as UTC keeps the device's time zone out of date arithmetic. */
+function toUtcDate(time: number): CalendarDate {
+  return new Date(time).toISOString().slice(0, 10);
+}
+
+/** Returns the last day of the month that is `monthOffset` months after that of `date`. */
+export function getMonthEnd(date: CalendarDate, monthOffset = 0): CalendarDate {
+  const instant = new Date(date);
+  // Day 0 of a month is the last day of the previous one.
+  return toUtcDate(instant.setUTCMonth(instant.getUTCMonth() + monthOffset + 1, 0));
 }
 
 /** Returns every month that overlaps `range`, in chronological order. */
@@ -57,13 +65,13 @@ export function getYear(date: CalendarDate): number {
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  // Parsing and printing both use UTC, so the device's time zone cannot affect the result.
-  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return toUtcDate(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY);
 }
 
 /** Clamps the result to the last day of a shorter month. */
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return dayjs(date).add(monthCount, 'month').format(DATE_FORMAT);
+  const monthEnd = getMonthEnd(date, monthCount);
+  return getEarlierDate(`${toCalendarMonth(monthEnd)}-${date.slice(8)}`, monthEnd);
 }
 
 /** Returns the first date later than `afterDate` that is one or more intervals after `date`. */

@@ -1,4 +1,4 @@
-import type { DateRange } from '../common/calendarDate';
+import { compareByDate, type DateRange } from '../common/calendarDate';
 import type { CurrencyCode } from '../common/money';
 import { isFill, listFuels, sortWaypoints, type Fill, type Waypoint } from './fill';
 import { findKnownTotal, listSegmentFills, listSegments, trimSegments } from './segments';
@@ -31,6 +31,7 @@ function omitReadingsWithinTrips(sortedWaypoints: Waypoint[]): Waypoint[] {
 export function mergeWaypoints(fills: Fill[], readings: Waypoint[]): Waypoint[] {
   const waypoints = [...fills, ...readings].sort(
     (first, second) =>
+      compareByDate(first, second) ||
       Number(first.createdAt > second.createdAt) - Number(first.createdAt < second.createdAt),
   );
   return omitReadingsWithinTrips(sortWaypoints(waypoints));

@@ -30,7 +30,7 @@ export function listSegments(sortedWaypoints: Waypoint[]): Segment[] {
   let pendingFills: Fill[] = [];
 
   function addSegment(date: CalendarDate, distance: number | null, endFills: Fill[]): void {
-    const fills = [...pendingFills, ...endFills];
+    const fills = pendingFills.concat(endFills);
     pendingFills = [];
     const previousSegment = segments.at(-1);
     if (previousSegment && distance === 0) {
@@ -84,7 +84,10 @@ export function trimSegments(segments: Segment[]): Segment[] {
 }
 
 export function listSegmentFills(segments: Segment[]): Fill[] {
-  return segments.flatMap(({ fills }) => fills);
+  // This runs once for each tank, and `flatMap` is several times slower than the loop.
+  const allFills: Fill[] = [];
+  for (const { fills } of segments) for (const fill of fills) allFills.push(fill);
+  return allFills;
 }
 
 /** Sums `getValue` over the fills of `energyType`. Returns null after a missed fill, or if a distance or value is unknown. */

@@ -1,4 +1,4 @@
-import { toCalendarDate, toLocalInstant } from '../common/calendarDate';
+import { addDays, compareByDate, toCalendarDate, toLocalInstant } from '../common/calendarDate';
 import { joinDetails } from '../common/text';
 import type { DueStatus } from '../maintenance/dueStatus';
 import type { Vehicle } from '../vehicles/vehicle';
@@ -19,40 +19,48 @@ export interface ReminderNotification {
   body: string;
 }
 
+export interface NotificationPlan {
+  /** The earliest notifications that are still ahead, in chronological order. */
+  upcoming: ReminderNotification[];
+  /** Today's notifications whose trigger time has passed. */
+  elapsedToday: ReminderNotification[];
+}
+
 export interface VehicleDueStatuses {
   /** Null for the reminders that belong to all vehicles. */
   vehicle: Vehicle | null;
   dueStatuses: DueStatus[];
 }
 
-function createNotification(
-  { kind, reminderId, date, title, body }: NotificationContent,
-  nickname: string | null,
-): ReminderNotification {
+function createNotification({ kind, reminderId, date, title, body, vehicle }: NotificationContent & Pick<VehicleDueStatuses, 'vehicle'>): ReminderNotification {
   return {
     id: `${reminderId}:${date}:${kind}`,
     reminderId,
     triggerTime: toLocalInstant(date, NOTIFICATION_HOUR).getTime(),
-    title: joinDetails([title, nickname]),
+    title: joinDetails([title, vehicle?.nickname]),
     body,
   };
 }
 
-/** Returns the earliest notifications after `now`, in chronological order. */
 export function planNotifications(
   vehicleStatuses: VehicleDueStatuses[],
   passingDates: PassingDates,
   now: Date,
-): ReminderNotification[] {
+): NotificationPlan {
   const today = toCalendarDate(now);
-  return vehicleStatuses
-    .flatMap(({ vehicle, dueStatuses }) => {
-      const statuses = dueStatuses.filter(({ reminder }) => !reminder.isDone);
-      return [...statuses.flatMap(listDueNotifications), ...listFollowUps(statuses, passingDates, today)].map(
-        (content) => createNotification(content, vehicle?.nickname ?? null),
-      );
-    })
-    .filter(({ triggerTime }) => triggerTime > now.getTime())
-    .sort((first, second) => first.triggerTime - second.triggerTime)
-    .slice(0, MAX_SCHEDULED_NOTIFICATIONS);
+  const nextDate = toLocalInstant(today, NOTIFICATION_HOUR) > now ? today : addDays(today, 1);
+  const contents = vehicleStatuses.flatMap(({ vehicle, dueStatuses }) => {
+    const statuses = dueStatuses.filter(({ reminder }) => !reminder.isDone);
+    return [...statuses.flatMap(listDueNotifications), ...listFollowUps(statuses, passingDates, today)].map(
+      (content) => ({ ...content, vehicle }),
+    );
+  });
+  return {
+    upcoming: contents
+      .filter(({ date }) => date >= nextDate)
+      .sort(compareByDate)
+      .slice(0, MAX_SCHEDULED_NOTIFICATIONS)
+      .map(createNotification),
+    elapsedToday: contents.filter(({ date }) => date >= today && date < nextDate).map(createNotification),
+  };
 }

@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import type { ChatClient } from '../chatClient';
 import type { System } from '../system';
 import { createHttpChatClient } from './httpChatClient';
 
-const httpsUrlSchema = z.url({ protocol: /^https$/ });
+// A zod schema would load that library at every launch.
+const HTTPS_URL_PATTERN = /^https:\/\/[^\s/]\S*$/i;
 
 /** Returns the client for the server that the build names, or null when chat is unavailable. */
 export function createDeviceChatClient(system: System): ChatClient | null {
@@ -12,7 +12,7 @@ export function createDeviceChatClient(system: System): ChatClient | null {
   const providerName = process.env.EXPO_PUBLIC_CHAT_PROVIDER_NAME?.trim();
   if (!serverUrl) return null;
 
-  if (!httpsUrlSchema.safeParse(serverUrl).success) {
+  if (!HTTPS_URL_PATTERN.test(serverUrl)) {
     system.logError(new Error(`EXPO_PUBLIC_CHAT_SERVER_URL must be an https URL, received ${serverUrl}`));
     return null;
   }

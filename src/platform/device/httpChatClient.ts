@@ -19,8 +19,6 @@ const FAILURE_REASONS: Partial<Record<ChatErrorCode, ChatFailureReason>> = {
   model_timeout: 'timeout',
 };
 
-const replySchema = chatResponseSchema.transform(({ text }) => ({ status: 'replied' as const, text }));
-
 async function parseResponse<Result>(
   response: Response,
   resultSchema: z.ZodType<Result>,
@@ -66,7 +64,10 @@ export function createHttpChatClient(serverUrl: string, providerName: string): C
   const baseUrl = serverUrl.replace(/\/+$/, '');
   return {
     providerName,
-    sendRequest: (request, signal) => postJson(`${baseUrl}/chat`, request, replySchema, signal),
+    sendRequest: (request, signal) => {
+      const replySchema = chatResponseSchema.transform(({ text }) => ({ status: 'replied' as const, text }));
+      return postJson(`${baseUrl}/chat`, request, replySchema, signal);
+    },
     sendReport: (report, signal) => postJson(`${baseUrl}/reports`, report, reportResponseSchema, signal),
   };
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { TextField } from '../../components/form/TextField';
 import { listChecklistItems } from '../../db/checklist/checklistRepository';
-import { checklistItemSchema, type ChecklistItem } from '../../domain/checklist/checklist';
+import type { ChecklistItem } from '../../domain/checklist/checklist';
+import { checklistItemSchema } from '../../domain/checklist/checklistItemForm';
 import { MAX_NAME_LENGTH } from '../../domain/common/fieldSchemas';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Option } from '../../components/option';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import type { ExpenseFilter } from '../../db/expenses/expenseQueries';
 import { useActiveVehicle } from '../../hooks/useAppState';
 import type { ExpensesSegment, TabParams } from '../../navigation/routes';
 import { NoVehicleState } from '../common/NoVehicleState';
@@ -23,6 +24,10 @@ export function ExpensesScreen({
   } = route.params ?? {};
   const activeVehicle = useActiveVehicle();
   const vehicle = showsAllVehicles ? null : activeVehicle;
+
+  function changeFilter(changes: ExpenseFilter): void {
+    navigation.setParams(changes);
+  }
 
   const tabHeader = (
     <TabHeader
@@ -67,7 +72,7 @@ export function ExpensesScreen({
           vehicle={vehicle}
           category={category}
           searchText={searchText}
-          onFilterChange={(changes) => navigation.setParams(changes)}
+          onFilterChange={changeFilter}
         />
       ) : (
         <ExpenseReports

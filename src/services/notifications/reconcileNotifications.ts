@@ -1,15 +1,13 @@
 import { listDueStatusesByVehicle } from '../../db/maintenance/reminderRepository';
 import { listPassingDates } from '../../db/notifications/passingDatesQuery';
 import { getSettings } from '../../db/settings/settingsRepository';
-import { toCalendarDate, toLocalInstant } from '../../domain/common/calendarDate';
-import { planNotifications, type ReminderNotification } from '../../domain/notifications/notificationPlan';
+import { toCalendarDate } from '../../domain/common/calendarDate';
+import {
+  planNotifications,
+  type NotificationPlan,
+  type ReminderNotification,
+} from '../../domain/notifications/notificationPlan';
 import type { Services } from '../services';
-
-interface ExpectedNotifications {
-  upcoming: ReminderNotification[];
-  /** Today's notifications whose trigger time has passed. */
-  elapsedToday: ReminderNotification[];
-}
 
 interface ReconcileOptions {
   /** Also schedules the listed notifications again. Android lists alarms lost to a force-stop or a restore. */
@@ -32,7 +30,7 @@ async function listExpectedNotifications({
   clock,
   database,
   notificationScheduler,
-}: Services): Promise<ExpectedNotifications> {
+}: Services): Promise<NotificationPlan> {
   const { areNotificationsEnabled } = await database.read(getSettings);
   if (!areNotificationsEnabled || (await notificationScheduler.getPermission()) !== 'granted') {
     return { upcoming: [], elapsedToday: [] };
@@ -41,14 +39,7 @@ async function listExpectedNotifications({
   const today = toCalendarDate(now);
   const dueStatuses = await database.read((sql) => listDueStatusesByVehicle(sql, today));
   const passingDates = await database.read((sql) => listPassingDates(sql, dueStatuses));
-  const planAfter = (instant: Date): ReminderNotification[] =>
-    planNotifications(dueStatuses, passingDates, instant);
-  return {
-    upcoming: planAfter(now),
-    elapsedToday: planAfter(toLocalInstant(today, 0)).filter(
-      ({ triggerTime }) => triggerTime <= now.getTime(),
-    ),
-  };
+  return planNotifications(dueStatuses, passingDates, now);
 }
 
 /** Makes the scheduled notifications match the reminders. It is idempotent; calls must not overlap. */

@@ -11,7 +11,11 @@ function planReminders(reminders, { forecast = null, hour = 12 } = {}) {
   const dueStatuses = reminders.map((reminder) =>
     getDueStatus(buildReminder(reminder), { vehicle, today: TODAY, forecast }),
   );
-  const notifications = planNotifications([{ vehicle, dueStatuses }], new Map(), new Date(2027, 0, 8, hour));
+  const { upcoming: notifications } = planNotifications(
+    [{ vehicle, dueStatuses }],
+    new Map(),
+    new Date(2027, 0, 8, hour),
+  );
   return notifications.filter(({ id }) => !id.endsWith(':followUp'));
 }
 
