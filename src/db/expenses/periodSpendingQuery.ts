@@ -4,7 +4,6 @@ import { findPreviousRange, getPeriodRange, type ReportPeriod } from '../../doma
 import type { MonthTotal } from '../../domain/expenses/spendingSummary';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import type { SqlReader } from '../database';
-import { findCostPerDistance } from '../fuel/costQueries';
 import { selectValue } from '../rows';
 import { hasExpenses, listMonthTotals } from './expenseQueries';
 
@@ -15,8 +14,6 @@ export interface PeriodSpending {
   firstEntryDate: CalendarDate;
   /** Null when the history does not cover the previous period. */
   previous: { range: DateRange; totals: Money[] } | null;
-  /** In major units of the vehicle's currency. */
-  costPerDistance: number | null;
 }
 
 /** Returns the date of the earliest expense, service record or reading of the vehicle, or of any vehicle. */
@@ -50,6 +47,5 @@ export async function findPeriodSpending(
     previous: isComparable
       ? { range: previousRange, totals: await listMonthTotals(sql, { vehicleId }, previousRange) }
       : null,
-    costPerDistance: vehicle && (await findCostPerDistance(sql, vehicle, range)),
   };
 }

@@ -31,6 +31,8 @@ export interface VehicleFigures {
   fuelReport: FuelReport | null;
   /** Null when the vehicle has no expense. */
   spending: PeriodSpending | null;
+  /** In major units of the vehicle's currency. */
+  costPerDistance: number | null;
 }
 
 export interface HistoryOverview extends VehicleRowCounts {
@@ -76,6 +78,7 @@ async function getVehicleFigures(
     odometerTrend: await listMonthlyReadings(sql, vehicle.id, range),
     fuelReport: typeof fuelReport === 'object' ? fuelReport : null,
     spending: await findPeriodSpending(sql, vehicle, 'twelveMonths', endDate),
+    costPerDistance: await findCostPerDistance(sql, vehicle, range),
   };
 }
 

@@ -1,6 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Figure } from '../../components/Figure';
@@ -9,7 +8,6 @@ import { createOptions } from '../../components/option';
 import { SectionHeader } from '../../components/SectionHeader';
 import { findPeriodSpending, type PeriodSpending } from '../../db/expenses/periodSpendingQuery';
 import { sumByCurrency, type CurrencyCode } from '../../domain/common/money';
-import { formatList, joinDetails } from '../../domain/common/text';
 import { getPeriodLabels, REPORT_PERIODS, type ReportPeriod } from '../../domain/expenses/reportPeriod';
 import {
   findPercentChange,
@@ -25,6 +23,7 @@ import { QueryView } from '../common/QueryView';
 import { RecurringExpensesLink } from '../recurring/RecurringExpensesLink';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { NoExpensesState } from './NoExpensesState';
+import { SpendingCaption } from './SpendingCaption';
 import { SpendingChange } from './SpendingChange';
 import { SpendingChart } from './SpendingChart';
 
@@ -40,8 +39,8 @@ interface SpendingCardsProps extends Omit<SpendingReportProps, 'period'> {
 }
 
 function SpendingCards({ vehicle, spending, onPeriodChange }: SpendingCardsProps): ReactNode {
-  const { period, monthTotals, firstEntryDate, previous, costPerDistance } = spending;
-  const { formatAmount, formatMoney, formatNumber } = useFormatter();
+  const { period, monthTotals, firstEntryDate, previous } = spending;
+  const { formatAmount, formatMoney } = useFormatter();
   const today = useToday();
   const defaultCurrency = useSettings().currency;
   const [selectedCurrency, setSelectedCurrency] = useState<CurrencyCode>();
@@ -53,7 +52,6 @@ function SpendingCards({ vehicle, spending, onPeriodChange }: SpendingCardsProps
   const otherTotals = totals.filter((money) => money.currency !== currency);
   const summary = summarizeSpending(monthTotals, currency, period, today);
   const percentChange = previous && findPercentChange(summary.total, previous.totals);
-  const hasCostPerDistance = currency === vehicle?.currency && costPerDistance !== null;
 
   const menus = (
     <View style={styles.menus}>
@@ -84,13 +82,13 @@ function SpendingCards({ vehicle, spending, onPeriodChange }: SpendingCardsProps
         <Figure value={formatAmount(summary.total)} unit={currency} maxFontSize={38} />
         {selectedTotal && (
           <>
-            <AppText variant="caption">
-              {joinDetails([
-                `${formatAmount(getMonthlyAverage(summary.total, period, firstEntryDate, today))} a month`,
-                hasCostPerDistance && `${formatNumber(costPerDistance, 2)} per ${vehicle.odometerUnit}`,
-                otherTotals.length > 0 && `plus ${formatList(otherTotals.map(formatMoney))}`,
-              ])}
-            </AppText>
+            <SpendingCaption
+              key={period}
+              vehicle={vehicle}
+              period={period}
+              monthlyAverage={getMonthlyAverage(summary.total, period, firstEntryDate, today)}
+              otherTotals={otherTotals}
+            />
             {previous && percentChange !== null && (
               <SpendingChange percentChange={percentChange} previousRange={previous.range} />
             )}

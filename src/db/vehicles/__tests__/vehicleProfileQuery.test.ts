@@ -42,13 +42,13 @@ it('has one cost for every two months, the earliest first', async () => {
 it('has no figures for an unarchived vehicle whose entries are older than 12 months', async () => {
   expect(await getFigures('2030-01-08')).toMatchObject({
     fuelReport: null,
-    spending: { costPerDistance: null },
+    costPerDistance: null,
   });
 });
 
 it('keeps the figures of an archived vehicle years later', async () => {
   expect(await getFigures('2030-01-08', { archivedAt: '2027-01-08T12:00:00.000Z' })).toMatchObject({
     endDate: '2027-01-05',
-    spending: { costPerDistance: 0.12 },
+    costPerDistance: 0.12,
   });
 });

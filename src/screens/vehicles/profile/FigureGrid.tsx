@@ -74,12 +74,12 @@ function useEconomyFigure(vehicle: Vehicle, report: FuelReport | null): TrendFig
   };
 }
 
-function useCostFigure(vehicle: Vehicle, { spending, endDate }: VehicleFigures): TrendFigure | null {
+function useCostFigure(vehicle: Vehicle, { costPerDistance, endDate }: VehicleFigures): TrendFigure | null {
   const { formatNumber } = useFormatter();
   const trendQuery = useQuery(useCallback((sql) => listCostTrend(sql, vehicle, endDate), [vehicle, endDate]));
-  if (!spending?.costPerDistance) return null;
+  if (!costPerDistance) return null;
   return {
-    value: formatNumber(spending.costPerDistance, 2),
+    value: formatNumber(costPerDistance, 2),
     unit: vehicle.currency,
     trend: trendQuery.status === 'loaded' ? trendQuery.data : [],
   };
