@@ -1,5 +1,6 @@
 import { createTestServices, seedVehicle, type TestServices } from '../../../../testing/seeds';
 import { deleteVehicle } from '../../../services/vehicles/vehicleService';
+import { FIRST_PAGE } from '../../paging';
 import { findLastChecklistRun, listChecklistRuns, replaceChecklistRun } from '../checklistRepository';
 
 function seedRun({ database, generateId }: TestServices, vehicleId: string, finishedAt: string) {
@@ -26,7 +27,7 @@ it('keeps a run after its vehicle is deleted', async () => {
 
   await deleteVehicle(services, vehicleId);
 
-  expect(await services.database.read((sql) => listChecklistRuns(sql, 10))).toMatchObject([
+  expect(await services.database.read((sql) => listChecklistRuns(sql, FIRST_PAGE))).toMatchObject([
     { vehicleNickname: null, checkedCount: 1 },
   ]);
 });
