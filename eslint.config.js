@@ -13,7 +13,7 @@ const ALLOWED_LAYER_IMPORTS = {
   components: ['theme', 'domain'],
   platform: ['domain', 'lib'],
   db: ['platform', 'domain', 'lib'],
-  services: ['db', 'platform', 'importer', 'domain', 'lib'],
+  services: ['db', 'platform', 'importer', 'domain', 'data', 'lib'],
   store: ['services', 'db', 'platform', 'domain', 'lib'],
   hooks: ['store', 'services', 'db', 'platform', 'components', 'theme', 'domain', 'lib'],
 };
@@ -51,7 +51,8 @@ const HERMES_MISSING_SYNTAX = [
   },
 ];
 const DATABASE_WRITE_SYNTAX = {
-  selector: "MemberExpression[property.name='write'], ObjectPattern > Property[key.name='write']",
+  selector:
+    "MemberExpression[property.name='write']:matches([object.name='database'], [object.property.name='database']), ObjectPattern > Property[key.name='write']",
   message: "Only src/services calls database.write. Add a function to the entity's service.",
 };
 

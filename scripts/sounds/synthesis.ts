@@ -33,7 +33,7 @@ export interface Score {
   notes: Note[];
 }
 
-export function toSampleCount(seconds: number): number {
+function toSampleCount(seconds: number): number {
   return Math.round(seconds * SAMPLE_RATE);
 }
 

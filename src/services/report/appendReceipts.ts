@@ -2,7 +2,7 @@ import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 import type { Attachment } from '../../domain/attachments/attachment';
 import type { ReportProgress } from '../../lib/taskMonitor';
 import type { Services } from '../services';
-import { PAGE_MARGIN, PageWriter } from './PageWriter';
+import { PAGE_MARGIN, type PageWriter } from './PageWriter';
 
 /** The whole report is built in memory, and should stay small enough to send by e-mail. */
 export const MAX_RECEIPT_MEGABYTES = 20;

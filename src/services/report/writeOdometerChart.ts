@@ -9,7 +9,7 @@ import { createChartScale } from '../../domain/common/chartScale';
 import type { Formatter } from '../../domain/common/formatter';
 import type { OdometerReading } from '../../domain/odometer/odometer';
 import type { ServiceReport } from '../../domain/report/serviceReport';
-import { PAGE_COLORS, PAGE_MARGIN, PageWriter } from './PageWriter';
+import { PAGE_COLORS, PAGE_MARGIN, type PageWriter } from './PageWriter';
 
 const CHART_HEIGHT = 104;
 const TOP_GAP = 34;

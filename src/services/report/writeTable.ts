@@ -1,6 +1,6 @@
 import { joinDetails } from '../../domain/common/text';
 import type { ReportProgress } from '../../lib/taskMonitor';
-import { getLineHeight, PAGE_MARGIN, PageWriter, type TextLine } from './PageWriter';
+import { getLineHeight, PAGE_MARGIN, type PageWriter, type TextLine } from './PageWriter';
 
 const CELL_PADDING = 7;
 const COLUMN_GAP = 12;
