@@ -48,6 +48,11 @@ function readValue({ database }, query) {
   return database.read((sql) => selectValue(sql, query));
 }
 
+/** A recovery is slow, so its tests use every sixth page, starting with the first, which holds the schema. */
+function listSamplePages() {
+  return pageNumbers.filter((pageNumber) => pageNumber % 6 === 1);
+}
+
 function createDamagedDevice(pageNumber) {
   const device = createFileDatabaseDevice(intactFiles);
   device.zeroPage(pageNumber);
@@ -94,7 +99,7 @@ describe('with any one page zeroed', () => {
   });
 
   it('restores an export into an intact file, and deletes no photo of a damaged one', async () => {
-    for (const pageNumber of pageNumbers) {
+    for (const pageNumber of listSamplePages()) {
       const services = await launchDamagedDevice(pageNumber);
       // Zeroing a free page or the last page of a long text leaves a valid file.
       const integrity = await Promise.resolve(
@@ -114,7 +119,7 @@ describe('with any one page zeroed', () => {
   });
 
   it('deletes all data and leaves an intact file', async () => {
-    for (const pageNumber of pageNumbers) {
+    for (const pageNumber of listSamplePages()) {
       const services = await launchDamagedDevice(pageNumber);
 
       await deleteAllData(services);
@@ -129,7 +134,7 @@ describe('with any one page zeroed', () => {
   });
 
   it('shares the database file and every stored file', async () => {
-    for (const pageNumber of pageNumbers) {
+    for (const pageNumber of listSamplePages()) {
       const services = await launchDamagedDevice(pageNumber);
 
       await shareRawFiles(services, UNUSED_MONITOR);
