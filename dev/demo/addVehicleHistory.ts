@@ -5,12 +5,15 @@ import { toHundredths } from '../../src/domain/common/money';
 import { EMPTY_EXPENSE_DETAILS, type Expense, type ExpenseCategory } from '../../src/domain/expenses/expense';
 import { getMainEnergyType } from '../../src/domain/fuel/fuelType';
 import { createReminder, getReminderKind, type ReminderDetails } from '../../src/domain/maintenance/reminder';
+import type { ServiceVisit } from '../../src/domain/maintenance/serviceRecord';
 import type { Vehicle } from '../../src/domain/vehicles/vehicle';
 import type { VehicleDetails } from '../../src/domain/vehicles/vehicleForm';
+import { deleteDraftAttachments } from '../../src/services/attachments/draftAttachments';
 import { createEmptyVisit, saveServiceRecord } from '../../src/services/maintenance/serviceRecordService';
 import type { Services } from '../../src/services/services';
 import { addVehicle } from '../../src/services/vehicles/vehicleService';
-import { linkEarlierJobs } from './linkEarlierJobs';
+import { createPaperPhoto } from './createPaperPhoto';
+import type { Paper } from './drawDocumentPhoto';
 
 /** A vehicle's usage, relative to the current date and odometer. */
 export interface VehicleProfile {
@@ -26,7 +29,16 @@ export interface VehicleProfile {
     ageDays: number;
     intervalDays?: number;
   }[];
-  records: { title: string; otherTitles?: string[]; workshop?: string; cost: number; ageDays: number }[];
+  /** A job completes the reminder of the same title, whose due point then follows the job. */
+  records: {
+    title: string;
+    otherTitles?: string[];
+    workshop?: string;
+    cost: number;
+    ageDays: number;
+    odometer?: number;
+    hasInvoice?: boolean;
+  }[];
   reminders: (Partial<ReminderDetails> & {
     title: string;
     remainingDays?: number;
@@ -82,6 +94,19 @@ function listOtherExpenses({ expenses }: VehicleProfile): RelativeExpense[] {
   );
 }
 
+function createInvoice({ workshop, date, jobs, cost }: ServiceVisit): Paper {
+  return {
+    heading: workshop ?? 'Invoice',
+    fields: {
+      Date: date,
+      Work: jobs[0]?.title ?? '',
+      Total: ((cost?.amountHundredths ?? 0) / 100).toFixed(2),
+    },
+    paperColor: 0xfefce8,
+    inkColor: 0x92400e,
+  };
+}
+
 export async function addVehicleHistory(services: Services, profile: VehicleProfile): Promise<Vehicle> {
   const { clock, database, generateId } = services;
   const today = toCalendarDate(clock.getNow());
@@ -109,22 +134,35 @@ export async function addVehicleHistory(services: Services, profile: VehicleProf
       repeatsFromDueDate: false,
       notes: null,
     };
-    return createReminder(generateId(), vehicleId, { ...defaults, ...limits, ...details }, today);
+    return createReminder(generateId(), vehicleId, { ...defaults, ...limits, ...details }, null);
   });
 
   await database.write(async (sql) => {
     await insertExpenses(sql, expenses);
     for (const reminder of reminders) await upsertReminder(sql, reminder);
   });
-  for (const { title, otherTitles = [], workshop = null, cost, ageDays } of profile.records) {
-    await saveServiceRecord(services, {
+  for (const {
+    title,
+    otherTitles = [],
+    workshop = null,
+    cost,
+    ageDays,
+    odometer,
+    hasInvoice,
+  } of profile.records) {
+    const visit: ServiceVisit = {
       ...createEmptyVisit(services, vehicleId, addDays(today, -ageDays)),
-      jobs: [title, ...otherTitles].map((jobTitle) => ({ title: jobTitle, reminderId: null })),
+      jobs: [title, ...otherTitles].map((jobTitle) => ({
+        title: jobTitle,
+        reminderId: reminders.find((reminder) => reminder.title === jobTitle)?.id ?? null,
+      })),
       workshop,
-      odometer: getOdometerAt(profile, ageDays),
+      odometer: odometer ?? getOdometerAt(profile, ageDays),
       cost: cost > 0 ? { amountHundredths: toHundredths(cost), currency } : null,
-    });
+    };
+    const attachments = hasInvoice ? [await createPaperPhoto(services, createInvoice(visit))] : [];
+    await saveServiceRecord(services, visit, attachments);
+    await deleteDraftAttachments(services, attachments);
   }
-  await linkEarlierJobs(services, vehicleId);
   return vehicle;
 }

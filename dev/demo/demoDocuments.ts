@@ -1,15 +1,12 @@
-import type { Attachment } from '../../src/domain/attachments/attachment';
 import { addDays } from '../../src/domain/common/calendarDate';
 import type { DocumentType } from '../../src/domain/documents/document';
 import type { DocumentDetails } from '../../src/domain/documents/documentForm';
-import {
-  createDraftAttachment,
-  deleteDraftAttachments,
-} from '../../src/services/attachments/draftAttachments';
+import { deleteDraftAttachments } from '../../src/services/attachments/draftAttachments';
 import { addDocument } from '../../src/services/documents/documentService';
 import { getToday, type Services } from '../../src/services/services';
+import { createPaperPhoto } from './createPaperPhoto';
 import { createPolicyPdf } from './createPolicyPdf';
-import { drawDocumentPhoto, type Paper } from './drawDocumentPhoto';
+import type { Paper } from './drawDocumentPhoto';
 import { LONGEST_TITLE } from './extremeProfiles';
 import type { DatasetName } from './loadDataset';
 
@@ -68,16 +65,6 @@ const DOCUMENT_PROFILES: Record<DatasetName, DocumentProfile[]> = {
   ],
 };
 
-/** Draws `paper` and passes it through the app's encoder. */
-async function createPhoto(services: Services, paper: Paper): Promise<Attachment> {
-  const { fileStore, generateId, photoEncoder } = services;
-  const drawingUri = fileStore.getCacheUri(`${generateId()}.bmp`);
-  await fileStore.writeBytes(drawingUri, drawDocumentPhoto(paper));
-  const photoUri = await photoEncoder.encodeJpeg(drawingUri);
-  await fileStore.deleteFile(drawingUri);
-  return createDraftAttachment(services, photoUri);
-}
-
 async function createDetails(
   services: Services,
   vehicleId: string,
@@ -85,8 +72,8 @@ async function createDetails(
 ): Promise<DocumentDetails> {
   const expiryDate = remainingDays === undefined ? null : addDays(getToday(services), remainingDays);
   const fields = { ...PAPERS[type].fields, 'Valid until': expiryDate ?? 'Change of owner' };
-  const attachments = [await createPhoto(services, { ...PAPERS[type], fields })];
-  if (type === 'license') attachments.push(await createPhoto(services, LICENSE_BACK));
+  const attachments = [await createPaperPhoto(services, { ...PAPERS[type], fields })];
+  if (type === 'license') attachments.push(await createPaperPhoto(services, LICENSE_BACK));
   if (type === 'insurance') attachments.push(await createPolicyPdf(services));
   return { vehicleId, title, type, expiryDate, attachments };
 }

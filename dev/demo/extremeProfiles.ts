@@ -33,7 +33,8 @@ export const EXTREME_PROFILES = Array.from({ length: VEHICLE_COUNT }, (_, index)
     ageDays: 0,
     intervalDays: 100,
   })),
-  records: [{ title: LONGEST_TITLE, cost: MAX_AMOUNT, ageDays: 3 }],
+  // The title differs from the reminders' titles, so that they stay overdue.
+  records: [{ title: LONGEST_TITLE.toUpperCase(), cost: MAX_AMOUNT, ageDays: 3 }],
   reminders: [
     { title: LONGEST_TITLE, remainingDistance: -123_456, repeatDistance: 500_000 },
     { title: LONGEST_TITLE, remainingDays: -400, repeatMonths: 12 },

@@ -19,7 +19,7 @@ export async function loadDataset(services: Services, datasetName: DatasetName):
     vehicles.push(await addVehicleHistory(services, profile));
   }
 
-  if (datasetName === 'extreme') await addPluginHybrid(services);
+  await addPluginHybrid(services);
   await addVehicleDetails(services, vehicles, datasetName);
 
   const activeVehicleId = vehicles[0]?.id ?? null;

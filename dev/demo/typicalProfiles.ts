@@ -24,15 +24,23 @@ const PETROL_PROFILE: VehicleProfile = {
     { category: 'toll', amount: 18.6, ageDays: 140, intervalDays: 170 },
     { category: 'insurance', amount: 210, ageDays: 52, intervalDays: 182 },
     { category: 'tax', amount: 124, note: 'Road tax', ageDays: 230, intervalDays: 365 },
-    { category: 'other', amount: 14.5, note: 'Car wash', ageDays: 33, intervalDays: 75 },
+    { category: 'wash', amount: 14.5, note: 'Car wash', ageDays: 33, intervalDays: 75 },
   ],
   records: [
     { title: 'Wiper blades', cost: 39, ageDays: 4 },
-    { title: 'Inspection', workshop: 'Northside Garage', cost: 140, ageDays: 112 },
+    { title: 'Inspection', workshop: 'Northside Garage', cost: 140, ageDays: 112, hasInvoice: true },
     { title: 'Fuel pump recall', workshop: 'City Honda', cost: 0, ageDays: 160 },
+    { title: 'Tire rotation', workshop: 'Northside Garage', cost: 32, ageDays: 197, odometer: 37_500 },
     { title: 'Brake fluid', otherTitles: ['Brake check'], workshop: 'City Honda', cost: 68, ageDays: 213 },
     { title: 'Cabin air filter', cost: 32, ageDays: 243 },
-    { title: 'Oil and filter', workshop: 'Northside Garage', cost: 118, ageDays: 267 },
+    {
+      title: 'Oil and filter',
+      workshop: 'Northside Garage',
+      cost: 118,
+      ageDays: 265,
+      odometer: 35_000,
+      hasInvoice: true,
+    },
     { title: 'Front brake pads', cost: 186, ageDays: 420 },
     {
       title: 'Oil and filter',
@@ -45,7 +53,7 @@ const PETROL_PROFILE: VehicleProfile = {
   reminders: [
     {
       title: 'Oil and filter',
-      remainingDays: 98,
+      remainingDays: 100,
       remainingDistance: 400,
       notes: '0W-20, 3.5 L',
       repeatMonths: 12,
