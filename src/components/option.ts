@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { ColorName } from '../theme/palettes';
 import type { IconName } from './Icon';
 
@@ -8,6 +9,8 @@ export interface Option<Value extends string> {
   icon?: IconName;
   /** The color of `icon`. */
   color?: ColorName;
+  /** A picture before the label, in a list of options. */
+  leading?: ReactNode;
 }
 
 /** The props of every control that selects one of several options. */

@@ -1,6 +1,6 @@
 import type { Expense } from '../../domain/expenses/expense';
 import type { SqlReader, SqlWriter } from '../database';
-import { insertRows, selectRow, upsertRow, type StoredRow } from '../rows';
+import { insertRows, selectRow, selectValue, upsertRow, type StoredRow } from '../rows';
 
 export function toExpense(row: StoredRow<Expense>): Expense {
   return {
@@ -33,4 +33,15 @@ export async function findRecordExpense(sql: SqlReader, recordId: string): Promi
 export async function findExpense(sql: SqlReader, expenseId: string): Promise<Expense | null> {
   const row = await selectRow<StoredRow<Expense>>(sql, 'SELECT * FROM expenses WHERE id = ?', [expenseId]);
   return row && toExpense(row);
+}
+
+/** Returns whether the vehicle has a fill with a quantity, without which no period has a fuel figure. */
+export async function hasMeasuredFill(sql: SqlReader, vehicleId: string): Promise<boolean> {
+  return Boolean(
+    await selectValue(
+      sql,
+      "SELECT EXISTS (SELECT 1 FROM expenses WHERE vehicleId = ? AND category = 'fuel' AND quantity IS NOT NULL)",
+      [vehicleId],
+    ),
+  );
 }

@@ -5,13 +5,11 @@ import { getFuelOverview } from '../../db/fuel/costQueries';
 import { getPeriodRange, type ReportPeriod } from '../../domain/expenses/reportPeriod';
 import type { MissingFuelData } from '../../domain/fuel/fuelReport';
 import { getMainEnergyType } from '../../domain/fuel/fuelType';
-import { getStoredUnit } from '../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useQuery } from '../../hooks/useQuery';
 import { useAppNavigation } from '../../navigation/routes';
 import { QueryView } from '../common/QueryView';
-import { getCategoryAppearance } from '../expenses/categoryAppearance';
 import { EconomyTrend } from './EconomyTrend';
 import { getFuelTerms } from './fuelTerms';
 import { PriceCard } from './PriceCard';
@@ -25,14 +23,14 @@ interface FuelStatisticsProps {
 
 function MissingDataState({ vehicle, reason }: { vehicle: Vehicle; reason: MissingFuelData }): ReactNode {
   const navigation = useAppNavigation();
-  const { label } = getCategoryAppearance('fuel', getStoredUnit(vehicle));
+  const { addFillLabel, advice } = getFuelTerms(getMainEnergyType(vehicle));
   return (
     <EmptyState
       picture="fuelTrend"
       title="No economy figure yet"
-      message={getFuelTerms(getMainEnergyType(vehicle)).advice[reason]}
+      message={advice[reason]}
       action={{
-        label: `Log ${label.toLowerCase()}`,
+        label: addFillLabel,
         icon: 'plus',
         onPress: () => navigation.navigate('ExpenseForm', { vehicleId: vehicle.id }),
       }}

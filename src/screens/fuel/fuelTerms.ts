@@ -3,6 +3,7 @@ import type { MissingFuelData } from '../../domain/fuel/fuelReport';
 
 interface FuelTerms {
   quantityLabel: string;
+  addFillLabel: string;
   fillNoun: string;
   intervalNoun: string;
   fullFillTitle: string;
@@ -16,6 +17,7 @@ function createTankTerms(quantityLabel: string): FuelTerms {
   const details = `${quantityLabel.toLowerCase()} and odometer`;
   return {
     quantityLabel,
+    addFillLabel: 'Add fuel',
     fillNoun: 'fill-up',
     intervalNoun: 'tank',
     fullFillTitle: 'Full tank',
@@ -34,6 +36,7 @@ const TERMS_BY_STORED_UNIT: Record<StoredUnit, FuelTerms> = {
   kilograms: createTankTerms('Weight'),
   kilowattHours: {
     quantityLabel: 'Energy',
+    addFillLabel: 'Add charge',
     fillNoun: 'charge',
     intervalNoun: 'charge',
     fullFillTitle: 'Charged to my usual limit',

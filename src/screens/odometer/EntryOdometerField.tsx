@@ -6,21 +6,28 @@ import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsNarrowLayout } from '../../theme/useScaledWidth';
 
-/** The optional reading of an expense or a service record. */
+/** The reading of an expense or a service record. */
 export function EntryOdometerField<Input extends FieldValues, Output>({
   vehicle: { odometer, odometerUnit },
+  hint,
+  isRequired = false,
   ...binding
-}: FieldBinding<Input, Output, string> & { vehicle: Vehicle }): ReactNode {
+}: FieldBinding<Input, Output, string> & {
+  vehicle: Vehicle;
+  hint?: string;
+  isRequired?: boolean;
+}): ReactNode {
   const { formatNumber } = useFormatter();
   const isNarrow = useIsNarrowLayout();
   const lastReading = odometer === null ? undefined : `Last ${formatNumber(odometer)}`;
+  const defaultPlaceholder = isRequired ? undefined : 'Optional';
   return (
     <TextField
       {...binding}
       label="Odometer"
-      placeholder={lastReading && !isNarrow ? lastReading : 'Optional'}
+      placeholder={lastReading && !isNarrow ? lastReading : defaultPlaceholder}
       suffix={odometerUnit}
-      hint={isNarrow ? lastReading : undefined}
+      hint={hint ?? (isNarrow ? lastReading : undefined)}
       inputMode="numeric"
       selectTextOnFocus
     />

@@ -23,6 +23,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useRuntime';
 import { linkDevice } from '../../services/sound/audioDeviceService';
 import { saveVehicleSound } from '../../services/sound/soundSettingsService';
+import { VehicleThumbnail } from '../vehicles/VehicleThumbnail';
 import { DeviceCheckRow, UNKNOWN_DEVICE_HINT } from './DeviceCheckRow';
 import { useSoundPreview } from './useSoundPreview';
 
@@ -102,8 +103,7 @@ function VehicleLinkRow(props: VehicleLinkProps): ReactNode {
           formatList(deviceNames) || 'No device linked',
           ownSoundId && getSoundTitle(ownSoundId, settings),
         ])}
-        icon={deviceNames.length > 0 ? 'link' : 'unlink'}
-        color={deviceNames.length > 0 ? 'parking' : 'textMuted'}
+        leading={<VehicleThumbnail vehicle={vehicle} />}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <VehicleLinkSheet {...props} onClose={() => setIsOpen(false)} />}

@@ -6,6 +6,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { capitalizeText, joinLabels } from '../../../domain/common/text';
 import { isAdditive } from '../../../domain/fuel/energyType';
+import { useUnarchivedVehicles } from '../../../hooks/useAppState';
 import { getFuelTerms } from '../../fuel/fuelTerms';
 import { FullTankField } from './FullTankField';
 import type { ExpenseEditor } from './useExpenseForm';
@@ -19,6 +20,7 @@ interface FillOptionsProps {
 /** The switches of a fill. The less common ones are behind More until it is pressed, or one of them has a value. */
 export function FillOptions({ editor, children }: FillOptionsProps): ReactNode {
   const { control } = editor.form;
+  const hasSeveralVehicles = useUnarchivedVehicles().length > 1;
   const energyType = useWatch({ control, name: 'energyType' });
   const hasOptionalValue = useWatch({
     control,
@@ -47,7 +49,13 @@ export function FillOptions({ editor, children }: FillOptionsProps): ReactNode {
           <ListRow
             title="More"
             caption={capitalizeText(
-              joinLabels([hasEconomy && `missed ${fillNoun}`, 'free, vehicle, note, receipt']),
+              joinLabels([
+                hasEconomy && `missed ${fillNoun}`,
+                'free',
+                hasSeveralVehicles && 'vehicle',
+                'note',
+                'receipt',
+              ]),
             )}
             trailing={<Icon name="chevron-down" color="textMuted" size={13} />}
             onPress={() => setIsExpanded(true)}

@@ -21,13 +21,14 @@ function useDraftInterval({
   context,
   vehicle,
   storedExpense,
+  expenseId: id,
 }: ExpenseEditor): TankInterval | undefined {
   const [date, energyType, quantityText, odometerText, isFullTank, hasMissedFill] = useWatch({
     control: form.control,
     name: ['date', 'energyType', 'quantity', 'odometer', 'isFullTank', 'hasMissedFill'],
   });
   // A new fill is entered after every stored entry.
-  const { id, createdAt } = storedExpense ?? { id: 'draft', createdAt: MAX_DATE };
+  const createdAt = storedExpense?.createdAt ?? MAX_DATE;
   const query = useQuery(
     useCallback(
       async (sql) => ({

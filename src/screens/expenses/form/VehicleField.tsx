@@ -8,6 +8,7 @@ import { getEnergyUnit, haveSameUnit } from '../../../domain/fuel/fuelUnit';
 import { isUnarchived, type Vehicle } from '../../../domain/vehicles/vehicle';
 import { useAppState } from '../../../hooks/useAppState';
 import { useFuelLabels } from '../../fuel/useFuelLabels';
+import { createVehicleOption } from '../../vehicles/VehicleThumbnail';
 import type { ExpenseEditor } from './useExpenseForm';
 
 export function VehicleField({ editor }: { editor: ExpenseEditor }): ReactNode {
@@ -54,10 +55,11 @@ export function VehicleField({ editor }: { editor: ExpenseEditor }): ReactNode {
     updateFigures();
   }
 
+  if (vehicles.length < 2) return null;
   return (
     <Select
       label="Vehicle"
-      options={vehicles.map(({ id, nickname }) => ({ value: id, label: nickname }))}
+      options={vehicles.map(createVehicleOption)}
       value={vehicle.id}
       onChange={selectVehicle}
     />

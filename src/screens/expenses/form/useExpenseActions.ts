@@ -19,7 +19,7 @@ interface ExpenseActions {
   confirmAndDeleteExpense: (expense: Expense) => Promise<FormOutcome>;
 }
 
-export function useExpenseActions({ vehicle, storedExpense }: ExpenseEditor): ExpenseActions {
+export function useExpenseActions({ vehicle, storedExpense, expenseId }: ExpenseEditor): ExpenseActions {
   const services = useServices();
   const { formatDate, formatMoney } = useFormatter();
   const formatEconomy = useEconomyFormatter(vehicle);
@@ -64,7 +64,7 @@ export function useExpenseActions({ vehicle, storedExpense }: ExpenseEditor): Ex
     const isFullTank = readingCheck && (await checkFullTank(values));
     if (isFullTank === null) return 'cancelled';
 
-    const expense = { ...storedExpense, ...details, ...readingCheck, isFullTank };
+    const expense = { ...storedExpense, ...details, ...readingCheck, id: expenseId, isFullTank };
     const savedExpense = await saveExpense(services, expense, attachments, repeat);
     showSuccess(joinDetails(['Expense saved', await describeEconomy(savedExpense)]));
     return 'done';

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import type { Attachment } from '../../../domain/attachments/attachment';
 import type { Expense, ExpenseCategory } from '../../../domain/expenses/expense';
@@ -38,6 +39,8 @@ export interface ExpenseEditor {
   /** The vehicle that is selected in the form. */
   vehicle: Vehicle;
   storedExpense?: Expense;
+  /** The id of the stored expense, or the one that a new expense is saved with. */
+  expenseId: string;
   setFields: (changes: Partial<ExpenseFields>) => void;
   /** Updates the calculated figure after the figure `editedName`, or the currency, changed. */
   updateFigures: (editedName?: FigureName) => void;
@@ -45,7 +48,8 @@ export interface ExpenseEditor {
 
 export function useExpenseForm(data: ExpenseFormData, category: ExpenseCategory): ExpenseEditor {
   const { lastEnergyType, storedExpense, attachments, repeatInterval } = data;
-  const { region } = useServices();
+  const { region, generateId } = useServices();
+  const [expenseId] = useState(() => storedExpense?.id ?? generateId());
   const { volumeUnit } = useSettings();
   const formatter = useFormatter();
   const today = useToday();
@@ -71,5 +75,5 @@ export function useExpenseForm(data: ExpenseFormData, category: ExpenseCategory)
     setFields(recalculateFigures(form.getValues(), context, editedName));
   }
 
-  return { form, context, initialFields, vehicle, storedExpense, setFields, updateFigures };
+  return { form, context, initialFields, vehicle, storedExpense, expenseId, setFields, updateFigures };
 }

@@ -85,6 +85,17 @@ it('says what to log next after one full tank', async () => {
   expect(screen.getByText(/One more full tank/)).toBeOnTheScreen();
 });
 
+it.each([
+  ['no period filter without a fill', [], 0],
+  ['the period filter after the first fill', [FIRST_FILL], 1],
+])('shows %s', async (_description, fills, expectedCount) => {
+  await launchWithFills(fills);
+
+  await openFuelSegment();
+
+  expect(screen.queryAllByRole('radio', { name: '12 months' })).toHaveLength(expectedCount);
+});
+
 it('offers all time when only older tanks give a figure', async () => {
   await launchWithFills([
     { ...FIRST_FILL, date: '2025-03-01', odometer: 30_000 },

@@ -172,6 +172,12 @@ describe('back-dating', () => {
     expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('');
   });
 
+  it('names the nearest reading that the repeat counts from', async () => {
+    await pickDate(services, 'Date', '2027-01-05');
+
+    expect(screen.getByText('Counts from 44,000 km')).toBeOnTheScreen();
+  });
+
   it('keeps a typed reading', async () => {
     await fillField('Odometer', '39000');
 

@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Columns } from '../../../components/Columns';
-import { TextField } from '../../../components/form/TextField';
 import { TextButton } from '../../../components/TextButton';
 import type { ScannedFields } from '../../../domain/maintenance/invoiceFields';
 import { repeatsByDistance } from '../../../domain/maintenance/jobSelection';
@@ -11,8 +10,8 @@ import { canPrefillReading } from '../../../domain/maintenance/visitReading';
 import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
-import { useIsNarrowLayout } from '../../../theme/useScaledWidth';
 import { DateField } from '../../common/DateField';
+import { EntryOdometerField } from '../../odometer/EntryOdometerField';
 import { useScanHint } from '../../receipts/useScanHint';
 import type { RecordEditor } from './useRecordForm';
 
@@ -39,8 +38,7 @@ export function DateAndReadingFields({
   const { form, data, vehicle, readings } = editor;
   const { control } = form;
   const today = useToday();
-  const isNarrow = useIsNarrowLayout();
-  const { formatDistance, formatNumber, formatNumberInput } = useFormatter();
+  const { formatDistance, formatNumberInput } = useFormatter();
   const dateHint = useScanHint(editor.form.control, scannedFields, 'date');
   const odometerText = useWatch({ control, name: 'odometer' });
   const hasDistanceRepeat = useWatch({
@@ -51,23 +49,25 @@ export function DateAndReadingFields({
 
   const { estimatedOdometer, nearestOdometer, mistypedOdometer } = readings;
   const isMistyped = mistypedOdometer !== null && odometerText === formatNumberInput(mistypedOdometer);
-  const lacksReading = hasDistanceRepeat && odometerText.trim() === '' && nearestOdometer === null;
+  const usesNearestReading = hasDistanceRepeat && odometerText.trim() === '';
+  const lacksReading = usesNearestReading && nearestOdometer === null;
+
+  function getOdometerHint(): string | undefined {
+    if (isMistyped) return 'Looks mistyped';
+    if (!usesNearestReading || nearestOdometer === null) return undefined;
+    return `Counts from ${formatDistance(nearestOdometer, vehicle.odometerUnit)}`;
+  }
 
   return (
     <View>
       <Columns>
         <DateField control={control} name="date" label="Date" maxDate={today} hint={dateHint} />
-        <TextField
+        <EntryOdometerField
           control={control}
           name="odometer"
-          label="Odometer"
-          placeholder={
-            isNarrow || vehicle.odometer === null ? undefined : `Last ${formatNumber(vehicle.odometer)}`
-          }
-          suffix={vehicle.odometerUnit}
-          hint={isMistyped ? 'Looks mistyped' : undefined}
-          inputMode="numeric"
-          selectTextOnFocus
+          vehicle={vehicle}
+          hint={getOdometerHint()}
+          isRequired={lacksReading}
         />
       </Columns>
       {lacksReading && estimatedOdometer !== null && (

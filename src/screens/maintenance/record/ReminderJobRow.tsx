@@ -66,7 +66,11 @@ export function ReminderJobRow({
   function describeJob(): CaptionParts {
     if (document) return describeRenewal();
     const preview = previewJob(reminder, jobs, completion);
-    const isUnmoved = !storedJob && preview !== 'needsReading' && isSameDuePoint(preview, reminder);
+    const isFollowed = jobs.some(
+      ({ serviceRecordId, replacedDuePoint }) =>
+        serviceRecordId === completion.serviceRecordId && replacedDuePoint !== null,
+    );
+    const isUnmoved = !isFollowed && preview !== 'needsReading' && isSameDuePoint(preview, reminder);
     return describePreview(preview, unit, formatter, isUnmoved ? 'Stays due' : 'Next');
   }
 

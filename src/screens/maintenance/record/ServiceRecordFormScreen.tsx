@@ -12,6 +12,7 @@ import { AttachmentsField } from '../../attachments/AttachmentsField';
 import { FormLoader } from '../../common/FormLoader';
 import { FormScreen } from '../../common/FormScreen';
 import { ReceiptScanBanner } from '../../receipts/ReceiptScanBanner';
+import { createVehicleOption } from '../../vehicles/VehicleThumbnail';
 import { CostFields } from './CostFields';
 import { DateAndReadingFields } from './DateAndReadingFields';
 import { JobList } from './JobList';
@@ -27,7 +28,7 @@ function VehicleField({ editor }: { editor: RecordEditor }): ReactNode {
     state.vehicles.filter((vehicle) => isUnarchived(vehicle) || vehicle.id === data.vehicle.id),
   );
   if (vehicles.length < 2 || jobs.length > 0) return null;
-  const options = vehicles.map(({ id, nickname }) => ({ value: id, label: nickname }));
+  const options = vehicles.map(createVehicleOption);
   return <SelectField control={form.control} name="vehicleId" label="Vehicle" options={options} />;
 }
 
