@@ -58,15 +58,24 @@ export interface Expense {
   createdAt: Timestamp;
 }
 
-/** The values of an expense's optional fields when none is entered. */
-export const EMPTY_EXPENSE_DETAILS = {
-  odometer: null,
-  isOdometerConfirmed: false,
+export type FillValues = Pick<
+  Expense,
+  'energyType' | 'quantity' | 'tripDistance' | 'isFullTank' | 'hasMissedFill'
+>;
+
+export const NO_FILL_VALUES: FillValues = {
   energyType: null,
   quantity: null,
   tripDistance: null,
   isFullTank: false,
   hasMissedFill: false,
+};
+
+/** The values of an expense's optional fields when none is entered. */
+export const EMPTY_EXPENSE_DETAILS = {
+  odometer: null,
+  isOdometerConfirmed: false,
+  ...NO_FILL_VALUES,
   note: null,
   serviceRecordId: null,
   recurringExpenseId: null,

@@ -12,7 +12,13 @@ import { getCurrencyFractionDigits, type CurrencyCode } from '../common/money';
 import { isAdditive } from '../fuel/energyType';
 import { getEnergyUnit, type FuelUnit } from '../fuel/fuelUnit';
 import { checkRepeat, repeatSchema } from '../recurring/repeat';
-import { EXPENSE_CATEGORIES, MAX_FILL_QUANTITY, type Expense } from './expense';
+import {
+  EXPENSE_CATEGORIES,
+  MAX_FILL_QUANTITY,
+  NO_FILL_VALUES,
+  type Expense,
+  type FillValues,
+} from './expense';
 import { QUANTITY_FRACTION_DIGITS, type ExpenseFields, type FieldContext } from './expenseFields';
 
 type UnstoredField = 'amount' | 'unitPrice' | 'isFree' | 'calculatedFigure' | 'repeat' | 'attachments';
@@ -21,20 +27,10 @@ type UnstoredField = 'amount' | 'unitPrice' | 'isFree' | 'calculatedFigure' | 'r
 export type ExpenseValues = Pick<Expense, Exclude<keyof ExpenseFields, UnstoredField> | 'amountHundredths'> &
   Pick<ExpenseFields, 'repeat' | 'attachments'>;
 
-type FillValues = Pick<Expense, 'energyType' | 'quantity' | 'tripDistance' | 'isFullTank' | 'hasMissedFill'>;
-
 interface SchemaContext extends Pick<FieldContext, 'region' | 'volumeUnit'> {
   /** The expense being edited. */
   storedExpense?: Expense;
 }
-
-const NO_FILL_VALUES: FillValues = {
-  energyType: null,
-  quantity: null,
-  tripDistance: null,
-  isFullTank: false,
-  hasMissedFill: false,
-};
 
 // No fill reaches 1,000, so the separator in `11,308` is always decimal.
 export const quantitySchema = createNumberSchema({

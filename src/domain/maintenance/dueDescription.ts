@@ -14,6 +14,10 @@ export interface Remainder {
   unit: string;
 }
 
+export function formatRemainder({ value, unit }: Remainder): string {
+  return `${value} ${unit}`;
+}
+
 function describeRemainingDays(remainingDays: number): Remainder {
   if (remainingDays === 0) return { value: 'Due', unit: 'today' };
   const dayCount = Math.abs(remainingDays);

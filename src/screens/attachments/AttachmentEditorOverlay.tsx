@@ -1,14 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { IconButton } from '../../components/IconButton';
 import { Overlay } from '../../components/overlay/Overlay';
 import { Screen } from '../../components/Screen';
-import { SPACING } from '../../theme/metrics';
-import { MAX_DISPLAY_FONT_SCALE } from '../../theme/typography';
+import { StackHeader } from '../common/StackHeader';
 import { AttachmentToolbar } from './AttachmentToolbar';
 import { AttachmentViewer } from './AttachmentViewer';
 import { ShowOverlay } from './ShowOverlay';
@@ -43,23 +40,17 @@ export function AttachmentEditorOverlay({
     <Overlay accessibilityLabel={title} onClose={onClose}>
       <Screen
         header={
-          <View style={styles.header}>
-            <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={onClose} />
-            <AppText
-              role="heading"
-              variant="subheading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <IconButton
-              icon="share-alt"
-              accessibilityLabel="Share"
-              onPress={() => shareAttachment(attachment, title)}
-            />
-          </View>
+          <StackHeader
+            title={title}
+            onBack={onClose}
+            action={
+              <IconButton
+                icon="share-alt"
+                accessibilityLabel="Share"
+                onPress={() => shareAttachment(attachment, title)}
+              />
+            }
+          />
         }
         footer={
           <>
@@ -82,8 +73,3 @@ export function AttachmentEditorOverlay({
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
-  title: { flex: 1, textAlign: 'center' },
-});

@@ -13,16 +13,24 @@ interface StackHeaderProps {
   isModal?: boolean;
   /** An `IconButton` at the trailing edge. */
   action?: ReactNode;
+  /** Replaces the navigation of Back or Close, for an overlay that is not a route. */
+  onBack?: () => void;
 }
 
-export function StackHeader({ title, subtitle, isModal = false, action }: StackHeaderProps): ReactNode {
+export function StackHeader({
+  title,
+  subtitle,
+  isModal = false,
+  action,
+  onBack,
+}: StackHeaderProps): ReactNode {
   const navigation = useAppNavigation();
   return (
     <View style={styles.header}>
       <IconButton
         icon={isModal ? 'times' : 'chevron-left'}
         accessibilityLabel={isModal ? 'Close' : 'Back'}
-        onPress={() => navigation.goBack()}
+        onPress={onBack ?? (() => navigation.goBack())}
       />
       <View style={styles.title}>
         <AppText

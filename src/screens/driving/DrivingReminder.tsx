@@ -2,7 +2,7 @@ import { use, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { listDueStatuses } from '../../db/maintenance/reminderRepository';
-import { describeRemainder } from '../../domain/maintenance/dueDescription';
+import { describeRemainder, formatRemainder } from '../../domain/maintenance/dueDescription';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -26,7 +26,7 @@ export function DrivingReminder({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
   const { title } = status.reminder;
   const color = status.state === 'overdue' ? 'danger' : 'warning';
-  const { value, unit } = describeRemainder(status, vehicle.odometerUnit, formatter);
+  const remainder = describeRemainder(status, vehicle.odometerUnit, formatter);
   return (
     <View
       accessible
@@ -43,7 +43,9 @@ export function DrivingReminder({ vehicle }: { vehicle: Vehicle }): ReactNode {
         <DrivingText size="caption" color={color} numberOfLines={1} style={styles.title}>
           {title}
         </DrivingText>
-        <DrivingText size="caption" color={color}>{`${value} ${unit}`}</DrivingText>
+        <DrivingText size="caption" color={color}>
+          {formatRemainder(remainder)}
+        </DrivingText>
       </View>
     </View>
   );

@@ -16,7 +16,7 @@ export function OdometerReviewBanner({
       icon="exclamation-triangle"
       color="warning"
       title="Check the due reading"
-      message="The odometer restarted, and this may be a reading of the old one."
+      message="It may be from before the odometer was replaced or corrected."
       action={{
         label: 'Edit',
         onPress: () => navigation.navigate('ReminderForm', { vehicleId, reminderId }),

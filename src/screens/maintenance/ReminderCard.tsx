@@ -12,6 +12,7 @@ import {
   describeEstimate,
   describeLimits,
   describeRemainder,
+  formatRemainder,
   getElapsedFraction,
 } from '../../domain/maintenance/dueDescription';
 import { DUE_STATE_LABELS, type DueStatus } from '../../domain/maintenance/dueStatus';
@@ -34,7 +35,7 @@ export function ReminderCard({ vehicle, status }: { vehicle: Vehicle; status: Du
   const routeParams = { vehicleId: vehicle.id, reminderId: reminder.id };
   const color = DUE_STATE_COLORS[state];
   const remainder = describeRemainder(status, vehicle.odometerUnit, formatter);
-  const remainderText = reminder.isDone ? 'Completed' : `${remainder.value} ${remainder.unit}`;
+  const remainderText = reminder.isDone ? 'Completed' : formatRemainder(remainder);
   const duePoint = reminder.isDone
     ? `was due ${describeLimits(reminder, vehicle.odometerUnit, formatter)}`
     : (describeEstimate(status, formatter) ?? describeDuePoint(status, vehicle.odometerUnit, formatter));

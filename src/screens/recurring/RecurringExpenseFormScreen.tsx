@@ -5,7 +5,6 @@ import { Columns } from '../../components/Columns';
 import { LargeNumberField } from '../../components/form/LargeNumberField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
-import { MenuButton } from '../../components/MenuButton';
 import { createOptions } from '../../components/option';
 import { useDialogs } from '../../components/overlay/DialogProvider';
 import type { SqlReader } from '../../db/database';
@@ -32,10 +31,10 @@ import {
   deleteRecurringExpense,
   editRecurringExpense,
 } from '../../services/recurring/recurringExpenseService';
+import { CurrencyButton } from '../common/CurrencyButton';
 import { DateField } from '../common/DateField';
 import { FormLoader } from '../common/FormLoader';
 import { FormScreen, type FormOutcome } from '../common/FormScreen';
-import { useCurrencyOptions } from '../common/useCurrencyOptions';
 import { getCategoryAppearance } from '../expenses/categoryAppearance';
 import { ScheduleHint } from './ScheduleHint';
 
@@ -61,8 +60,6 @@ function RecurringExpenseForm({ series }: { series: RecurringExpense }): ReactNo
   });
   const { control } = form;
   const { field: categoryField } = useController({ control, name: 'category' });
-  const { field: currencyField } = useController({ control, name: 'currency' });
-  const currencyOptions = useCurrencyOptions();
   const [interval, nextDate, endDate] = useWatch({ control, name: ['interval', 'nextDate', 'endDate'] });
 
   async function submitChanges(changes: RecurringExpenseChanges): Promise<FormOutcome> {
@@ -104,16 +101,7 @@ function RecurringExpenseForm({ series }: { series: RecurringExpense }): ReactNo
         name="amount"
         label="Amount"
         inputMode="decimal"
-        unit={
-          <MenuButton
-            label="Currency"
-            options={currencyOptions}
-            value={currencyField.value}
-            onChange={currencyField.onChange}
-            text={currencyField.value}
-            textVariant="subheading"
-          />
-        }
+        unit={<CurrencyButton control={control} name="currency" textVariant="subheading" />}
       />
       <Columns>
         <SelectField control={control} name="interval" label="Repeat" options={INTERVAL_OPTIONS} />

@@ -12,6 +12,7 @@ import {
   describeDuePoint,
   describeEstimate,
   describeRemainder,
+  formatRemainder,
   getElapsedFraction,
 } from '../../../domain/maintenance/dueDescription';
 import { DUE_STATE_LABELS, type DueStatus } from '../../../domain/maintenance/dueStatus';
@@ -54,7 +55,7 @@ function NextReminderCard({ vehicle, status }: WidgetProps & { status: DueStatus
   const gaugeWidth = useIsNarrowLayout() ? 100 : 114;
   const hasGauge = !useIsSingleColumnLayout();
   const remainder = describeRemainder(status, vehicle.odometerUnit, formatter);
-  const remainderText = `${remainder.value} ${remainder.unit}`;
+  const remainderText = formatRemainder(remainder);
   const duePoint = joinDetails([
     capitalizeText(describeDuePoint(status, vehicle.odometerUnit, formatter)),
     describeEstimate(status, formatter),

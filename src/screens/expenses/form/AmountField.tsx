@@ -13,8 +13,8 @@ import { checkProduct } from '../../../domain/fuel/fillFigures';
 import { getEnergyUnit } from '../../../domain/fuel/fuelUnit';
 import { useQuery } from '../../../hooks/useQuery';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
+import { CurrencyButton } from '../../common/CurrencyButton';
 import { useScanHint } from '../../receipts/useScanHint';
-import { CurrencyButton } from './CurrencyButton';
 import type { ExpenseEditor } from './useExpenseForm';
 
 interface AmountFieldProps {
@@ -122,7 +122,9 @@ export function AmountField({ editor, scannedFields, autoFocus, onScan }: Amount
       inputMode="decimal"
       autoFocus={autoFocus}
       hint={hint}
-      unit={<CurrencyButton control={control} onEdit={updateFigures} />}
+      unit={
+        <CurrencyButton control={control} name="currency" textVariant="subheading" onEdit={updateFigures} />
+      }
       footer={
         <View style={styles.footer}>
           <AmountFooter editor={editor} onScan={onScan} />

@@ -9,6 +9,7 @@ import { joinDetails, joinLabels } from '../../../domain/common/text';
 import {
   describeEstimate,
   describeRemainder,
+  formatRemainder,
   getElapsedFraction,
 } from '../../../domain/maintenance/dueDescription';
 import { DUE_STATE_LABELS } from '../../../domain/maintenance/dueStatus';
@@ -37,7 +38,7 @@ export function ReminderGauge({ vehicle, status }: ReminderOverview): ReactNode 
     reminder.vehicleId === null ? 'All vehicles' : vehicle.nickname,
     !reminder.isDone && describeEstimate(status, formatter),
   ]);
-  const remainderText = !reminder.isDone && `${remainder.value} ${remainder.unit}`;
+  const remainderText = !reminder.isDone && formatRemainder(remainder);
 
   return (
     <View
@@ -82,7 +83,7 @@ export function ReminderGauge({ vehicle, status }: ReminderOverview): ReactNode 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.extraLarge, paddingTop: SPACING.small },
   doneIcon: { marginBottom: 28 },
-  unit: { maxWidth: 136, marginBottom: SPACING.small, fontSize: 19, lineHeight: 22, textAlign: 'center' },
+  unit: { maxWidth: 124, marginBottom: SPACING.small, fontSize: 19, lineHeight: 22, textAlign: 'center' },
   stateRow: {
     maxWidth: '100%',
     flexDirection: 'row',

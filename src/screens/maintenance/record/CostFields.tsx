@@ -15,7 +15,7 @@ import type { ScannedFields } from '../../../domain/maintenance/invoiceFields';
 import { listJobCategories } from '../../../domain/maintenance/jobSelection';
 import { findRecordCategory, listSelectableCategories } from '../../../domain/maintenance/serviceRecordForm';
 import { useQuery } from '../../../hooks/useQuery';
-import { useCurrencyOptions } from '../../common/useCurrencyOptions';
+import { CurrencyButton } from '../../common/CurrencyButton';
 import { getCategoryAppearance } from '../../expenses/categoryAppearance';
 import { useScanHint } from '../../receipts/useScanHint';
 import { useSelectedJobs, type RecordEditor } from './useRecordForm';
@@ -29,8 +29,6 @@ const MAX_SUGGESTION_COUNT = 5;
 
 function TotalField({ editor, scannedFields }: CostFieldsProps): ReactNode {
   const { control } = editor.form;
-  const { field } = useController({ control, name: 'currency' });
-  const currencyOptions = useCurrencyOptions();
   return (
     <TextField
       control={control}
@@ -39,14 +37,7 @@ function TotalField({ editor, scannedFields }: CostFieldsProps): ReactNode {
       placeholder="Optional"
       hint={useScanHint(editor.form.control, scannedFields, 'cost')}
       inputMode="decimal"
-      suffix={
-        <MenuButton
-          label="Currency"
-          options={currencyOptions}
-          value={field.value}
-          onChange={field.onChange}
-        />
-      }
+      suffix={<CurrencyButton control={control} name="currency" />}
     />
   );
 }

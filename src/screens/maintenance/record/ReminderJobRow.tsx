@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Tag, TagRow } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
 import { joinLabels } from '../../../domain/common/text';
-import { describeRemainder } from '../../../domain/maintenance/dueDescription';
+import { describeRemainder, formatRemainder } from '../../../domain/maintenance/dueDescription';
 import { previewJob } from '../../../domain/maintenance/jobPreview';
 import type { ReminderChoice } from '../../../domain/maintenance/planJobs';
 import { isSameDuePoint } from '../../../domain/maintenance/reminder';
@@ -77,7 +77,7 @@ export function ReminderJobRow({
   function describeStatus(): CaptionParts {
     if (storedJob) return { prefix: 'Saving takes it off this record' };
     const remainder = describeRemainder(status, unit, formatter);
-    const text = `${remainder.value} ${remainder.unit}`;
+    const text = formatRemainder(remainder);
     return state === 'upcoming' ? { prefix: text } : { prefix: '', value: text };
   }
 
