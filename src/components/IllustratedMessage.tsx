@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { TextButton, type TextButtonProps } from './TextButton';
 
 export interface MessageProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** A less common alternative, shown below `action`. */
+  link?: TextButtonProps;
   /** Shown below `message`. */
   children?: ReactNode;
 }
@@ -18,6 +21,7 @@ export function IllustratedMessage({
   title,
   message,
   action,
+  link,
   children,
 }: MessageProps & { illustration: ReactNode }): ReactNode {
   return (
@@ -35,6 +39,7 @@ export function IllustratedMessage({
           <Button {...action} />
         </View>
       )}
+      {link && <TextButton {...link} />}
     </View>
   );
 }

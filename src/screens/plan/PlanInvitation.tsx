@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/Screen';
-import { TextButton } from '../../components/TextButton';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useAppNavigation } from '../../navigation/routes';
 
@@ -20,13 +19,12 @@ export function PlanInvitation({ vehicle }: { vehicle: Vehicle }): ReactNode {
           icon: 'tasks',
           onPress: () => navigation.navigate('MaintenancePlan', routeParams),
         }}
-      >
-        <TextButton
-          label="Add reminder"
-          icon="plus"
-          onPress={() => navigation.navigate('ReminderForm', routeParams)}
-        />
-      </EmptyState>
+        link={{
+          label: 'Add reminder',
+          icon: 'plus',
+          onPress: () => navigation.navigate('ReminderForm', routeParams),
+        }}
+      />
     </ScreenScrollView>
   );
 }
