@@ -5,7 +5,7 @@ import { Columns } from '../../components/Columns';
 import { IconButton } from '../../components/IconButton';
 import { Overlay } from '../../components/overlay/Overlay';
 import { Screen } from '../../components/Screen';
-import { StackHeader } from '../common/StackHeader';
+import { TitleBar } from '../../components/TitleBar';
 import { AttachmentToolbar } from './AttachmentToolbar';
 import { AttachmentViewer } from './AttachmentViewer';
 import { ShowOverlay } from './ShowOverlay';
@@ -40,7 +40,7 @@ export function AttachmentEditorOverlay({
     <Overlay accessibilityLabel={title} onClose={onClose}>
       <Screen
         header={
-          <StackHeader
+          <TitleBar
             title={title}
             onBack={onClose}
             action={
