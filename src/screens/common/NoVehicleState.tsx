@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
-import { TextButton } from '../../components/TextButton';
+import type { TextButtonProps } from '../../components/TextButton';
 import { formatCount } from '../../domain/common/text';
 import { isUnarchived } from '../../domain/vehicles/vehicle';
 import { useAppState } from '../../hooks/useAppState';
@@ -11,20 +11,18 @@ export function NoVehicleState({ message }: { message: string }): ReactNode {
   const archivedCount = useAppState(
     ({ vehicles }) => vehicles.filter((vehicle) => !isUnarchived(vehicle)).length,
   );
+  const archiveLink: TextButtonProps = {
+    label: `See ${formatCount(archivedCount, 'archived vehicle')}`,
+    icon: 'archive',
+    onPress: () => navigation.navigate('Vehicles'),
+  };
   return (
     <EmptyState
       picture="vehicle"
       title="No vehicle yet"
       message={message}
       action={{ label: 'Add vehicle', icon: 'plus', onPress: () => navigation.navigate('VehicleForm') }}
-    >
-      {archivedCount > 0 && (
-        <TextButton
-          label={`See ${formatCount(archivedCount, 'archived vehicle')}`}
-          icon="archive"
-          onPress={() => navigation.navigate('Vehicles')}
-        />
-      )}
-    </EmptyState>
+      link={archivedCount > 0 ? archiveLink : undefined}
+    />
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CheckRow } from '../../components/CheckRow';
+import { IconBadge } from '../../components/IconBadge';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
@@ -66,6 +68,13 @@ export function VehicleSwitcherSheet({ allVehiclesOption, onClose }: VehicleSwit
           <CheckRow
             role="radio"
             title="All vehicles"
+            leading={
+              hasPictures && (
+                <View style={[styles.badge, { width: pictureWidth }]}>
+                  <IconBadge icon="car-side" color="accentText" />
+                </View>
+              )
+            }
             isChecked={allVehiclesOption.isSelected}
             onPress={selectAllVehicles}
           />
@@ -83,3 +92,7 @@ export function VehicleSwitcherSheet({ allVehiclesOption, onClose }: VehicleSwit
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center' },
+});

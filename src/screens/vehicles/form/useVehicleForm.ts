@@ -13,9 +13,10 @@ import {
 import { useSettings, useToday, useUnarchivedVehicles } from '../../../hooks/useAppState';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useServices } from '../../../hooks/useRuntime';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { addVehicle, editVehicle } from '../../../services/vehicles/vehicleService';
+import { reloadAppStore } from '../../../store/appStore';
 import type { FormOutcome } from '../../common/FormScreen';
 import { useOdometerChecks } from '../../odometer/useOdometerChecks';
 
@@ -61,7 +62,7 @@ function useInitialFields({ vehicle, attachments }: VehicleFormRows): VehicleFor
 }
 
 export function useVehicleForm(rows: VehicleFormRows): VehicleFormState {
-  const services = useServices();
+  const { appStore, services } = useRuntime();
   const { formatDistance, formatNumberInput } = useFormatter();
   const { requestChoice } = useDialogs();
   const { showSuccess } = useFeedback();
@@ -118,6 +119,8 @@ export function useVehicleForm(rows: VehicleFormRows): VehicleFormState {
     if (rows.vehicle) return submitChanges(rows.vehicle, values);
     const { attachments, ...details } = values;
     await addVehicle(services, details, attachments);
+    // Otherwise the form can close before the store has the vehicle, which briefly shows "No vehicle yet".
+    await reloadAppStore(appStore, services).catch(services.system.logError);
     showSuccess('Vehicle added');
     return 'done';
   }
