@@ -37,7 +37,12 @@ const SCREEN_NAMES = Object.keys(SCREENS) as (keyof StackParams)[];
 
 const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
-const MODAL_OPTIONS: StackNavigationOptions = { animation: 'slide_from_bottom', gestureEnabled: false };
+const MODAL_OPTIONS: StackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+  // A detached screen and its lists would be attached and laid out again while the form closes.
+  detachPreviousScreen: false,
+};
 
 function renderScreen<Name extends keyof StackParams>(name: Name, isMotionReduced: boolean): ReactNode {
   const { getComponent, getId, isModal }: ScreenDefinition<Name> = SCREENS[name];

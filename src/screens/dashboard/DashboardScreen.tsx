@@ -7,8 +7,8 @@ import { listWidgets } from '../../db/dashboard/widgetRepository';
 import type { SetupProgress } from '../../domain/dashboard/setup';
 import { arrangeWidgetRows, type Widget, type WidgetType } from '../../domain/dashboard/widgets';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
-import { useActiveVehicle } from '../../hooks/useAppState';
 import { useQuery } from '../../hooks/useQuery';
+import { useTabVehicle } from '../../hooks/useTabVehicle';
 import { useAppNavigation } from '../../navigation/routes';
 import { NoVehicleState } from '../common/NoVehicleState';
 import { QueryView } from '../common/QueryView';
@@ -82,7 +82,7 @@ function VehicleDashboard({ vehicle }: { vehicle: Vehicle }): ReactNode {
 }
 
 export function DashboardScreen(): ReactNode {
-  const vehicle = useActiveVehicle();
+  const vehicle = useTabVehicle();
   return (
     <Screen header={<DashboardHeader vehicle={vehicle} />} hasTabBar>
       {vehicle ? (

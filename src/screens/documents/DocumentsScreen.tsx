@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
-import { useActiveVehicle } from '../../hooks/useAppState';
+import { useTabVehicle } from '../../hooks/useTabVehicle';
 import { RecoveredPhotosBanner } from '../backup/RecoveredPhotosBanner';
 import { TabHeader } from '../common/TabHeader';
 import { DocumentGrid } from './DocumentGrid';
 
 export function DocumentsScreen(): ReactNode {
-  const vehicle = useActiveVehicle();
+  const vehicle = useTabVehicle();
   return (
     <Screen
       header={

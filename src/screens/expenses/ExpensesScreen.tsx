@@ -4,7 +4,7 @@ import type { Option } from '../../components/option';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { ExpenseFilter } from '../../db/expenses/expenseQueries';
-import { useActiveVehicle } from '../../hooks/useAppState';
+import { useTabVehicle } from '../../hooks/useTabVehicle';
 import type { ExpensesSegment, TabParams } from '../../navigation/routes';
 import { NoVehicleState } from '../common/NoVehicleState';
 import { TabHeader } from '../common/TabHeader';
@@ -22,7 +22,7 @@ export function ExpensesScreen({
     category,
     searchText,
   } = route.params ?? {};
-  const activeVehicle = useActiveVehicle();
+  const activeVehicle = useTabVehicle();
   const vehicle = showsAllVehicles ? null : activeVehicle;
 
   function changeFilter(changes: ExpenseFilter): void {

@@ -3,22 +3,21 @@ import { BarChart } from '../../components/charts/BarChart';
 import { ChartLegend, type LegendItem } from '../../components/charts/ChartLegend';
 import { formatList, joinLabels } from '../../domain/common/text';
 import type { SpendingSummary } from '../../domain/expenses/spendingSummary';
-import { getStoredUnit } from '../../domain/fuel/fuelUnit';
-import type { Vehicle } from '../../domain/vehicles/vehicle';
+import type { StoredUnit } from '../../domain/fuel/energyType';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getCategoryAppearance } from './categoryAppearance';
 
 interface SpendingChartProps {
   summary: SpendingSummary;
-  /** Null for all vehicles. */
-  vehicle: Vehicle | null;
+  /** The unit of the vehicle's fuel, which names the fuel category. Null for all vehicles. */
+  storedUnit: StoredUnit | null;
   height: number;
 }
 
 const REMAINDER_ITEM: LegendItem = { label: 'The rest', color: 'remainder' };
 
 /** Spending by month or year, stacked by the largest categories, with a legend. */
-export function SpendingChart({ summary, vehicle, height }: SpendingChartProps): ReactNode {
+export function SpendingChart({ summary, storedUnit, height }: SpendingChartProps): ReactNode {
   const { formatCompactNumber, formatMoney, formatMonth } = useFormatter();
   const isYearly = summary.bucketSize === 'year';
   const bars = summary.buckets.map(({ key, total, groupTotals }) => ({
@@ -30,7 +29,7 @@ export function SpendingChart({ summary, vehicle, height }: SpendingChartProps):
     })),
   }));
   const legendItems = summary.groups.map((group) =>
-    group === 'remainder' ? REMAINDER_ITEM : getCategoryAppearance(group, vehicle && getStoredUnit(vehicle)),
+    group === 'remainder' ? REMAINDER_ITEM : getCategoryAppearance(group, storedUnit),
   );
   const barsText = joinLabels(bars.map(({ description }) => description));
   const groupsText = formatList(legendItems.map(({ label }) => label));

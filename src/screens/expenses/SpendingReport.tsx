@@ -14,6 +14,7 @@ import {
   getMonthlyAverage,
   summarizeSpending,
 } from '../../domain/expenses/spendingSummary';
+import { getStoredUnit } from '../../domain/fuel/fuelUnit';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useSettings, useToday } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -92,7 +93,12 @@ function SpendingCards({ vehicle, spending, onPeriodChange }: SpendingCardsProps
             {previous && percentChange !== null && (
               <SpendingChange percentChange={percentChange} previousRange={previous.range} />
             )}
-            <SpendingChart key={period} summary={summary} vehicle={vehicle} height={176} />
+            <SpendingChart
+              key={period}
+              summary={summary}
+              storedUnit={vehicle && getStoredUnit(vehicle)}
+              height={176}
+            />
           </>
         )}
       </Card>

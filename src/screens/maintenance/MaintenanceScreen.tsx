@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Option } from '../../components/option';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useActiveVehicle } from '../../hooks/useAppState';
+import { useTabVehicle } from '../../hooks/useTabVehicle';
 import type { MaintenanceSegment, TabParams } from '../../navigation/routes';
 import { NoVehicleState } from '../common/NoVehicleState';
 import { TabHeader } from '../common/TabHeader';
@@ -19,7 +19,7 @@ export function MaintenanceScreen({
   navigation,
   route,
 }: BottomTabScreenProps<TabParams, 'Maintenance'>): ReactNode {
-  const vehicle = useActiveVehicle();
+  const vehicle = useTabVehicle();
   const segment = route.params?.segment ?? 'reminders';
   const Content = segment === 'reminders' ? ReminderList : ServiceHistory;
 

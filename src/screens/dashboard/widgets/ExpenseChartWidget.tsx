@@ -5,10 +5,12 @@ import { Card, CARD_PADDING } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TextButton } from '../../../components/TextButton';
 import { listMonthTotals } from '../../../db/expenses/expenseQueries';
-import { sumByCurrency } from '../../../domain/common/money';
+import { sumByCurrency, type CurrencyCode } from '../../../domain/common/money';
 import { formatList } from '../../../domain/common/text';
 import { getPeriodRange } from '../../../domain/expenses/reportPeriod';
 import { summarizeSpending, type MonthTotal } from '../../../domain/expenses/spendingSummary';
+import type { StoredUnit } from '../../../domain/fuel/energyType';
+import { getStoredUnit } from '../../../domain/fuel/fuelUnit';
 import { useToday } from '../../../hooks/useAppState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuery } from '../../../hooks/useQuery';
@@ -18,11 +20,17 @@ import { SpendingChart } from '../../expenses/SpendingChart';
 import type { WidgetProps } from './widgetProps';
 import { WidgetQueryView } from './WidgetQueryView';
 
-function ExpenseChartCard({ vehicle, monthTotals }: WidgetProps & { monthTotals: MonthTotal[] }): ReactNode {
+interface ExpenseChartCardProps {
+  monthTotals: MonthTotal[];
+  currency: CurrencyCode;
+  storedUnit: StoredUnit;
+}
+
+function ExpenseChartCard({ monthTotals, currency, storedUnit }: ExpenseChartCardProps): ReactNode {
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatter();
   const today = useToday();
-  const [total, ...otherTotals] = sumByCurrency(monthTotals, vehicle.currency);
+  const [total, ...otherTotals] = sumByCurrency(monthTotals, currency);
 
   return (
     <Card isPadded={false}>
@@ -34,7 +42,7 @@ function ExpenseChartCard({ vehicle, monthTotals }: WidgetProps & { monthTotals:
         {total ? (
           <SpendingChart
             summary={summarizeSpending(monthTotals, total.currency, 'sixMonths', today)}
-            vehicle={vehicle}
+            storedUnit={storedUnit}
             height={132}
           />
         ) : (
@@ -62,7 +70,13 @@ export function ExpenseChartWidget({ vehicle }: WidgetProps): ReactNode {
   );
   return (
     <WidgetQueryView query={query} placeholderHeight={244}>
-      {(monthTotals) => <ExpenseChartCard vehicle={vehicle} monthTotals={monthTotals} />}
+      {(monthTotals) => (
+        <ExpenseChartCard
+          monthTotals={monthTotals}
+          currency={vehicle.currency}
+          storedUnit={getStoredUnit(vehicle)}
+        />
+      )}
     </WidgetQueryView>
   );
 }

@@ -61,7 +61,9 @@ export function useExpenseForm(data: ExpenseFormData, category: ExpenseCategory)
     attachments,
   };
   const form = useSchemaForm(createExpenseSchema({ region, volumeUnit, storedExpense }), initialFields);
-  const vehicle = useVehicle(useWatch({ control: form.control, name: 'vehicleId' })) ?? data.vehicle;
+  const selectedVehicle = useVehicle(useWatch({ control: form.control, name: 'vehicleId' }));
+  // A save updates the store and `data` one after the other. Preferring `data` renders the fields only once.
+  const vehicle = selectedVehicle && selectedVehicle.id !== data.vehicle.id ? selectedVehicle : data.vehicle;
 
   function setFields(changes: Partial<ExpenseFields>): void {
     for (const name of Object.keys(changes) as (keyof ExpenseFields)[]) {
