@@ -1,4 +1,5 @@
 import { FakeDevice } from '../dev/fakes/FakeDevice';
+import { replaceChecklistRun } from '../src/db/checklist/checklistRepository';
 import { upsertReminder } from '../src/db/maintenance/reminderRepository';
 import { updateSettings } from '../src/db/settings/settingsRepository';
 import { getVehicle } from '../src/db/vehicles/vehicleRepository';
@@ -58,6 +59,13 @@ export async function seedReminder(services: Services, vehicle: Vehicle, overrid
   const reminder = buildReminder({ id: services.generateId(), vehicleId: vehicle.id, ...overrides });
   await services.database.write((sql) => upsertReminder(sql, reminder));
   return reminder;
+}
+
+export function seedChecklistRun({ database, generateId }: Services, vehicleId: string, finishedAt: string) {
+  const items = [{ itemId: 'item-1', label: 'Tires', isChecked: true }];
+  return database.write((sql) =>
+    replaceChecklistRun(sql, { id: generateId(), vehicleId, startedAt: finishedAt, finishedAt, items }),
+  );
 }
 
 export async function seedRecord(

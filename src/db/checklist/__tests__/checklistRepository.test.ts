@@ -1,19 +1,13 @@
-import { createTestServices, seedVehicle, type TestServices } from '../../../../testing/seeds';
+import { createTestServices, seedChecklistRun, seedVehicle } from '../../../../testing/seeds';
 import { deleteVehicle } from '../../../services/vehicles/vehicleService';
 import { FIRST_PAGE } from '../../paging';
-import { findLastChecklistRun, listChecklistRuns, replaceChecklistRun } from '../checklistRepository';
-
-function seedRun({ database, generateId }: TestServices, vehicleId: string, finishedAt: string) {
-  const items = [{ itemId: 'item-1', label: 'Tires', isChecked: true }];
-  return database.write((sql) =>
-    replaceChecklistRun(sql, { id: generateId(), vehicleId, startedAt: finishedAt, finishedAt, items }),
-  );
-}
+import { findLastChecklistRun, listChecklistRuns } from '../checklistRepository';
 
 it('finds the run that finished last', async () => {
   const services = await createTestServices();
   const { id: vehicleId } = await seedVehicle(services);
-  for (const day of ['05', '07', '06']) await seedRun(services, vehicleId, `2027-01-${day}T08:00:00.000Z`);
+  for (const day of ['05', '07', '06'])
+    await seedChecklistRun(services, vehicleId, `2027-01-${day}T08:00:00.000Z`);
 
   const lastRun = await services.database.read((sql) => findLastChecklistRun(sql, vehicleId));
 
@@ -23,7 +17,7 @@ it('finds the run that finished last', async () => {
 it('keeps a run after its vehicle is deleted', async () => {
   const services = await createTestServices();
   const { id: vehicleId } = await seedVehicle(services);
-  await seedRun(services, vehicleId, '2027-01-07T08:00:00.000Z');
+  await seedChecklistRun(services, vehicleId, '2027-01-07T08:00:00.000Z');
 
   await deleteVehicle(services, vehicleId);
 

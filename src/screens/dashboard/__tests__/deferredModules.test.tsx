@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp } from '../../../../testing/appDriver';
-import { createTestServices, seedReminder, seedVehicle } from '../../../../testing/seeds';
+import { createTestServices, seedChecklistRun, seedReminder, seedVehicle } from '../../../../testing/seeds';
 
 const mockLoadedModules: string[] = [];
 
@@ -18,7 +18,9 @@ jest.mock('../widgets/FuelEconomyWidget', () => mockTrackLoading('../widgets/Fue
 
 it('shows the Dashboard without loading the modules of other screens or of a hidden widget', async () => {
   const services = await createTestServices();
-  await seedReminder(services, await seedVehicle(services));
+  const vehicle = await seedVehicle(services);
+  await seedReminder(services, vehicle);
+  await seedChecklistRun(services, vehicle.id, '2027-01-07T08:00:00.000Z');
 
   await launchApp(services);
 
