@@ -21,26 +21,32 @@ export async function createPageJpeg(page: Page, pixelHeight: number) {
   return Buffer.from(dataUrl.split(',')[1], 'base64');
 }
 
-/** Taps the source button `label`, chooses `file` and waits until the form has processed it. */
-async function chooseAttachment(
-  page: Page,
-  label: string,
-  file: { name: string; mimeType: string; buffer: Buffer },
-) {
+/** Taps the source button `label` and chooses `file`. */
+async function pickFile(page: Page, label: string, file: { name: string; mimeType: string; buffer: Buffer }) {
   const fileChooser = page.waitForEvent('filechooser');
   await tapButton(page, label);
   await (await fileChooser).setFiles(file);
-  await expect(page.getByRole('dialog')).toHaveCount(0, { timeout: 60_000 });
 }
 
-export function choosePhoto(page: Page, buffer: Buffer) {
-  return chooseAttachment(page, 'Choose photo', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+/** A form closes its source sheet once it has processed the picked file. */
+function waitForSheetToClose(page: Page) {
+  return expect(page.getByRole('dialog')).toHaveCount(0, { timeout: 60_000 });
 }
 
-export function choosePdf(page: Page, bytes: Uint8Array) {
-  return chooseAttachment(page, 'Choose file', {
+export function pickPhoto(page: Page, buffer: Buffer) {
+  return pickFile(page, 'Choose photo', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export async function choosePhoto(page: Page, buffer: Buffer) {
+  await pickPhoto(page, buffer);
+  await waitForSheetToClose(page);
+}
+
+export async function choosePdf(page: Page, bytes: Uint8Array) {
+  await pickFile(page, 'Choose file', {
     name: 'policy.pdf',
     mimeType: 'application/pdf',
     buffer: Buffer.from(bytes),
   });
+  await waitForSheetToClose(page);
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { tapButton } from './app';
-import { choosePhoto, createPageJpeg } from './photos';
+import { createPageJpeg, pickPhoto } from './photos';
 
 export async function openVinDecoder(page: Page) {
   await tapButton(page, 'Switch vehicle');
@@ -8,7 +8,7 @@ export async function openVinDecoder(page: Page) {
   await tapButton(page, 'Decode a VIN');
 }
 
-/** Chooses a photo in the open scan sheet. The dev panel sets the text that is read from it. */
+/** Chooses a photo in the scan sheet, which stays open. The dev panel sets the text that is read from it. */
 export async function scanPhoto(page: Page) {
-  await choosePhoto(page, await createPageJpeg(page, 80));
+  await pickPhoto(page, await createPageJpeg(page, 80));
 }
