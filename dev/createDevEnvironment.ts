@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 import type { Adapters } from '../src/platform/adapters';
+import { createDeviceAdapters } from '../src/platform/device/createDeviceAdapters';
 import { applyUrlOptions } from './browser/applyUrlOptions';
+import { createBrowserEnvironment } from './browser/createBrowserEnvironment';
 import { createDevChat } from './chat/createDevChat';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeTextRecognizer } from './fakes/FakeTextRecognizer';
@@ -20,11 +22,14 @@ export interface DevEnvironment {
   panelSections: PanelSection[];
 }
 
-/** Adds controllable time, database faults and the chat stand-in to `base`. */
-export async function createDevEnvironment(base: DevEnvironment): Promise<DevEnvironment> {
+/** Returns the device adapters with controllable time and faults, and in a browser with its stand-ins. */
+export async function createDevEnvironment(): Promise<DevEnvironment> {
   const isBrowser = Platform.OS === 'web';
   // With `inlineRequires`, `import.meta.url` is null in a browser once the entry point has returned.
   const chat = createDevChat(new URL(isBrowser ? window.location.href : import.meta.url));
+  const base = isBrowser
+    ? await createBrowserEnvironment()
+    : { adapters: createDeviceAdapters(), panelSections: [] };
   const clock = new FakeClock();
   const sqlFaults = new SqlFaultInjector(base.adapters.openSqlConnection);
   const adapters: Adapters = {

@@ -39,11 +39,11 @@ test('leaves the dialog that it opened on screen', async ({ page }) => {
   await expect(getControl(page, 'textbox', 'Amount')).toBeHidden();
 });
 
-test('opens one reminder form', async ({ page }) => {
+test('opens one reminder page', async ({ page }) => {
   await openTab(page, 'Maintenance');
 
   await doubleTapButton(page, 'Oil and filter');
-  await tapButton(page, 'Close');
+  await tapButton(page, 'Back');
 
   await expect(getControl(page, 'tab', 'Maintenance')).toBeVisible();
 });
