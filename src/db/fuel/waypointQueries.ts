@@ -66,9 +66,9 @@ export async function listWaypoints(
 ): Promise<Waypoint[]> {
   const restarts = await listRestarts(sql, vehicleId);
   const readings = await sql.selectRows<Omit<Waypoint, 'restartCount'>>(
-    `SELECT id, date, createdAt, odometer FROM odometerHistory
-     WHERE vehicleId = ? AND date BETWEEN ? AND ? AND (energyType IS NULL OR energyType IN (${ADDITIVE_LIST}))
-       AND mark IS NOT 'mistyped'`,
+    `SELECT id, date, createdAt, odometer FROM odometerHistory AS reading
+     WHERE vehicleId = ? AND date BETWEEN ? AND ? AND mark IS NOT 'mistyped'
+       AND NOT EXISTS (SELECT 1 FROM expenses WHERE id = reading.id AND ${IS_FUEL_FILL})`,
     [vehicleId, range.startDate, range.endDate],
   );
   return mergeWaypoints(

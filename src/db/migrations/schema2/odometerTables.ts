@@ -28,13 +28,13 @@ const READINGS = `
   ) STRICT;
 
   CREATE VIEW odometerHistory AS
-    SELECT id, 'manual' AS source, vehicleId, date, odometer, isOdometerConfirmed, createdAt, NULL AS energyType,
+    SELECT id, 'manual' AS source, vehicleId, date, odometer, isOdometerConfirmed, createdAt,
         (SELECT mark FROM odometerMarks WHERE entryId = id) AS mark
       FROM odometerReadings
-    UNION ALL SELECT id, 'expense', vehicleId, date, odometer, isOdometerConfirmed, createdAt, energyType,
+    UNION ALL SELECT id, 'expense', vehicleId, date, odometer, isOdometerConfirmed, createdAt,
         (SELECT mark FROM odometerMarks WHERE entryId = id)
       FROM expenses WHERE odometer IS NOT NULL
-    UNION ALL SELECT id, 'serviceRecord', vehicleId, date, odometer, isOdometerConfirmed, createdAt, NULL,
+    UNION ALL SELECT id, 'serviceRecord', vehicleId, date, odometer, isOdometerConfirmed, createdAt,
         (SELECT mark FROM odometerMarks WHERE entryId = id)
       FROM serviceRecords WHERE odometer IS NOT NULL;
 `;
