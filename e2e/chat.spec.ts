@@ -2,7 +2,7 @@ import { expect, test as base, type Page } from '@playwright/test';
 import { createTemporarySchema, type TemporarySchema } from '../dev/chat/createTemporarySchema';
 import { sendCompletion } from '../dev/chat/FakeModelProvider';
 import { startLocalServer, type LocalServer } from '../dev/chat/startLocalServer';
-import { fillField, getControl, openApp, tapButton } from './support/app';
+import { fillField, getControl, getToast, openApp, tapButton } from './support/app';
 import { dragElement } from './support/gestures';
 
 /** A test that uses `chatServer` gets the real server, in a PostgreSQL schema of its own. */
@@ -90,7 +90,7 @@ test('stores a reported answer on the server', async ({ page, chatServer }) => {
   await getControl(page, 'radio', 'Dangerous advice').tap();
   await tapButton(page, 'Send report');
 
-  await expect(page.getByText('Report sent. Thank you.')).toBeVisible();
+  await expect(getToast(page, 'Report sent. Thank you.')).toBeVisible();
   const { rows } = await chatServer.databaseClient.query('SELECT reason, answer FROM reports');
   expect(rows).toEqual([{ reason: 'unsafe', answer: expect.stringContaining('surface rust') }]);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getControl, openApp, tapButton } from './support/app';
+import { getControl, getToast, openApp, tapButton } from './support/app';
 import { dragElement } from './support/gestures';
 
 const WIDGET_LABEL = /^(This month|Next reminder|Odometer),/;
@@ -11,7 +11,7 @@ test('keeps a dragged and a hidden widget after a restart', async ({ page }) => 
   await getControl(page, 'switch', 'Odometer').tap();
   await dragElement(getControl(page, 'button', 'Reorder Month expenses'), { x: 0, y: -150 });
   await tapButton(page, 'Save');
-  await expect(page.getByText('Dashboard saved')).toBeVisible();
+  await expect(getToast(page, 'Dashboard saved')).toBeVisible();
   await page.reload();
 
   await expect(getControl(page, 'button', WIDGET_LABEL)).toHaveText([/^This month/, /^Next reminder/]);

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { createWorkbook } from '../testing/createWorkbook';
-import { getControl, openApp, tapButton } from './support/app';
+import { getControl, getToast, openApp, tapButton } from './support/app';
 import { chooseImportFile, openImportScreen } from './support/importFile';
 
 const SPREADSHEET =
@@ -36,7 +36,7 @@ test('undoes an import from its result screen', async ({ page }) => {
   await tapButton(page, 'Undo import');
   await tapButton(page, 'Remove 2 rows');
 
-  await expect(page.getByText('2 rows removed')).toBeVisible();
+  await expect(getToast(page, '2 rows removed')).toBeVisible();
 });
 
 test('previews a workbook of thousands of rows', async ({ page }) => {

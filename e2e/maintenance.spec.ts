@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { fillField, getControl, openApp, openTab, tapButton, tapRadio } from './support/app';
+import { fillField, getControl, getToast, openApp, openTab, tapButton, tapRadio } from './support/app';
 
 test.beforeEach(({ page }) => openApp(page, 'typical'));
 
@@ -8,7 +8,7 @@ test('marks the next reminder done in two taps, and undoes it', async ({ page })
   await tapButton(page, 'Mark done');
   await expect(getControl(page, 'checkbox', 'Oil and filter')).toBeChecked();
   await tapButton(page, 'Mark done');
-  await expect(page.getByText('Marked done')).toBeVisible();
+  await expect(getToast(page, 'Marked done')).toBeVisible();
   await expect(dueReminder).toBeHidden();
 
   await tapButton(page, 'Undo');

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { fillField, getControl, openApp, openTab, pickDate, tapButton } from './support/app';
+import { fillField, getControl, getToast, openApp, openTab, pickDate, tapButton } from './support/app';
 import { dragElement } from './support/gestures';
 
 test('finds a vehicle, its expense and its reminder after a restart', async ({ page }) => {
@@ -15,7 +15,7 @@ test('finds a vehicle, its expense and its reminder after a restart', async ({ p
   await fillField(page, 'Title', 'Inspection');
   await pickDate(page, 'Due date', '2027-01-20');
   await tapButton(page, 'Save reminder');
-  await expect(page.getByText('Reminder saved')).toBeVisible();
+  await expect(getToast(page, 'Reminder saved')).toBeVisible();
 
   await page.reload();
 

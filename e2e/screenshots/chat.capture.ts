@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { fillField, getControl, openApp, runDevAction, tapButton } from '../support/app';
+import { fillField, getControl, getToast, openApp, runDevAction, tapButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 async function openChat(page: Page, dataset: 'typical' | 'extreme', chatOption = '') {
@@ -11,13 +11,13 @@ async function openChat(page: Page, dataset: 'typical' | 'extreme', chatOption =
 async function sendMessage(page: Page, text: string, expectedOutcome?: RegExp) {
   await fillField(page, 'Message', text);
   await tapButton(page, 'Send');
-  if (expectedOutcome) await expect(page.getByText(expectedOutcome)).toBeVisible();
+  if (expectedOutcome) await expect(getToast(page, expectedOutcome)).toBeVisible();
 }
 
 async function sendReport(page: Page, expectedOutcome: string) {
   await getControl(page, 'radio', 'Wrong or misleading').tap();
   await tapButton(page, 'Send report');
-  await expect(page.getByText(expectedOutcome)).toBeVisible();
+  await expect(getToast(page, expectedOutcome)).toBeVisible();
 }
 
 test('chat from consent to revocation', async ({ page }) => {

@@ -21,6 +21,11 @@ export function getControl(page: Page, role: Role, name: string | RegExp) {
   return page.getByRole(role, { name: pattern });
 }
 
+/** A closing overlay keeps a copy of its toast while it fades, so `text` can match twice. */
+export function getToast(page: Page, text: string) {
+  return page.getByText(text).first();
+}
+
 export function tapButton(page: Page, name: string | RegExp) {
   return getControl(page, 'button', name).tap();
 }
