@@ -32,7 +32,14 @@ export interface VehicleDueStatuses {
   dueStatuses: DueStatus[];
 }
 
-function createNotification({ kind, reminderId, date, title, body, vehicle }: NotificationContent & Pick<VehicleDueStatuses, 'vehicle'>): ReminderNotification {
+function createNotification({
+  kind,
+  reminderId,
+  date,
+  title,
+  body,
+  vehicle,
+}: NotificationContent & Pick<VehicleDueStatuses, 'vehicle'>): ReminderNotification {
   return {
     id: `${reminderId}:${date}:${kind}`,
     reminderId,

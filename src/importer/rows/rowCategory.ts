@@ -40,7 +40,8 @@ export function findRowCategory(
   if (quantity) return { category: 'fuel', categoryText: '' };
 
   // In a list of services, a note such as `Smelled of petrol` does not make the row a fill.
-  const note = cells.category || tableCategory === 'service' ? '' : truncateText(cells.note, MAX_NOTE_GUESS_LENGTH);
+  const note =
+    cells.category || tableCategory === 'service' ? '' : truncateText(cells.note, MAX_NOTE_GUESS_LENGTH);
   const text = [cells.title, cells.serviceItems, note].find(parsers.findCategory);
   if (text) return { category: parsers.findCategory(text), categoryText: text };
   return {

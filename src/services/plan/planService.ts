@@ -8,7 +8,12 @@ import { createReminder, type ReminderDetails } from '../../domain/maintenance/r
 import { synchronizeReminder } from '../documents/documentReminder';
 import { getToday, type Services } from '../services';
 
-async function writeExpiryDate(sql: SqlWriter, services: Services, document: VehicleDocument, expiryDate: CalendarDate | null): Promise<void> {
+async function writeExpiryDate(
+  sql: SqlWriter,
+  services: Services,
+  document: VehicleDocument,
+  expiryDate: CalendarDate | null,
+): Promise<void> {
   const reminderId = await synchronizeReminder(sql, services, { ...document, expiryDate });
   await updateRow(sql, 'documents', document.id, { expiryDate, reminderId });
 }
@@ -25,7 +30,11 @@ export function addPlan(services: Services, vehicleId: string, reminders: Remind
     for (const details of reminders) {
       const document = undatedDocuments.find(({ type }) => type === details.documentType);
       if (document) await writeExpiryDate(sql, services, document, details.dueDate);
-      else await upsertReminder(sql, createReminder(services.generateId(), vehicleId, details, getToday(services)));
+      else
+        await upsertReminder(
+          sql,
+          createReminder(services.generateId(), vehicleId, details, getToday(services)),
+        );
     }
   });
 }
