@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { Fragment, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -82,9 +82,8 @@ function SpendingCards({ vehicle, spending, onPeriodChange }: SpendingCardsProps
         </View>
         <Figure value={formatAmount(summary.total)} unit={currency} maxFontSize={38} />
         {selectedTotal && (
-          <>
+          <Fragment key={period}>
             <SpendingCaption
-              key={period}
               vehicle={vehicle}
               period={period}
               monthlyAverage={getMonthlyAverage(summary.total, period, firstEntryDate, today)}
@@ -93,13 +92,8 @@ function SpendingCards({ vehicle, spending, onPeriodChange }: SpendingCardsProps
             {previous && percentChange !== null && (
               <SpendingChange percentChange={percentChange} previousRange={previous.range} />
             )}
-            <SpendingChart
-              key={period}
-              summary={summary}
-              storedUnit={vehicle && getStoredUnit(vehicle)}
-              height={176}
-            />
-          </>
+            <SpendingChart summary={summary} storedUnit={vehicle && getStoredUnit(vehicle)} height={176} />
+          </Fragment>
         )}
       </Card>
       {selectedTotal ? (
