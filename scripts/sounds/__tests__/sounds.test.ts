@@ -6,6 +6,7 @@ import { measureLevel, renderScore, SAMPLE_RATE } from '../synthesis';
 import { encodeWav } from '../wav';
 
 const WAV_HEADER_SIZE = 44;
+const WAV_SAMPLE_RATE_OFFSET = 24;
 
 function readAsset(name: string) {
   return readFileSync(path.join(__dirname, `../../../assets/sounds/${name}.wav`));
@@ -61,9 +62,11 @@ it('lists every score, with the default sound first', () => {
 });
 
 it('has a lead-in of 1.5 s of silence', () => {
-  const samples = decodeWav(readAsset('leadIn'));
+  const wav = readAsset('leadIn');
+  const samples = decodeWav(wav);
+  const durationSeconds = samples.length / wav.readUInt32LE(WAV_SAMPLE_RATE_OFFSET);
 
-  expect([samples.length / SAMPLE_RATE, measurePeakDbfs(samples)]).toEqual([1.5, -Infinity]);
+  expect([durationSeconds, measurePeakDbfs(samples)]).toEqual([1.5, -Infinity]);
 });
 
 it('throws instead of encoding a clipped sample', () => {
