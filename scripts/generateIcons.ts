@@ -39,7 +39,7 @@ const ICONS = [
   { fileName: 'notification-icon.png', size: 96, content: drawLogo(1.2, MONOCHROME_COLORS) },
 ];
 
-async function main(): Promise<void> {
+async function generateIcons(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromium() });
   for (const { fileName, size, content } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
@@ -51,4 +51,4 @@ async function main(): Promise<void> {
   await browser.close();
 }
 
-void main();
+void generateIcons();
